@@ -1,0 +1,260 @@
+paths:
+  /attempts:
+    post:
+      tags: [attempts]
+      operationId: createAttempts
+      summary: Store finished attempts
+      description: The server regrades each attempt. An ID that is already stored is accepted without effect.
+      x-max-body-bytes: 4194304
+      x-item-validation: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AttemptBatch' }
+      responses:
+        '200':
+          description: One result per attempt, in request order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BatchResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /records:
+    post:
+      tags: [records]
+      operationId: editRecords
+      summary: Apply edits to client-writable records
+      description: Edits apply in arrival order, each `editId` once.
+      x-max-body-bytes: 4194304
+      x-item-validation: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RecordEditBatch' }
+      responses:
+        '200':
+          description: One result per edit, in request order, identified by `editId`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BatchResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /sync:
+    get:
+      tags: [changes]
+      operationId: getSyncPage
+      summary: Read the attempts and records that changed after a cursor
+      parameters:
+        - name: cursor
+          in: query
+          description: The cursor of the previous page. Omit it or leave it empty to start from zero.
+          allowEmptyValue: true
+          schema: { type: string, maxLength: 64 }
+      responses:
+        '200':
+          description: At most 500 changes, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SyncPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /events:
+    get:
+      tags: [changes]
+      operationId: streamEvents
+      summary: Open the websocket that prompts a sync
+      description: |
+        The client's first message is `{"token": "..."}`. The server sends `{"type": "sync"}` once
+        authenticated and whenever the user's data changes. Close code 4401 means that the session
+        is invalid.
+      security: []
+      responses:
+        '101': { description: The connection was upgraded. }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    AttemptKind:
+      type: string
+      enum:
+        - lesson
+        - unitCheckride
+        - drill
+        - review
+        - placement
+        - knowledge
+        - stage
+        - checkride
+        - checklist
+        - game
+        - scenario
+        - oral
+        - trainer
+    Answer:
+      type: object
+      required: [questionId, chosenKey, correct]
+      properties:
+        questionId: { $ref: '#/components/schemas/Identifier' }
+        chosenKey:
+          type: string
+          nullable: true
+          enum: [A, B, C, null]
+          x-go-type: string
+          description: Null when the question was not answered.
+        correct: { type: boolean }
+        acsCode: { type: string, maxLength: 32 }
+    Attempt:
+      type: object
+      required:
+        - id
+        - kind
+        - startedAt
+        - finishedAt
+        - localDate
+        - timeZone
+        - durationSec
+        - answers
+        - scoreByAcs
+        - passed
+      properties:
+        id: { $ref: '#/components/schemas/Identifier' }
+        kind: { $ref: '#/components/schemas/AttemptKind' }
+        courseId: { $ref: '#/components/schemas/Identifier' }
+        subjectId: { $ref: '#/components/schemas/Identifier' }
+        startedAt: { type: string, format: date-time }
+        finishedAt: { type: string, format: date-time }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        durationSec: { type: integer, minimum: 0 }
+        answers:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/Answer' }
+        scoreByAcs:
+          type: object
+          description: Percent correct by ACS area, such as `PA.I`.
+          maxProperties: 64
+          additionalProperties: { type: number, format: double, minimum: 0, maximum: 100 }
+        passed: { type: boolean }
+        scorePercent: { type: number, format: double, minimum: 0, maximum: 100 }
+        details:
+          type: object
+          description: At most 16 KB, defined by the feature that made the attempt.
+          additionalProperties: true
+          x-go-type: json.RawMessage
+          x-go-type-skip-optional-pointer: true
+    SyncedAttempt:
+      x-go-type: json.RawMessage
+      allOf:
+        - $ref: '#/components/schemas/Attempt'
+        - type: object
+          required: [xp]
+          properties:
+            xp: { type: integer }
+    AttemptBatch:
+      type: object
+      required: [attempts]
+      properties:
+        attempts:
+          type: array
+          maxItems: 100
+          items: { $ref: '#/components/schemas/Attempt' }
+    RecordEdit:
+      type: object
+      required: [editId, collection, id, baseSequence]
+      properties:
+        editId: { $ref: '#/components/schemas/Identifier' }
+        collection: { $ref: '#/components/schemas/Identifier' }
+        id: { $ref: '#/components/schemas/Identifier' }
+        fields:
+          type: object
+          description: The changed top-level fields. Null removes a field.
+          additionalProperties: true
+          x-go-type-skip-optional-pointer: true
+        deleted:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        baseSequence:
+          type: integer
+          format: int64
+          minimum: 0
+          description: |
+            The record's sequence when the device last synced it, or 0. A delete is ignored when
+            another session changed the record after it.
+    RecordEditBatch:
+      type: object
+      required: [edits]
+      properties:
+        edits:
+          type: array
+          maxItems: 500
+          items: { $ref: '#/components/schemas/RecordEdit' }
+    ItemResult:
+      type: object
+      x-go-type: httpapi.ItemResult
+      x-go-type-import: { path: runup/server/internal/httpapi }
+      required: [id, status]
+      properties:
+        id: { type: string }
+        status: { type: string, enum: [accepted, rejected] }
+        message: { type: string }
+    BatchResult:
+      type: object
+      required: [results]
+      properties:
+        results:
+          type: array
+          items: { $ref: '#/components/schemas/ItemResult' }
+    SyncedRecord:
+      type: object
+      required: [collection, id, fields, deleted, sequence]
+      properties:
+        collection: { type: string }
+        id: { type: string }
+        fields:
+          type: object
+          additionalProperties: true
+          x-go-type: json.RawMessage
+        deleted: { type: boolean }
+        sequence: { type: integer, format: int64 }
+    SyncPage:
+      type: object
+      required: [cursor, hasMore, reset, attempts, records]
+      properties:
+        cursor: { type: string }
+        hasMore: { type: boolean }
+        reset:
+          type: boolean
+          description: |
+            The database was restored. This page starts from zero, and the device uploads what the
+            server lacks.
+        attempts:
+          type: array
+          items: { $ref: '#/components/schemas/SyncedAttempt' }
+        records:
+          type: array
+          items: { $ref: '#/components/schemas/SyncedRecord' }
+    Profile:
+      type: object
+      description: Fields of the client-writable record `profile/me`.
+      required:
+        - displayName
+        - role
+        - language
+        - certificate
+        - category
+        - courseId
+        - homeAirport
+        - state
+        - timeZone
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 60 }
+        role: { type: string, enum: [student, instructor] }
+        language: { type: string, enum: [en, es] }
+        certificate:
+          type: string
+          enum: [private, instrument, commercial, multiengine, instructor, atp, drone]
+        category: { type: string, enum: [airplane, helicopter, drone] }
+        courseId: { $ref: '#/components/schemas/Identifier' }
+        homeAirport: { type: string, minLength: 1, maxLength: 8 }
+        state: { type: string, maxLength: 2 }
+        checkrideDate: { $ref: '#/components/schemas/LocalDate' }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
