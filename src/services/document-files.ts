@@ -1,0 +1,3 @@
+export type DocumentFiles = object;
+
+export const deviceDocumentFiles: DocumentFiles = {};

@@ -1,0 +1,81 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocalNotification {
+  /** Scheduling the same `id` again replaces the earlier notification. */
+  id: string;
+  title: string;
+  body: string;
+  /** The deep link that a tap opens. */
+  url?: string;
+  trigger: { type: 'now' } | { type: 'date'; date: Date } | { type: 'daily'; hour: number; minute: number };
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  schedule(notification: LocalNotification): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** Reports each tapped notification's `url`, including the one that launched the app. */
+  subscribeToTaps(onTap: (url: string) => void): () => void;
+}
+
+const CHANNEL_ID = 'reminders';
+
+function toExpoTrigger({ trigger }: LocalNotification): ExpoNotifications.NotificationTriggerInput {
+  const { DAILY, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
+  switch (trigger.type) {
+    case 'now':
+      return { channelId: CHANNEL_ID };
+    case 'date':
+      return { ...trigger, type: DATE, channelId: CHANNEL_ID };
+    case 'daily':
+      return { ...trigger, type: DAILY, channelId: CHANNEL_ID };
+  }
+}
+
+/** Android 13 shows the permission prompt only once a channel exists. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: ExpoNotifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export const deviceNotifications: Notifications = {
+  async getPermission() {
+    return (await ExpoNotifications.getPermissionsAsync()).status;
+  },
+  async requestPermission() {
+    await ensureChannel();
+    return (await ExpoNotifications.requestPermissionsAsync()).status;
+  },
+  async schedule(notification) {
+    const { id, title, body, url } = notification;
+    await ensureChannel();
+    await ExpoNotifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { url } },
+      trigger: toExpoTrigger(notification),
+    });
+  },
+  cancelAll: () => ExpoNotifications.cancelAllScheduledNotificationsAsync(),
+  subscribeToTaps(onTap) {
+    ExpoNotifications.setNotificationHandler({
+      handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+    });
+
+    function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
+      const url = response?.notification.request.content.data?.url;
+      ExpoNotifications.clearLastNotificationResponse();
+      if (typeof url === 'string') onTap(url);
+    }
+
+    handleResponse(ExpoNotifications.getLastNotificationResponse());
+    const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

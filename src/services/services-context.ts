@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/utils/create-required-context';
+
+import type { Services } from './services';
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

@@ -1,0 +1,17 @@
+import { speak, stop } from 'expo-speech';
+
+export interface Speech {
+  /** Resolves when the text has been spoken, stopped or has failed; it is always on screen too. */
+  speak(text: string, options?: { rate?: number }): Promise<void>;
+  stop(): void;
+}
+
+export const deviceSpeech: Speech = {
+  speak: (text, options) =>
+    new Promise((resolve) => {
+      speak(text, { ...options, language: 'en-US', onDone: resolve, onStopped: resolve, onError: () => resolve() });
+    }),
+  stop() {
+    void stop();
+  },
+};
