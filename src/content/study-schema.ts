@@ -69,7 +69,6 @@ export const studyNoteSchema = z.strictObject({
 export const lessonFileSchema = z.strictObject({
   title: bilingualTextSchema,
   notes: z.array(studyNoteSchema).min(3).max(5),
-  templates: z.array(idSchema).default([]),
 });
 
 /** `content/units/<unit>.yaml`. `courses` maps a course ID to the unit's sort order in it. */
@@ -85,3 +84,10 @@ export type ChoiceKey = z.infer<typeof choiceKeySchema>;
 export type Citation = z.infer<typeof citationSchema>;
 export type StudyNote = z.infer<typeof studyNoteSchema>;
 export type TopicId = z.infer<typeof topicIdSchema>;
+export type Question = z.infer<typeof questionSchema>;
+
+/** A citation with its display text, such as "14 CFR 91.155" and "Basic VFR weather minimums". */
+export interface ResolvedCitation extends Citation {
+  label: string;
+  heading: string;
+}
