@@ -1,0 +1,15 @@
+title:
+  en: Weather theory
+  es: Teoría meteorológica
+topic: weather
+courses:
+  private-airplane: 100
+  private-helicopter: 100
+  instrument-airplane: 50
+  instrument-helicopter: 50
+  drone: 80
+lessons:
+- pressure-and-wind
+- stability-and-temperature
+- moisture-and-clouds
+- air-masses-and-fronts
