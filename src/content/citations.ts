@@ -30,14 +30,9 @@ export function getChapterTitle(
   return document.chapters?.[getChapterKey(locator)];
 }
 
-/** Matches `keyTerm` regardless of case, white space and the style of quotes and dashes. */
-export function createKeyTermPattern(keyTerm: string): RegExp {
-  const source = keyTerm
-    .trim()
-    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
-    .replace(/[-‐‑–—−]/g, '[-‐‑–—−]')
-    .replace(/['‘’]/g, "['‘’]")
-    .replace(/["“”]/g, '["“”]')
-    .replace(/\s+/g, '\\s+');
-  return new RegExp(source, 'gi');
+/** Orders CFR sections and page labels by their numbers: 91.3 before 91.103, 2-9 before 10-1. */
+export function compareLocators(a: string, b: string): number {
+  const padNumbers = (locator: string): string =>
+    locator.replace(/\d+/g, (digits) => digits.padStart(5, '0'));
+  return Number(padNumbers(a) > padNumbers(b)) - Number(padNumbers(a) < padNumbers(b));
 }

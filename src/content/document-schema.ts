@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from './study-schema';
+import { idSchema, type BilingualText } from './study-schema';
 
 /** An entry of `content/documents.yaml`. */
 export const documentSchema = z.strictObject({
@@ -33,4 +33,27 @@ export interface DocumentPage {
   url?: string;
   /** One paragraph a line. `### ` starts a heading, `|` a table row, and two spaces indent. */
   text: string;
+}
+
+export type LibraryDocument = Omit<DocumentEntry, 'textFile'>;
+
+export interface ContentsEntry {
+  locator: string;
+  heading?: string;
+}
+
+export interface LibraryNote {
+  locator: string;
+  heading: BilingualText;
+  text: BilingualText;
+}
+
+/** The part of a document that ships in the app. */
+export interface BundledDocument {
+  /** Whether the app was built with this document's official text. */
+  hasOfficialText: boolean;
+  /** Every locator in reading order, or only the cited ones without the official text. */
+  contents: ContentsEntry[];
+  citedPages: DocumentPage[];
+  notes: LibraryNote[];
 }

@@ -1,5 +1,7 @@
-import { createKeyTermPattern, formatCitationLabel, getChapterTitle } from '@/content/citations';
+import { formatCitationLabel, getChapterTitle } from '@/content/citations';
 import type { DocumentEntry, DocumentPage } from '@/content/document-schema';
+import { createKeyTermPattern, findKeyTermBlockIndex } from '@/content/key-terms';
+import { parsePageBlocks } from '@/content/page-blocks';
 import type { BilingualText, Citation, ResolvedCitation } from '@/content/study-schema';
 
 import { memoizeByContext, type ContentContext } from '../context';
@@ -23,17 +25,14 @@ export interface RegisteredCitation extends CitingItem {
 
 export const getRegisteredCitations = memoizeByContext((): RegisteredCitation[] => []);
 
-/** The subheading above the first key term, else the heading of the page or of its chapter. */
+/** On a printed page, the heading above the key terms, else the chapter's title. */
 function findHeading(document: DocumentEntry, citation: Citation, page?: DocumentPage): string {
-  const termIndex = page?.text.search(createKeyTermPattern(citation.keyTerms[0] ?? '')) ?? -1;
-  const subheadings = [...(page?.text.matchAll(/^### (.+)$/gm) ?? [])];
-  const subheading = subheadings.findLast((match) => match.index <= termIndex)?.[1];
-  return (
-    (document.locatorKind === 'page' ? subheading : undefined) ??
-    page?.heading ??
-    getChapterTitle(document, citation.locator) ??
-    document.title
-  );
+  const fallbackHeading = getChapterTitle(document, citation.locator) ?? document.title;
+  if (!page) return fallbackHeading;
+  if (document.locatorKind !== 'page') return page.heading ?? fallbackHeading;
+  const blocks = parsePageBlocks(page, document);
+  const precedingBlocks = blocks.slice(0, findKeyTermBlockIndex(blocks, citation.keyTerms) + 1);
+  return precedingBlocks.findLast(({ type }) => type === 'heading')?.text ?? fallbackHeading;
 }
 
 /**

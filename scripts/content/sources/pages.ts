@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { compareLocators } from '@/content/citations';
 import type { DocumentEntry, DocumentPage } from '@/content/document-schema';
+import { parsePageBlocks } from '@/content/page-blocks';
 
 /** One line of a document's JSONL text file. The fields in use depend on its locator kind. */
 export const textRecordSchema = z.object({
@@ -26,7 +28,8 @@ function getLocator(document: DocumentEntry, record: TextRecord): string | null 
     case 'page':
       return record.page_label;
     case 'section':
-      return record.section;
+      // An appendix has no section number, and its citation ends with its name.
+      return record.section ?? record.citation?.replace(/^.*\bpart \d+,? /i, '');
     case 'paragraph':
       return record.paragraph ?? record.citation?.replace(/^AIM /, '');
     case 'term':
@@ -56,6 +59,12 @@ function createPage(document: DocumentEntry, locator: string, record: TextRecord
   };
 }
 
+/** The first heading on a PDF page, which the contents list shows. */
+function inferHeading(document: DocumentEntry, page: DocumentPage): string | undefined {
+  const headings = parsePageBlocks(page, document).filter(({ type }) => type === 'heading');
+  return (headings.find(({ text }) => text.startsWith('Task ')) ?? headings[0])?.text;
+}
+
 /** Merges the records that share a locator, and drops unlabelled ones such as front matter. */
 export function convertRecordsToPages(
   document: DocumentEntry,
@@ -74,10 +83,11 @@ export function convertRecordsToPages(
       pagesByLocator.set(locator, page);
     }
   }
-  const pages = [...pagesByLocator.values()];
+  const pages = [...pagesByLocator.values()].map((page) => ({
+    ...page,
+    heading: page.heading ?? inferHeading(document, page),
+  }));
   // Section files list every chapter's introduction before the other sections.
   const isUnordered = document.locatorKind === 'page' && pages.every((page) => !page.pdfPage);
-  return isUnordered
-    ? pages.sort((a, b) => a.locator.localeCompare(b.locator, 'en', { numeric: true }))
-    : pages;
+  return isUnordered ? pages.sort((a, b) => compareLocators(a.locator, b.locator)) : pages;
 }

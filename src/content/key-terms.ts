@@ -1,0 +1,43 @@
+import type { PageBlock } from './page-blocks';
+
+export interface TextSegment {
+  text: string;
+  isKeyTerm: boolean;
+}
+
+/** Matches `keyTerm` regardless of case, white space and the style of quotes and dashes. */
+export function createKeyTermPattern(keyTerm: string): RegExp {
+  const source = keyTerm
+    .trim()
+    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+    .replace(/[-‐‑–—−]/g, '[-‐‑–—−]')
+    .replace(/['‘’]/g, "['‘’]")
+    .replace(/["“”]/g, '["“”]')
+    .replace(/\s+/g, '\\s+');
+  return new RegExp(source, 'i');
+}
+
+/** Splits `text` so that each occurrence of a key term is a segment of its own. */
+export function splitByKeyTerms(text: string, keyTerms: string[]): TextSegment[] {
+  const sources = keyTerms
+    .filter((keyTerm) => keyTerm.trim() !== '')
+    .sort((a, b) => b.length - a.length)
+    // A term that starts with a letter or digit does not match inside another word.
+    .map((keyTerm) => (/^\w/.test(keyTerm) ? '\\b' : '') + createKeyTermPattern(keyTerm).source);
+  if (sources.length === 0) return [{ text, isKeyTerm: false }];
+  return text
+    .split(new RegExp(`(${sources.join('|')})`, 'i'))
+    .map((part, index) => ({ text: part, isKeyTerm: index % 2 === 1 }))
+    .filter((segment) => segment.text !== '');
+}
+
+/** The first block with the most key terms, preferring prose to figure text; -1 if there is none. */
+export function findKeyTermBlockIndex(blocks: PageBlock[], keyTerms: string[]): number {
+  const patterns = keyTerms.map(createKeyTermPattern);
+  const scores = blocks.map(({ type, text }) => {
+    const matchCount = patterns.filter((pattern) => pattern.test(text)).length;
+    return type === 'figureLabels' ? matchCount / 2 : matchCount;
+  });
+  const maxScore = Math.max(0, ...scores);
+  return maxScore === 0 ? -1 : scores.indexOf(maxScore);
+}
