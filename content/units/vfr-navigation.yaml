@@ -1,0 +1,12 @@
+title:
+  en: Navigation
+  es: Navegación
+topic: navigation
+courses:
+  private-airplane: 140
+  private-helicopter: 140
+lessons:
+  - pilotage-and-dead-reckoning
+  - vfr-flight-planning
+  - vfr-vor-navigation
+  - gps-diversion-and-lost-procedures
