@@ -1,0 +1,2 @@
+export { AIRCRAFT, findAircraft, type Aircraft, type AircraftCategory } from './catalogue';
+export { useHandbook } from './queries';
