@@ -1,0 +1,12 @@
+title:
+  en: Airspace
+  es: Espacio aéreo
+topic: airspace
+courses:
+  private-airplane: 40
+  private-helicopter: 40
+  drone: 50
+lessons:
+  - airspace-classes
+  - special-use-airspace
+  - flight-restrictions-and-other-areas
