@@ -1,0 +1,11 @@
+title:
+  en: Airspace rules
+  es: Reglas del espacio aéreo
+topic: airspace
+courses:
+  private-airplane: 45
+  private-helicopter: 45
+lessons:
+  - vfr-weather-minimums
+  - airspace-entry-and-equipment
+  - special-vfr-and-speed-limits
