@@ -1,0 +1,85 @@
+// Command server is the production entry point of the Runup API.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/gin-gonic/gin"
+	"github.com/jonboulle/clockwork"
+
+	"runup/server/internal/app"
+	"runup/server/internal/database"
+	"runup/server/internal/httpapi"
+	"runup/server/internal/mail"
+)
+
+var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE]")
+
+type serveConfig struct {
+	Addr     string     `env:"ADDR" envDefault:":8080"`
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	App      app.Config
+	SMTP     mail.SMTPConfig
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runCommand(ctx, os.Args[1:])
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(ctx context.Context, args []string) error {
+	storage, err := env.ParseAs[app.StorageConfig]()
+	switch {
+	case err != nil:
+		return err
+	case len(args) == 0, len(args) == 1 && args[0] == "serve":
+		return serveAPI(ctx)
+	case len(args) == 2 && args[0] == "backup":
+		return database.Backup(ctx, storage.DatabasePath(), args[1])
+	case len(args) == 2 && args[0] == "restore":
+		return database.Restore(ctx, args[1], storage.DatabasePath())
+	default:
+		return errUsage
+	}
+}
+
+func serveAPI(ctx context.Context) (err error) {
+	config, err := env.ParseAs[serveConfig]()
+	if err != nil {
+		return err
+	}
+	gin.SetMode(gin.ReleaseMode)
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
+	server, err := app.New(ctx, app.Options{
+		Config:       config.App,
+		Clock:        clockwork.NewRealClock(),
+		Logger:       logger,
+		Mailer:       mail.NewSMTPMailer(config.SMTP),
+		GoogleClient: http.DefaultClient,
+	}, features...)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, server.Close()) }()
+
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", config.Addr)
+	if err != nil {
+		return err
+	}
+	logger.Info("listening", "addr", listener.Addr().String())
+	return httpapi.Serve(ctx, listener, server.Router)
+}

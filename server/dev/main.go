@@ -1,0 +1,112 @@
+// Command dev runs the production router with stand-ins, seed data and test logins.
+package main
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"flag"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"os/signal"
+	"strings"
+	"syscall"
+	"time"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/gin-gonic/gin"
+	"github.com/jonboulle/clockwork"
+
+	"runup/server/internal/app"
+	"runup/server/internal/auth"
+	"runup/server/internal/httpapi"
+	"runup/server/internal/jobs"
+)
+
+type settings struct {
+	addr, contentDir, dataDir, redisAddr string
+	isInMemory                           bool
+}
+
+func main() {
+	s := settings{redisAddr: os.Getenv("REDIS_ADDR")}
+	flag.StringVar(&s.addr, "addr", ":8080", "listen address; the default lets a phone on the same network connect")
+	flag.StringVar(&s.contentDir, "content-dir", "../generated/server", "directory of the compiled content")
+	flag.StringVar(&s.dataDir, "data-dir", "var/dev", "directory of the database and uploads")
+	flag.BoolVar(&s.isInMemory, "in-memory", false, "start from the seed data and keep nothing after exit")
+	flag.Parse()
+
+	gin.SetMode(gin.ReleaseMode)
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runServer(ctx, s)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context, s settings) (err error) {
+	if s.isInMemory {
+		// Each connection to SQLite's :memory: is a separate database, so the pools need a file.
+		if s.dataDir, err = os.MkdirTemp("", "runup-dev-"); err != nil {
+			return err
+		}
+		defer func() { err = errors.Join(err, os.RemoveAll(s.dataDir)) }()
+	}
+	if s.redisAddr == "" {
+		redis, err := miniredis.Run()
+		if err != nil {
+			return fmt.Errorf("start miniredis: %w", err)
+		}
+		defer redis.Close()
+		s.redisAddr = redis.Addr()
+	}
+
+	mailer := newConsoleMailer(os.Stdout)
+	server, err := app.New(ctx, app.Options{
+		Config:       newConfig(s),
+		Clock:        clockwork.NewRealClock(),
+		Logger:       slog.Default(),
+		Mailer:       mailer,
+		GoogleClient: http.DefaultClient,
+	}, listRegistrations()...)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, server.Close()) }()
+	if err := seedDatabase(ctx, server.Deps, features); err != nil {
+		return fmt.Errorf("seed database in %s: %w", s.dataDir, err)
+	}
+
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", s.addr)
+	if err != nil {
+		return err
+	}
+	slog.Info("listening", "addr", listener.Addr().String(), "testLogins", "*"+testEmailSuffix, "code", testCode)
+	return httpapi.Serve(ctx, listener, newHandler(server.Deps, mailer))
+}
+
+func newConfig(s settings) app.Config {
+	return app.Config{
+		StorageConfig:       app.StorageConfig{DataDir: s.dataDir},
+		ContentDir:          s.contentDir,
+		RateLimitMultiplier: 1000,
+		Auth: auth.Config{
+			Secret:          cmp.Or(os.Getenv("AUTH_SECRET"), "secret-for-local-development-only"),
+			GoogleClientIDs: strings.Split(os.Getenv("GOOGLE_CLIENT_IDS"), ","),
+		},
+		Jobs: jobs.Config{RedisAddr: s.redisAddr, Concurrency: 2, PollInterval: 200 * time.Millisecond},
+	}
+}
+
+func listRegistrations() []app.Feature {
+	registrations := make([]app.Feature, len(features))
+	for index, feature := range features {
+		registrations[index] = feature.register
+	}
+	return registrations
+}

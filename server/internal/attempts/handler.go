@@ -1,0 +1,29 @@
+package attempts
+
+import (
+	"github.com/gin-gonic/gin"
+
+	"runup/server/internal/httpapi"
+)
+
+type handler struct {
+	service *Service
+	batch   httpapi.Batch
+}
+
+// RegisterRoutes adds POST /attempts.
+func RegisterRoutes(router gin.IRouter, service *Service, contract *httpapi.Contract) error {
+	schema, err := contract.Schema("Attempt")
+	if err != nil {
+		return err
+	}
+	batch := httpapi.Batch{ListField: "attempts", IDField: "id", MaxItemCount: 100, ItemSchema: schema}
+	RegisterHandlers(router, handler{service: service, batch: batch})
+	return nil
+}
+
+func (h handler) CreateAttempts(c *gin.Context) {
+	httpapi.ServeBatch(c, h.batch, func(attempts []Attempt) ([]error, error) {
+		return h.service.Store(c.Request.Context(), httpapi.UserID(c), attempts)
+	})
+}
