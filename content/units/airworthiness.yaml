@@ -1,0 +1,11 @@
+title:
+  en: Airworthiness
+  es: Aeronavegabilidad
+topic: regulations
+courses:
+  private-airplane: 80
+  private-helicopter: 80
+lessons:
+- aircraft-documents
+- inspections-and-maintenance
+- required-equipment

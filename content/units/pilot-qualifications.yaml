@@ -1,0 +1,11 @@
+title:
+  en: Pilot qualifications
+  es: Requisitos del piloto
+topic: regulations
+courses:
+  private-airplane: 70
+  private-helicopter: 70
+lessons:
+- certificates-and-privileges
+- medical-certificates
+- pilot-currency
