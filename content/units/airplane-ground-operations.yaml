@@ -1,0 +1,10 @@
+title:
+  en: Preflight and ground operations
+  es: Prevuelo y operaciones en tierra
+topic: maneuvers
+courses:
+  private-airplane: 170
+lessons:
+  - airplane-preflight-inspection
+  - airplane-start-and-taxi
+  - airplane-run-up-and-postflight
