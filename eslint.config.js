@@ -10,11 +10,16 @@ const NO_APP = { regex: '^@/app/', message: 'Only the entry points import src/ap
 const NO_FEATURES = { regex: '^@/features/', message: 'Shared layers import no feature.' };
 const NO_FEATURE_INTERNALS = {
   regex: '^@/features/[^/]+/',
-  message: "Import another feature through its index.ts, and a feature's own files by relative path.",
+  message:
+    "Import another feature through its index.ts, and a feature's own files by relative path.",
 };
 
 function restrictImports(files, patterns) {
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
 }
 
 module.exports = defineConfig([
@@ -28,7 +33,10 @@ module.exports = defineConfig([
       ...Object.assign({}, ...typescriptConfigs.strict.map((config) => config.rules)),
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-dynamic-delete': 'off',
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       // tsc resolves imports, and these rules would parse every dependency again.
       'import/named': 'off',
       'import/namespace': 'off',
@@ -46,7 +54,9 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'] },
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+    },
   },
   restrictImports(['index.tsx', 'scripts/**', 'content/**'], [NO_DEV]),
   restrictImports(['src/**'], [NO_DEV, NO_APP, NO_FEATURES]),

@@ -25,7 +25,10 @@ const sharedConfig = {
     '\\.css$': '<rootDir>/src/testing/empty-module.ts',
   },
   transform: {
-    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }],
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+    ],
     '\\.data$': '<rootDir>/src/testing/data-asset-transformer.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],

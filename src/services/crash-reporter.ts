@@ -8,7 +8,13 @@ export interface CrashReporter {
 
 /** Without `dsn` nothing is sent. Sentry drops reports silently when it is unreachable. */
 export function createSentryReporter(dsn: string | undefined): CrashReporter {
-  if (dsn) Sentry.init({ dsn, sendDefaultPii: false, beforeSend: redactReport, beforeBreadcrumb: redactReport });
+  if (dsn)
+    Sentry.init({
+      dsn,
+      sendDefaultPii: false,
+      beforeSend: redactReport,
+      beforeBreadcrumb: redactReport,
+    });
   return {
     reportError(error) {
       Sentry.captureException(error);

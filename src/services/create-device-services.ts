@@ -18,7 +18,9 @@ import { deviceSpeechRecognition } from './speech-recognition';
 import { deviceStorage } from './storage';
 import { deviceStoreReview } from './store-review';
 
-export function createDeviceServices(entryServices: Pick<Services, 'apiUrl' | 'PdfViewer'>): Services {
+export function createDeviceServices(
+  entryServices: Pick<Services, 'apiUrl' | 'PdfViewer'>,
+): Services {
   return {
     ...entryServices,
     fetch: (input, init) => fetch(input, init),

@@ -7,7 +7,10 @@ export interface GoogleSignIn {
 }
 
 /** Returns `undefined` when the client ID that this platform needs is not configured. */
-export function createGoogleSignIn(clientIds: { webClientId?: string; iosClientId?: string }): GoogleSignIn | undefined {
+export function createGoogleSignIn(clientIds: {
+  webClientId?: string;
+  iosClientId?: string;
+}): GoogleSignIn | undefined {
   const requiredClientId = Platform.OS === 'ios' ? clientIds.iosClientId : clientIds.webClientId;
   if (!requiredClientId) return undefined;
 

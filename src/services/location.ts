@@ -1,4 +1,9 @@
-import { Accuracy, getCurrentPositionAsync, getLastKnownPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 export interface LocationProvider {
   /** Asks for permission first. Rejects when the device cannot determine a position. */

@@ -10,7 +10,10 @@ export interface LocalNotification {
   body: string;
   /** The deep link that a tap opens. */
   url?: string;
-  trigger: { type: 'now' } | { type: 'date'; date: Date } | { type: 'daily'; hour: number; minute: number };
+  trigger:
+    | { type: 'now' }
+    | { type: 'date'; date: Date }
+    | { type: 'daily'; hour: number; minute: number };
 }
 
 export interface Notifications {
@@ -65,7 +68,12 @@ export const deviceNotifications: Notifications = {
   cancelAll: () => ExpoNotifications.cancelAllScheduledNotificationsAsync(),
   subscribeToTaps(onTap) {
     ExpoNotifications.setNotificationHandler({
-      handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
     });
 
     function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {

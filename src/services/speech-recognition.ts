@@ -39,7 +39,12 @@ export const deviceSpeechRecognition: SpeechRecognition = {
           resolve(transcript);
         }),
       ];
-      recognizer.start({ lang: 'en-US', interimResults: true, continuous: true, contextualStrings: vocabulary });
+      recognizer.start({
+        lang: 'en-US',
+        interimResults: true,
+        continuous: true,
+        contextualStrings: vocabulary,
+      });
     }),
   stop: () => recognizer.stop(),
 };

@@ -9,7 +9,13 @@ export interface Speech {
 export const deviceSpeech: Speech = {
   speak: (text, options) =>
     new Promise((resolve) => {
-      speak(text, { ...options, language: 'en-US', onDone: resolve, onStopped: resolve, onError: () => resolve() });
+      speak(text, {
+        ...options,
+        language: 'en-US',
+        onDone: resolve,
+        onStopped: resolve,
+        onError: () => resolve(),
+      });
     }),
   stop() {
     void stop();

@@ -5,7 +5,10 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 // Jest has no layout engine, and FlashList renders nothing until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

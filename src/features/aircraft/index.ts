@@ -1,2 +1,3 @@
 export { AIRCRAFT, findAircraft, type Aircraft, type AircraftCategory } from './catalogue';
 export { useHandbook } from './queries';
+export { type AircraftParamList, aircraftScreens } from './routes';

@@ -1,0 +1,2 @@
+export { createStoreBilling as createFakeBilling } from '@/services/billing';
+export const BillingPanel = (): null => null;

@@ -1,0 +1,3 @@
+import type { DocumentFiles } from '@/services/document-files';
+
+export const browserDocumentFiles: DocumentFiles = {};

@@ -1,0 +1,2 @@
+export { type ApproachesParamList, approachesScreens } from './routes';
+export const ApproachesView = (): null => null;

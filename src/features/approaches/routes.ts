@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/utils/navigation-types';
+
+export type ApproachesParamList = { Approaches: undefined };
+
+export const approachesScreens: ScreenMap<ApproachesParamList> = {};

@@ -1,0 +1,1 @@
+export { type BotParamList, botScreens } from './routes';

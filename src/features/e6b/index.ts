@@ -1,0 +1,2 @@
+export { type E6bParamList, e6bScreens } from './routes';
+export const E6bButton = (): null => null;

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/utils/navigation-types';
+
+export type E6bParamList = { E6b: undefined };
+
+export const e6bScreens: ScreenMap<E6bParamList> = {};

@@ -1,0 +1,1 @@
+export { type GameParamList, gameScreens } from './routes';

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/utils/navigation-types';
+
+export type GameParamList = { RegulationsGame: undefined };
+
+export const gameScreens: ScreenMap<GameParamList> = {};

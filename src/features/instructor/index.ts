@@ -1,0 +1,2 @@
+export { type InstructorParamList, instructorScreens } from './routes';
+export const HomeworkCard = (): null => null;

@@ -1,0 +1,1 @@
+export { type LibraryParamList, libraryScreens } from './routes';

@@ -1,0 +1,1 @@
+export { type LogbookParamList, logbookScreens } from './routes';

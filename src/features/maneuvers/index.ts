@@ -1,0 +1,1 @@
+export { type ManeuversParamList, maneuversScreens } from './routes';

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/utils/navigation-types';
+
+export type ManeuversParamList = { Maneuvers: undefined; SpinAwareness: undefined };
+
+export const maneuversScreens: ScreenMap<ManeuversParamList> = {};

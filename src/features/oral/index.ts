@@ -1,0 +1,1 @@
+export { type OralParamList, oralScreens } from './routes';

@@ -1,0 +1,2 @@
+export { type PathParamList, pathScreens } from './routes';
+export const PathScreen = (_props: { cards?: React.ReactElement }): null => null;

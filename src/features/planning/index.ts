@@ -1,0 +1,2 @@
+export { type PlanningParamList, planningScreens } from './routes';
+export const FlyScreen = (_props: { approaches: React.ReactElement }): null => null;

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/utils/navigation-types';
+
+export type PlanningParamList = { PersonalMinimums: undefined };
+
+export const planningScreens: ScreenMap<PlanningParamList> = {};

@@ -1,0 +1,3 @@
+export { type PracticeParamList, practiceScreens } from './routes';
+export const PracticeScreen = (): null => null;
+export const ReviewDueCard = (): null => null;

@@ -1,0 +1,3 @@
+export { type ProParamList, proScreens } from './routes';
+export const ProMonitor = (): null => null;
+export { useProAccess } from './use-pro-access';

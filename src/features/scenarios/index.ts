@@ -1,0 +1,1 @@
+export { type ScenariosParamList, scenariosScreens } from './routes';

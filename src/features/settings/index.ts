@@ -1,0 +1,3 @@
+export { type SettingsParamList, settingsScreens } from './routes';
+export const ReminderScheduler = (): null => null;
+export const SyncProblemCard = (): null => null;

@@ -1,0 +1,2 @@
+export { type UploadsParamList, uploadsScreens } from './routes';
+export const OwnChecklistsSection = (): null => null;

@@ -1,0 +1,1 @@
+export { type WeatherParamList, weatherScreens } from './routes';
