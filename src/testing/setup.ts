@@ -1,8 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// The first test of a file also compiles the screens that it opens.
+configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock(
@@ -17,3 +20,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// expo-linking reads the URL scheme from a manifest that exists only in a built app.
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `runup://${path}` }));

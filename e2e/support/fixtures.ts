@@ -1,0 +1,26 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { AppDriver } from './app-driver';
+
+interface Fixtures {
+  app: AppDriver;
+  /** A second phone, with its own storage. */
+  secondApp: AppDriver;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  async app({ page }, runTest) {
+    const app = new AppDriver(page);
+    await runTest(app);
+    expect(app.pageErrors).toEqual([]);
+  },
+  async secondApp({ browser }, runTest) {
+    const context = await browser.newContext();
+    const app = new AppDriver(await context.newPage());
+    await runTest(app);
+    await context.close();
+    expect(app.pageErrors).toEqual([]);
+  },
+});
+
+export { expect };

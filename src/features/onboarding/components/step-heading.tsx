@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Mascot } from '@/components/mascot';
+import { Text } from '@/components/text';
+
+import type { OnboardingStep } from '../onboarding-steps';
+
+interface Heading {
+  title: string;
+  subtitle: string;
+  pose: ComponentProps<typeof Mascot>['pose'];
+  /** A step with a keyboard or a long list gives the mascot less room. */
+  isCompact?: boolean;
+}
+
+const HEADINGS: Record<OnboardingStep, Heading> = {
+  displayName: { title: 'Welcome aboard!', subtitle: 'What should other pilots call you?', pose: 'wave', isCompact: true },
+  role: { title: 'Which seat is yours?', subtitle: 'You can change this in Settings.', pose: 'thinking' },
+  certificate: { title: 'What are you working toward?', subtitle: 'Switch courses any time.', pose: 'reading', isCompact: true },
+  category: { title: 'What do you fly?', subtitle: 'You only get questions for your category.', pose: 'thinking' },
+  language: { title: 'Pick a study language', subtitle: 'Timed tests and radio calls stay in English.', pose: 'reading' },
+  homeAirport: { title: 'Where is your home airport?', subtitle: 'It sets your weather, approaches and state ranking.', pose: 'thinking', isCompact: true },
+  startingPoint: { title: 'Ready for takeoff', subtitle: 'Where would you like to start?', pose: 'celebrate' },
+};
+
+export function StepHeading({ step }: { step: OnboardingStep }): ReactElement {
+  const { title, subtitle, pose, isCompact } = HEADINGS[step];
+  return (
+    <View className="items-center gap-1 pb-2">
+      <Mascot pose={pose} size={isCompact ? 110 : 180} halo />
+      <Text role="heading" variant="title" className="pt-2 text-center">{title}</Text>
+      <Text tone="muted" className="text-center">{subtitle}</Text>
+    </View>
+  );
+}

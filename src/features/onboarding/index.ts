@@ -1,0 +1,2 @@
+export { FirstSyncScreen } from './screens/first-sync-screen';
+export { OnboardingScreen } from './screens/onboarding-screen';

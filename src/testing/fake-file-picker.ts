@@ -1,0 +1,3 @@
+export function createFakeFilePicker() {
+  return { pickDocument: jest.fn(), readText: jest.fn() };
+}
