@@ -4,10 +4,16 @@ import { type PlaywrightTestConfig, defineConfig } from '@playwright/test';
 
 import { API_URL, APP_URL, USES_RUNNING_SERVERS } from './e2e/support/urls';
 
-const chromiumPath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 const webServer: PlaywrightTestConfig['webServer'] = [
-  { command: `go -C server run ./dev -in-memory -addr ${new URL(API_URL).host}`, url: `${API_URL}/health`, timeout: 600_000, stderr: 'ignore' },
+  {
+    command: `go -C server run ./dev -in-memory -addr ${new URL(API_URL).host}`,
+    url: `${API_URL}/health`,
+    timeout: 600_000,
+    stderr: 'ignore',
+  },
   { command: `tsx e2e/support/serve-preview.ts`, url: APP_URL },
 ];
 
@@ -34,6 +40,10 @@ export default defineConfig({
     { name: 'benchmarks', testMatch: '*.bench.ts', timeout: 300_000 },
     { name: 'screenshots-light', testMatch: '*.screenshots.ts' },
     { name: 'screenshots-dark', testMatch: '*.screenshots.ts', use: { colorScheme: 'dark' } },
-    { name: 'screenshots-small', testMatch: '*.screenshots.ts', use: { viewport: { width: 360, height: 640 } } },
+    {
+      name: 'screenshots-small',
+      testMatch: '*.screenshots.ts',
+      use: { viewport: { width: 360, height: 640 } },
+    },
   ],
 });

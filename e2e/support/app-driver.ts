@@ -40,10 +40,14 @@ export class AppDriver {
 
   /** Airplane mode; it lasts across a relaunch. The first launch must have synced already. */
   async setOffline(isOffline: boolean) {
-    if (isOffline) await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+    if (isOffline)
+      await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
     else await this.page.unroute(`${API_URL}/**`);
     await this.setSetting('offline', isOffline ? 'true' : 'false');
-    await this.page.evaluate((eventName) => dispatchEvent(new Event(eventName)), isOffline ? 'offline' : 'online');
+    await this.page.evaluate(
+      (eventName) => dispatchEvent(new Event(eventName)),
+      isOffline ? 'offline' : 'online',
+    );
   }
 
   getButton(name: string | RegExp) {
@@ -61,7 +65,9 @@ export class AppDriver {
 
   async capture(name: string) {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
-    await this.page.screenshot({ path: `output/screenshots/${test.info().project.name}/${name}.png` });
+    await this.page.screenshot({
+      path: `output/screenshots/${test.info().project.name}/${name}.png`,
+    });
   }
 
   /** Prints the time from a tap on `target` to the frame that shows `expectedText`. */
@@ -77,7 +83,9 @@ export class AppDriver {
   private async setStorageItem(key: string, value: string) {
     // A new page has no origin, and so no localStorage, until it loads a document.
     if (this.page.url() === 'about:blank') {
-      await this.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+      await this.page.route('**/blank', (route) =>
+        route.fulfill({ contentType: 'text/html', body: '' }),
+      );
       await this.page.goto('/blank');
     }
     await this.page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value });

@@ -10,7 +10,10 @@ const TEST_CODE = '000000';
 export async function callApi(method: string, path: string, body?: unknown, token?: string) {
   const response = await fetch(API_URL + path, {
     method,
-    headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
     body: JSON.stringify(body),
   });
   const text = await response.text();
@@ -35,7 +38,10 @@ export class TestAccount {
   static async create({ email, profile, tier }: AccountOptions = {}) {
     const address = email ?? `${randomUUID()}@runup.test`;
     await callApi('POST', '/auth/code', { email: address });
-    const account = new TestAccount(address, await callApi('POST', '/auth/verify', { email: address, code: TEST_CODE }));
+    const account = new TestAccount(
+      address,
+      await callApi('POST', '/auth/verify', { email: address, code: TEST_CODE }),
+    );
     if (!email) await account.saveRecords('profile', { me: createProfile(profile) });
     if (tier) await account.call('POST', '/dev/entitlement', { tier });
     return account;
@@ -46,7 +52,13 @@ export class TestAccount {
   }
 
   async saveRecords(collection: string, fieldsById: Record<string, object>) {
-    const edits = Object.entries(fieldsById).map(([id, fields]) => ({ editId: randomUUID(), collection, id, fields, baseSequence: 0 }));
+    const edits = Object.entries(fieldsById).map(([id, fields]) => ({
+      editId: randomUUID(),
+      collection,
+      id,
+      fields,
+      baseSequence: 0,
+    }));
     await this.uploadItems('/records', 'edits', edits);
   }
 
@@ -61,7 +73,9 @@ export class TestAccount {
 
   private async uploadItems(path: string, field: string, items: object[]) {
     for (let offset = 0; offset < items.length; offset += 100) {
-      const { results } = await this.call('POST', path, { [field]: items.slice(offset, offset + 100) });
+      const { results } = await this.call('POST', path, {
+        [field]: items.slice(offset, offset + 100),
+      });
       const rejection = results.find((result) => result.status !== 'accepted');
       if (rejection) throw new Error(`POST ${path}: ${rejection.message}`);
     }

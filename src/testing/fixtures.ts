@@ -18,7 +18,9 @@ export function createProfile(overrides: Partial<Schemas['Profile']> = {}): Sche
 }
 
 /** A finished lesson with no answers, at noon UTC on its `localDate`. */
-export function createAttempt(overrides: Partial<Schemas['SyncedAttempt']> = {}): Schemas['SyncedAttempt'] {
+export function createAttempt(
+  overrides: Partial<Schemas['SyncedAttempt']> = {},
+): Schemas['SyncedAttempt'] {
   const localDate = overrides.localDate ?? '2027-01-11';
   return {
     id: randomUUID(),

@@ -38,7 +38,13 @@ export async function renderApp(options: RenderOptions = {}) {
   };
   await account.records.putConfirmed(
     Object.entries(collections).flatMap(([collection, fieldsById]) =>
-      Object.entries(fieldsById).map(([id, fields]) => ({ collection, id, fields, deleted: false, sequence: 1 })),
+      Object.entries(fieldsById).map(([id, fields]) => ({
+        collection,
+        id,
+        fields,
+        deleted: false,
+        sequence: 1,
+      })),
     ),
   );
   await account.history.put(options.attempts ?? [], 'server');

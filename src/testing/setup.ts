@@ -22,4 +22,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // expo-linking reads the URL scheme from a manifest that exists only in a built app.
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `runup://${path}` }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `runup://${path}`,
+}));

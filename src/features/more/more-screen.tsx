@@ -17,7 +17,14 @@ export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement 
   const { role } = useProfile();
 
   function renderRow({ route, ...rowProps }: MenuItem, variant: 'card' | 'plain'): ReactElement {
-    return <ListRow key={route} {...rowProps} variant={variant} onPress={() => navigation.navigate(route)} />;
+    return (
+      <ListRow
+        key={route}
+        {...rowProps}
+        variant={variant}
+        onPress={() => navigation.navigate(route)}
+      />
+    );
   }
 
   return (
@@ -27,7 +34,12 @@ export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement 
       <SectionLabel title="Tools" />
       <TileGrid>
         {FEATURED_ITEMS.map(({ route, subtitle, ...tileProps }) => (
-          <Tile key={route} {...tileProps} caption={subtitle} onPress={() => navigation.navigate(route)} />
+          <Tile
+            key={route}
+            {...tileProps}
+            caption={subtitle}
+            onPress={() => navigation.navigate(route)}
+          />
         ))}
       </TileGrid>
       {MENU_SECTIONS.map(({ title, items }) => (

@@ -14,14 +14,24 @@ export interface OnboardingValues {
 
 export type OnboardingStep = Exclude<keyof OnboardingValues, 'state'>;
 
-const ALL_STEPS: OnboardingStep[] = ['displayName', 'role', 'certificate', 'category', 'language', 'homeAirport', 'startingPoint'];
+const ALL_STEPS: OnboardingStep[] = [
+  'displayName',
+  'role',
+  'certificate',
+  'category',
+  'language',
+  'homeAirport',
+  'startingPoint',
+];
 
 export function listCertificates(courses: CourseSummary[]): Certificate[] {
   return [...new Set(courses.map((course) => course.certificate))];
 }
 
 export function listCategories(courses: CourseSummary[], certificate: Certificate): Category[] {
-  return courses.filter((course) => course.certificate === certificate).map((course) => course.category);
+  return courses
+    .filter((course) => course.certificate === certificate)
+    .map((course) => course.category);
 }
 
 /** The category is not asked for a certificate that has only one. */
@@ -31,7 +41,10 @@ export function listSteps(courses: CourseSummary[], certificate: Certificate): O
 }
 
 /** The course with the chosen category, or the certificate's first course when it has no such one. */
-export function selectCourse(courses: CourseSummary[], { certificate, category }: Pick<OnboardingValues, 'certificate' | 'category'>): CourseSummary {
+export function selectCourse(
+  courses: CourseSummary[],
+  { certificate, category }: Pick<OnboardingValues, 'certificate' | 'category'>,
+): CourseSummary {
   const candidates = courses.filter((course) => course.certificate === certificate);
   const course = candidates.find((candidate) => candidate.category === category) ?? candidates[0];
   if (!course) throw new Error(`selectCourse: certificate ${certificate} has no course`);

@@ -9,10 +9,22 @@ interface Option {
 
 export const CERTIFICATE_OPTIONS: Record<Certificate, Option> = {
   private: { title: 'Private pilot', subtitle: 'Your first certificate', icon: 'small-airplane' },
-  instrument: { title: 'Instrument rating', subtitle: 'Fly in the clouds', icon: 'cloud-with-rain' },
+  instrument: {
+    title: 'Instrument rating',
+    subtitle: 'Fly in the clouds',
+    icon: 'cloud-with-rain',
+  },
   commercial: { title: 'Commercial pilot', subtitle: 'Get paid to fly', icon: 'briefcase' },
-  multiengine: { title: 'Multiengine rating', subtitle: 'Handle a twin', icon: 'airplane-departure' },
-  instructor: { title: 'Flight instructor', subtitle: 'Teach others to fly', icon: 'graduation-cap' },
+  multiengine: {
+    title: 'Multiengine rating',
+    subtitle: 'Handle a twin',
+    icon: 'airplane-departure',
+  },
+  instructor: {
+    title: 'Flight instructor',
+    subtitle: 'Teach others to fly',
+    icon: 'graduation-cap',
+  },
   atp: { title: 'Airline transport pilot', subtitle: 'The airline certificate', icon: 'airplane' },
   drone: { title: 'Remote pilot', subtitle: 'Small drones under Part 107', icon: 'joystick' },
 };

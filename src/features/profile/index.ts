@@ -1,4 +1,10 @@
 export { CATEGORY_OPTIONS, CERTIFICATE_OPTIONS } from './course-options';
 export { AirportPicker } from './components/airport-picker';
 export { CourseSheet } from './components/course-sheet';
-export { type Profile, useHasProfile, useProfile, useTimeZoneUpdate, useUpdateProfile } from './use-profile';
+export {
+  type Profile,
+  useHasProfile,
+  useProfile,
+  useTimeZoneUpdate,
+  useUpdateProfile,
+} from './use-profile';

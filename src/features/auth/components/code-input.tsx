@@ -29,7 +29,9 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactEl
             digitIndex === code.length ? 'border-primary' : restingBorder,
           )}
         >
-          <Text variant="title" tabular>{code[digitIndex]}</Text>
+          <Text variant="title" tabular>
+            {code[digitIndex]}
+          </Text>
         </View>
       ))}
       <TextInput

@@ -55,16 +55,30 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   return (
     <Screen
       onBack={onBack}
-      footer={<Button label="Sign in" disabled={code.length < CODE_LENGTH} loading={verification.isPending} onPress={() => verification.mutate(code)} />}
+      footer={
+        <Button
+          label="Sign in"
+          disabled={code.length < CODE_LENGTH}
+          loading={verification.isPending}
+          onPress={() => verification.mutate(code)}
+        />
+      }
     >
       <View className="items-center gap-1 pb-2">
         <Mascot pose="reading" size={110} />
-        <Text role="heading" variant="title" className="text-center">Check your email</Text>
+        <Text role="heading" variant="title" className="text-center">
+          Check your email
+        </Text>
         <Text tone="muted" className="text-center">
-          Enter the code that we sent to <Text variant="strong">{email}</Text>. It works for 10 minutes.
+          Enter the code that we sent to <Text variant="strong">{email}</Text>. It works for 10
+          minutes.
         </Text>
       </View>
-      <CodeInput code={code} hasError={hasStatus(verification.error, 400) && code === ''} onChange={changeCode} />
+      <CodeInput
+        code={code}
+        hasError={hasStatus(verification.error, 400) && code === ''}
+        onChange={changeCode}
+      />
       <RequestError error={verification.error} onRetry={() => verification.mutate(code)} />
       <RequestError error={resend.error} onRetry={() => resend.mutate()} />
       {resendDelaySec > 0 ? (
@@ -72,7 +86,13 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
           You can ask for a new code in {formatClockDuration(resendDelaySec)}
         </Text>
       ) : (
-        <Button label="Send a new code" variant="ghost" size="small" loading={resend.isPending} onPress={() => resend.mutate()} />
+        <Button
+          label="Send a new code"
+          variant="ghost"
+          size="small"
+          loading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
       )}
     </Screen>
   );

@@ -30,7 +30,10 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, footer, onCodeSent }: EmailStepProps): ReactElement {
   const { hasExpired } = useSession();
   const { requestCode, signInWithGoogle } = useSignIn();
-  const codeRequest = useMutation({ mutationFn: requestCode, onSuccess: (_result, email) => onCodeSent(email) });
+  const codeRequest = useMutation({
+    mutationFn: requestCode,
+    onSuccess: (_result, email) => onCodeSent(email),
+  });
   const form = useAppForm({
     defaultValues: { email: initialEmail },
     validators: { onChange: emailFormSchema },
@@ -45,11 +48,21 @@ export function EmailStep({ initialEmail, footer, onCodeSent }: EmailStepProps):
         <Logo />
         <Mascot pose="wave" size={190} halo />
         <View className="gap-1 pb-2">
-          <Text role="heading" variant="title" className="text-center">From first lesson to checkride</Text>
-          <Text tone="muted" className="text-center">A few minutes a day, built on FAA material.</Text>
+          <Text role="heading" variant="title" className="text-center">
+            From first lesson to checkride
+          </Text>
+          <Text tone="muted" className="text-center">
+            A few minutes a day, built on FAA material.
+          </Text>
         </View>
       </FadeInSection>
-      {hasExpired && <Notice tone="primary" title="Please sign in again" message="Your work is safe on this phone and syncs once you are back in." />}
+      {hasExpired && (
+        <Notice
+          tone="primary"
+          title="Please sign in again"
+          message="Your work is safe on this phone and syncs once you are back in."
+        />
+      )}
       <FadeInSection index={1}>
         <Card className="gap-3">
           {signInWithGoogle && <GoogleButton onSignIn={signInWithGoogle} />}
@@ -76,7 +89,9 @@ export function EmailStep({ initialEmail, footer, onCodeSent }: EmailStepProps):
         </Card>
       </FadeInSection>
       {footer}
-      <Text variant="small" tone="muted" className="text-center">For training only. Never for navigation.</Text>
+      <Text variant="small" tone="muted" className="text-center">
+        For training only. Never for navigation.
+      </Text>
     </Screen>
   );
 }

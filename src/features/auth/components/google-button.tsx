@@ -11,11 +11,18 @@ export function GoogleButton({ onSignIn }: { onSignIn(): Promise<void> }): React
   const signIn = useMutation({ mutationFn: onSignIn });
   return (
     <>
-      <Button label="Continue with Google" variant="outline" loading={signIn.isPending} onPress={() => signIn.mutate()} />
+      <Button
+        label="Continue with Google"
+        variant="outline"
+        loading={signIn.isPending}
+        onPress={() => signIn.mutate()}
+      />
       <RequestError error={signIn.error} onRetry={() => signIn.mutate()} />
       <View className="flex-row items-center gap-3">
         <View className="h-0.5 flex-1 bg-border" />
-        <Text variant="label" tone="muted">or</Text>
+        <Text variant="label" tone="muted">
+          or
+        </Text>
         <View className="h-0.5 flex-1 bg-border" />
       </View>
     </>

@@ -11,6 +11,7 @@ interface RequestErrorProps {
 /** Offers Retry only where the same request can succeed. */
 export function RequestError({ error, onRetry }: RequestErrorProps): ReactElement | null {
   if (!error) return null;
-  const retryAction = error instanceof ConnectionError ? { label: 'Retry', onPress: onRetry } : undefined;
+  const retryAction =
+    error instanceof ConnectionError ? { label: 'Retry', onPress: onRetry } : undefined;
   return <Notice tone="danger" message={getErrorMessage(error)} action={retryAction} />;
 }

@@ -5,7 +5,9 @@ import { CodeStep } from '../components/code-step';
 import { EmailStep } from '../components/email-step';
 
 export function SignInScreen({ footer }: { footer?: ReactElement }): ReactElement {
-  const [queryClient] = useState(() => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } } }));
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } } }),
+  );
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 

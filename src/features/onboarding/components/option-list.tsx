@@ -16,11 +16,19 @@ interface OptionListProps<Value> {
   field: { state: { value: Value }; handleChange(value: NoInfer<Value>): void };
 }
 
-export function OptionList<Value extends string>({ options, field }: OptionListProps<Value>): ReactElement {
+export function OptionList<Value extends string>({
+  options,
+  field,
+}: OptionListProps<Value>): ReactElement {
   return (
     <View role="radiogroup" className="gap-2">
       {options.map(({ value, ...cardProps }) => (
-        <OptionCard key={value} {...cardProps} selected={value === field.state.value} onPress={() => field.handleChange(value)} />
+        <OptionCard
+          key={value}
+          {...cardProps}
+          selected={value === field.state.value}
+          onPress={() => field.handleChange(value)}
+        />
       ))}
     </View>
   );

@@ -15,13 +15,44 @@ interface Heading {
 }
 
 const HEADINGS: Record<OnboardingStep, Heading> = {
-  displayName: { title: 'Welcome aboard!', subtitle: 'What should other pilots call you?', pose: 'wave', isCompact: true },
-  role: { title: 'Which seat is yours?', subtitle: 'You can change this in Settings.', pose: 'thinking' },
-  certificate: { title: 'What are you working toward?', subtitle: 'Switch courses any time.', pose: 'reading', isCompact: true },
-  category: { title: 'What do you fly?', subtitle: 'You only get questions for your category.', pose: 'thinking' },
-  language: { title: 'Pick a study language', subtitle: 'Timed tests and radio calls stay in English.', pose: 'reading' },
-  homeAirport: { title: 'Where is your home airport?', subtitle: 'It sets your weather, approaches and state ranking.', pose: 'thinking', isCompact: true },
-  startingPoint: { title: 'Ready for takeoff', subtitle: 'Where would you like to start?', pose: 'celebrate' },
+  displayName: {
+    title: 'Welcome aboard!',
+    subtitle: 'What should other pilots call you?',
+    pose: 'wave',
+    isCompact: true,
+  },
+  role: {
+    title: 'Which seat is yours?',
+    subtitle: 'You can change this in Settings.',
+    pose: 'thinking',
+  },
+  certificate: {
+    title: 'What are you working toward?',
+    subtitle: 'Switch courses any time.',
+    pose: 'reading',
+    isCompact: true,
+  },
+  category: {
+    title: 'What do you fly?',
+    subtitle: 'You only get questions for your category.',
+    pose: 'thinking',
+  },
+  language: {
+    title: 'Pick a study language',
+    subtitle: 'Timed tests and radio calls stay in English.',
+    pose: 'reading',
+  },
+  homeAirport: {
+    title: 'Where is your home airport?',
+    subtitle: 'It sets your weather, approaches and state ranking.',
+    pose: 'thinking',
+    isCompact: true,
+  },
+  startingPoint: {
+    title: 'Ready for takeoff',
+    subtitle: 'Where would you like to start?',
+    pose: 'celebrate',
+  },
 };
 
 export function StepHeading({ step }: { step: OnboardingStep }): ReactElement {
@@ -29,8 +60,12 @@ export function StepHeading({ step }: { step: OnboardingStep }): ReactElement {
   return (
     <View className="items-center gap-1 pb-2">
       <Mascot pose={pose} size={isCompact ? 110 : 180} halo />
-      <Text role="heading" variant="title" className="pt-2 text-center">{title}</Text>
-      <Text tone="muted" className="text-center">{subtitle}</Text>
+      <Text role="heading" variant="title" className="pt-2 text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {subtitle}
+      </Text>
     </View>
   );
 }

@@ -13,15 +13,27 @@ function FirstSyncState(): ReactElement {
   const { error, isSyncing } = useSyncStatus();
   const isOnline = useIsOnline();
 
-  if (!isOnline) return <OfflineView message="Runup loads your account once. After that it works offline." />;
-  if (error && !isSyncing) return <ErrorView message={getErrorMessage(error)} onRetry={() => void sync.run()} />;
+  if (!isOnline)
+    return <OfflineView message="Runup loads your account once. After that it works offline." />;
+  if (error && !isSyncing)
+    return <ErrorView message={getErrorMessage(error)} onRetry={() => void sync.run()} />;
   return <LoadingView label="Loading your account" />;
 }
 
 export function FirstSyncScreen(): ReactElement {
   const { end } = useSession();
   return (
-    <Screen header="none" footer={<Button label="Use another account" variant="ghost" size="small" onPress={() => void end('signedOut')} />}>
+    <Screen
+      header="none"
+      footer={
+        <Button
+          label="Use another account"
+          variant="ghost"
+          size="small"
+          onPress={() => void end('signedOut')}
+        />
+      }
+    >
       <FirstSyncState />
     </Screen>
   );

@@ -16,7 +16,12 @@ import { useHardwareBack } from '@/utils/use-hardware-back';
 import { StepFields } from '../components/step-fields';
 import { StepHeading } from '../components/step-heading';
 import { onboardingFormOptions } from '../onboarding-form';
-import { type OnboardingValues, isStepComplete, listSteps, selectCourse } from '../onboarding-steps';
+import {
+  type OnboardingValues,
+  isStepComplete,
+  listSteps,
+  selectCourse,
+} from '../onboarding-steps';
 
 interface OnboardingScreenProps {
   onChoosePlacement(takesPlacement: boolean): void;
@@ -26,7 +31,10 @@ export function OnboardingScreen({ onChoosePlacement }: OnboardingScreenProps): 
   const { end: endSession } = useSession();
   const updateProfile = useUpdateProfile();
   const [stepIndex, setStepIndex] = useState(0);
-  const form = useAppForm({ ...onboardingFormOptions, onSubmit: ({ value }) => saveProfile(value) });
+  const form = useAppForm({
+    ...onboardingFormOptions,
+    onSubmit: ({ value }) => saveProfile(value),
+  });
   const values = useStore(form.store, (state) => state.values);
 
   const steps = listSteps(COURSES, values.certificate);
@@ -45,7 +53,9 @@ export function OnboardingScreen({ onChoosePlacement }: OnboardingScreenProps): 
       category: course.category,
       courseId: course.id,
       timeZone: getDeviceTimeZone(),
-    }).catch(() => showToast({ message: 'Could not save to this phone. Free up some storage.', tone: 'danger' }));
+    }).catch(() =>
+      showToast({ message: 'Could not save to this phone. Free up some storage.', tone: 'danger' }),
+    );
   }
 
   function completeStep(): void {
@@ -58,7 +68,13 @@ export function OnboardingScreen({ onChoosePlacement }: OnboardingScreenProps): 
     <Screen
       onBack={showPreviousStep ?? (() => void endSession('signedOut'))}
       headerCenter={<ProgressBar label="Setup progress" value={(stepIndex + 1) / steps.length} />}
-      footer={<Button label={isLastStep ? 'Start' : 'Continue'} disabled={!canContinue} onPress={completeStep} />}
+      footer={
+        <Button
+          label={isLastStep ? 'Start' : 'Continue'}
+          disabled={!canContinue}
+          onPress={completeStep}
+        />
+      }
     >
       <FadeInSection key={step} className="gap-3">
         <StepHeading step={step} />

@@ -33,7 +33,10 @@ export function AirportPicker({ selectedIdent, onSelect }: AirportPickerProps): 
   const { data: index, isError, refetch } = useAirportIndex();
   const [query, setQuery] = useState('');
   const searchText = useDeferredValue(query).trim();
-  const positionRequest = useMutation({ mutationFn: location.getPosition, onMutate: () => setQuery('') });
+  const positionRequest = useMutation({
+    mutationFn: location.getPosition,
+    onMutate: () => setQuery(''),
+  });
   const position = positionRequest.data === 'denied' ? undefined : positionRequest.data;
 
   const airports = useMemo((): ListedAirport[] => {
@@ -47,18 +50,28 @@ export function AirportPicker({ selectedIdent, onSelect }: AirportPickerProps): 
   function getNotice(): string | undefined {
     if (!index || airports.length > 0) return undefined;
     if (searchText) return `No US airport matches “${searchText}”. Try its identifier or city.`;
-    if (positionRequest.data === 'denied') return 'Location is off for Runup. Search for your airport instead.';
-    if (positionRequest.isError) return 'Your location could not be found. Search for your airport instead.';
+    if (positionRequest.data === 'denied')
+      return 'Location is off for Runup. Search for your airport instead.';
+    if (positionRequest.isError)
+      return 'Your location could not be found. Search for your airport instead.';
     return position && 'No US airport is near you. Search for one instead.';
   }
 
-  if (isError) return <ErrorView message="The airport list did not open." onRetry={() => void refetch()} />;
+  if (isError)
+    return <ErrorView message="The airport list did not open." onRetry={() => void refetch()} />;
   const notice = getNotice();
   return (
     <View className="gap-2">
       <SearchField label="Identifier, name or city" value={query} onChangeText={setQuery} />
       {!searchText && !position && (
-        <Button label="Use my location" icon={LocateFixed} variant="outline" size="small" loading={positionRequest.isPending} onPress={() => positionRequest.mutate()} />
+        <Button
+          label="Use my location"
+          icon={LocateFixed}
+          variant="outline"
+          size="small"
+          loading={positionRequest.isPending}
+          onPress={() => positionRequest.mutate()}
+        />
       )}
       {notice && <Notice tone="warning" message={notice} />}
       {!index && searchText !== '' && <LoadingView />}

@@ -12,10 +12,12 @@ import { COURSES } from '@/content/courses';
 import { CATEGORY_OPTIONS, CERTIFICATE_OPTIONS } from '../course-options';
 import { useProfile, useUpdateProfile } from '../use-profile';
 
-const CATEGORY_SEGMENTS = [...new Set(COURSES.map((course) => course.category))].map((category) => ({
-  value: category,
-  label: CATEGORY_OPTIONS[category].title,
-}));
+const CATEGORY_SEGMENTS = [...new Set(COURSES.map((course) => course.category))].map(
+  (category) => ({
+    value: category,
+    label: CATEGORY_OPTIONS[category].title,
+  }),
+);
 
 interface CourseSheetProps {
   visible: boolean;
@@ -30,7 +32,10 @@ export function CourseSheet({ visible, onClose }: CourseSheetProps): ReactElemen
   function switchCourse({ id, certificate, category }: CourseSummary): void {
     onClose();
     updateProfile({ courseId: id, certificate, category }).catch(() => {
-      showToast({ message: 'Could not switch course. Free up some storage and try again.', tone: 'danger' });
+      showToast({
+        message: 'Could not switch course. Free up some storage and try again.',
+        tone: 'danger',
+      });
     });
   }
 
@@ -38,12 +43,24 @@ export function CourseSheet({ visible, onClose }: CourseSheetProps): ReactElemen
     <Sheet visible={visible} title="Your course" onClose={onClose}>
       <View className="gap-2">
         {CATEGORY_SEGMENTS.length > 1 && (
-          <SegmentedControl label="Aircraft category" options={CATEGORY_SEGMENTS} value={shownCategory} onChange={setShownCategory} />
+          <SegmentedControl
+            label="Aircraft category"
+            options={CATEGORY_SEGMENTS}
+            value={shownCategory}
+            onChange={setShownCategory}
+          />
         )}
         {COURSES.filter((course) => course.category === shownCategory).map((course) => (
-          <OptionCard key={course.id} {...CERTIFICATE_OPTIONS[course.certificate]} selected={course.id === profile.courseId} onPress={() => switchCourse(course)} />
+          <OptionCard
+            key={course.id}
+            {...CERTIFICATE_OPTIONS[course.certificate]}
+            selected={course.id === profile.courseId}
+            onPress={() => switchCourse(course)}
+          />
         ))}
-        <Text variant="caption" tone="muted" className="pt-1 text-center">Each course keeps its own progress.</Text>
+        <Text variant="caption" tone="muted" className="pt-1 text-center">
+          Each course keeps its own progress.
+        </Text>
       </View>
     </Sheet>
   );
