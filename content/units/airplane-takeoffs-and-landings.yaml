@@ -1,0 +1,10 @@
+title:
+  en: Takeoffs and landings
+  es: Despegues y aterrizajes
+topic: maneuvers
+courses:
+  private-airplane: 180
+lessons:
+  - airplane-takeoffs
+  - airplane-normal-and-crosswind-landings
+  - airplane-special-landings-and-go-arounds
