@@ -296,6 +296,54 @@ components:
           type: string
           minLength: 6
           maxLength: 6
+    QuestionBookmark:
+      type: object
+      description: Fields of a record in the client-writable collection `questionBookmarks`. Its ID is the
+        question's.
+      required:
+        - createdAt
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+    TestReport:
+      type: object
+      description: Fields of a record in the client-writable collection `testReports`. Its ID is the course's.
+      required:
+        - acsCodes
+      properties:
+        acsCodes:
+          type: array
+          description: The codes that the student's FAA knowledge test report lists as missed.
+          maxItems: 125
+          items:
+            type: string
+            maxLength: 32
+    ProblemReport:
+      type: object
+      description: Fields of a record in the client-writable collection `problemReports`.
+      required:
+        - questionId
+        - reason
+        - comment
+        - createdAt
+      additionalProperties: false
+      properties:
+        questionId:
+          $ref: '#/components/schemas/Identifier'
+        reason:
+          type: string
+          enum:
+            - wrongAnswer
+            - unclear
+            - translation
+            - other
+        comment:
+          type: string
+          maxLength: 1000
+        createdAt:
+          type: string
+          format: date-time
     AttemptKind:
       type: string
       enum:

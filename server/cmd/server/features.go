@@ -2,7 +2,12 @@ package main
 
 import (
 	"runup/server/internal/app"
+	"runup/server/internal/practice"
+	"runup/server/internal/reports"
 )
 
 // features lists the packages that the server registers, in order.
-var features = []app.Feature{}
+var features = []app.Feature{
+	practice.Register,
+	reports.Register,
+}

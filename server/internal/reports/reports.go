@@ -1,0 +1,82 @@
+// Package reports receives the problems that students report on questions, and lists them for an
+// operator. A report is a synced record, so the app can write one offline.
+package reports
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"slices"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"runup/server/internal/app"
+	"runup/server/internal/database"
+	"runup/server/internal/records"
+)
+
+const (
+	collection        = "problemReports"
+	maxReportsPerUser = 2000
+)
+
+// Report is the schema ProblemReport with the ID of its author.
+type Report struct {
+	CreatedAt  time.Time `json:"createdAt"`
+	QuestionID string    `json:"questionId"`
+	Reason     string    `json:"reason"`
+	Comment    string    `json:"comment"`
+	UserID     string    `json:"userId"`
+}
+
+// Register makes the collection of reports writable by clients.
+func Register(_ context.Context, deps *app.Deps) error {
+	return deps.Records.RegisterCollection(records.Collection{Name: collection, SchemaName: "ProblemReport", MaxCount: maxReportsPerUser})
+}
+
+// List returns the reports of all users, newest first.
+func List(db *gorm.DB) ([]Report, error) {
+	var rows []records.Record
+	if err := db.Where("collection = ? AND NOT deleted", collection).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("list collection %s: %w", collection, err)
+	}
+	reports := make([]Report, len(rows))
+	for index, row := range rows {
+		if err := row.DecodeFields(&reports[index]); err != nil {
+			return nil, err
+		}
+		reports[index].UserID = row.UserID
+	}
+	slices.SortFunc(reports, func(first, second Report) int { return second.CreatedAt.Compare(first.CreatedAt) })
+	return reports, nil
+}
+
+// Print writes the reports in the database at databasePath to output, one JSON object per line.
+func Print(ctx context.Context, databasePath string, output io.Writer) (err error) {
+	// database.Open creates a missing file, which would hide a wrong path behind an empty list.
+	if _, err := os.Stat(databasePath); err != nil {
+		return fmt.Errorf("find database: %w", err)
+	}
+	db, err := database.Open(ctx, databasePath, clockwork.NewRealClock())
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, db.Close()) }()
+
+	reports, err := List(db.Read(ctx))
+	if err != nil {
+		return err
+	}
+	encoder := json.NewEncoder(output)
+	for _, report := range reports {
+		if err := encoder.Encode(report); err != nil {
+			return fmt.Errorf("write report on question %s: %w", report.QuestionID, err)
+		}
+	}
+	return nil
+}
