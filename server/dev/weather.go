@@ -1,0 +1,9 @@
+package main
+
+import (
+	"context"
+
+	"runup/server/internal/app"
+)
+
+var weatherFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
