@@ -1,0 +1,67 @@
+package database_test
+
+import (
+	"errors"
+	"os"
+	"path/filepath"
+	"testing"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/stretchr/testify/require"
+
+	"runup/server/internal/database"
+)
+
+func openDatabase(t *testing.T) *database.DB {
+	t.Helper()
+	db, err := database.Open(t.Context(), filepath.Join(t.TempDir(), "test.db"), clockwork.NewFakeClock())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, db.Close()) })
+	return db
+}
+
+func TestWriterPragmas(t *testing.T) {
+	db := openDatabase(t)
+	for pragma, expected := range map[string]string{"journal_mode": "wal", "foreign_keys": "1", "synchronous": "2", "busy_timeout": "10000"} {
+		var actual string
+		require.NoError(t, db.Write(t.Context(), func(tx *database.Tx) error { return tx.Raw("PRAGMA " + pragma).Scan(&actual).Error }))
+		require.Equal(t, expected, actual, pragma)
+	}
+}
+
+func TestReadHandleRefusesWrites(t *testing.T) {
+	require.Error(t, openDatabase(t).Read(t.Context()).Exec("DELETE FROM database_epoch").Error)
+}
+
+func TestRollbackDiscardsAfterCommitCallbacks(t *testing.T) {
+	expected := errors.New("transaction failed")
+
+	actual := openDatabase(t).Write(t.Context(), func(tx *database.Tx) error {
+		tx.AfterCommit(func() { t.Error("callback ran after rollback") })
+		return expected
+	})
+
+	require.ErrorIs(t, actual, expected)
+}
+
+func TestEveryUserIDColumnCascadesOnDelete(t *testing.T) {
+	var columns []string
+	require.NoError(t, openDatabase(t).Read(t.Context()).Raw(`
+		SELECT t.name || '.' || c.name FROM sqlite_schema t, pragma_table_info(t.name) c
+		WHERE t.type = 'table' AND c.name LIKE '%user_id' AND NOT EXISTS (
+			SELECT 1 FROM pragma_foreign_key_list(t.name) k WHERE k."from" = c.name AND k.on_delete = 'CASCADE')`).Scan(&columns).Error)
+
+	require.Empty(t, columns)
+}
+
+func TestRestoreKeepsDatabaseWhenBackupIsInvalid(t *testing.T) {
+	path, backupPath := filepath.Join(t.TempDir(), "test.db"), filepath.Join(t.TempDir(), "backup.db")
+	require.NoError(t, os.WriteFile(path, []byte("original"), 0o600))
+	require.NoError(t, os.WriteFile(backupPath, []byte("not a database"), 0o600))
+
+	require.Error(t, database.Restore(t.Context(), backupPath, path))
+
+	actual, err := os.ReadFile(path)
+	require.NoError(t, err)
+	require.Equal(t, "original", string(actual))
+}
