@@ -1,9 +1,0 @@
-package main
-
-import (
-	"context"
-
-	"runup/server/internal/app"
-)
-
-var reportsFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
