@@ -1,0 +1,14 @@
+title:
+  en: Decision making
+  es: Toma de decisiones
+topic: human-factors
+courses:
+  private-airplane: 210
+  private-helicopter: 210
+  instrument-airplane: 210
+  instrument-helicopter: 210
+  drone: 120
+lessons:
+- hazardous-attitudes
+- risk-management
+- resource-management
