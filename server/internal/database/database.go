@@ -9,6 +9,8 @@ import (
 	"os"
 	"path/filepath"
 	"runtime"
+	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/glebarez/sqlite"
@@ -33,17 +35,11 @@ const (
 type DB struct {
 	writerPool, readerPool *sql.DB
 	writer, reader         *gorm.DB
-}
 
-// Tx is a write transaction.
-type Tx struct {
-	*gorm.DB
-	afterCommit []func()
-}
-
-// AfterCommit defers a side effect until the transaction commits. A rollback discards it.
-func (tx *Tx) AfterCommit(callback func()) {
-	tx.afterCommit = append(tx.afterCommit, callback)
+	waitingWriteCount atomic.Int64
+	writeMutex        sync.Mutex
+	// group is the open transaction, if any. writeMutex guards it.
+	group *commitGroup
 }
 
 // Open creates the file at path if needed and applies pending migrations.
@@ -73,23 +69,6 @@ func Open(ctx context.Context, path string, clock clockwork.Clock) (*DB, error) 
 // goroutine for each one that can be cancelled.
 func (db *DB) Read(ctx context.Context) *gorm.DB {
 	return db.reader.WithContext(context.WithoutCancel(ctx))
-}
-
-// Write runs fn in a transaction, which commits if fn returns nil. There is one write connection,
-// so fn must not call Write or wait on the network.
-func (db *DB) Write(ctx context.Context, fn func(tx *Tx) error) error {
-	var tx Tx
-	err := db.writer.WithContext(context.WithoutCancel(ctx)).Transaction(func(handle *gorm.DB) error {
-		tx.DB = handle
-		return fn(&tx)
-	})
-	if err != nil {
-		return err
-	}
-	for _, callback := range tx.afterCommit {
-		callback()
-	}
-	return nil
 }
 
 // Epoch returns the identifier of this database's history. Restore changes it.

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"os"
 	"path/filepath"
+	"sync"
 	"testing"
 
 	"github.com/jonboulle/clockwork"
@@ -64,4 +65,29 @@ func TestRestoreKeepsDatabaseWhenBackupIsInvalid(t *testing.T) {
 	actual, err := os.ReadFile(path)
 	require.NoError(t, err)
 	require.Equal(t, "original", string(actual))
+}
+
+func TestConcurrentWritesFailIndependently(t *testing.T) {
+	db := openDatabase(t)
+	var writers sync.WaitGroup
+	for index := range 100 {
+		writers.Go(func() {
+			shouldFail := index%2 == 0
+			err := db.Write(t.Context(), func(tx *database.Tx) error {
+				err := tx.Exec("INSERT INTO database_epoch VALUES ('extra')").Error
+				if shouldFail {
+					return errors.New("transaction failed")
+				}
+				return err
+			})
+			if (err != nil) != shouldFail {
+				t.Errorf("write %d returned %v", index, err)
+			}
+		})
+	}
+	writers.Wait()
+
+	var rowCount int64
+	require.NoError(t, db.Read(t.Context()).Table("database_epoch").Where("value = 'extra'").Count(&rowCount).Error)
+	require.EqualValues(t, 50, rowCount)
 }
