@@ -1,9 +1,5 @@
 package main
 
-import (
-	"context"
+import "runup/server/internal/library"
 
-	"runup/server/internal/app"
-)
-
-var libraryFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
+var libraryFeature = feature{register: library.Register}

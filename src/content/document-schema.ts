@@ -37,10 +37,7 @@ export interface DocumentPage {
 
 export type LibraryDocument = Omit<DocumentEntry, 'textFile'>;
 
-export interface ContentsEntry {
-  locator: string;
-  heading?: string;
-}
+export type ContentsEntry = Pick<DocumentPage, 'locator' | 'endLocator' | 'heading'>;
 
 export interface LibraryNote {
   locator: string;

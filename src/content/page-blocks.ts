@@ -71,7 +71,7 @@ function isTitleLike({ text }: PageBlock): boolean {
     text.length <= MAX_HEADING_LENGTH &&
     endsLikeTitle &&
     /^(\d+(\.\d+)+ )?[A-Z][A-Za-z]/.test(text) &&
-    !/[,=]| [a-z]{5,}/.test(text)
+    !/[,=]| (?!(an?|and|as|at|by|for|from|in|of|on|or|the|to|with|vs\.?) )[a-z]/.test(text)
   );
 }
 

@@ -36,7 +36,7 @@ function buildBundledDocument(
   return {
     hasOfficialText,
     contents: hasOfficialText
-      ? pages.map(({ locator, heading }) => ({ locator, heading }))
+      ? pages.map(({ locator, endLocator, heading }) => ({ locator, endLocator, heading }))
       : [...citedLocators].sort(compareLocators).map((locator) => ({
           locator,
           heading: citations.find((item) => item.note && item.citation.locator === locator)?.note

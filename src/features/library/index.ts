@@ -1,1 +1,2 @@
-export { type LibraryParamList, libraryScreens } from './routes';
+export { SourceLink } from './components/source-link';
+export { libraryScreens, type LibraryParamList } from './routes';

@@ -1,0 +1,48 @@
+package library
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"runup/server/internal/httpapi"
+	"runup/server/internal/ratelimit"
+)
+
+type handler struct {
+	corpus        *Corpus
+	searchLimiter *ratelimit.Limiter
+}
+
+func (h handler) ListLibraryDocuments(c *gin.Context) {
+	c.JSON(http.StatusOK, h.corpus.Catalog())
+}
+
+func (h handler) GetLibraryPage(c *gin.Context, documentID Identifier, params GetLibraryPageParams) {
+	found, err := h.corpus.FindPage(documentID, params.Locator)
+	httpapi.Respond(c, found, err)
+}
+
+func (h handler) DownloadLibraryFile(c *gin.Context, documentID Identifier, kind LibraryFileKind, params DownloadLibraryFileParams) {
+	path, err := h.corpus.FindFilePath(documentID, kind, params.Version)
+	if err != nil {
+		httpapi.Fail(c, err)
+		return
+	}
+	c.Header("Content-Type", "application/octet-stream")
+	// The app stores the file itself, and an HTTP cache could answer a range with the wrong one.
+	c.Header("Cache-Control", "no-store")
+	c.File(path)
+}
+
+func (h handler) SearchLibrary(c *gin.Context, params SearchLibraryParams) {
+	if err := h.searchLimiter.Take(httpapi.UserID(c)); err != nil {
+		httpapi.Fail(c, err)
+		return
+	}
+	documentID := ""
+	if params.DocumentID != nil {
+		documentID = *params.DocumentID
+	}
+	c.JSON(http.StatusOK, LibrarySearchResults{Results: h.corpus.Search(params.Query, documentID)})
+}

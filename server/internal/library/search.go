@@ -1,0 +1,154 @@
+package library
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// The app's offline search, src/features/library/search/search-pages.ts, ranks by the same rules.
+const (
+	maxResultCount        = 50
+	maxCountedOccurrences = 8
+	headingEqualsScore    = 60
+	headingPhraseScore    = 30
+	headingTermScore      = 8
+	phraseScore           = 5
+	snippetLeadLength     = 50
+	snippetLength         = 170
+)
+
+var (
+	wordPattern   = regexp.MustCompile(`[a-z0-9]+(?:[./-][a-z0-9]+)*`)
+	stopWords     = []string{"a", "an", "and", "are", "for", "how", "in", "is", "of", "the", "to", "what"}
+	markupRemover = strings.NewReplacer("###", " ", "|", " ")
+)
+
+type query struct {
+	phrase string
+	// terms are the words that a page must contain.
+	terms []string
+}
+
+type match struct {
+	doc   string
+	page  *page
+	score int
+}
+
+// Search returns the pages that contain every term of text, best first. An empty documentID
+// searches every document on a shelf.
+func (c *Corpus) Search(text, documentID string) []LibrarySearchResult {
+	parsed := parseQuery(text)
+	var matches []match
+	for _, entry := range c.documents {
+		isShelved := !entry.Superseded && entry.Shelf != "supplements"
+		if entry.ID == documentID || (documentID == "" && isShelved) {
+			matches = append(matches, parsed.findMatches(entry)...)
+		}
+	}
+	slices.SortStableFunc(matches, func(a, b match) int { return cmp.Compare(b.score, a.score) })
+
+	results := make([]LibrarySearchResult, min(len(matches), maxResultCount))
+	for index := range results {
+		found := matches[index]
+		results[index] = LibrarySearchResult{
+			Doc:     found.doc,
+			Locator: found.page.Locator,
+			Heading: found.page.Heading,
+			Snippet: parsed.createSnippet(found.page),
+		}
+	}
+	return results
+}
+
+func parseQuery(text string) query {
+	words := wordPattern.FindAllString(strings.ToLower(text), -1)
+	phrase := strings.Join(words, " ")
+	terms := slices.DeleteFunc(words, func(word string) bool { return slices.Contains(stopWords, word) })
+	return query{phrase: phrase, terms: terms}
+}
+
+func (q query) findMatches(entry document) []match {
+	if len(q.terms) == 0 {
+		return nil
+	}
+	var matches []match
+	for index := range entry.pages {
+		candidate := &entry.pages[index]
+		chapterKey, _, _ := strings.Cut(candidate.Locator, "-")
+		if entry.Chapters[chapterKey] == "Index" {
+			continue
+		}
+		if score := q.scorePage(candidate); score > 0 {
+			matches = append(matches, match{doc: entry.Doc, page: candidate, score: score})
+		}
+	}
+	return matches
+}
+
+// scorePage returns 0 when a term occurs in neither the title nor the text.
+func (q query) scorePage(candidate *page) int {
+	score := 0
+	for _, term := range q.terms {
+		termScore := len(findOccurrences(candidate.lowerText, term))
+		if len(findOccurrences(candidate.lowerTitle, term)) > 0 {
+			termScore += headingTermScore
+		}
+		if termScore == 0 {
+			return 0
+		}
+		score += termScore
+	}
+	if candidate.lowerHeading == q.phrase || strings.EqualFold(candidate.Locator, q.phrase) {
+		score += headingEqualsScore
+	}
+	if len(findOccurrences(candidate.lowerTitle, q.phrase)) > 0 {
+		score += headingPhraseScore
+	}
+	return score + phraseScore*len(findOccurrences(candidate.lowerText, q.phrase))
+}
+
+func (q query) createSnippet(source *page) string {
+	matchOffset := 0
+	for _, term := range append([]string{q.phrase}, q.terms...) {
+		if offsets := findOccurrences(source.lowerText, term); len(offsets) > 0 {
+			// Lowercasing changes the byte length of a few characters.
+			matchOffset = min(offsets[0], len(source.Text))
+			break
+		}
+	}
+	startOffset := max(0, matchOffset-snippetLeadLength)
+	endOffset := min(len(source.Text), startOffset+snippetLength)
+	words := strings.Fields(markupRemover.Replace(source.Text[startOffset:endOffset]))
+	// The first and last words of an excerpt can be cut short, even inside a character.
+	if len(words) > 0 && startOffset > 0 {
+		words[0] = "…"
+	}
+	if len(words) > 0 && endOffset < len(source.Text) {
+		words[len(words)-1] = "…"
+	}
+	return strings.Join(words, " ")
+}
+
+// findOccurrences returns up to maxCountedOccurrences offsets where term starts a word.
+func findOccurrences(text, term string) []int {
+	var offsets []int
+	for searchOffset := 0; len(offsets) < maxCountedOccurrences; {
+		index := strings.Index(text[searchOffset:], term)
+		if index < 0 {
+			break
+		}
+		offset := searchOffset + index
+		if offset == 0 || !isLetterOrDigit(text[offset-1]) {
+			offsets = append(offsets, offset)
+		}
+		searchOffset = offset + 1
+	}
+	return offsets
+}
+
+func isLetterOrDigit(character byte) bool {
+	return ('a' <= character && character <= 'z') || ('0' <= character && character <= '9')
+}

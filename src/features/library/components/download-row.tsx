@@ -1,0 +1,115 @@
+import DownloadIcon from 'lucide-react-native/icons/download';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Dialog } from '@/components/dialog';
+import { IconButton } from '@/components/icon-button';
+import { ListRow } from '@/components/list-row';
+import { ProgressBar } from '@/components/progress-bar';
+
+import { formatFileSize, type DownloadStatus, type FileKind } from '../downloads/stored-files';
+import type { Download } from '../downloads/use-download';
+
+const FILE_KINDS = {
+  text: { title: 'Offline text', noun: 'text', icon: 'open-book' },
+  pdf: { title: 'Original PDF', noun: 'PDF', icon: 'page-facing-up' },
+} as const;
+
+export function describeDownload({ state, receivedBytes, sizeBytes }: DownloadStatus): string {
+  const size = formatFileSize(sizeBytes);
+  const descriptions: Record<DownloadStatus['state'], string> = {
+    unavailable: 'Not available',
+    available: `${size} to download`,
+    downloading: `${formatFileSize(receivedBytes)} of ${size}`,
+    paused: `Paused at ${formatFileSize(receivedBytes)} of ${size}`,
+    complete: `On this phone · ${size}`,
+    outdated: `New edition · ${size}`,
+  };
+  return descriptions[state];
+}
+
+export function DownloadRow({
+  kind,
+  download,
+}: {
+  kind: FileKind;
+  download: Download;
+}): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { title, noun, icon } = FILE_KINDS[kind];
+  const { state, receivedBytes, sizeBytes } = download;
+  const isStored = state === 'paused' || state === 'complete' || state === 'outdated';
+
+  function removeDownload(): void {
+    setIsConfirming(false);
+    download.remove();
+  }
+
+  return (
+    <>
+      <ListRow
+        variant="plain"
+        icon={state === 'complete' ? 'check-mark-button' : icon}
+        tone={state === 'complete' ? 'success' : 'primary'}
+        title={title}
+        subtitle={describeDownload(download)}
+        trailing={
+          <View className="flex-row">
+            {isStored && (
+              <IconButton
+                icon={Trash}
+                label={`Remove ${noun}`}
+                onPress={() => setIsConfirming(true)}
+              />
+            )}
+            {(state === 'available' || state === 'outdated') && (
+              <IconButton
+                icon={DownloadIcon}
+                label={`Download ${noun}`}
+                variant="tinted"
+                onPress={download.start}
+              />
+            )}
+            {state === 'downloading' && (
+              <IconButton
+                icon={Pause}
+                label={`Pause ${noun}`}
+                variant="tinted"
+                onPress={download.pause}
+              />
+            )}
+            {state === 'paused' && (
+              <IconButton
+                icon={Play}
+                label={`Resume ${noun}`}
+                variant="tinted"
+                onPress={download.start}
+              />
+            )}
+          </View>
+        }
+      >
+        {(state === 'downloading' || state === 'paused') && (
+          <ProgressBar
+            label={`${title} download`}
+            value={receivedBytes / sizeBytes}
+            height={8}
+            className="mt-1.5"
+          />
+        )}
+      </ListRow>
+      <Dialog
+        visible={isConfirming}
+        title="Remove this download?"
+        message="Your bookmarks stay, and so do the pages that your lessons cite."
+        confirmLabel="Remove"
+        tone="danger"
+        onConfirm={removeDownload}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { Notice } from '@/components/notice';
+import { ErrorView, LoadingView, OfflineView } from '@/components/state-views';
+import { Text } from '@/components/text';
+import { formatCitationLabel } from '@/content/citations';
+import { useCourse } from '@/content/courses';
+import type { DocumentPage, LibraryDocument } from '@/content/document-schema';
+import { findKeyTermBlockIndex } from '@/content/key-terms';
+import { parsePageBlocks } from '@/content/page-blocks';
+import { useProfile } from '@/features/profile';
+
+import { listCitingQuestions } from '../citing-questions';
+import { useReaderFontSize } from '../text-size';
+import type { LibraryPage, PageText } from '../use-library-page';
+import { getDocumentTone } from './document-cover';
+import { PageBlockView } from './page-block-view';
+import { PageLinks } from './page-links';
+import { CitingQuestions, StudyNotes } from './page-study-material';
+
+/** Key terms within this much text of the top are on the first screen without scrolling. */
+const FIRST_SCREEN_CHARACTER_COUNT = 450;
+
+interface PageContentProps {
+  libraryDocument: LibraryDocument;
+  locator: string;
+  title: string;
+  libraryPage: LibraryPage;
+  keyTerms: string[];
+}
+
+function describeTextAbsence(text: PageText, hasStudyMaterial: boolean): string {
+  if (!hasStudyMaterial)
+    return 'The official text of this page is not in the app. You can read it in the official copy below.';
+  return text.status === 'missing'
+    ? 'The official text is not in the app. These are our own notes on it, with a link to the official copy.'
+    : 'The official text is not on this phone. These are our own notes on it, with a link to the official copy.';
+}
+
+function describePageRange({ locator, endLocator }: DocumentPage): string | undefined {
+  return endLocator && `Starts on page ${locator} and may run to page ${endLocator}`;
+}
+
+export function PageContent({
+  libraryDocument,
+  locator,
+  title,
+  libraryPage,
+  keyTerms,
+}: PageContentProps): ReactElement {
+  const { text, notes, isLocalDataLoaded } = libraryPage;
+  const page = text.status === 'ready' ? text.page : undefined;
+  const [fontSize] = useReaderFontSize();
+  const course = useCourse(useProfile().courseId).data;
+  const blocks = useMemo(
+    () => (page ? parsePageBlocks(page, libraryDocument) : []),
+    [page, libraryDocument],
+  );
+  const questions = useMemo(
+    () => (course ? listCitingQuestions(course, libraryDocument.doc, locator) : []),
+    [course, libraryDocument, locator],
+  );
+  const hasStudyMaterial = notes.length + questions.length > 0;
+
+  if (!page && !isLocalDataLoaded) return <LoadingView />;
+  if (!hasStudyMaterial) {
+    if (text.status === 'loading') return <LoadingView />;
+    if (text.status === 'error')
+      return <ErrorView message={getErrorMessage(text.error)} onRetry={text.retry} />;
+    if (text.status === 'offline') {
+      return (
+        <OfflineView message="This page is not on your phone. Connect to read it, and download the document to keep it offline." />
+      );
+    }
+  }
+
+  const keyTermIndex = findKeyTermBlockIndex(blocks, keyTerms);
+  const precedingLength = blocks
+    .slice(0, Math.max(0, keyTermIndex))
+    .reduce((sum, block) => sum + block.text.length, 0);
+  const pageRange = page && describePageRange(page);
+  return (
+    <FlashList
+      // The list mounts again when the text arrives, so that it opens at the key terms.
+      key={`${locator} ${blocks.length}`}
+      data={blocks}
+      extraData={fontSize}
+      getItemType={(block) => block.type}
+      initialScrollIndex={precedingLength > FIRST_SCREEN_CHARACTER_COUNT ? keyTermIndex : undefined}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      renderItem={({ item }) => (
+        <PageBlockView block={item} keyTerms={keyTerms} fontSize={fontSize} />
+      )}
+      ListHeaderComponent={
+        <View className="gap-1 pb-3 pt-1">
+          <Text variant="label" tone={getDocumentTone(libraryDocument)}>
+            {libraryDocument.title}
+          </Text>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {pageRange ? (
+            <Text variant="caption" tone="muted">
+              {pageRange}
+            </Text>
+          ) : null}
+        </View>
+      }
+      ListFooterComponent={
+        <View className="gap-3">
+          {!page && <Notice message={describeTextAbsence(text, hasStudyMaterial)} />}
+          <StudyNotes notes={notes} keyTerms={page ? [] : keyTerms} fontSize={fontSize} />
+          <CitingQuestions
+            questions={questions}
+            drillTitle={formatCitationLabel(libraryDocument, locator)}
+            showsExplanations={!page}
+          />
+          <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />
+        </View>
+      }
+    />
+  );
+}

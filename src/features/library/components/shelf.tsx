@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FlatList, Pressable, View } from 'react-native';
+
+import { SectionLabel } from '@/components/section-label';
+import { Text } from '@/components/text';
+import type { LibraryDocument } from '@/content/document-schema';
+
+import { formatEdition, listShelfDocuments, SHELF_TITLES, type ShelfId } from '../shelves';
+import { DocumentCover } from './document-cover';
+
+const COVER_WIDTH = 96;
+
+function Book({ libraryDocument }: { libraryDocument: LibraryDocument }): ReactElement {
+  const navigation = useNavigation();
+  const { doc, title, shortTitle, shelf } = libraryDocument;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${formatEdition(libraryDocument)}`}
+      className="gap-1.5 active:opacity-60"
+      style={{ width: COVER_WIDTH }}
+      onPress={() => navigation.navigate('LibraryDocument', { doc })}
+    >
+      <DocumentCover libraryDocument={libraryDocument} width={COVER_WIDTH} />
+      <Text variant="small" weight="extrabold" numberOfLines={3}>
+        {shelf === 'acs' ? shortTitle : title}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** A row of covers. The documents in `featuredDocs` come first, in that order. */
+export function Shelf({
+  shelf,
+  featuredDocs,
+}: {
+  shelf: ShelfId;
+  featuredDocs: string[];
+}): ReactElement {
+  const navigation = useNavigation();
+  const getRank = ({ doc }: LibraryDocument): number =>
+    featuredDocs.includes(doc) ? featuredDocs.indexOf(doc) : featuredDocs.length;
+  const documents = listShelfDocuments(shelf).sort((a, b) => getRank(a) - getRank(b));
+  return (
+    <View className="gap-1">
+      <SectionLabel
+        title={SHELF_TITLES[shelf]}
+        action={{
+          label: `All ${documents.length}`,
+          onPress: () => navigation.navigate('LibraryShelf', { shelf }),
+        }}
+      />
+      <FlatList
+        horizontal
+        data={documents}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={5}
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -16 }}
+        contentContainerStyle={{ paddingHorizontal: 16, gap: 12 }}
+        renderItem={({ item }) => <Book libraryDocument={item} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { Screen } from '@/components/screen';
+import { formatCitationLabel, getChapterTitle } from '@/content/citations';
+import type { LibraryDocument } from '@/content/document-schema';
+import { findDocument } from '@/content/documents';
+import type { ScreenProps } from '@/utils/navigation-types';
+
+import { PageContent } from '../components/page-content';
+import { ReaderToolbar } from '../components/reader-toolbar';
+import { TextSizeSheet } from '../components/text-size-sheet';
+import { useBookmark, useRecordRecentPage } from '../reading-history';
+import { useLibraryPage } from '../use-library-page';
+import { UnknownDocumentScreen } from './unknown-document-screen';
+
+interface ReaderProps {
+  libraryDocument: LibraryDocument;
+  locator: string;
+  keyTerms: string[];
+}
+
+function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactElement {
+  const navigation = useNavigation<ScreenProps<'LibraryReader'>['navigation']>();
+  const [isTextSizeVisible, setIsTextSizeVisible] = useState(false);
+  const libraryPage = useLibraryPage(libraryDocument, locator);
+  const { text, notes, contents } = libraryPage;
+  const label = formatCitationLabel(libraryDocument, locator);
+  const chapterTitle = getChapterTitle(libraryDocument, locator);
+  const pageHeading = text.status === 'ready' ? text.page.heading : undefined;
+  const heading = pageHeading ?? chapterTitle ?? libraryDocument.title;
+  // A printed page carries its own headings, so it is titled by its chapter.
+  const title =
+    (libraryDocument.locatorKind === 'page' ? chapterTitle : (pageHeading ?? chapterTitle)) ??
+    label;
+  const { doc } = libraryDocument;
+  const pageReference = useMemo(() => ({ doc, locator, heading }), [doc, locator, heading]);
+  const bookmark = useBookmark(pageReference);
+  const isFocused = useIsFocused();
+  const isReadable = text.status === 'ready' || (text.status !== 'loading' && notes.length > 0);
+  useRecordRecentPage(isFocused && isReadable ? pageReference : undefined);
+
+  return (
+    <Screen
+      title={libraryDocument.locatorKind === 'term' ? 'Glossary' : label}
+      scroll={false}
+      padded={false}
+      headerRight={
+        <View className="-mr-2 flex-row">
+          <IconButton
+            icon={ALargeSmall}
+            label="Text size"
+            onPress={() => setIsTextSizeVisible(true)}
+          />
+          <IconButton
+            icon={bookmark.isBookmarked ? BookmarkCheck : Bookmark}
+            label={bookmark.isBookmarked ? 'Remove bookmark' : 'Add bookmark'}
+            variant={bookmark.isBookmarked ? 'tinted' : 'plain'}
+            onPress={bookmark.toggle}
+          />
+        </View>
+      }
+    >
+      <View className="flex-1">
+        <PageContent
+          libraryDocument={libraryDocument}
+          locator={locator}
+          title={libraryDocument.locatorKind === 'term' ? locator : title}
+          libraryPage={libraryPage}
+          keyTerms={keyTerms}
+        />
+      </View>
+      <ReaderToolbar
+        libraryDocument={libraryDocument}
+        contents={contents}
+        locator={locator}
+        onSelect={(selectedLocator) =>
+          navigation.setParams({ locator: selectedLocator, keyTerms: undefined })
+        }
+      />
+      <TextSizeSheet visible={isTextSizeVisible} onClose={() => setIsTextSizeVisible(false)} />
+    </Screen>
+  );
+}
+
+export function ReaderScreen({ route }: ScreenProps<'LibraryReader'>): ReactElement {
+  // A deep link can omit any parameter.
+  const { doc = '', locator, keyTerms = [] } = route.params ?? {};
+  const libraryDocument = findDocument(doc);
+  if (!libraryDocument || !locator) return <UnknownDocumentScreen />;
+  return (
+    <Reader libraryDocument={libraryDocument} locator={locator} keyTerms={[keyTerms].flat()} />
+  );
+}
