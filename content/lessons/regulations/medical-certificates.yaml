@@ -4,10 +4,10 @@ title:
 notes:
 - heading:
     en: How long a medical lasts
-    es: Cuánto dura el médico
+    es: Cuánto dura el certificado médico
   text:
     en: For private flying, a medical lasts 60 calendar months if you were under 40 at the exam, and 24 if you were 40 or older.
-    es: Para vuelo privado, el médico dura 60 meses calendario si tenías menos de 40 años en el examen, y 24 si tenías 40 o más.
+    es: Para vuelo privado, el certificado médico dura 60 meses calendario si tenías menos de 40 años en el examen, y 24 si tenías 40 o más.
   source:
     doc: 14 CFR 61
     locator: '61.23'
@@ -19,7 +19,7 @@ notes:
     es: BasicMed
   text:
     en: BasicMed takes a U.S. driver's license, a medical held after July 14, 2006, a course every 24 calendar months and a physician's exam every 48.
-    es: BasicMed exige licencia de conducir de EE. UU., un médico vigente después del 14 de julio de 2006, un curso cada 24 meses calendario y un examen médico cada 48.
+    es: BasicMed exige licencia de conducir de EE. UU., un certificado médico vigente después del 14 de julio de 2006, un curso cada 24 meses calendario y un examen médico cada 48.
   source:
     doc: 14 CFR 61
     locator: '61.23'

@@ -10,7 +10,7 @@
     - photo identification
   stem:
     en: You fly as a private pilot with a third-class medical. Besides those two certificates, what must you have with you?
-    es: Vuelas como piloto privado con médico de tercera clase. Además de esos dos certificados, ¿qué debes llevar?
+    es: Vuelas como piloto privado con certificado médico de tercera clase. Además de esos dos certificados, ¿qué debes llevar?
   correctKey: A
   choices:
   - key: A
@@ -285,7 +285,7 @@
   - key: C
     text:
       en: When the medical expires
-      es: Cuando vence el médico
+      es: Cuando vence el certificado médico
     distractorRationale:
       en: That limits its use, but the certificate stays valid.
       es: Eso limita su uso, pero el certificado sigue válido.

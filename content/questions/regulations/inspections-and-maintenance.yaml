@@ -380,7 +380,7 @@
       es: La clase médica del piloto
     distractorRationale:
       en: The medical is not part of the entry.
-      es: El médico no forma parte de la anotación.
+      es: El certificado médico no forma parte de la anotación.
   explanation:
     en: The entry needs the work, date, name, signature, and certificate type and number.
     es: La anotación requiere trabajo, fecha, nombre, firma, y tipo y número de certificado.

@@ -1,42 +1,43 @@
-- id: air-mass-boundary
+- id: funnel-cloud-versus-tornado
   acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
-  difficulty: 1
+  - PA.I.C.K3h
+  - PH.I.C.K3h
+  - IR.I.B.K3h
+  - IH.I.B.K3h
+  - UA.III.B.K1f
+  difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: 12-18
+    locator: 12-23
     keyTerms:
-    - known as a front
+    - funnel cloud
+    - tornado
   stem:
-    en: What is the zone between two different air masses called?
-    es: ¿Cómo se llama la zona entre dos masas de aire distintas?
+    en: A rotating funnel hangs from a storm ahead of a cold front. When is it called a tornado?
+    es: Un embudo giratorio cuelga de una tormenta delante de un frente frío. ¿Cuándo se llama tornado?
   correctKey: B
   choices:
   - key: A
     text:
-      en: A ridge
-      es: Dorsal
+      en: As soon as it forms
+      es: En cuanto se forma
     distractorRationale:
-      en: A ridge is an elongated high.
-      es: Una dorsal es una alta alargada.
+      en: While aloft, it is a funnel cloud.
+      es: Mientras está en el aire es una nube embudo.
   - key: B
     text:
-      en: A front
-      es: Frente
+      en: When it touches a land surface
+      es: Cuando toca tierra
   - key: C
     text:
-      en: A source region
-      es: Región de origen
+      en: When it reaches open water
+      es: Cuando llega al agua
     distractorRationale:
-      en: That is where an air mass forms.
-      es: Allí es donde se forma una masa de aire.
+      en: That is a waterspout.
+      es: Eso es una tromba marina.
   explanation:
-    en: A front divides air masses that differ in their properties.
-    es: Un frente divide masas de aire con propiedades diferentes.
+    en: A funnel that reaches land is a tornado, and its wind can exceed 200 knots.
+    es: Un embudo que llega a tierra es un tornado, y su viento puede superar 200 nudos.
 - id: continental-polar-air
   acsCodes:
   - PA.I.C.K3e
@@ -113,8 +114,8 @@
       es: Hay ráfagas y el punto de rocío baja.
   - key: C
     text:
-      en: Showers, gusts and cooling
-      es: Chubascos, ráfagas y enfriamiento
+      en: Showers, gusts and a temperature drop
+      es: Chubascos, ráfagas y caída de temperatura
   explanation:
     en: The symbol is a cold front, which lifts warm air abruptly and replaces it with colder air.
     es: El símbolo es un frente frío, que eleva bruscamente el aire cálido y lo sustituye por aire más frío.
@@ -191,8 +192,8 @@
       es: Eso es típico de un frente frío.
   - key: B
     text:
-      en: Mixed weather that lasts for days
-      es: Tiempo variado que dura días
+      en: A mix of frontal weather that lasts for days
+      es: Una mezcla de tiempo frontal que dura días
   - key: C
     text:
       en: No clouds, as the front is not moving
@@ -473,8 +474,8 @@
       es: Eso supone que el aire elevado es estable.
   - key: B
     text:
-      en: Storms hidden in cloud
-      es: Tormentas ocultas entre nubes
+      en: Thunderstorms hidden in other cloud
+      es: Tormentas ocultas entre otras nubes
   - key: C
     text:
       en: Dry thermals under clear skies

@@ -18,8 +18,8 @@
   choices:
   - key: A
     text:
-      en: Unequal heating of the surface
-      es: El calentamiento desigual de la superficie
+      en: Unequal heating of the Earth's surface
+      es: El calentamiento desigual de la superficie terrestre
   - key: B
     text:
       en: The rotation of the Earth on its axis
@@ -460,8 +460,8 @@
       es: Los edificios agitan el viento, no solo lo bloquean.
   - key: B
     text:
-      en: Gusts that shift quickly
-      es: Ráfagas que cambian rápido
+      en: Gusts that shift in speed and direction
+      es: Ráfagas que cambian de velocidad y dirección
   - key: C
     text:
       en: A smooth, steady updraft

@@ -25,8 +25,8 @@
       es: La estabilidad se refiere al movimiento vertical, no al viento.
   - key: B
     text:
-      en: It resists vertical motion
-      es: Se resiste al movimiento vertical
+      en: It resists upward and downward motion
+      es: Se resiste al movimiento hacia arriba y abajo
   - key: C
     text:
       en: It amplifies small updrafts
@@ -64,8 +64,8 @@
       es: Esos se forman en aire estable.
   - key: B
     text:
-      en: Cumulus and showers
-      es: Cúmulos y chubascos
+      en: Cumulus, showers and turbulence
+      es: Cúmulos, chubascos y turbulencia
   - key: C
     text:
       en: Smooth air and thick haze
