@@ -112,6 +112,8 @@ function renderMarking(kind: MarkingProps['kind'], runway: string | undefined): 
 
 /** Threshold stripes that start at `y`, and the designator beyond them. */
 function Threshold({ y, runway }: { y: number; runway: string | undefined }): ReactElement {
+  // The letter of a parallel runway is painted before its number (AIM figure 2-3-1).
+  const [, runwayNumber, parallelLetter] = /^(\d+)([LCR])$/.exec(runway ?? '') ?? [];
   return (
     <G>
       <Path
@@ -119,9 +121,20 @@ function Threshold({ y, runway }: { y: number; runway: string | undefined }): Re
         stroke={paint.white}
         strokeWidth={7}
       />
-      <SvgLabel y={y - 59} size={34}>
-        {runway}
-      </SvgLabel>
+      {parallelLetter ? (
+        <G>
+          <SvgLabel y={y - 49} size={24}>
+            {parallelLetter}
+          </SvgLabel>
+          <SvgLabel y={y - 71} size={24}>
+            {runwayNumber}
+          </SvgLabel>
+        </G>
+      ) : (
+        <SvgLabel y={y - 59} size={34}>
+          {runway}
+        </SvgLabel>
+      )}
     </G>
   );
 }
