@@ -1,0 +1,12 @@
+title:
+  en: Communications
+  es: Comunicaciones
+topic: communications
+courses:
+  private-airplane: 60
+  private-helicopter: 60
+lessons:
+  - radio-procedures
+  - light-signals-and-radio-failure
+  - transponders-and-radar-services
+  - wake-turbulence
