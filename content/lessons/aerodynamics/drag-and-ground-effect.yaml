@@ -10,7 +10,7 @@ notes:
       es: La resistencia inducida es el precio de la sustentación y es mayor al volar lento. La parásita crece con el cuadrado de la velocidad.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-8"
+      locator: '5-8'
       keyTerms: [induced drag, parasite drag]
     figure:
       type: drag-curve
@@ -23,7 +23,7 @@ notes:
       es: Al sumar ambas obtienes la resistencia total. Su punto más bajo da la mejor relación entre sustentación y resistencia.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-6"
+      locator: '5-6'
       keyTerms: [total drag]
     figure:
       type: drag-curve
@@ -36,5 +36,5 @@ notes:
       es: A menos de una envergadura del suelo, la resistencia inducida baja. Puedes flotar al aterrizar o despegar sin velocidad para ascender.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-12"
+      locator: '5-12'
       keyTerms: [ground effect]

@@ -10,7 +10,7 @@ notes:
       es: En vuelo nivelado y estable, la sustentación iguala al peso y el empuje a la resistencia. Si agregas empuje, el avión acelera hasta que la resistencia lo iguala.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-3"
+      locator: '5-3'
       keyTerms: [thrust and drag must remain equal]
   - heading:
       en: Trading speed for angle
@@ -20,7 +20,7 @@ notes:
       es: Un ala da la misma sustentación volando rápido con poco ángulo de ataque que despacio con mucho. Cuanto más lento vueles nivelado, más cerca estarás del ángulo crítico.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-3"
+      locator: '5-3'
       keyTerms: [lift varies with the AOA and airspeed]
   - heading:
       en: A stall is about angle
@@ -30,5 +30,5 @@ notes:
       es: Pasado el ángulo de ataque crítico, el flujo se separa y la sustentación cae bruscamente. Puede ocurrir a cualquier velocidad y en cualquier actitud.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-25"
+      locator: '5-25'
       keyTerms: [critical AOA]

@@ -10,7 +10,7 @@ notes:
       es: El avión alabea sobre el eje longitudinal, cabecea sobre el lateral y guiña sobre el vertical. Los tres se cruzan en el centro de gravedad.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-12"
+      locator: '5-12'
       keyTerms: [longitudinal axis]
   - heading:
       en: Static and dynamic stability
@@ -20,7 +20,7 @@ notes:
       es: La estabilidad estática es la primera reacción del avión a una perturbación. La dinámica es lo que hace el movimiento con el tiempo.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-14"
+      locator: '5-14'
       keyTerms: [Static stability, Dynamic stability]
   - heading:
       en: Why the nose pulls left
@@ -30,5 +30,5 @@ notes:
       es: El torque, el flujo en espiral, la acción giroscópica y el factor P provienen de la hélice. Si gira en sentido horario, necesitarás timón derecho a baja velocidad y alta potencia.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-31"
+      locator: '5-31'
       keyTerms: [Torque reaction, slipstream, P-factor]

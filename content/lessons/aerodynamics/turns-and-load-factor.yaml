@@ -10,17 +10,17 @@ notes:
       es: Al inclinarte, la sustentación se inclina. Su parte horizontal te hace virar y la vertical aún debe cargar el peso.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-22"
+      locator: '5-22'
       keyTerms: [horizontal component of lift]
   - heading:
       en: Bank adds load
       es: La inclinación añade carga
     text:
       en: A level turn at 60° of bank pulls 2 Gs. Stall speed rises with the square root of load factor, so it is about 41 percent higher there.
-      es: "Un viraje nivelado a 60° impone 2 G. La velocidad de pérdida sube con la raíz cuadrada del factor de carga: allí es un 41 por ciento mayor."
+      es: 'Un viraje nivelado a 60° impone 2 G. La velocidad de pérdida sube con la raíz cuadrada del factor de carga: allí es un 41 por ciento mayor.'
     source:
       doc: FAA-H-8083-25C
-      locator: "5-34"
+      locator: '5-34'
       keyTerms: [2 Gs, square root]
     figure:
       type: load-factor-graph
@@ -33,5 +33,5 @@ notes:
       es: Las cargas por ráfagas crecen con la velocidad. A la velocidad de maniobra o menos, el ala entra en pérdida antes de superar su carga límite positiva.
     source:
       doc: FAA-H-8083-25C
-      locator: "5-37"
+      locator: '5-37'
       keyTerms: [maneuvering speed]

@@ -3,7 +3,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-8"
+    locator: '5-8'
     keyTerms: [varies inversely]
   figure:
     type: drag-curve
@@ -40,7 +40,7 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "5-8"
+    locator: '5-8'
     keyTerms: [square of the airspeed]
   figure:
     type: drag-curve
@@ -69,15 +69,15 @@
         en: That is how induced drag behaves.
         es: Así se comporta la resistencia inducida.
   explanation:
-    en: "The curve is parasite drag, which grows with speed squared: 2 × 2 = 4."
-    es: "La curva es la resistencia parásita, que crece con el cuadrado de la velocidad: 2 × 2 = 4."
+    en: 'The curve is parasite drag, which grows with speed squared: 2 × 2 = 4.'
+    es: 'La curva es la resistencia parásita, que crece con el cuadrado de la velocidad: 2 × 2 = 4.'
 
 - id: drag-curve-minimum-point
   acsCodes: [PA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-6"
+    locator: '5-6'
     keyTerms: [L/DMAX]
   figure:
     type: drag-curve
@@ -114,7 +114,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-8"
+    locator: '5-8'
     keyTerms: [sharp rise in induced drag]
   figure:
     type: drag-curve
@@ -151,7 +151,7 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "5-8"
+    locator: '5-8'
     keyTerms: [varies inversely with the square]
   stem:
     en: In level flight, induced drag is 40 pounds at 120 knots. About how much is it at 60 knots?
@@ -177,19 +177,19 @@
         en: 160 pounds
         es: 160 libras
   explanation:
-    en: "Half the speed means four times the induced drag: 40 × 4 = 160."
-    es: "La mitad de la velocidad cuadruplica la inducida: 40 × 4 = 160."
+    en: 'Half the speed means four times the induced drag: 40 × 4 = 160.'
+    es: 'La mitad de la velocidad cuadruplica la inducida: 40 × 4 = 160.'
 
 - id: wing-root-fairing-drag
   acsCodes: [PA.I.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-6"
+    locator: '5-6'
     keyTerms: [Interference drag, Fairings]
   stem:
     en: A fairing where the wing meets the fuselage mainly reduces which drag?
-    es: Un carenado en la unión del ala con el fuselaje reduce sobre todo ¿qué resistencia?
+    es: ¿Qué resistencia reduce sobre todo un carenado en la unión del ala con el fuselaje?
   correctKey: A
   choices:
     - key: A
@@ -219,7 +219,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-7"
+    locator: '5-7'
     keyTerms: [skin friction drag]
   stem:
     en: You wash and wax a dirty airplane. Which drag have you reduced?
@@ -253,7 +253,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-8"
+    locator: '5-8'
     keyTerms: [spanwise movement]
   stem:
     en: What creates a wingtip vortex?
@@ -287,7 +287,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-11"
+    locator: '5-11'
     keyTerms: [one-tenth its span]
   stem:
     en: Your airplane has a 36-foot wingspan. At which wing height does ground effect cut induced drag almost in half?
@@ -321,7 +321,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-12"
+    locator: '5-12'
     keyTerms: [settle back to the runway]
   stem:
     en: On a hot day, your heavy airplane lifts off below the recommended speed. What is likely as you try to climb?
@@ -355,7 +355,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-12"
+    locator: '5-12'
     keyTerms: [excess speed, float]
   stem:
     en: You begin the landing flare 10 knots fast. What will ground effect do?
@@ -389,7 +389,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-12"
+    locator: '5-12'
     keyTerms: [increase in induced drag]
   stem:
     en: As you climb out of ground effect, what is needed to keep the same lift and speed?

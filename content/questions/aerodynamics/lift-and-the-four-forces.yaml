@@ -3,7 +3,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-3"
+    locator: '5-3'
     keyTerms: [thrust and drag must remain equal]
   stem:
     en: You are cruising straight and level at a steady 110 knots. How do the four forces compare?
@@ -37,7 +37,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-1"
+    locator: '5-1'
     keyTerms: [perpendicular to the flight path]
   stem:
     en: In which direction does lift act?
@@ -71,7 +71,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-3"
+    locator: '5-3'
     keyTerms: [the AOA must increase]
   stem:
     en: You slow from 100 to 70 knots. What must you do with the angle of attack to hold altitude?
@@ -105,7 +105,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-3"
+    locator: '5-3'
     keyTerms: [When drag equals thrust]
   stem:
     en: You add power and hold altitude. When does the airspeed stop rising?
@@ -139,7 +139,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-3"
+    locator: '5-3'
     keyTerms: [start to climb]
   stem:
     en: In level flight you add thrust and speed up, but leave the angle of attack unchanged. What happens?
@@ -173,7 +173,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-25"
+    locator: '5-25'
     keyTerms: [exceeding the critical AOA]
   stem:
     en: What is the direct cause of every wing stall?
@@ -207,7 +207,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-25"
+    locator: '5-25'
     keyTerms: [same AOA]
   stem:
     en: You add two passengers and full fuel. How does the wing's critical angle of attack change?
@@ -241,7 +241,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-25"
+    locator: '5-25'
     keyTerms: [pulls back sharply]
   figure:
     type: airspeed-indicator
@@ -278,7 +278,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-25"
+    locator: '5-25'
     keyTerms: [aileron effectiveness]
   stem:
     en: Why are most straight wings designed to stall at the root first?
@@ -312,7 +312,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-26"
+    locator: '5-26'
     keyTerms: [frost, boundary layer]
   stem:
     en: You find a thin coat of frost on the wings. What is the main aerodynamic hazard?
@@ -339,14 +339,14 @@
         es: La escarcha reduce la sustentación; no la aumenta.
   explanation:
     en: Frost spoils the smooth flow, so the wing loses lift and stalls early.
-    es: "La escarcha altera el flujo uniforme: el ala pierde sustentación y entra antes en pérdida."
+    es: 'La escarcha altera el flujo uniforme: el ala pierde sustentación y entra antes en pérdida.'
 
 - id: stalled-wing-remaining-lift
   acsCodes: [PA.VII.B.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-25"
+    locator: '5-25'
     keyTerms: [adequate lift]
   stem:
     en: How much lift does a stalled wing produce?
@@ -380,7 +380,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-23"
+    locator: '5-23'
     keyTerms: [steady state normal climb]
   stem:
     en: Once you are established in a normal, steady climb, how does lift compare with level flight at that airspeed?

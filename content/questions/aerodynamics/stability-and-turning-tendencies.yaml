@@ -3,7 +3,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-12"
+    locator: '5-12'
     keyTerms: [longitudinal axis]
   figure:
     type: attitude-indicator
@@ -34,14 +34,14 @@
         es: Esa es la guiñada, que este instrumento no muestra.
   explanation:
     en: The airplane is banked, so it rolled about the line from nose to tail.
-    es: "El avión está inclinado: alabeó sobre la línea que va de la nariz a la cola."
+    es: 'El avión está inclinado: alabeó sobre la línea que va de la nariz a la cola.'
 
 - id: static-stability-neutral
   acsCodes: [PA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-14"
+    locator: '5-14'
     keyTerms: [Neutral static stability]
   stem:
     en: A gust raises the nose, and it simply stays at the new attitude. What static stability is this?
@@ -75,7 +75,7 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "5-15"
+    locator: '5-15'
     keyTerms: [Negative dynamic stability]
   stem:
     en: After a bump, the nose swings back through level, but each swing is larger. Which stability does this show?
@@ -109,7 +109,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-15"
+    locator: '5-15'
     keyTerms: [Longitudinal stability]
   stem:
     en: Longitudinal stability resists unwanted motion of which kind?
@@ -143,7 +143,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-17"
+    locator: '5-17'
     keyTerms: [closing the throttle]
   stem:
     en: You close the throttle in a trimmed trainer with a conventional tail. Why does the nose drop?
@@ -177,7 +177,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-17"
+    locator: '5-17'
     keyTerms: [dihedral]
   stem:
     en: Which design feature helps an airplane level its wings after a gust?
@@ -211,7 +211,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-17"
+    locator: '5-17'
     keyTerms: [CG forward of the CL]
   stem:
     en: Which arrangement makes a conventional airplane stable in pitch?
@@ -245,7 +245,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-32"
+    locator: '5-32'
     keyTerms: [downward moving blade]
   stem:
     en: In a slow, nose-high climb, why does P-factor yaw the airplane left?
@@ -279,7 +279,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-31"
+    locator: '5-31'
     keyTerms: [low forward speed]
   stem:
     en: When does the spiraling slipstream push hardest on the vertical tail?
@@ -313,7 +313,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-32"
+    locator: '5-32'
     keyTerms: [tail is being raised]
   stem:
     en: You briskly raise the tail of a tailwheel airplane with a clockwise propeller. What does precession cause?
@@ -347,7 +347,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-31"
+    locator: '5-31'
     keyTerms: [left main landing gear]
   stem:
     en: How does torque reaction from a clockwise propeller affect the takeoff roll?
@@ -381,7 +381,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-15"
+    locator: '5-15'
     keyTerms: [Controllability]
   stem:
     en: Which term describes how well an airplane responds to your control inputs?

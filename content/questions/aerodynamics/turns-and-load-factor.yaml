@@ -3,7 +3,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-22"
+    locator: '5-22'
     keyTerms: [horizontal component of lift]
   stem:
     en: Which force pulls an airplane around a coordinated turn?
@@ -37,7 +37,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-23"
+    locator: '5-23'
     keyTerms: [vertical component of lift]
   figure:
     type: attitude-indicator
@@ -75,7 +75,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-34"
+    locator: '5-34'
     keyTerms: [2 Gs]
   figure:
     type: load-factor-graph
@@ -111,7 +111,7 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "5-34"
+    locator: '5-34'
     keyTerms: [square root]
   figure:
     type: load-factor-graph
@@ -148,8 +148,8 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "5-34"
-    keyTerms: ["3.8", 5.76 Gs]
+    locator: '5-34'
+    keyTerms: ['3.8', 5.76 Gs]
   figure:
     type: load-factor-graph
   stem:
@@ -184,7 +184,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "5-34"
+    locator: '5-34'
     keyTerms: [Utility]
   stem:
     en: What is the positive limit load factor of a utility category airplane?
@@ -218,7 +218,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-34"
+    locator: '5-34'
     keyTerms: [load factor to remain the same]
   stem:
     en: Two airplanes hold level, coordinated 45° banks, one at 90 knots and one at 140. Which has the higher load factor?
@@ -252,7 +252,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-23"
+    locator: '5-23'
     keyTerms: [increase of the turn radius]
   stem:
     en: You keep the same bank in a level turn but fly faster. How does the turn change?
@@ -286,7 +286,7 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "5-23"
+    locator: '5-23'
     keyTerms: [skidding turn]
   figure:
     type: turn-coordinator
@@ -317,14 +317,14 @@
         es: Entonces la bola estaría centrada.
   explanation:
     en: The ball is outside the turn, so you are skidding. Reduce the rate or add bank.
-    es: "La bola está hacia afuera: estás derrapando. Reduce el régimen o aumenta la inclinación."
+    es: 'La bola está hacia afuera: estás derrapando. Reduce el régimen o aumenta la inclinación.'
 
 - id: rough-air-slow-to-maneuvering
   acsCodes: [PA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-37"
+    locator: '5-37'
     keyTerms: [design maneuvering speed]
   figure:
     type: airspeed-indicator
@@ -361,7 +361,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-33"
+    locator: '5-33'
     keyTerms: [load factor of 3]
   stem:
     en: In a pull-up, the wings of a 2,000-pound airplane carry 6,000 pounds. What is the load factor?
@@ -387,15 +387,15 @@
         en: This adds the airplane's weight a second time.
         es: Suma por segunda vez el peso del avión.
   explanation:
-    en: "Load factor is total load divided by weight: 6,000 ÷ 2,000 = 3."
-    es: "El factor de carga es la carga total entre el peso: 6,000 ÷ 2,000 = 3."
+    en: 'Load factor is total load divided by weight: 6,000 ÷ 2,000 = 3.'
+    es: 'El factor de carga es la carga total entre el peso: 6,000 ÷ 2,000 = 3.'
 
 - id: steep-turn-power-needed
   acsCodes: [PA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "5-23"
+    locator: '5-23'
     keyTerms: [Additional thrust]
   stem:
     en: Why must you add power to keep your airspeed in a steep, level turn?

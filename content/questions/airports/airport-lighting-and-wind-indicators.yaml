@@ -80,8 +80,8 @@
   choices:
     - key: A
       text:
-        en: The control tower has closed for the rest of the day
-        es: La torre cerró por el resto del día
+        en: The control tower has closed and will not reopen until tomorrow
+        es: La torre de control cerró y no volverá a abrir hasta mañana
       distractorRationale:
         en: The beacon does not show tower status.
         es: El faro no indica el estado de la torre.
@@ -148,8 +148,8 @@
   choices:
     - key: A
       text:
-        en: To warn that the runway is occupied
-        es: Para advertir que la pista está ocupada
+        en: To warn that another aircraft is on the runway
+        es: Para advertir que hay otra aeronave en la pista
       distractorRationale:
         en: Runway status lights are red and set in the pavement.
         es: Las luces de estado de pista son rojas y van empotradas.

@@ -318,8 +318,8 @@
   choices:
     - key: A
       text:
-        en: To have it call approach control
-        es: Para que llame al control de aproximación
+        en: To have it call approach control for Runway 15
+        es: Para que llame al control de aproximación de la 15
       distractorRationale:
         en: APCH names an area, not a facility.
         es: APCH nombra un área, no una dependencia.

@@ -128,8 +128,8 @@
         es: No es para rodar, despegar ni aterrizar
     - key: B
       text:
-        en: It is for taxi and takeoff only
-        es: Es solo para rodar y despegar
+        en: It is for taxi and takeoff, but not landing
+        es: Es para rodar y despegar, pero no para aterrizar
       distractorRationale:
         en: That describes a displaced threshold.
         es: Eso describe un umbral desplazado.
@@ -309,8 +309,8 @@
   choices:
     - key: A
       text:
-        en: Passing other aircraft is allowed
-        es: Se permite adelantar a otras aeronaves
+        en: Passing other aircraft is allowed along here
+        es: Se permite adelantar a otras aeronaves en este tramo
       distractorRationale:
         en: That is a road marking's meaning.
         es: Ese es el significado en una carretera.

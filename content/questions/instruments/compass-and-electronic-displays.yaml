@@ -19,7 +19,7 @@
         es: 024°
       distractorRationale:
         en: The card omits the final zero.
-        es: La carta omite el cero final.
+        es: La rosa omite el cero final.
     - key: B
       text:
         en: 060°
