@@ -23,6 +23,7 @@ const sharedConfig = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@generated/(.*)$': '<rootDir>/generated/app/$1',
     '\\.css$': '<rootDir>/src/testing/empty-module.ts',
+    '^expo-crypto$': '<rootDir>/src/testing/node-crypto.ts',
   },
   transform: {
     '\\.m?[jt]sx?$': [

@@ -1,7 +1,10 @@
 import { expect, test } from './support/fixtures';
 import { completeOnboarding, createEmail, requestCode, signInByEmail } from './support/onboarding';
 
-test('a new pilot signs in by email, onboards, and finds the same account on a second phone', async ({ app, secondApp }) => {
+test('a new pilot signs in by email, onboards, and finds the same account on a second phone', async ({
+  app,
+  secondApp,
+}) => {
   const email = createEmail();
   await app.open();
   await signInByEmail(app, email);

@@ -18,7 +18,10 @@ export async function signInByEmail(app: AppDriver, email: string) {
 }
 
 /** Goes through onboarding with its defaults, calling `onStep` on each filled-in step. */
-export async function completeOnboarding(app: AppDriver, onStep?: (stepIndex: number) => Promise<void>) {
+export async function completeOnboarding(
+  app: AppDriver,
+  onStep?: (stepIndex: number) => Promise<void>,
+) {
   await app.page.getByLabel('Your name').fill('Bessie Cole');
   for (let stepIndex = 0; !(await app.getButton(/^Start$/i).isVisible()); stepIndex += 1) {
     if (await app.getText('Where is your home airport?').isVisible()) {

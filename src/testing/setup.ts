@@ -7,7 +7,6 @@ setUpTests();
 // The first test of a file also compiles the screens that it opens.
 configure({ asyncUtilTimeout: 20_000 });
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
