@@ -358,7 +358,6 @@
   acsCodes:
     - PA.VIII.D.K1a
     - PA.VIII.A.K1a
-    - PA.VIII.F.K2
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

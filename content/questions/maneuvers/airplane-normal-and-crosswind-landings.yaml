@@ -147,6 +147,7 @@
 - id: landing-gust-factor
   acsCodes:
     - PA.IV.B.K2
+    - PA.IV.D.K2
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -292,6 +293,7 @@
 - id: landing-crab-touchdown
   acsCodes:
     - PA.IV.B.K3
+    - PA.IV.D.K3
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -75,7 +75,6 @@
   acsCodes:
     - PA.IV.F.K2
     - PA.IV.F.K3
-    - PA.IV.D.K2
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -221,7 +220,6 @@
   acsCodes:
     - PA.IV.M.K3
     - PA.IV.M.K2
-    - PA.IV.D.K3
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -127,31 +127,31 @@
     turnRateDegPerSec: 6
     ball: left
   stem:
-    en: Disoriented in a spin, you see this. Which rudder do you apply?
-    es: Desorientado en una barrena, ves esto. ¿Qué timón aplicas?
+    en: Disoriented in a spin, you see this. What tells you the direction of rotation?
+    es: Desorientado en una barrena, ves esto. ¿Qué te indica el sentido del giro?
   correctKey: A
   choices:
     - key: A
       text:
-        en: Full left, because the airplane symbol leans right
-        es: Todo el izquierdo, porque el avioncito se inclina a la derecha
+        en: 'The airplane symbol: you are spinning right'
+        es: 'El avioncito: giras a la derecha'
     - key: B
       text:
-        en: Full left, because the ball shows the way to push
-        es: Todo el izquierdo, porque la bola indica qué pisar
+        en: 'The ball: you are spinning left'
+        es: 'La bola: giras a la izquierda'
       distractorRationale:
         en: In a spin the ball depends on where it is mounted.
         es: En barrena la bola depende de dónde esté instalada.
     - key: C
       text:
-        en: Full right, because the ball shows a left spin
-        es: Todo el derecho, porque la bola indica giro a la izquierda
+        en: 'Neither: both are unreliable in a spin'
+        es: 'Ninguno: ambos fallan en una barrena'
       distractorRationale:
-        en: The ball does not show spin direction.
-        es: La bola no indica el sentido de la barrena.
+        en: The turn indicator still shows the direction.
+        es: El indicador de viraje sigue mostrando el sentido.
   explanation:
-    en: The turn indicator shows rotation to the right, so oppose it. Ignore the ball.
-    es: El indicador de viraje muestra giro a la derecha, así que oponte a él. Ignora la bola.
+    en: The turn indicator shows rotation to the right, so apply left rudder. Ignore the ball.
+    es: El indicador de viraje muestra giro a la derecha, así que aplica timón izquierdo. Ignora la bola.
 - id: spin-awareness-power-idle
   acsCodes:
     - PA.VII.D.K3
