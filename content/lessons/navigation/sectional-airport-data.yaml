@@ -10,7 +10,7 @@ notes:
       es: Los aeropuertos azules tienen torre de control. Los magenta no.
     source:
       doc: Aeronautical Chart Users Guide 2026-01-22
-      locator: "15"
+      locator: '15'
       keyTerms:
         - shown in blue
         - magenta
@@ -25,7 +25,7 @@ notes:
       es: La última línea da la elevación en pies, la iluminación, la pista más larga en cientos de pies y una frecuencia. Este campo está a 840 pies y tiene una pista de 5,200 pies. Una C en un círculo sigue a la CTAF.
     source:
       doc: Aeronautical Chart Users Guide 2026-01-22
-      locator: "15"
+      locator: '15'
       keyTerms:
         - Elevation in feet
         - hundreds of feet
@@ -42,7 +42,7 @@ notes:
       es: El Chart Supplement añade detalles de pistas, frecuencias, servicios y observaciones. Los NOTAM indican qué cambió desde su publicación.
     source:
       doc: FAA-H-8083-25C
-      locator: "16-17"
+      locator: '16-17'
       keyTerms:
         - Chart Supplement
         - NOTAMs

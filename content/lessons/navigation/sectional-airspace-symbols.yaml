@@ -10,7 +10,7 @@ notes:
       es: La Clase B es azul y la Clase C es magenta. Cada sector muestra techo sobre piso en cientos de pies MSL, y SFC significa la superficie.
     source:
       doc: Aeronautical Chart Users Guide 2026-01-22
-      locator: "16"
+      locator: '16'
       keyTerms:
         - Class B
         - last two zeros
@@ -18,8 +18,8 @@ notes:
       type: chart-symbol
       kind: class-c
       labels:
-        - "48"
-        - "21"
+        - '48'
+        - '21'
   - heading:
       en: Dashes and shading
       es: Trazos y sombreado
@@ -28,7 +28,7 @@ notes:
       es: Una línea magenta discontinua baja la Clase E hasta la superficie. El sombreado magenta la inicia a 700 pies AGL. En otros lugares suele empezar a 1,200 pies AGL.
     source:
       doc: Aeronautical Chart Users Guide 2026-01-22
-      locator: "17"
+      locator: '17'
       keyTerms:
         - magenta dashed line
         - magenta vignette
@@ -43,7 +43,7 @@ notes:
       es: Las rutas IR o VR son de entrenamiento militar. Cuatro dígitos indican que toda la ruta queda a 1,500 pies AGL o menos. Con menos dígitos, algún tramo es más alto.
     source:
       doc: Aeronautical Chart Users Guide 2026-01-22
-      locator: "18"
+      locator: '18'
       keyTerms:
         - Military Training Routes
         - four-digit

@@ -10,7 +10,7 @@ notes:
       es: Las líneas de latitud van de este a oeste y cuentan grados desde el ecuador. Las de longitud van de polo a polo y cuentan desde Greenwich. En los 48 estados, los números crecen hacia el norte y el oeste.
     source:
       doc: FAA-H-8083-25C
-      locator: "16-3"
+      locator: '16-3'
       keyTerms:
         - parallels of latitude
         - Prime Meridian
@@ -22,7 +22,7 @@ notes:
       es: Una pulgada de la seccional abarca 6.86 NM. La carta de área terminal abarca la mitad por pulgada, así que muestra más detalle alrededor del espacio Clase B.
     source:
       doc: FAA-H-8083-25C
-      locator: "16-2"
+      locator: '16-2'
       keyTerms:
         - 1:500,000
         - 1:250,000
@@ -34,7 +34,7 @@ notes:
       es: Los meridianos apuntan al norte verdadero, pero la brújula apunta al norte magnético. El ángulo entre ambos es la variación, impresa en líneas isogónicas magenta discontinuas.
     source:
       doc: FAA-H-8083-25C
-      locator: "16-6"
+      locator: '16-6'
       keyTerms:
         - isogonic lines
         - Variation

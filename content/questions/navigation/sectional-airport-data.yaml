@@ -6,14 +6,14 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "15"
+    locator: '15'
     keyTerms:
       - Common Traffic Advisory Frequency
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: The tower at Minot International (area 1) has closed for the night. On which frequency will you hear traffic announce positions?
     es: La torre de Minot International (área 1) cerró por la noche. ¿En qué frecuencia oirás al tráfico anunciar su posición?
@@ -48,7 +48,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "15"
+    locator: '15'
     keyTerms:
       - Elevation in feet
       - longest runway
@@ -56,7 +56,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "26"
+    number: '26'
   stem:
     en: What are the elevation and longest runway at Cooperstown Airport (area 2)?
     es: ¿Cuáles son la elevación y la pista más larga del aeropuerto Cooperstown (área 2)?
@@ -91,14 +91,14 @@
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
-    locator: "2-49"
+    locator: '2-49'
     keyTerms:
       - Figure 52
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "52"
+    number: '52'
   stem:
     en: With the Lincoln tower closed, on which runways should you expect right-hand traffic patterns?
     es: Con la torre de Lincoln cerrada, ¿en qué pistas debes esperar circuitos por la derecha?
@@ -133,14 +133,14 @@
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
-    locator: "2-49"
+    locator: '2-49'
     keyTerms:
       - Figure 52
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "52"
+    number: '52'
   stem:
     en: What class of airspace does the listing give for Lincoln at 0800Z?
     es: ¿Qué clase de espacio aéreo indica la ficha para Lincoln a las 0800Z?
@@ -175,7 +175,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "15"
+    locator: '15'
     keyTerms:
       - Control Towers
       - shown in blue
@@ -216,7 +216,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "23"
+    locator: '23'
     keyTerms:
       - RESTRICTED OR PRIVATE
   figure:
@@ -256,7 +256,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "23"
+    locator: '23'
     keyTerms:
       - Heliport
   figure:
@@ -296,7 +296,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "16"
+    locator: '16'
     keyTerms:
       - right pattern
       - RP
@@ -339,7 +339,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "15"
+    locator: '15'
     keyTerms:
       - Lighting limitations exist
   figure:
@@ -380,7 +380,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "15"
+    locator: '15'
     keyTerms:
       - Star indicates operation part-time
   figure:
@@ -422,7 +422,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "14"
+    locator: '14'
     keyTerms:
       - tick marks
   stem:
@@ -459,7 +459,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "15"
+    locator: '15'
     keyTerms:
       - highest point
   stem:

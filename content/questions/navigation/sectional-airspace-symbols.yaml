@@ -6,14 +6,14 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "16"
+    locator: '16'
     keyTerms:
       - solid magenta figures
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "23"
+    number: '23'
   stem:
     en: Where does the outer ring of the Savannah Class C airspace (south of area 3) begin and end?
     es: ¿Dónde empieza y termina el anillo exterior de la Clase C de Savannah (al sur del área 3)?
@@ -48,14 +48,14 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "17"
+    locator: '17'
     keyTerms:
       - magenta dashed line
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "26"
+    number: '26'
   stem:
     en: Which airspace are you in at 300 feet AGL over Jamestown Regional Airport (area 4)?
     es: ¿En qué espacio aéreo estás a 300 pies AGL sobre el aeropuerto Jamestown Regional (área 4)?
@@ -90,14 +90,14 @@
   difficulty: 3
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "17"
+    locator: '17'
     keyTerms:
       - magenta vignette
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: At about what altitude does controlled airspace begin over Garrison Airport (D05), west of area 2?
     es: ¿A qué altitud aproximada empieza el espacio controlado sobre el aeropuerto Garrison (D05), al oeste del área 2?
@@ -132,7 +132,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "16"
+    locator: '16'
     keyTerms:
       - Ceilings of Class D
       - blue dashed line
@@ -140,7 +140,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: What does the bracketed 42 northwest of Minot International (area 1) show?
     es: ¿Qué indica el 42 entre corchetes al noroeste de Minot International (área 1)?
@@ -175,15 +175,15 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "16"
+    locator: '16'
     keyTerms:
       - solid blue figures
   figure:
     type: chart-symbol
     kind: class-b
     labels:
-      - "90"
-      - "30"
+      - '90'
+      - '30'
   stem:
     en: The ground under this sector is at 1,000 feet MSL. How high above the ground does the charted airspace begin?
     es: El terreno bajo este sector está a 1,000 pies MSL. ¿A qué altura sobre el suelo empieza el espacio señalado?
@@ -218,7 +218,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "16"
+    locator: '16'
     keyTerms:
       - overlying Class B
   figure:
@@ -261,14 +261,14 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "16"
+    locator: '16'
     keyTerms:
       - A minus
   figure:
     type: chart-symbol
     kind: class-d
     labels:
-      - "-25"
+      - '-25'
   stem:
     en: What are the vertical limits of this airspace?
     es: ¿Cuáles son los límites verticales de este espacio aéreo?
@@ -303,7 +303,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "17"
+    locator: '17'
     keyTerms:
       - magenta vignette
   figure:
@@ -343,7 +343,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "18"
+    locator: '18'
     keyTerms:
       - four-digit numbers
   figure:
@@ -385,7 +385,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "19"
+    locator: '19'
     keyTerms:
       - several miles
   figure:
@@ -427,7 +427,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "20"
+    locator: '20'
     keyTerms:
       - time of use
       - tabulation
@@ -470,7 +470,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "16-33"
+    locator: '16-33'
     keyTerms:
       - magenta flag
       - visual checkpoint

@@ -6,7 +6,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "16-3"
+    locator: '16-3'
     keyTerms:
       - latitude
       - longitude
@@ -14,7 +14,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: What is the approximate position of Garrison Airport (D05), west of area 2?
     es: ¿Cuál es la posición aproximada del aeropuerto Garrison (D05), al oeste del área 2?
@@ -49,14 +49,14 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "16-3"
+    locator: '16-3'
     keyTerms:
       - geographical point
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "26"
+    number: '26'
   stem:
     en: Which airport lies near 46°56'N, 98°41'W?
     es: ¿Qué aeropuerto está cerca de 46°56'N, 98°41'W?
@@ -91,7 +91,7 @@
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
-    locator: "16-3"
+    locator: '16-3'
     keyTerms:
       - latitude
       - longitude
@@ -99,7 +99,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "26"
+    number: '26'
   stem:
     en: A site is at 47.42°N, 98.10°W in decimal degrees. Which airport is closest to it?
     es: Un sitio está en 47.42°N, 98.10°W en grados decimales. ¿Qué aeropuerto le queda más cerca?
@@ -124,8 +124,8 @@
         en: That counts latitude southward from the 47° line.
         es: Eso cuenta la latitud hacia el sur desde la línea de 47°.
   explanation:
-    en: "Multiply each decimal by 60 to get minutes: 47°25'N, 98°06'W, which is Cooperstown."
-    es: "Multiplica cada decimal por 60 para obtener minutos: 47°25'N, 98°06'W, que es Cooperstown."
+    en: 'Multiply each decimal by 60 to get minutes: 47°25''N, 98°06''W, which is Cooperstown.'
+    es: 'Multiplica cada decimal por 60 para obtener minutos: 47°25''N, 98°06''W, que es Cooperstown.'
 - id: sectional-measure-distance
   acsCodes:
     - PA.VI.A.K5c
@@ -134,7 +134,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "16-17"
+    locator: '16-17'
     keyTerms:
       - Total distance
       - scale at the bottom
@@ -142,7 +142,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "26"
+    number: '26'
   stem:
     en: Using the printed scale, how far is Jamestown Regional (area 4) from Barnes County Airport?
     es: Según la escala impresa, ¿a qué distancia está Jamestown Regional (área 4) del aeropuerto Barnes County?
@@ -177,9 +177,9 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "16-2"
+    locator: '16-2'
     keyTerms:
-      - "6.86"
+      - '6.86'
   stem:
     en: Two towns are 2.5 inches apart on a full-size sectional. About how far apart are they on the ground?
     es: Dos pueblos están a 2.5 pulgadas en una seccional de tamaño real. ¿A qué distancia aproximada están en el terreno?
@@ -214,7 +214,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "16-2"
+    locator: '16-2'
     keyTerms:
       - terminal area charts
       - Class B
@@ -252,7 +252,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "16-6"
+    locator: '16-6'
     keyTerms:
       - isogonic lines
   figure:
@@ -294,7 +294,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "16-3"
+    locator: '16-3'
     keyTerms:
       - parallels of latitude
   stem:
@@ -331,7 +331,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "16-3"
+    locator: '16-3'
     keyTerms:
       - Prime Meridian
       - latitude
@@ -374,7 +374,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "12"
+    locator: '12'
     keyTerms:
       - ticked lines
       - 30 minutes
@@ -412,7 +412,7 @@
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
-    locator: "16-5"
+    locator: '16-5'
     keyTerms:
       - true north
       - meridian
@@ -450,7 +450,7 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
-    locator: "16-17"
+    locator: '16-17'
     keyTerms:
       - latest information
       - Chart Supplement

@@ -6,17 +6,17 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - AGL height is in parentheses
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "26"
+    number: '26'
   stem:
-    en: How tall is the tower just north of Sanborn, east of area 5?
-    es: ¿Qué altura tiene la torre justo al norte de Sanborn, al este del área 5?
+    en: How tall is the tower just north of the railroad between Eckelson and Sanborn (area 5)?
+    es: ¿Qué altura tiene la torre justo al norte del ferrocarril entre Eckelson y Sanborn (área 5)?
   correctKey: A
   choices:
     - key: A
@@ -48,14 +48,14 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "12"
+    locator: '12'
     keyTerms:
       - Maximum Elevation Figure
   figure:
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: What is the maximum elevation figure for the quadrant that contains area 2 and Garrison Airport?
     es: ¿Cuál es la cifra de elevación máxima del cuadrante que contiene el área 2 y el aeropuerto Garrison?
@@ -90,7 +90,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - boxed elevation figure
       - wind turbine
@@ -98,7 +98,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: What does the boxed 2676' UC north of the town of Max, between areas 1 and 2, give?
     es: ¿Qué indica el recuadro 2676' UC al norte del pueblo de Max, entre las áreas 1 y 2?
@@ -133,7 +133,7 @@
   difficulty: 3
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - Mean Sea Level
       - parentheses
@@ -141,7 +141,7 @@
     type: official
     doc: FAA-CT-8080-2H
     kind: figure
-    number: "21"
+    number: '21'
   stem:
     en: Among the tall towers south of Minot (area 1), one is labeled 3149. What is the ground elevation at its base?
     es: Entre las torres altas al sur de Minot (área 1), una lleva el rótulo 3149. ¿Cuál es la elevación del terreno en su base?
@@ -176,14 +176,14 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - Mean Sea Level
   figure:
     type: chart-symbol
     kind: obstacle
     labels:
-      - "1275"
+      - '1275'
       - (340)
   stem:
     en: What altitude is 200 feet above the top of this obstacle?
@@ -219,7 +219,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - AGL or greater
   figure:
@@ -259,15 +259,15 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "12"
+    locator: '12'
     keyTerms:
       - highest elevation within a quadrant
   figure:
     type: chart-symbol
     kind: maximum-elevation
     labels:
-      - "4"
-      - "7"
+      - '4'
+      - '7'
   stem:
     en: This number is printed in the middle of a quadrant. What stays at or below 4,700 feet MSL there?
     es: Este número aparece en medio de un cuadrante. ¿Qué queda allí a 4,700 pies MSL o menos?
@@ -302,7 +302,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "10"
+    locator: '10'
     keyTerms:
       - closely spaced contours
   stem:
@@ -339,7 +339,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - more than 200
   stem:
@@ -376,14 +376,14 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - under construction
   figure:
     type: chart-symbol
     kind: obstacle
     labels:
-      - "2210"
+      - '2210'
       - (480) UC
   stem:
     en: What do the letters beside this obstacle mean?
@@ -419,7 +419,7 @@
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - blade tips
       - nacelle
@@ -457,7 +457,7 @@
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
-    locator: "11"
+    locator: '11'
     keyTerms:
       - color tints
   stem:
