@@ -20,9 +20,10 @@ import (
 	"runup/server/internal/database"
 	"runup/server/internal/httpapi"
 	"runup/server/internal/mail"
+	"runup/server/internal/reports"
 )
 
-var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE]")
+var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE | reports]")
 
 type serveConfig struct {
 	Addr     string     `env:"ADDR" envDefault:":8080"`
@@ -52,6 +53,8 @@ func runCommand(ctx context.Context, args []string) error {
 		return database.Backup(ctx, storage.DatabasePath(), args[1])
 	case len(args) == 2 && args[0] == "restore":
 		return database.Restore(ctx, args[1], storage.DatabasePath())
+	case len(args) == 1 && args[0] == "reports":
+		return reports.Print(ctx, storage.DatabasePath(), os.Stdout)
 	default:
 		return errUsage
 	}
