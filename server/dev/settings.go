@@ -1,9 +1,5 @@
 package main
 
-import (
-	"context"
+import accountsettings "runup/server/internal/settings"
 
-	"runup/server/internal/app"
-)
-
-var settingsFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
+var settingsFeature = feature{register: accountsettings.Register}

@@ -1,27 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { defineCollection, useRecord } from '@/sync';
+import { setPendingAction } from './pending-action';
+import type { ProFeature } from './tier-table';
+import { useEntitlement } from './use-entitlement';
 
-type ProFeature =
-  | 'unlimitedBot'
-  | 'everyAirport'
-  | 'mockOral'
-  | 'allManeuvers'
-  | 'instrumentTrainers'
-  | 'weatherCharts'
-  | 'readiness'
-  | 'allChecklists';
-
-const entitlements = defineCollection<{ tier: 'free' | 'pro' | 'lifetime' }>('entitlement');
-
-export function useProAccess(feature: ProFeature): {
+interface ProAccess {
   isUnlocked: boolean;
+  /** Runs `action` now, or opens the paywall and runs it after a purchase. */
   requirePro(action?: () => void): void;
-} {
+}
+
+export function useProAccess(feature: ProFeature): ProAccess {
   const navigation = useNavigation();
-  const isUnlocked = (useRecord(entitlements, 'me')?.tier ?? 'free') !== 'free';
+  const { isPro } = useEntitlement();
   return {
-    isUnlocked,
-    requirePro: (action) => (isUnlocked ? action?.() : navigation.navigate('Paywall', { feature })),
+    isUnlocked: isPro,
+    requirePro(action) {
+      if (isPro) {
+        action?.();
+        return;
+      }
+      // A caller can pass `requirePro` straight to `onPress`, which calls it with an event.
+      setPendingAction(typeof action === 'function' ? action : undefined);
+      navigation.navigate('Paywall', { feature });
+    },
   };
 }
