@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { z } from 'zod';
 
 import { documentSchema, type DocumentEntry, type DocumentPage } from '@/content/document-schema';
@@ -8,10 +10,21 @@ import { convertRecordsToPages, textRecordSchema } from './pages';
 
 type PagesByLocator = Map<string, DocumentPage>;
 
-export const loadDocuments = memoizeByContext(
-  (context): DocumentEntry[] =>
-    context.readYamlFile('content/documents.yaml', z.array(documentSchema)) ?? [],
-);
+/** `data:fetch` records the edition that it downloaded beside a continually revised text. */
+function applyDownloadedEdition(context: ContentContext, document: DocumentEntry): DocumentEntry {
+  const editionPath = context.findReferenceFile(`faa/${document.textFile}.edition`);
+  return editionPath ? { ...document, edition: readFileSync(editionPath, 'utf8') } : document;
+}
+
+export const loadDocuments = memoizeByContext((context): DocumentEntry[] => {
+  const documents = context.readYamlFile('content/documents.yaml', z.array(documentSchema)) ?? [];
+  return documents.map((document) => applyDownloadedEdition(context, document));
+});
+
+/** The path of the original PDF, relative to `<REFERENCE_DATA_DIR>/faa`. */
+export function getPdfFile({ textFile }: DocumentEntry): string {
+  return textFile.replace(/(\.pages|\.sections)?\.jsonl$/, '.pdf');
+}
 
 const getPageCache = memoizeByContext(() => new Map<string, PagesByLocator>());
 

@@ -11,7 +11,7 @@ import type {
 import type { ContentContext, ContentStep } from '../context';
 import { computeHash } from '../files';
 import { getRegisteredCitations } from '../sources/citations';
-import { loadDocuments, loadPages } from '../sources/documents';
+import { getPdfFile, loadDocuments, loadPages } from '../sources/documents';
 
 interface ServedFile {
   sizeBytes: number;
@@ -61,9 +61,7 @@ function writeServerDocument(
 ): object {
   const entry = { ...omitTextFile(document), pageCount: pages.length };
   if (pages.length === 0) return entry;
-  const pdfPath = context.findReferenceFile(
-    `faa/${document.textFile.replace(/(\.pages|\.sections)?\.jsonl$/, '.pdf')}`,
-  );
+  const pdfPath = context.findReferenceFile(`faa/${getPdfFile(document)}`);
   return {
     ...entry,
     text: writeServedFile(context, `${document.id}/pages.json`, Buffer.from(JSON.stringify(pages))),

@@ -1,0 +1,26 @@
+import type { ElementRecord } from '../../content/sources/acs';
+
+const ELEMENT_PATTERN = /^([A-Z]{2}\.[IVX]+\.[A-Z]\.([KRS])\d+[a-z]?)\s+(?:[a-z]\.\s+)?(.+)/;
+const TASK_PATTERN = /^Task:? [A-Z]\.\s+(.+)/;
+const KINDS = { K: 'knowledge', R: 'risk_management', S: 'skill' } as const;
+
+/** The elements in the text of an ACS, where each element and task heading starts a line. */
+export function parseAcsElements(pageTexts: string[]): ElementRecord[] {
+  const elements = new Map<string, ElementRecord>();
+  let taskTitle: string | undefined;
+  for (const line of pageTexts.flatMap((text) => text.split('\n'))) {
+    taskTitle = TASK_PATTERN.exec(line)?.[1] ?? taskTitle;
+    const [, code, kindLetter, text] = ELEMENT_PATTERN.exec(line) ?? [];
+    // The appendices quote codes again, so the first occurrence stands.
+    if (!code || !text || !taskTitle || elements.has(code)) continue;
+    const kind = KINDS[kindLetter as keyof typeof KINDS];
+    elements.set(code, {
+      code,
+      task_title: taskTitle,
+      kind,
+      text,
+      archived: /\[Archived\]/i.test(text),
+    });
+  }
+  return [...elements.values()];
+}
