@@ -1,3 +1,4 @@
+flightControl: collective
 airspeed:
   unit: KIAS
   arcs: []

@@ -1,3 +1,4 @@
+flightControl: yoke
 airspeed:
   unit: KIAS
   arcs: []

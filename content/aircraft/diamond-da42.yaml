@@ -1,3 +1,4 @@
+flightControl: stick
 airspeed:
   unit: KIAS
   arcs:

@@ -1,3 +1,4 @@
+flightControl: yoke
 airspeed:
   unit: KIAS
   arcs:
@@ -304,7 +305,7 @@ procedures:
         action: Fuel selector
         response: CHECK TANK HAS FUEL
         inputs:
-          - {control: fuelSelector, positions: [LEFT, RIGHT]}
+          - {control: fuelSelector, positions: [RIGHT]}
       - condition: Power restored
         action: Carburetor heat
         response: 'OFF'

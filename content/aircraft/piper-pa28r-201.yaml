@@ -1,3 +1,4 @@
+flightControl: yoke
 airspeed:
   unit: KIAS
   arcs:
@@ -268,7 +269,7 @@ procedures:
         action: Fuel selector
         response: CHECK TANK HAS FUEL
         inputs:
-          - {control: fuelSelector, positions: [LEFT, RIGHT]}
+          - {control: fuelSelector, positions: [RIGHT]}
       - condition: Power not restored
         action: Power-off landing
         response: PREPARE

@@ -79,6 +79,7 @@ const procedureSchema = z.strictObject({
 const figureSchema = z.strictObject({ label: textSchema, value: z.number(), unit: textSchema });
 
 export const handbookSchema = z.strictObject({
+  flightControl: z.enum(['yoke', 'stick', 'collective']),
   airspeed: z.strictObject({
     unit: z.enum(['KIAS', 'MPH']),
     arcs: z.array(

@@ -1,2 +1,6 @@
+export { ChecklistReadView } from './components/checklist-read-view';
+export { ChecklistRecallView, type RecallResult } from './components/checklist-recall-view';
+export { useGradedProcedures } from './queries';
 export { type ChecklistsParamList, checklistsScreens } from './routes';
-export const ChecklistsScreen = (_props: { footer?: React.ReactElement }): null => null;
+export type { ChecklistContent } from './rules/checklist-content';
+export { ChecklistsScreen } from './screens/checklists-screen';

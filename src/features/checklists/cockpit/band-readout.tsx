@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+
+import type { Handbook } from '@/content/aircraft-schema';
+import { useThemeColors } from '@/theme/theme-provider';
+
+import { formatUnitSuffix } from '../format-band';
+import { LiveText } from './live-text';
+import type { Flight } from './use-flight';
+
+const AIRSPEED_LABELS = { low: 'too slow', inside: 'in the band', high: 'too fast' };
+const ROTOR_LABELS = { low: 'rotor low', inside: 'in the band', high: 'rotor high' };
+
+export function BandReadout({
+  handbook,
+  flight: { state, task },
+}: {
+  handbook: Handbook;
+  flight: Flight;
+}): ReactElement {
+  const { success, danger, neutral } = useThemeColors();
+  const unitSuffix = formatUnitSuffix(handbook);
+  const labels = handbook.rotor ? ROTOR_LABELS : AIRSPEED_LABELS;
+
+  const status = useDerivedValue(() => {
+    const { band } = task.get();
+    if (!band) return null;
+    if (state.get().value < band[0]) return 'low';
+    return state.get().value > band[1] ? 'high' : 'inside';
+  });
+  const text = useDerivedValue(() => {
+    const currentStatus = status.get();
+    return `${Math.round(state.get().value)}${unitSuffix} · ${currentStatus ? labels[currentStatus] : 'no band to hold'}`;
+  });
+  const backgroundStyle = useAnimatedStyle(() => {
+    if (!status.get()) return { backgroundColor: neutral.tint };
+    return { backgroundColor: status.get() === 'inside' ? success.edge : danger.fill };
+  });
+
+  return (
+    <Animated.View style={[{ borderRadius: 14 }, backgroundStyle]}>
+      <LiveText
+        label={handbook.rotor ? 'Rotor speed' : 'Airspeed'}
+        text={text}
+        style={{ width: '100%', height: 28, fontSize: 14, textAlign: 'center' }}
+      />
+    </Animated.View>
+  );
+}

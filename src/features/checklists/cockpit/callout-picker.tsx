@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ProcedureStep } from '@/content/aircraft-schema';
+import { illustrationColors as colors } from '@/theme/illustration-colors';
+
+import { formatStep } from '../rules/checklist-content';
+import { CockpitButton, Placard } from './cockpit-button';
+
+interface CalloutPickerProps {
+  choices: readonly ProcedureStep[];
+  highlightedCallouts: readonly string[];
+  onSelect: (callout: string) => void;
+}
+
+export function CalloutPicker({
+  choices,
+  highlightedCallouts,
+  onSelect,
+}: CalloutPickerProps): ReactElement {
+  return (
+    <View
+      className="absolute inset-0 flex-row flex-wrap rounded-card p-1"
+      style={{ backgroundColor: colors.panelEdge }}
+    >
+      {choices.map((step) => {
+        const callout = formatStep(step);
+        return (
+          <View key={callout} className="h-1/2 w-1/2 p-1">
+            <CockpitButton
+              label={callout}
+              isHighlighted={highlightedCallouts.includes(callout)}
+              style={{ height: '100%', paddingHorizontal: 6, backgroundColor: colors.metal }}
+              onPress={() => onSelect(callout)}
+            >
+              <Placard numberOfLines={2} className="text-center">
+                {step.action}
+              </Placard>
+              <Placard
+                color={colors.white}
+                weight="black"
+                numberOfLines={3}
+                className="text-center"
+              >
+                {step.response}
+              </Placard>
+            </CockpitButton>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { formatCount } from '@/utils/format';
+
+import { StepMarker } from '../components/step-marker';
+import { MISTAKE_LABELS } from '../mistake-labels';
+import { formatStep } from '../rules/checklist-content';
+import type { RunState } from '../rules/run-grading';
+import { formatInput, type RunPlan } from '../rules/run-plan';
+
+interface StepBannerProps {
+  plan: RunPlan;
+  state: RunState;
+  isGuided: boolean;
+  deviationCount: number;
+}
+
+interface BannerMessage {
+  title: string;
+  mistake?: string;
+}
+
+/** A step that is still open is named without its response, which would give the answer. */
+function describeFeedback(
+  plan: RunPlan,
+  { feedback, strayInputs, stepIndex }: RunState,
+): BannerMessage | null {
+  const step = feedback && plan.steps[feedback.stepIndex];
+  const strayInput = strayInputs.at(-1);
+  if (!feedback || !step) return null;
+  if (feedback.status === 'stray')
+    return strayInput
+      ? { title: formatInput(plan, strayInput), mistake: 'Not on the checklist' }
+      : null;
+  return {
+    title: feedback.stepIndex === stepIndex ? step.action : formatStep(step),
+    mistake: MISTAKE_LABELS[feedback.status],
+  };
+}
+
+/** Guided mode shows the next step; test mode shows only the result of the last action. */
+export function StepBanner({
+  plan,
+  state,
+  isGuided,
+  deviationCount,
+}: StepBannerProps): ReactElement {
+  const nextStep = plan.steps[state.stepIndex];
+  const feedback = describeFeedback(plan, state);
+  const guidedStep = isGuided ? nextStep : undefined;
+  const stepNumber = Math.min(state.stepIndex + 1, plan.steps.length);
+  const caption = guidedStep ? guidedStep.detail : feedback?.mistake;
+
+  return (
+    <View className="gap-1">
+      <View
+        accessible
+        aria-live="polite"
+        className="min-h-11 flex-row items-center gap-2.5 rounded-button bg-card px-2.5 py-1"
+      >
+        <StepMarker
+          stepNumber={stepNumber}
+          isCorrect={guidedStep || !feedback ? undefined : !feedback.mistake}
+        />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {guidedStep ? formatStep(guidedStep) : (feedback?.title ?? 'What comes first?')}
+          </Text>
+          {caption ? (
+            <Text variant="small" tone={guidedStep ? 'muted' : 'danger'} numberOfLines={2}>
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        <Text
+          variant="caption"
+          weight="bold"
+          tone="muted"
+          tabular
+        >{`${stepNumber} of ${plan.steps.length}`}</Text>
+      </View>
+      <View aria-live="polite" className="flex-row flex-wrap gap-1">
+        {nextStep?.condition ? <Pill label={nextStep.condition} tone="warning" filled /> : null}
+        {guidedStep && feedback?.mistake ? (
+          <Pill label={`${feedback.mistake}: ${feedback.title}`} tone="danger" filled />
+        ) : null}
+        {deviationCount > 0 && (
+          <Pill label={formatCount(deviationCount, 'deviation')} tone="danger" filled />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { GradientBanner } from '@/components/gradient-banner';
+import { ProgressBar } from '@/components/progress-bar';
+import { SectionLabel } from '@/components/section-label';
+import { ErrorView, LoadingView } from '@/components/state-views';
+import { Tile } from '@/components/tile';
+import { TileGrid } from '@/components/tile-grid';
+import { useHandbook, type Aircraft } from '@/features/aircraft';
+
+import { PROCEDURE_GROUPS } from '../procedure-kinds';
+import { useChecklistResults } from '../queries';
+import { formatSubjectId, isMastered } from '../rules/results';
+import { ProcedureGroupCard } from './procedure-group-card';
+
+export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement {
+  const navigation = useNavigation();
+  const { id: aircraftId, name, variant, Drawing } = aircraft;
+  const { data: handbook, isError, refetch } = useHandbook(aircraftId);
+  const results = useChecklistResults();
+  if (isError)
+    return <ErrorView message="This aircraft's checklists couldn't be opened." onRetry={refetch} />;
+  if (!handbook || !results) return <LoadingView />;
+
+  const gradedProcedures = handbook.procedures.filter(({ steps }) => steps.length > 0);
+  const masteredCount = gradedProcedures.filter(({ id }) =>
+    isMastered(results.bySubjectId[formatSubjectId(aircraftId, id)]),
+  ).length;
+  const lastReactionSec = results.reactionTimesByAircraftId[aircraftId]?.at(-1);
+
+  return (
+    <>
+      <GradientBanner
+        overline={variant}
+        title={name}
+        subtitle={`${masteredCount} of ${gradedProcedures.length} mastered`}
+        illustration={<Drawing width={140} />}
+      >
+        <ProgressBar
+          label="Checklists mastered"
+          value={masteredCount / gradedProcedures.length}
+          tone="warning"
+          onFill
+          className="mt-1"
+        />
+      </GradientBanner>
+      <TileGrid>
+        <Tile
+          icon="game-die"
+          tone="magenta"
+          title="Surprise drill"
+          caption={
+            lastReactionSec === undefined
+              ? 'A random emergency'
+              : `Last reaction ${lastReactionSec.toFixed(1)} s`
+          }
+          onPress={() => navigation.navigate('SurpriseDrill', { aircraftId })}
+        />
+        <Tile
+          icon="open-book"
+          tone="teal"
+          title="Know your aircraft"
+          caption="Speeds, limits, quiz"
+          onPress={() => navigation.navigate('AircraftKnowledge', { aircraftId })}
+        />
+      </TileGrid>
+      <SectionLabel title="Emergencies" />
+      {PROCEDURE_GROUPS.map((group) => {
+        const procedures = handbook.procedures.filter(({ kind }) => kind === group.kind);
+        return (
+          procedures.length > 0 && (
+            <ProcedureGroupCard
+              key={group.kind}
+              aircraftId={aircraftId}
+              group={group}
+              procedures={procedures}
+              results={results}
+            />
+          )
+        );
+      })}
+    </>
+  );
+}

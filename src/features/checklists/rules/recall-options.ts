@@ -1,0 +1,51 @@
+import { shuffleItems, type RandomSource } from '@/utils/random';
+
+import { formatStep, type ChecklistStep } from './checklist-content';
+
+const OPTION_COUNT = 4;
+
+const OPPOSITE_RESPONSES: Readonly<Record<string, string>> = {
+  ON: 'OFF',
+  OFF: 'ON',
+  OPEN: 'CLOSED',
+  CLOSED: 'OPEN',
+  RICH: 'IDLE CUTOFF',
+  'IDLE CUTOFF': 'RICH',
+  IDLE: 'FULL',
+  UP: 'DOWN',
+  DOWN: 'UP',
+  LOWER: 'RAISE',
+  RAISE: 'LOWER',
+  LEFT: 'RIGHT',
+  RIGHT: 'LEFT',
+  'AS SOON AS POSSIBLE': 'AS SOON AS PRACTICAL',
+  'AS SOON AS PRACTICAL': 'IMMEDIATELY',
+  IMMEDIATELY: 'AS SOON AS PRACTICAL',
+};
+
+/**
+ * The choices for `steps[stepIndex]`: the step, its opposite where it has one, then later steps,
+ * `distractorSteps` and earlier steps. Choices omit `detail`, which would identify the right one.
+ */
+export function buildRecallOptions(
+  steps: readonly ChecklistStep[],
+  stepIndex: number,
+  distractorSteps: readonly ChecklistStep[],
+  random: RandomSource,
+): string[] {
+  const step = steps[stepIndex];
+  if (!step) return [];
+  const oppositeResponse = OPPOSITE_RESPONSES[step.response.toUpperCase()];
+  const candidates = [
+    step,
+    ...(oppositeResponse ? [{ action: step.action, response: oppositeResponse }] : []),
+    ...shuffleItems(random, steps.slice(stepIndex + 1)),
+    // Another procedure may word the same action differently, which would not be a wrong answer.
+    ...shuffleItems(
+      random,
+      distractorSteps.filter(({ action }) => action !== step.action),
+    ),
+    ...shuffleItems(random, steps.slice(0, stepIndex)),
+  ];
+  return shuffleItems(random, [...new Set(candidates.map(formatStep))].slice(0, OPTION_COUNT));
+}
