@@ -1,0 +1,35 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/icon-button';
+import { showToast } from '@/components/toast';
+import { useRecord, useRecordWriter } from '@/sync';
+
+import { questionBookmarks } from '../queries';
+
+export function BookmarkButton({ questionId }: { questionId: string }): ReactElement {
+  const isBookmarked = Boolean(useRecord(questionBookmarks, questionId));
+  const writer = useRecordWriter(questionBookmarks);
+
+  function toggleBookmark(): void {
+    const write = isBookmarked
+      ? writer.remove(questionId)
+      : writer.save(questionId, { createdAt: new Date().toISOString() });
+    write.catch(() =>
+      showToast({ message: "Couldn't save the bookmark. Try again.", tone: 'danger' }),
+    );
+  }
+
+  return isBookmarked ? (
+    <IconButton
+      icon={BookmarkCheck}
+      label="Remove bookmark"
+      variant="tinted"
+      tone="primary"
+      onPress={toggleBookmark}
+    />
+  ) : (
+    <IconButton icon={Bookmark} label="Bookmark" onPress={toggleBookmark} />
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { ProgressBar } from '@/components/progress-bar';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+
+import { QuestionToolsContext } from '../question-tools-context';
+
+interface QuestionScreenProps {
+  questionIndex: number;
+  questionCount: number;
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of an untimed question: close, progress, count and the app's tools. */
+export function QuestionScreen({
+  questionIndex,
+  questionCount,
+  onClose,
+  ...screenProps
+}: QuestionScreenProps): ReactElement {
+  const tools = useContext(QuestionToolsContext);
+  const questionNumber = questionIndex + 1;
+
+  return (
+    <Screen
+      header="close"
+      onBack={onClose}
+      headerCenter={<ProgressBar label="Progress" value={questionNumber / questionCount} />}
+      headerRight={
+        <View className="flex-row items-center gap-1 pl-1">
+          <Text
+            variant="caption"
+            weight="extrabold"
+            tone="muted"
+            tabular
+            aria-label={`Question ${questionNumber} of ${questionCount}`}
+          >
+            {questionNumber}/{questionCount}
+          </Text>
+          {tools}
+        </View>
+      }
+      {...screenProps}
+    />
+  );
+}
