@@ -1,2 +1,3 @@
 export { type PathParamList, pathScreens } from './routes';
-export const PathScreen = (_props: { cards?: React.ReactElement }): null => null;
+export { PathScreen } from './screens/path-screen';
+export { type DailyGoal, useDailyGoal } from './use-daily-goal';

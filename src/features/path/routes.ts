@@ -1,5 +1,14 @@
 import type { ScreenMap } from '@/utils/navigation-types';
 
-export type PathParamList = { Lesson: { courseId: string; lessonId: string } };
+import { LessonScreen } from './screens/lesson-screen';
+import { UnitCheckrideScreen } from './screens/unit-checkride-screen';
 
-export const pathScreens: ScreenMap<PathParamList> = {};
+export type PathParamList = {
+  Lesson: { courseId: string; lessonId: string };
+  UnitCheckride: { courseId: string; unitId: string };
+};
+
+export const pathScreens: ScreenMap<PathParamList> = {
+  Lesson: () => LessonScreen,
+  UnitCheckride: () => UnitCheckrideScreen,
+};

@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type Ref, useEffect, useRef, useState } from 'react';
+
+import type { PathRow } from './path-rows';
+
+/** Low in the viewport, so that the goal and the cards stay in view whenever they fit. */
+const VIEW_POSITION = 0.9;
+
+interface ListProps {
+  ref: Ref<FlashListRef<PathRow>>;
+  onLoad: () => void;
+}
+
+/** Scrolls once for each new current node. Spread the result on the FlashList of `rows`. */
+export function useScrollToCurrentNode(rows: readonly PathRow[]): ListProps {
+  const ref = useRef<FlashListRef<PathRow>>(null);
+  const scrolledKey = useRef<string>(undefined);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isFocused = useIsFocused();
+  const index = rows.findIndex((row) => row.type === 'node' && row.isCurrent);
+  const key = rows[index]?.key;
+
+  useEffect(() => {
+    if (!isLoaded || !isFocused || key === undefined || key === scrolledKey.current) return;
+    scrolledKey.current = key;
+    void ref.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION });
+  }, [index, isFocused, isLoaded, key]);
+
+  return { ref, onLoad: () => setIsLoaded(true) };
+}
