@@ -262,7 +262,7 @@ procedures:
           - {control: mixture, positions: [CUTOFF]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         inputs:
           - {control: fuelValve, positions: ['OFF']}
       - action: Magnetos
@@ -316,7 +316,7 @@ procedures:
           - {control: carbHeat, positions: ['ON']}
       - action: Fuel shutoff valve
         response: 'ON'
-        detail: (in)
+        detail: (pushed in)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['ON']}
@@ -446,7 +446,7 @@ procedures:
           - {control: mixture, positions: [CUTOFF]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['OFF']}
@@ -598,7 +598,7 @@ procedures:
           - {control: magnetos, positions: [START]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['OFF']}
@@ -642,7 +642,7 @@ procedures:
           - {control: mixture, positions: [CUTOFF]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['OFF']}

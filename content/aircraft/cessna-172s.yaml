@@ -331,7 +331,7 @@ procedures:
           - {control: mixture, positions: [CUTOFF]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         inputs:
           - {control: fuelValve, positions: ['OFF']}
       - action: Magnetos
@@ -372,7 +372,7 @@ procedures:
         hold: [63, 73]
       - action: Fuel shutoff valve
         response: 'ON'
-        detail: (in)
+        detail: (pushed in)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['ON']}
@@ -425,7 +425,7 @@ procedures:
           - {control: mixture, positions: [CUTOFF]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         inputs:
           - {control: fuelValve, positions: ['OFF']}
       - action: Magnetos
@@ -611,7 +611,7 @@ procedures:
           - {control: magnetos, positions: [START]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['OFF']}
@@ -665,7 +665,7 @@ procedures:
           - {control: mixture, positions: [CUTOFF]}
       - action: Fuel shutoff valve
         response: 'OFF'
-        detail: (out)
+        detail: (pulled out)
         isMemoryItem: true
         inputs:
           - {control: fuelValve, positions: ['OFF']}

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text, type TextProps } from '@/components/text';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
+
+const MAX_TAP_DURATION_MS = 2000;
 
 interface CockpitButtonProps {
   label: string;
@@ -15,36 +19,48 @@ interface CockpitButtonProps {
   children: ReactNode;
 }
 
-/** Gesture Handler's Pressable: on Android an active pan cancels the touches of React Native's. */
+/**
+ * A tap gesture rather than a Pressable, because an active pan on the flight control cancels a
+ * Pressable's touches and the pilot must be able to use both hands.
+ */
 export function CockpitButton({
   label,
   isHighlighted,
-  disabled,
+  disabled = false,
   style,
   onPress,
   children,
 }: CockpitButtonProps): ReactElement {
+  const isPressed = useSharedValue(false);
+  const pressedStyle = useAnimatedStyle(() => ({ opacity: isPressed.get() ? 0.6 : 1 }));
+  const tap = Gesture.Tap()
+    .enabled(!disabled)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onBegin(() => isPressed.set(true))
+    .onEnd((_, isSuccessful) => {
+      if (isSuccessful) scheduleOnRN(onPress);
+    })
+    .onFinalize(() => isPressed.set(false));
+
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={isHighlighted ? `${label}, next` : label}
-      disabled={disabled}
-      onPress={onPress}
-      style={({ pressed }) => [
-        {
-          minHeight: 44,
-          alignItems: 'center',
-          justifyContent: 'center',
-          borderRadius: 12,
-          borderWidth: 2,
-          opacity: pressed ? 0.6 : 1,
-        },
-        { borderColor: isHighlighted ? colors.highlight : 'transparent' },
-        style,
-      ]}
-    >
-      {children}
-    </Pressable>
+    <GestureDetector gesture={tap}>
+      <Animated.View
+        accessible
+        role="button"
+        aria-label={isHighlighted ? `${label}, next` : label}
+        aria-disabled={disabled}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={disabled ? undefined : onPress}
+        style={[
+          styles.button,
+          { borderColor: isHighlighted ? colors.highlight : 'transparent' },
+          style,
+          pressedStyle,
+        ]}
+      >
+        {children}
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
@@ -64,3 +80,13 @@ export function Placard({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: 2,
+  },
+});

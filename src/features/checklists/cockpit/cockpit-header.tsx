@@ -10,6 +10,8 @@ import { illustrationColors as colors } from '@/theme/illustration-colors';
 import { LiveText } from './live-text';
 import type { Flight } from './use-flight';
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 interface CockpitHeaderProps {
   title: string;
   flight: Flight;
@@ -37,10 +39,10 @@ export function CockpitHeader({
       <Text
         role="heading"
         aria-live="assertive"
-        variant="subheading"
+        variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'strong' : 'subheading'}
         numberOfLines={2}
         className="flex-1"
-        style={{ color: colors.white, lineHeight: 21 }}
+        style={{ color: colors.white, lineHeight: 20 }}
       >
         {title}
       </Text>

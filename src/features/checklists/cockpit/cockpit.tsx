@@ -23,7 +23,7 @@ import { useRun, type RunMode, type RunRecord } from './use-run';
 import { Windshield } from './windshield';
 
 const MAX_PANEL_WIDTH = 480;
-const SIDE_BUTTON_STYLE = { width: 66, height: 60, gap: 4, backgroundColor: colors.panelInset };
+const SIDE_BUTTON_STYLE = { width: 72, height: 60, gap: 4, backgroundColor: colors.panelInset };
 
 interface CockpitProps {
   handbook: Handbook;
@@ -117,7 +117,7 @@ export function Cockpit({
           }}
         />
         <View
-          className="flex-row items-center gap-1 pb-5"
+          className="flex-row items-end gap-2 pb-5"
           style={{ height: Math.max(112, usableHeight * 0.5 - 205) }}
         >
           <CockpitButton

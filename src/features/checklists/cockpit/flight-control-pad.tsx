@@ -38,7 +38,6 @@ export function FlightControlPad({
   const pan = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('flight-control')
         .minDistance(0)
         .onBegin(() => isHeld.set(true))
         .onChange(({ changeX, changeY }) => {

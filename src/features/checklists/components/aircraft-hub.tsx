@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { GradientBanner } from '@/components/gradient-banner';
+import { Card } from '@/components/card';
 import { ProgressBar } from '@/components/progress-bar';
 import { SectionLabel } from '@/components/section-label';
 import { ErrorView, LoadingView } from '@/components/state-views';
+import { Text } from '@/components/text';
 import { Tile } from '@/components/tile';
 import { TileGrid } from '@/components/tile-grid';
 import { useHandbook, type Aircraft } from '@/features/aircraft';
@@ -31,20 +33,32 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
 
   return (
     <>
-      <GradientBanner
-        overline={variant}
-        title={name}
-        subtitle={`${masteredCount} of ${gradedProcedures.length} mastered`}
-        illustration={<Drawing width={140} />}
-      >
-        <ProgressBar
-          label="Checklists mastered"
-          value={masteredCount / gradedProcedures.length}
-          tone="warning"
-          onFill
-          className="mt-1"
-        />
-      </GradientBanner>
+      <Card padding="none">
+        <View className="flex-row items-center gap-2 bg-primary-tint px-4 py-3">
+          <View className="flex-1">
+            <Text variant="label" tone="primary">
+              {variant}
+            </Text>
+            <Text role="heading" variant="title">
+              {name}
+            </Text>
+          </View>
+          <Drawing width={160} />
+        </View>
+        <View className="flex-row items-center gap-3 px-4 py-3">
+          <ProgressBar
+            label="Checklists mastered"
+            value={masteredCount / gradedProcedures.length}
+            tone="success"
+            className="flex-1"
+          />
+          <Text
+            variant="caption"
+            weight="extrabold"
+            tone="muted"
+          >{`${masteredCount} of ${gradedProcedures.length} mastered`}</Text>
+        </View>
+      </Card>
       <TileGrid>
         <Tile
           icon="game-die"
