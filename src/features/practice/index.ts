@@ -1,3 +1,6 @@
+export { useWeakAreas } from '@/features/readiness';
+
+export { ReviewDueCard } from './components/review-due-card';
+export { useTestReportCodes } from './queries';
 export { type PracticeParamList, practiceScreens } from './routes';
-export const PracticeScreen = (): null => null;
-export const ReviewDueCard = (): null => null;
+export { PracticeScreen } from './screens/practice-screen';

@@ -1,9 +1,9 @@
-export { AnswerReview } from './components/answer-review';
 export { type AnsweredQuestion, AnswerReviewPager } from './components/answer-review-pager';
 export { CourseLoader, type LoadedCourse } from './components/course-loader';
 export { QuestionDrill } from './components/question-drill';
 export { QuestionPlayer } from './components/question-player';
 export { QuestionScreen } from './components/question-screen';
+export { QuestionTags } from './components/question-tags';
 export { QuestionView } from './components/question-view';
 export { SavingScreen } from './components/saving-screen';
 export { SessionSummary } from './components/session-summary';

@@ -9,6 +9,7 @@ import { Notice } from '@/components/notice';
 import type { Course, CourseUnit } from '@/content/course-schema';
 import { useProfile } from '@/features/profile';
 import type { CourseProgress } from '@/features/progress';
+import { RunningTestCard } from '@/features/timed-tests';
 import { useAccount } from '@/sync';
 import { formatCount } from '@/utils/format';
 
@@ -60,6 +61,7 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
         ListHeaderComponent={
           <View className="gap-3 pt-1">
             <GoalBanner course={course} />
+            <RunningTestCard />
             {cards}
             {!path.currentNode && (
               <Notice

@@ -35,7 +35,6 @@ export function AnswerReviewPager({
 
   return (
     <QuestionScreen
-      key={index}
       questionIndex={index}
       questionCount={items.length}
       onClose={onClose}
@@ -59,6 +58,7 @@ export function AnswerReviewPager({
     >
       {item && (
         <AnswerReview
+          key={index}
           question={item.question}
           chosenKey={item.answer.chosenKey}
           language={language}

@@ -41,7 +41,6 @@ interface FeedbackSheetProps {
   chosenKey: ChoiceKey | null;
   language: Language;
   onContinue: () => void;
-  onLayout: () => void;
 }
 
 /**
@@ -53,7 +52,6 @@ export function FeedbackSheet({
   chosenKey,
   language,
   onContinue,
-  onLayout,
 }: FeedbackSheetProps): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
@@ -71,7 +69,7 @@ export function FeedbackSheet({
 
   return (
     // Screen already pads the bottom inset, so the sheet overlaps that padding.
-    <Animated.View style={[{ marginTop: -insets.bottom }, slideStyle]} onLayout={onLayout}>
+    <Animated.View style={[{ marginTop: -insets.bottom }, slideStyle]}>
       <View
         className="w-full max-w-content gap-2 self-center rounded-t-banner border-t-2 border-border bg-card px-4 pt-3"
         style={{ maxHeight, paddingBottom: insets.bottom + 12 }}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import type { ChoiceKey } from '@/content/study-schema';
@@ -48,12 +48,10 @@ export function QuestionPlayer({
     Math.min(session.answers.length, queue.length - 1),
   );
   const [selectedKey, setSelectedKey] = useState<ChoiceKey | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
   const shownAtMs = useRef(0);
 
   useEffect(() => {
     shownAtMs.current = Date.now();
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [questionIndex]);
 
   const question = questions.find(({ id }) => id === queue[questionIndex]);
@@ -79,7 +77,7 @@ export function QuestionPlayer({
       <QuestionScreen
         questionIndex={questionIndex}
         questionCount={isRepeat ? queue.length : session.questionIds.length}
-        scrollRef={scrollRef}
+        scrollsToEnd={answer !== undefined}
         onClose={onClose}
         footer={
           !answer && (
@@ -108,7 +106,6 @@ export function QuestionPlayer({
           chosenKey={answer.chosenKey}
           language={language}
           onContinue={showNextQuestion}
-          onLayout={() => scrollRef.current?.scrollToEnd()}
         />
       )}
     </View>

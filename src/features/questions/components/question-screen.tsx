@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 
 import { ProgressBar } from '@/components/progress-bar';
@@ -11,7 +11,8 @@ interface QuestionScreenProps {
   questionIndex: number;
   questionCount: number;
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  /** Keeps the choices in view while a sheet takes part of the screen. */
+  scrollsToEnd?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -20,15 +21,23 @@ interface QuestionScreenProps {
 export function QuestionScreen({
   questionIndex,
   questionCount,
+  scrollsToEnd = false,
   onClose,
   ...screenProps
 }: QuestionScreenProps): ReactElement {
   const tools = useContext(QuestionToolsContext);
+  const scrollRef = useRef<ScrollView>(null);
   const questionNumber = questionIndex + 1;
+
+  useEffect(() => {
+    if (scrollsToEnd) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [questionIndex, scrollsToEnd]);
 
   return (
     <Screen
       header="close"
+      scrollRef={scrollRef}
       onBack={onClose}
       headerCenter={<ProgressBar label="Progress" value={questionNumber / questionCount} />}
       headerRight={

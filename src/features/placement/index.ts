@@ -1,0 +1,1 @@
+export { type PlacementParamList, placementScreens } from './routes';

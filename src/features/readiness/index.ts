@@ -1,0 +1,3 @@
+export { ReadinessCard } from './components/readiness-card';
+export { useWeakAreas } from './queries';
+export { type ReadinessParamList, readinessScreens } from './routes';

@@ -1,0 +1,29 @@
+import type { CourseQuestion } from '@/content/course-schema';
+import { drawQuestions, type QuestionHistory } from '@/features/questions';
+import { type RandomSource, shuffleItems } from '@/utils/random';
+
+import type { TestPlan } from './test-plan';
+
+/**
+ * Shares the questions among the pools by the Sainte-Laguë method: a pool's next question has
+ * the priority `weight / (2 * taken + 1)`. A pool that runs out leaves its share to the others.
+ */
+export function drawTestQuestions(
+  plan: TestPlan,
+  history: QuestionHistory,
+  random: RandomSource,
+): CourseQuestion[] {
+  const questions = shuffleItems(random, plan.pools)
+    .flatMap((pool) =>
+      drawQuestions(pool.questions, history, random)
+        .slice(0, plan.questionCount)
+        .map((question, takenCount) => ({
+          question,
+          priority: pool.weight / (2 * takenCount + 1),
+        })),
+    )
+    .sort((first, second) => second.priority - first.priority)
+    .slice(0, plan.questionCount)
+    .map(({ question }) => question);
+  return shuffleItems(random, questions);
+}

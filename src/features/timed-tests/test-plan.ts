@@ -1,0 +1,102 @@
+import { getAcsAreaCode, getAcsPrefix } from '@/content/acs-codes';
+import type { Course, CourseQuestion, TestFormat } from '@/content/course-schema';
+import { countSlots, listLessonQuestions } from '@/features/questions';
+import { groupBy } from '@/utils/group-by';
+
+export const TEST_KINDS = ['knowledge', 'stage', 'checkride'] as const;
+export type TestKind = (typeof TEST_KINDS)[number];
+
+// The FAA sets no format for a stage check or a written checkride. These keep its private test's pace.
+const MINUTES_PER_QUESTION = 2;
+const STAGE_QUESTIONS_PER_UNIT = 10;
+const MAX_STAGE_QUESTION_COUNT = 60;
+const CHECKRIDE_QUESTIONS_PER_AREA = 5;
+
+/** An ACS area or a unit. It gives a share of the test in proportion to `weight`. */
+export interface QuestionPool {
+  id: string;
+  weight: number;
+  questions: CourseQuestion[];
+}
+
+export interface TestPlan {
+  kind: TestKind;
+  title: string;
+  questionCount: number;
+  timeLimitMinutes: number;
+  pools: QuestionPool[];
+  testCode?: string;
+  unitIds?: string[];
+}
+
+function groupByArea(questions: CourseQuestion[]): [string, CourseQuestion[]][] {
+  return [...groupBy(questions, (question) => getAcsAreaCode(question.acsCode))];
+}
+
+function countPoolSlots(pools: QuestionPool[]): number {
+  return pools.reduce((count, pool) => count + countSlots(pool.questions), 0);
+}
+
+/** Without a blueprint, each area weighs as much as its share of the bank. */
+export function planKnowledgeTest(course: Course, format: TestFormat): TestPlan {
+  const { blueprint, acsPrefix } = format;
+  const questions = Object.values(course.questions).filter(
+    (question) => getAcsPrefix(question.acsCode) === acsPrefix,
+  );
+  const pools = groupByArea(questions).map(([areaCode, areaQuestions]) => ({
+    id: areaCode,
+    weight: blueprint ? (blueprint.areaWeights[areaCode] ?? 0) : countSlots(areaQuestions),
+    questions: areaQuestions,
+  }));
+  return {
+    kind: 'knowledge',
+    title: format.title,
+    testCode: format.testCode,
+    questionCount: Math.min(format.questionCount, countPoolSlots(pools)),
+    timeLimitMinutes: format.timeLimitMinutes,
+    pools,
+  };
+}
+
+export function planStageCheck(course: Course, unitIds: readonly string[]): TestPlan {
+  const pools = course.units
+    .filter((unit) => unitIds.includes(unit.id))
+    .map((unit) => ({
+      id: unit.id,
+      weight: 1,
+      questions: listLessonQuestions(course, unit.lessonIds),
+    }));
+  const questionCount = Math.min(
+    pools.length * STAGE_QUESTIONS_PER_UNIT,
+    MAX_STAGE_QUESTION_COUNT,
+    countPoolSlots(pools),
+  );
+  return {
+    kind: 'stage',
+    title: 'Stage check',
+    unitIds: pools.map((pool) => pool.id),
+    questionCount,
+    timeLimitMinutes: questionCount * MINUTES_PER_QUESTION,
+    pools,
+  };
+}
+
+/** Every ACS area weighs the same. */
+export function planCheckride(course: Course): TestPlan {
+  const pools = groupByArea(Object.values(course.questions)).map(([areaCode, questions]) => ({
+    id: areaCode,
+    weight: 1,
+    questions,
+  }));
+  const questionCount = Math.min(
+    pools.length * CHECKRIDE_QUESTIONS_PER_AREA,
+    countPoolSlots(pools),
+  );
+  return {
+    kind: 'checkride',
+    title: 'Practice checkride',
+    questionCount,
+    timeLimitMinutes: questionCount * MINUTES_PER_QUESTION,
+    pools,
+  };
+}
