@@ -1,6 +1,7 @@
 import { type Course, type CourseUnit, MAX_LESSON_SLOT_COUNT } from '@/content/course-schema';
 import type { BilingualText } from '@/content/study-schema';
-import type { CourseProgress, Score } from '@/features/progress';
+import type { CourseProgress } from '@/features/progress';
+import type { Score } from '@/study/scores';
 
 import { countUnitCheckrideQuestions } from './path-questions';
 

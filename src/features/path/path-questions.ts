@@ -4,12 +4,8 @@ import {
   type CourseUnit,
   MAX_LESSON_SLOT_COUNT,
 } from '@/content/course-schema';
-import {
-  drawQuestions,
-  listLessonQuestions,
-  type QuestionHistory,
-  takeEvenly,
-} from '@/features/questions';
+import type { QuestionHistory } from '@/study/question-history';
+import { drawQuestions, listLessonQuestions, takeEvenly } from '@/study/question-slots';
 import { type RandomSource, shuffleItems } from '@/utils/random';
 
 export const UNIT_CHECKRIDE_PASS_PERCENT = 80;

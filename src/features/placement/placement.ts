@@ -1,11 +1,8 @@
 import type { Course, CourseQuestion, CourseUnit } from '@/content/course-schema';
-import { type Answer, computeScore, isPassingScore, type Score } from '@/features/progress';
-import {
-  drawQuestions,
-  findQuestions,
-  listLessonQuestions,
-  type QuestionHistory,
-} from '@/features/questions';
+import type { Answer } from '@/features/progress';
+import type { QuestionHistory } from '@/study/question-history';
+import { drawQuestions, findQuestions, listLessonQuestions } from '@/study/question-slots';
+import { computeScore, isPassingScore, type Score } from '@/study/scores';
 import type { RandomSource } from '@/utils/random';
 
 export const PLACEMENT_QUESTION_COUNT = 20;

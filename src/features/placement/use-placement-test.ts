@@ -3,14 +3,9 @@ import { z } from 'zod';
 
 import type { CourseQuestion } from '@/content/course-schema';
 import type { ChoiceKey } from '@/content/study-schema';
-import {
-  computeScore,
-  type PlacementDetails,
-  type SavedAttempt,
-  toPercent,
-  useSaveAttempt,
-} from '@/features/progress';
+import { type PlacementDetails, type SavedAttempt, useSaveAttempt } from '@/features/progress';
 import { gradeAnswer, type LoadedCourse, playerSessionSchema } from '@/features/questions';
+import { computeScore, toPercent } from '@/study/scores';
 import { defineLocalValue, useLocalValue } from '@/sync';
 import { createId } from '@/utils/create-id';
 

@@ -1,12 +1,8 @@
 import { getAcsAreaCode } from '@/content/acs-codes';
 import type { Course, CourseQuestion } from '@/content/course-schema';
 import type { TopicId } from '@/content/study-schema';
-import {
-  drawQuestions,
-  groupIntoSlots,
-  type QuestionHistory,
-  toDayNumber,
-} from '@/features/questions';
+import { type QuestionHistory, toDayNumber } from '@/study/question-history';
+import { drawQuestions, groupIntoSlots } from '@/study/question-slots';
 import type { CalendarDate } from '@/utils/calendar-date';
 import type { RandomSource } from '@/utils/random';
 

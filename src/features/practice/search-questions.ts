@@ -1,5 +1,6 @@
 import type { Course, CourseQuestion } from '@/content/course-schema';
-import { groupIntoSlots, type Language } from '@/features/questions';
+import type { Language } from '@/features/questions';
+import { groupIntoSlots } from '@/study/question-slots';
 
 import { isWithinCode } from './test-report';
 

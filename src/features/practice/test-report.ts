@@ -1,5 +1,6 @@
 import type { Course, CourseQuestion } from '@/content/course-schema';
-import { drawQuestions, type QuestionHistory, takeEvenly } from '@/features/questions';
+import type { QuestionHistory } from '@/study/question-history';
+import { drawQuestions, takeEvenly } from '@/study/question-slots';
 import type { RandomSource } from '@/utils/random';
 
 /** The longest FAA test has 125 questions, so no report lists more codes. */

@@ -1,9 +1,9 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { Schemas } from '@/api/schemas';
+import { computePercentByArea } from '@/study/scores';
 import { toCalendarDate } from '@/utils/calendar-date';
 
-import { computePercentByArea } from './scores';
 import { computeXp } from './xp';
 
 export type Answer = Schemas['Answer'];

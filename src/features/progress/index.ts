@@ -10,7 +10,7 @@ export {
   type Score,
   TEST_PASS_PERCENT,
   toPercent,
-} from './scores';
+} from '@/study/scores';
 export { type Progress, useCourseProgress, useProgress } from './use-progress';
 export { useSaveAttempt } from './use-save-attempt';
 export { XP_PER_PASSED_UNIT_CHECKRIDE } from './xp';

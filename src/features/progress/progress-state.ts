@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { computeScore, type Score, toPercent } from '@/study/scores';
 import type { CalendarDate } from '@/utils/calendar-date';
 
 import type { SavedAttempt } from './create-attempt';
-import { computeScore, type Score, toPercent } from './scores';
 
 export interface DayActivity {
   xp: number;

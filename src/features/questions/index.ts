@@ -11,15 +11,6 @@ export { TranslatedText } from './components/translated-text';
 export { gradeAnswer, type Language, type PlayableQuestion } from './playable-question';
 export { createPlayerSession, type PlayerSession, playerSessionSchema } from './player-session';
 export { questionBookmarks, useQuestionHistory } from './queries';
-export { listBankAnswers, type QuestionHistory, toDayNumber } from './question-history';
-export {
-  countSlots,
-  drawQuestions,
-  findQuestions,
-  groupIntoSlots,
-  listLessonQuestions,
-  takeEvenly,
-} from './question-slots';
 export { QuestionToolsContext } from './question-tools-context';
 export { TOPICS } from './topics';
 export { useAttemptSubmission } from './use-attempt-submission';

@@ -1,7 +1,6 @@
 import type { Schemas } from '@/api/schemas';
+import { applyAttemptToHistory, type QuestionHistory } from '@/study/question-history';
 import { defineCollection, defineProjection, useProjection } from '@/sync';
-
-import { applyAttemptToHistory, type QuestionHistory } from './question-history';
 
 /** A record's ID is the bookmarked question's ID. */
 export const questionBookmarks = defineCollection<Schemas['QuestionBookmark']>('questionBookmarks');

@@ -1,13 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import {
-  type AttemptInput,
-  computeScore,
-  isPassingScore,
-  type SavedAttempt,
-  toPercent,
-  useSaveAttempt,
-} from '@/features/progress';
+import { type AttemptInput, type SavedAttempt, useSaveAttempt } from '@/features/progress';
+import { computeScore, isPassingScore, toPercent } from '@/study/scores';
 
 import { getScoredAnswers, type PlayerSession } from './player-session';
 

@@ -1,6 +1,7 @@
 import { getAcsAreaCode } from '@/content/acs-codes';
-import type { SavedAttempt, Score } from '@/features/progress';
-import { listBankAnswers } from '@/features/questions';
+import type { SavedAttempt } from '@/features/progress';
+import { listBankAnswers } from '@/study/question-history';
+import type { Score } from '@/study/scores';
 
 export const READINESS_WINDOW_SIZE = 50;
 /** Old first-time answers are dropped, so that the prediction follows a student who improves. */

@@ -1,5 +1,5 @@
 import type { AcsArea } from '@/content/course-schema';
-import { TEST_PASS_PERCENT, toPercent } from '@/features/progress';
+import { TEST_PASS_PERCENT, toPercent } from '@/study/scores';
 
 import { type ResultsByArea, scoreResults } from './readiness-state';
 

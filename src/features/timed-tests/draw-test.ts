@@ -1,5 +1,6 @@
 import type { CourseQuestion } from '@/content/course-schema';
-import { drawQuestions, type QuestionHistory } from '@/features/questions';
+import type { QuestionHistory } from '@/study/question-history';
+import { drawQuestions } from '@/study/question-slots';
 import { type RandomSource, shuffleItems } from '@/utils/random';
 
 import type { TestPlan } from './test-plan';

@@ -2,13 +2,8 @@ import { z } from 'zod';
 
 import type { CourseQuestion } from '@/content/course-schema';
 import { choiceKeySchema } from '@/content/study-schema';
-import {
-  type AttemptInput,
-  computeScore,
-  isPassingScore,
-  TEST_PASS_PERCENT,
-  toPercent,
-} from '@/features/progress';
+import type { AttemptInput } from '@/features/progress';
+import { computeScore, isPassingScore, TEST_PASS_PERCENT, toPercent } from '@/study/scores';
 
 import { TEST_KINDS, type TestPlan } from './test-plan';
 

@@ -1,4 +1,5 @@
-import { computeScore, type SavedAttempt, toPercent } from '@/features/progress';
+import type { SavedAttempt } from '@/features/progress';
+import { computeScore, toPercent } from '@/study/scores';
 import type { CalendarDate } from '@/utils/calendar-date';
 
 import { testDetailsSchema } from './running-test';

@@ -1,6 +1,6 @@
 import { getAcsAreaCode, getAcsPrefix } from '@/content/acs-codes';
 import type { Course, CourseQuestion, TestFormat } from '@/content/course-schema';
-import { countSlots, listLessonQuestions } from '@/features/questions';
+import { countSlots, listLessonQuestions } from '@/study/question-slots';
 import { groupBy } from '@/utils/group-by';
 
 export const TEST_KINDS = ['knowledge', 'stage', 'checkride'] as const;

@@ -1,12 +1,7 @@
 import type { AcsArea, Course } from '@/content/course-schema';
-import {
-  type Answer,
-  countScoresByArea,
-  type SavedAttempt,
-  type Score,
-  toPercent,
-} from '@/features/progress';
+import type { Answer, SavedAttempt } from '@/features/progress';
 import type { AnsweredQuestion } from '@/features/questions';
+import { countScoresByArea, type Score, toPercent } from '@/study/scores';
 
 import { testDetailsSchema } from './running-test';
 

@@ -18,13 +18,9 @@ export const NODE_DISC_SIZE = 88;
 const SINK_DISTANCE = 4;
 
 const DISC_CLASSES = {
-  done: { face: 'bg-warning', edge: 'bg-warning-edge', halo: '' },
-  current: {
-    face: 'bg-primary',
-    edge: 'bg-primary-edge',
-    halo: 'border-[5px] border-primary-tint bg-page',
-  },
-  upcoming: { face: 'border-2 border-border bg-card', edge: 'bg-edge', halo: '' },
+  done: { face: 'bg-warning', edge: 'bg-warning-edge' },
+  current: { face: 'bg-primary', edge: 'bg-primary-edge' },
+  upcoming: { face: 'border-2 border-border bg-card', edge: 'bg-edge' },
 };
 
 function getStatus({ node, isCurrent }: NodeRow): keyof typeof DISC_CLASSES {
@@ -46,7 +42,7 @@ interface NodeDiscProps {
 export function NodeDisc({ row, pressProgress }: NodeDiscProps): ReactElement {
   const colors = useThemeColors();
   const status = getStatus(row);
-  const { face, edge, halo } = DISC_CLASSES[status];
+  const { face, edge } = DISC_CLASSES[status];
   const iconColors = {
     done: colors.warning.onFill,
     current: colors.primary.onFill,
@@ -58,9 +54,12 @@ export function NodeDisc({ row, pressProgress }: NodeDiscProps): ReactElement {
 
   return (
     <View
-      className={cx('items-center justify-center rounded-full', halo)}
+      className={cx('items-center justify-center rounded-full', row.isCurrent && 'bg-page')}
       style={{ width: NODE_DISC_SIZE, height: NODE_DISC_SIZE }}
     >
+      {row.isCurrent && (
+        <View className="absolute inset-0 rounded-full border-[5px] border-primary opacity-30" />
+      )}
       <View className="pb-1.5">
         <View className={cx('absolute bottom-0 h-16 w-16 rounded-full', edge)} />
         <Animated.View style={sinkStyle}>

@@ -7,12 +7,12 @@ import type { Course, CourseQuestion } from '@/content/course-schema';
 import type { SavedAttempt } from '@/features/progress';
 import {
   createPlayerSession,
-  findQuestions,
   type PlayerSession,
   QuestionPlayer,
   SavingScreen,
   useAttemptSubmission,
 } from '@/features/questions';
+import { findQuestions } from '@/study/question-slots';
 import { createId } from '@/utils/create-id';
 
 import type { PathNode } from '../course-path';

@@ -7,8 +7,8 @@ import { ColorIcon } from '@/components/color-icon';
 import { Text } from '@/components/text';
 import { usePressProgress } from '@/components/use-press-progress';
 import type { Course } from '@/content/course-schema';
-import { toPercent } from '@/features/progress';
 import type { Language, PlayerSession } from '@/features/questions';
+import { toPercent } from '@/study/scores';
 
 import { UNIT_CHECKRIDE_PASS_PERCENT } from '../path-questions';
 import type { NodeRow } from '../path-rows';

@@ -9,8 +9,9 @@ import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import type { Course } from '@/content/course-schema';
-import { computeScore, type SavedAttempt } from '@/features/progress';
+import type { SavedAttempt } from '@/features/progress';
 import { TOPICS } from '@/features/questions';
+import { computeScore } from '@/study/scores';
 import { formatCount } from '@/utils/format';
 
 import { placeUnits, type UnitPlacement } from '../placement';

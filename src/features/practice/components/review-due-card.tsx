@@ -5,7 +5,8 @@ import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { useCourse } from '@/content/courses';
 import { useProfile } from '@/features/profile';
-import { countSlots, useQuestionHistory } from '@/features/questions';
+import { useQuestionHistory } from '@/features/questions';
+import { countSlots } from '@/study/question-slots';
 import { formatCount } from '@/utils/format';
 import { useToday } from '@/utils/use-today';
 

@@ -6,12 +6,12 @@ import { EmptyView, LoadingView } from '@/components/state-views';
 import type { Course, CourseQuestion } from '@/content/course-schema';
 import {
   CourseLoader,
-  findQuestions,
   type LoadedCourse,
   parseIdList,
   QuestionDrill,
   TOPICS,
 } from '@/features/questions';
+import { findQuestions } from '@/study/question-slots';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { drawDrillQuestions, type DrillContext } from '../drill-filters';

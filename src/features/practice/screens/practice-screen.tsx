@@ -108,7 +108,6 @@ function PracticeHub(loadedCourse: LoadedCourse): ReactElement {
       <ReadinessCard course={loadedCourse.course} />
       <ReviewDueCard showsWhenEmpty />
       <KnowledgeTestRow course={loadedCourse.course} />
-      <SectionLabel title="Drill a topic" />
       {context && <TopicTiles context={context} />}
       <SectionLabel title="More drills" />
       {context && <ModeTiles context={context} />}

@@ -12,7 +12,8 @@ import { EmptyView } from '@/components/state-views';
 import { Text } from '@/components/text';
 import type { CourseQuestion } from '@/content/course-schema';
 import { useProfile } from '@/features/profile';
-import { CourseLoader, drawQuestions, type LoadedCourse, QuestionTags } from '@/features/questions';
+import { CourseLoader, type LoadedCourse, QuestionTags } from '@/features/questions';
+import { drawQuestions } from '@/study/question-slots';
 import { formatCount } from '@/utils/format';
 
 import { buildSearchEntries, searchQuestions } from '../search-questions';

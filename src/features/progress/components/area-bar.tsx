@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
-
-import { TEST_PASS_PERCENT } from '../scores';
+import { TEST_PASS_PERCENT } from '@/study/scores';
 
 interface AreaBarProps {
   title: string;

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { addCalendarDays } from '@/utils/calendar-date';
 import { formatCount, formatInteger } from '@/utils/format';
 
 import type { Progress } from '../use-progress';
@@ -25,7 +26,7 @@ function describeToday({ activityByDate, today, streak }: Progress): string {
   if (activity && activity.lessonCount > 0) {
     return `Today: ${formatCount(activity.lessonCount, 'lesson')} and ${formatInteger(activity.xp)} XP`;
   }
-  return streak > 0 ? 'Finish a lesson today to keep it going.' : 'Finish a lesson to start one.';
+  return streak > 0 ? 'One lesson today keeps it going.' : 'Finish a lesson to start one.';
 }
 
 function StreakSummary({ progress }: Pick<StreakSheetProps, 'progress'>): ReactElement {
@@ -44,7 +45,7 @@ function StreakSummary({ progress }: Pick<StreakSheetProps, 'progress'>): ReactE
         </View>
       </View>
       <Card padding="compact">
-        <WeekStrip progress={progress} />
+        <WeekStrip progress={progress} firstDate={addCalendarDays(progress.today, -6)} />
       </Card>
       <SectionLabel title={`Last 12 weeks · ${formatInteger(progress.xp)} XP all time`} />
       <ActivityHeatmap label="XP by day" valuesByDate={xpByDate} today={progress.today} />

@@ -1,6 +1,4 @@
 import { cx } from 'class-variance-authority';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import Check from 'lucide-react-native/icons/check';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
@@ -9,12 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useThemeColors } from '@/theme/theme-provider';
-import {
-  addCalendarDays,
-  type CalendarDate,
-  formatCalendarDate,
-  toCalendarDate,
-} from '@/utils/calendar-date';
+import { addCalendarDays, type CalendarDate, formatCalendarDate } from '@/utils/calendar-date';
 
 import type { Progress } from '../use-progress';
 
@@ -26,6 +19,7 @@ const DAY_APPEARANCES = {
 
 interface WeekStripProps {
   progress: Progress;
+  firstDate: CalendarDate;
 }
 
 function getDayStatus(progress: Progress, date: CalendarDate): keyof typeof DAY_APPEARANCES {
@@ -33,11 +27,10 @@ function getDayStatus(progress: Progress, date: CalendarDate): keyof typeof DAY_
   return progress.saverDates.has(date) ? 'saved' : 'empty';
 }
 
-/** Monday to Sunday of the current week. */
-export function WeekStrip({ progress }: WeekStripProps): ReactElement {
+/** Seven days from `firstDate`. */
+export function WeekStrip({ progress, firstDate }: WeekStripProps): ReactElement {
   const colors = useThemeColors();
-  const monday = toCalendarDate(startOfISOWeek(parseISO(progress.today)));
-  const dates = Array.from({ length: 7 }, (_, dayOffset) => addCalendarDays(monday, dayOffset));
+  const dates = Array.from({ length: 7 }, (_, dayOffset) => addCalendarDays(firstDate, dayOffset));
 
   return (
     <View className="flex-row justify-between">

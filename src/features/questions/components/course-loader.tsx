@@ -6,9 +6,9 @@ import { ErrorView, LoadingView } from '@/components/state-views';
 import type { Course } from '@/content/course-schema';
 import { useCourse } from '@/content/courses';
 import { useProfile } from '@/features/profile';
+import type { QuestionHistory } from '@/study/question-history';
 
 import { useQuestionHistory } from '../queries';
-import type { QuestionHistory } from '../question-history';
 
 export interface LoadedCourse {
   course: Course;

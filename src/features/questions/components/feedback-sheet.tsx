@@ -71,7 +71,7 @@ export function FeedbackSheet({
     // Screen already pads the bottom inset, so the sheet overlaps that padding.
     <Animated.View style={[{ marginTop: -insets.bottom }, slideStyle]}>
       <View
-        className="w-full max-w-content gap-2 self-center rounded-t-banner border-t-2 border-border bg-card px-4 pt-3"
+        className="w-full max-w-content gap-2 self-center rounded-t-banner border-2 border-b-0 border-border bg-card px-4 pt-3"
         style={{ maxHeight, paddingBottom: insets.bottom + 12 }}
       >
         <View className="flex-row items-center gap-3">

@@ -10,7 +10,8 @@ import { Screen } from '@/components/screen';
 import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useProfile } from '@/features/profile';
-import { computeScore, type SavedAttempt } from '@/features/progress';
+import type { SavedAttempt } from '@/features/progress';
+import { computeScore } from '@/study/scores';
 import { formatClockDuration, formatCount } from '@/utils/format';
 
 import type { PlayableQuestion } from '../playable-question';

@@ -5,8 +5,8 @@ import { Card } from '@/components/card';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import type { Course, TestFormat } from '@/content/course-schema';
-import { TEST_PASS_PERCENT } from '@/features/progress';
 import { planKnowledgeTest } from '@/features/timed-tests';
+import { TEST_PASS_PERCENT } from '@/study/scores';
 import { formatCount } from '@/utils/format';
 
 import { MIN_PREDICTION_ANSWER_COUNT, type Prediction, predictScore } from '../predict-score';

@@ -41,7 +41,7 @@ export function KnowledgeBriefing({ course, history }: LoadedCourse): ReactEleme
       course={course}
       history={history}
       plan={planKnowledgeTest(course, { ...format, timeLimitMinutes })}
-      description="The FAA's format, with our own questions."
+      description="Original questions in the FAA's format."
     >
       {course.tests.length > 1 && (
         <>

@@ -9,7 +9,8 @@ import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 import type { Course } from '@/content/course-schema';
-import { AreaBar, computeScore, type SavedAttempt, toPercent } from '@/features/progress';
+import { AreaBar, type SavedAttempt } from '@/features/progress';
+import { computeScore, toPercent } from '@/study/scores';
 import { formatClockDuration } from '@/utils/format';
 
 import { listAreaResults, listMissedCodes } from '../test-result';
@@ -39,8 +40,10 @@ export function ResultOverview({
         <Text variant="score" onFill={tone}>
           {toPercent(score)}%
         </Text>
+        <Text variant="strong" onFill={tone}>
+          {score.correctCount} of {score.questionCount} correct
+        </Text>
         <Text variant="caption" weight="bold" onFill={tone}>
-          {score.correctCount} of {score.questionCount} correct ·{' '}
           {formatClockDuration(attempt.durationSec)} · +{attempt.xp} XP
         </Text>
       </GradientBanner>

@@ -8,11 +8,12 @@ import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { StatTile } from '@/components/stat-tile';
-import { TEST_PASS_PERCENT } from '@/features/progress';
 import type { LoadedCourse } from '@/features/questions';
+import { TEST_PASS_PERCENT } from '@/study/scores';
 
 import { TEST_KIND_TITLES } from '../test-history';
 import type { TestPlan } from '../test-plan';
+import { RunningTestCard } from './running-test-card';
 import { StartTestButton } from './start-test-button';
 
 const KIND_TONES = { knowledge: 'primary', stage: 'teal', checkride: 'violet' } as const;
@@ -36,6 +37,7 @@ export function TestBriefing({
       title={TEST_KIND_TITLES[plan.kind]}
       footer={<StartTestButton course={course} history={history} plan={plan} />}
     >
+      <RunningTestCard />
       <GradientBanner
         tone={KIND_TONES[plan.kind]}
         overline={plan.testCode ? `FAA test ${plan.testCode}` : course.shortTitle}

@@ -11,7 +11,7 @@ import { Stat } from '@/components/stat';
 import { EmptyView, LoadingView } from '@/components/state-views';
 import { TrendLine } from '@/components/trend-line';
 import { useProfile } from '@/features/profile';
-import { TEST_PASS_PERCENT } from '@/features/progress';
+import { TEST_PASS_PERCENT } from '@/study/scores';
 import { formatCalendarDate } from '@/utils/calendar-date';
 import type { ScreenProps } from '@/utils/navigation-types';
 

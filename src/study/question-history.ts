@@ -1,7 +1,9 @@
 import { fsrs, Rating } from 'ts-fsrs';
 
-import type { SavedAttempt } from '@/features/progress';
+import type { Schemas } from '@/api/schemas';
 import { type CalendarDate, countDaysBetween } from '@/utils/calendar-date';
+
+type Attempt = Schemas['Attempt'];
 
 /** Days are numbered from 1970-01-01, which keeps a bank-sized snapshot small and quick to scan. */
 export interface QuestionMemory {
@@ -19,7 +21,7 @@ export type QuestionHistory = Record<string, QuestionMemory>;
 const scheduler = fsrs({ enable_short_term: false, enable_fuzz: false });
 
 /** The kinds whose answers refer to the question bank. */
-const BANK_ATTEMPT_KINDS: ReadonlySet<SavedAttempt['kind']> = new Set([
+const BANK_ATTEMPT_KINDS: ReadonlySet<Attempt['kind']> = new Set([
   'lesson',
   'unitCheckride',
   'drill',
@@ -35,7 +37,7 @@ export function toDayNumber(date: CalendarDate): number {
 }
 
 /** The attempt's answers to bank questions, without those that a timed test left blank. */
-export function listBankAnswers(attempt: SavedAttempt): SavedAttempt['answers'] {
+export function listBankAnswers(attempt: Attempt): Attempt['answers'] {
   if (!BANK_ATTEMPT_KINDS.has(attempt.kind)) return [];
   return attempt.answers.filter((answer) => answer.chosenKey !== null);
 }
@@ -53,7 +55,7 @@ function scheduleReview(
   return { isLastCorrect: isCorrect, stability, difficulty, lastDay: day, dueDay };
 }
 
-export function applyAttemptToHistory(history: QuestionHistory, attempt: SavedAttempt): void {
+export function applyAttemptToHistory(history: QuestionHistory, attempt: Attempt): void {
   const day = toDayNumber(attempt.localDate);
   for (const { questionId, correct } of listBankAnswers(attempt)) {
     history[questionId] = scheduleReview(history[questionId], correct, day);

@@ -1,4 +1,4 @@
-import vectors from '../../../server/testdata/score-by-area.json';
+import vectors from '../../server/testdata/score-by-area.json';
 import { computePercentByArea, isPassingScore } from './scores';
 
 describe('computePercentByArea, on the vectors shared with the server', () => {
