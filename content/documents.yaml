@@ -147,6 +147,7 @@
   edition: '2021'
   url: https://www.faa.gov/sites/faa.gov/files/regulations_policies/handbooks_manuals/aviation/airplane_handbook/00_afh_full.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/afh-3c.sections.jsonl
   chapters:
     '1': Introduction to Flight Training
@@ -175,6 +176,7 @@
   edition: '2012'
   url: https://www.faa.gov/sites/faa.gov/files/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-15B.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/ifh-15b.sections.jsonl
   chapters:
     '1': The National Airspace System
@@ -196,6 +198,7 @@
   edition: '2017'
   url: https://www.faa.gov/sites/faa.gov/files/regulations_policies/handbooks_manuals/aviation/instrument_procedures_handbook/FAA-H-8083-16B.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/iph-16b.sections.jsonl
   chapters:
     '1': Departure Procedures
@@ -213,6 +216,7 @@
   edition: FAA-H-8083-9B
   url: https://www.faa.gov/sites/faa.gov/files/regulations_policies/handbooks_manuals/aviation/aviation_instructors_handbook/aviation_instructors_handbook.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/aih-9b.pages.jsonl
   chapters:
     '1': Risk Management and Single-Pilot Resource Management
@@ -233,6 +237,7 @@
   edition: FAA-H-8083-28B
   url: https://www.faa.gov/sites/faa.gov/files/FAA-H-8083-28B.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/awh-28b.pages.jsonl
   chapters:
     '1': Introduction
@@ -271,6 +276,7 @@
   edition: FAA-H-8083-2A
   url: https://www.faa.gov/sites/faa.gov/files/2022-06/risk_management_handbook_2A.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/rmh-2a.pages.jsonl
   chapters:
     '1': Introduction to Risk Management
@@ -328,6 +334,7 @@
   edition: '2019'
   url: https://www.faa.gov/sites/faa.gov/files/regulations_policies/handbooks_manuals/aviation/helicopter_flying_handbook/helicopter_flying_handbook.pdf
   locatorKind: page
+  citedBySection: true
   textFile: handbooks/hfh-21b.sections.jsonl
   chapters:
     '1': Introduction to the Helicopter

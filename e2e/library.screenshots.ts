@@ -68,7 +68,7 @@ test('library search', async ({ app }) => {
   await app.capture('library-search-empty');
   await app.setOffline(true);
   await app.page.getByRole('textbox').fill('ground effect');
-  await expect(app.getText(/^No connection/)).toBeVisible();
+  await expect(app.getText(/^Offline results/)).toBeVisible();
   await app.capture('library-search-offline');
 });
 

@@ -15,6 +15,8 @@ export const documentSchema = z.strictObject({
   url: z.url(),
   locatorKind: z.enum(['page', 'section', 'paragraph', 'term', 'task']),
   textFile: z.string(),
+  /** Content cites the first page of a section, whose text can run on to later pages. */
+  citedBySection: z.literal(true).optional(),
   superseded: z.literal(true).optional(),
   /** Title by the locator's part before the first hyphen. */
   chapters: z.record(z.string(), z.string()).optional(),

@@ -1,5 +1,8 @@
 import type { PageBlock } from './page-blocks';
 
+/** Key terms within this much text of the top are on the first screen without scrolling. */
+const FIRST_SCREEN_CHARACTER_COUNT = 450;
+
 export interface TextSegment {
   text: string;
   isKeyTerm: boolean;
@@ -13,7 +16,9 @@ export function createKeyTermPattern(keyTerm: string): RegExp {
     .replace(/[-‐‑–—−]/g, '[-‐‑–—−]')
     .replace(/['‘’]/g, "['‘’]")
     .replace(/["“”]/g, '["“”]')
-    .replace(/\s+/g, '\\s+');
+
+    // The reader separates the lines of a figure's text with a middle dot.
+    .replace(/\s+/g, '[\\s·]+');
   return new RegExp(source, 'i');
 }
 
@@ -40,4 +45,12 @@ export function findKeyTermBlockIndex(blocks: PageBlock[], keyTerms: string[]): 
   });
   const maxScore = Math.max(0, ...scores);
   return maxScore === 0 ? -1 : scores.indexOf(maxScore);
+}
+
+/** Where the reader opens: at the key terms or their heading, or undefined for the top. */
+export function findOpeningBlockIndex(blocks: PageBlock[], keyTerms: string[]): number | undefined {
+  const index = Math.max(0, findKeyTermBlockIndex(blocks, keyTerms));
+  const precedingLength = blocks.slice(0, index).reduce((sum, { text }) => sum + text.length, 0);
+  if (precedingLength <= FIRST_SCREEN_CHARACTER_COUNT) return undefined;
+  return blocks[index - 1]?.type === 'heading' ? index - 1 : index;
 }

@@ -15,21 +15,34 @@ const MARKED_LINE_PATTERN = new RegExp(String.raw`^(${MARKER})\s+(.+)`);
 const LONE_MARKER_PATTERN = new RegExp(`^(${MARKER})$`);
 const CAPTION_PATTERN = /^((Figure|Table) [A-Z\d]+-\d+\w?\.|(FIG|TBL) \d)/;
 const SENTENCE_END_PATTERN = /[.:;?!)\]”"]$/;
+const ACS_HEADING_PATTERN = /^(Area of Operation [IVX]+|Task [A-Z])\./;
 const IMAGE_PATTERN = /\[image: [^\]]*\]/g;
 
+function continuesLine(line: string, previousLine: string, isStandard: boolean): boolean {
+  if (LONE_MARKER_PATTERN.test(previousLine)) return true;
+  if (MARKED_LINE_PATTERN.test(line) || LONE_MARKER_PATTERN.test(line)) return false;
+  if (previousLine.startsWith('### ') || /[.:]$/.test(previousLine)) return false;
+  // In an ACS every new paragraph starts with a code or a label, so a capital proves nothing.
+  const isWrappedElement =
+    isStandard &&
+    previousLine.length >= MIN_PROSE_LENGTH &&
+    !/^\w+:/.test(line) &&
+    !ACS_HEADING_PATTERN.test(line);
+  return (
+    /^[a-z(]/.test(line) ||
+    isWrappedElement ||
+    (previousLine === 'Risk' && line.startsWith('Management:'))
+  );
+}
+
 /** Rejoins what PDF extraction split: a marker from its text, and a sentence across lines. */
-function joinWrappedLines(lines: string[]): string[] {
+function joinWrappedLines(lines: string[], isStandard: boolean): string[] {
   const joinedLines: string[] = [];
   for (const line of lines) {
-    const previousLine = joinedLines.at(-1) ?? '';
-    const continuesSentence =
-      /^[a-z(]/.test(line) &&
-      !MARKED_LINE_PATTERN.test(line) &&
-      !LONE_MARKER_PATTERN.test(line) &&
-      !previousLine.startsWith('### ') &&
-      !/[.:]$/.test(previousLine);
-    if (previousLine && (continuesSentence || LONE_MARKER_PATTERN.test(previousLine))) {
-      joinedLines[joinedLines.length - 1] = `${previousLine} ${line}`;
+    const previousLine = joinedLines.at(-1);
+    if (previousLine && continuesLine(line, previousLine, isStandard)) {
+      const separator = /\w-$/.test(previousLine) ? '' : ' ';
+      joinedLines[joinedLines.length - 1] = previousLine + separator + line;
     } else {
       joinedLines.push(line);
     }
@@ -131,15 +144,14 @@ export function parsePageBlocks(
     );
   // Only text extracted from a PDF needs its structure inferred.
   if (locatorKind !== 'page') return lines.map(parseLine);
-  const blocks = joinWrappedLines(lines.map((line) => line.trim().replace(/\s+/g, ' '))).map(
-    parseLine,
-  );
+  const blocks = joinWrappedLines(
+    lines.map((line) => line.trim().replace(/\s+/g, ' ')),
+    shelf === 'acs',
+  ).map(parseLine);
   if (shelf === 'acs') {
     return removeRepeatedHeadings(
       blocks.map((block) =>
-        /^(Area of Operation [IVX]+|Task [A-Z])\./.test(block.text)
-          ? { type: 'heading', text: block.text }
-          : block,
+        ACS_HEADING_PATTERN.test(block.text) ? { type: 'heading', text: block.text } : block,
       ),
     );
   }

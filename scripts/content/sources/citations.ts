@@ -1,4 +1,4 @@
-import { formatCitationLabel, getChapterTitle } from '@/content/citations';
+import { formatCitationLabel, getChapterKey, getChapterTitle } from '@/content/citations';
 import type { DocumentEntry, DocumentPage } from '@/content/document-schema';
 import { createKeyTermPattern, findKeyTermBlockIndex } from '@/content/key-terms';
 import { parsePageBlocks } from '@/content/page-blocks';
@@ -24,6 +24,33 @@ export interface RegisteredCitation extends CitingItem {
 }
 
 export const getRegisteredCitations = memoizeByContext((): RegisteredCitation[] => []);
+
+function containsKeyTerm(page: DocumentPage, keyTerm: string): boolean {
+  return createKeyTermPattern(keyTerm).test(`${page.heading ?? ''}\n${page.text}`);
+}
+
+/** With the pages of a PDF, a citation of a section's first page covers the rest of its chapter. */
+function listCitedPages(
+  document: DocumentEntry,
+  pages: Map<string, DocumentPage>,
+  locator: string,
+): DocumentPage[] {
+  const page = pages.get(locator);
+  if (!page) return [];
+  if (!document.citedBySection || !page.pdfPage) return [page];
+  const allPages = [...pages.values()];
+  return allPages
+    .slice(allPages.indexOf(page))
+    .filter((other) => getChapterKey(other.locator) === getChapterKey(locator));
+}
+
+/** The first page with the most key terms. */
+function selectBestPage(pages: DocumentPage[], keyTerms: string[]): DocumentPage | undefined {
+  const counts = pages.map(
+    (page) => keyTerms.filter((keyTerm) => containsKeyTerm(page, keyTerm)).length,
+  );
+  return pages[counts.indexOf(Math.max(...counts))];
+}
 
 /** On a printed page, the heading above the key terms, else the chapter's title. */
 function findHeading(document: DocumentEntry, citation: Citation, page?: DocumentPage): string {
@@ -51,22 +78,24 @@ export function resolveCitation(
     return { ...citation, label: `${doc} ${locator}`, heading: doc };
   }
   const pages = loadPages(context, document);
-  const page = pages?.get(locator);
-  if (pages && !page) {
+  const citedPages = pages ? listCitedPages(document, pages, locator) : [];
+  if (pages && citedPages.length === 0) {
     context.reportError(item.file, `${item.itemId}: ${doc} has no locator "${locator}"`);
   }
-  for (const keyTerm of keyTerms) {
-    if (page && !createKeyTermPattern(keyTerm).test(`${page.heading ?? ''}\n${page.text}`)) {
+  for (const keyTerm of citedPages.length > 0 ? keyTerms : []) {
+    if (!citedPages.some((page) => containsKeyTerm(page, keyTerm))) {
       context.reportError(
         item.file,
         `${item.itemId}: key term "${keyTerm}" does not occur in ${doc} ${locator}`,
       );
     }
   }
-  getRegisteredCitations(context).push({ ...item, citation, page });
+  const page = selectBestPage(citedPages, keyTerms);
+  const exactCitation = { ...citation, locator: page?.locator ?? locator };
+  getRegisteredCitations(context).push({ ...item, citation: exactCitation, page });
   return {
-    ...citation,
-    label: formatCitationLabel(document, locator),
-    heading: findHeading(document, citation, page),
+    ...exactCitation,
+    label: formatCitationLabel(document, exactCitation.locator),
+    heading: findHeading(document, exactCitation, page),
   };
 }

@@ -32,8 +32,9 @@ export function hasOfficialFigure(
   return loadFigureRecords(context).has(getOfficialFigureKey(figure));
 }
 
-export function hasSupplementFigures(context: ContentContext): boolean {
-  return loadFigureRecords(context).size > 0;
+/** Whether any image of the supplement `doc` is available, so that a missing one is an error. */
+export function hasSupplementFigures(context: ContentContext, doc: string): boolean {
+  return [...loadFigureRecords(context).values()].some((record) => record.doc === doc);
 }
 
 /** Adds the figure's image to the app's assets, if it is available. */

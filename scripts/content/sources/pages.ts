@@ -45,6 +45,10 @@ function isHandbookSection(document: DocumentEntry, record: TextRecord): boolean
   return document.locatorKind === 'page' && Boolean(record.heading) && !isChapterTitle;
 }
 
+function removeLeadingLine(text: string, line: string | null | undefined): string {
+  return line && text.startsWith(`${line}\n`) ? text.slice(line.length + 1) : text;
+}
+
 function createPage(document: DocumentEntry, locator: string, record: TextRecord): DocumentPage {
   const endLocator = record.page_label_end ?? locator;
   return {
@@ -54,7 +58,7 @@ function createPage(document: DocumentEntry, locator: string, record: TextRecord
     pdfPage: record.pdf_page ?? undefined,
     url: record.url ?? undefined,
     text: isHandbookSection(document, record)
-      ? `### ${record.heading}\n${record.text}`
+      ? `### ${record.heading}\n${removeLeadingLine(record.text, record.heading)}`
       : record.text,
   };
 }

@@ -1,5 +1,6 @@
 import { getAcsPrefix } from '@/content/acs-codes';
 import { MIN_LESSON_SLOT_COUNT } from '@/content/course-schema';
+import type { Question } from '@/content/study-schema';
 
 import type { ContentContext } from '../context';
 import { verifyAcsCodes } from '../sources/acs-validation';
@@ -24,6 +25,12 @@ function needsOfficialFigure(item: BankItem): boolean {
   return item.questions.some(({ figure }) => figure?.type === 'official');
 }
 
+function isUnknownFigure(context: ContentContext, figure: Question['figure']): boolean {
+  if (figure?.type !== 'official') return false;
+  if (!figure.doc.startsWith('FAA-CT-8080-')) return true;
+  return hasSupplementFigures(context, figure.doc) && !isFigureAvailable(context, figure);
+}
+
 export function checkQuestions(context: ContentContext): void {
   const items = [...loadLessons(context).values()].flatMap((lesson) => lesson.items);
   const filesById = new Map<string, string>();
@@ -36,7 +43,7 @@ export function checkQuestions(context: ContentContext): void {
     verifyAcsCodes(context, questions[0].acsCodes, { file, itemId: id });
     for (const question of questions) {
       const messages = findQuestionViolations(question);
-      if (hasSupplementFigures(context) && !isFigureAvailable(context, question.figure)) {
+      if (isUnknownFigure(context, question.figure)) {
         messages.push(`figure ${JSON.stringify(question.figure)} is not in figures.json`);
       }
       for (const message of messages) context.reportError(file, `${question.id}: ${message}`);

@@ -15,6 +15,7 @@ const (
 	headingPhraseScore    = 30
 	headingTermScore      = 8
 	phraseScore           = 5
+	minProseLength        = 100
 	snippetLeadLength     = 50
 	snippetLength         = 170
 )
@@ -110,23 +111,31 @@ func (q query) scorePage(candidate *page) int {
 	return score + phraseScore*len(findOccurrences(candidate.lowerText, q.phrase))
 }
 
+// createSnippet excerpts the first paragraph of prose that matches, else any line that does.
 func (q query) createSnippet(source *page) string {
-	matchOffset := 0
-	for _, term := range append([]string{q.phrase}, q.terms...) {
-		if offsets := findOccurrences(source.lowerText, term); len(offsets) > 0 {
-			// Lowercasing changes the byte length of a few characters.
-			matchOffset = min(offsets[0], len(source.Text))
-			break
+	lines := strings.Split(source.Text, "\n")
+	proseLines := slices.DeleteFunc(slices.Clone(lines), func(line string) bool { return len(line) < minProseLength })
+	candidateLines := slices.Concat(proseLines, lines)
+	for _, term := range slices.Concat([]string{q.phrase}, q.terms) {
+		for _, line := range candidateLines {
+			if offsets := findOccurrences(strings.ToLower(line), term); len(offsets) > 0 {
+				// Lowercasing changes the byte length of a few characters.
+				return createExcerpt(line, min(offsets[0], len(line)))
+			}
 		}
 	}
+	return createExcerpt(candidateLines[0], 0)
+}
+
+func createExcerpt(line string, matchOffset int) string {
 	startOffset := max(0, matchOffset-snippetLeadLength)
-	endOffset := min(len(source.Text), startOffset+snippetLength)
-	words := strings.Fields(markupRemover.Replace(source.Text[startOffset:endOffset]))
+	endOffset := min(len(line), startOffset+snippetLength)
+	words := strings.Fields(markupRemover.Replace(line[startOffset:endOffset]))
 	// The first and last words of an excerpt can be cut short, even inside a character.
 	if len(words) > 0 && startOffset > 0 {
 		words[0] = "…"
 	}
-	if len(words) > 0 && endOffset < len(source.Text) {
+	if len(words) > 0 && endOffset < len(line) {
 		words[len(words)-1] = "…"
 	}
 	return strings.Join(words, " ")

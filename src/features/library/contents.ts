@@ -1,6 +1,8 @@
 import { getChapterKey } from '@/content/citations';
 import type { ContentsEntry, LibraryDocument } from '@/content/document-schema';
 
+const CONTINUED_SUFFIX = ', continued';
+
 export interface Chapter {
   key: string;
   /** Undefined for the entries that belong to no chapter, which are always listed. */
@@ -21,6 +23,11 @@ function describeChapter(
   return { key: title ? key : '', title };
 }
 
+function formatContinuedHeading(previousEntry: ContentsEntry | undefined): string | undefined {
+  const heading = previousEntry?.heading;
+  return heading && !heading.endsWith(CONTINUED_SUFFIX) ? heading + CONTINUED_SUFFIX : heading;
+}
+
 /** Groups entries by chapter, or by first letter in a glossary. Reserved sections are left out. */
 export function groupContents(
   libraryDocument: LibraryDocument,
@@ -31,7 +38,11 @@ export function groupContents(
     if (entry.heading?.includes('[Reserved]')) continue;
     const { key, title } = describeChapter(libraryDocument, entry.locator);
     const chapter = chapters.get(key) ?? { key, title, entries: [] };
-    chapter.entries.push(entry);
+    // A page without a heading of its own continues the previous one.
+    chapter.entries.push({
+      ...entry,
+      heading: entry.heading ?? formatContinuedHeading(chapter.entries.at(-1)),
+    });
     chapters.set(key, chapter);
   }
   return [...chapters.values()].sort((a, b) => Number(!a.title) - Number(!b.title));

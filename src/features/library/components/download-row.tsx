@@ -24,7 +24,7 @@ export function describeDownload({ state, receivedBytes, sizeBytes }: DownloadSt
     unavailable: 'Not available',
     available: `${size} to download`,
     downloading: `${formatFileSize(receivedBytes)} of ${size}`,
-    paused: `Paused at ${formatFileSize(receivedBytes)} of ${size}`,
+    paused: `Paused · ${Math.floor((100 * receivedBytes) / sizeBytes)}% of ${size}`,
     complete: `On this phone · ${size}`,
     outdated: `New edition · ${size}`,
   };
@@ -70,6 +70,7 @@ export function DownloadRow({
                 icon={DownloadIcon}
                 label={`Download ${noun}`}
                 variant="tinted"
+                tone="primary"
                 onPress={download.start}
               />
             )}
@@ -78,6 +79,7 @@ export function DownloadRow({
                 icon={Pause}
                 label={`Pause ${noun}`}
                 variant="tinted"
+                tone="primary"
                 onPress={download.pause}
               />
             )}
@@ -86,6 +88,7 @@ export function DownloadRow({
                 icon={Play}
                 label={`Resume ${noun}`}
                 variant="tinted"
+                tone="primary"
                 onPress={download.start}
               />
             )}

@@ -41,7 +41,7 @@ function Paragraph({
           <HighlightedText text={marker} keyTerms={keyTerms} />
         </Text>
       ) : null}
-      <Text selectable className={isHanging ? 'flex-1' : undefined} style={fontStyle}>
+      <Text className={isHanging ? 'flex-1' : undefined} style={fontStyle}>
         <HighlightedText text={text} keyTerms={keyTerms} linksSections />
       </Text>
     </View>

@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { formatCitationLabel } from '@/content/citations';
 import { useCourse } from '@/content/courses';
 import type { DocumentPage, LibraryDocument } from '@/content/document-schema';
-import { findKeyTermBlockIndex } from '@/content/key-terms';
+import { findOpeningBlockIndex } from '@/content/key-terms';
 import { parsePageBlocks } from '@/content/page-blocks';
 import { useProfile } from '@/features/profile';
 
@@ -21,13 +21,10 @@ import { PageBlockView } from './page-block-view';
 import { PageLinks } from './page-links';
 import { CitingQuestions, StudyNotes } from './page-study-material';
 
-/** Key terms within this much text of the top are on the first screen without scrolling. */
-const FIRST_SCREEN_CHARACTER_COUNT = 450;
-
 interface PageContentProps {
   libraryDocument: LibraryDocument;
   locator: string;
-  title: string;
+  title: string | undefined;
   libraryPage: LibraryPage;
   keyTerms: string[];
 }
@@ -77,10 +74,6 @@ export function PageContent({
     }
   }
 
-  const keyTermIndex = findKeyTermBlockIndex(blocks, keyTerms);
-  const precedingLength = blocks
-    .slice(0, Math.max(0, keyTermIndex))
-    .reduce((sum, block) => sum + block.text.length, 0);
   const pageRange = page && describePageRange(page);
   return (
     <FlashList
@@ -89,7 +82,7 @@ export function PageContent({
       data={blocks}
       extraData={fontSize}
       getItemType={(block) => block.type}
-      initialScrollIndex={precedingLength > FIRST_SCREEN_CHARACTER_COUNT ? keyTermIndex : undefined}
+      initialScrollIndex={findOpeningBlockIndex(blocks, keyTerms)}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       renderItem={({ item }) => (
         <PageBlockView block={item} keyTerms={keyTerms} fontSize={fontSize} />
@@ -99,9 +92,11 @@ export function PageContent({
           <Text variant="label" tone={getDocumentTone(libraryDocument)}>
             {libraryDocument.title}
           </Text>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          {title ? (
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          ) : null}
           {pageRange ? (
             <Text variant="caption" tone="muted">
               {pageRange}

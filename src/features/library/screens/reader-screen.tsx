@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
-import { formatCitationLabel, getChapterTitle } from '@/content/citations';
+
 import type { LibraryDocument } from '@/content/document-schema';
 import { findDocument } from '@/content/documents';
 import type { ScreenProps } from '@/utils/navigation-types';
@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/utils/navigation-types';
 import { PageContent } from '../components/page-content';
 import { ReaderToolbar } from '../components/reader-toolbar';
 import { TextSizeSheet } from '../components/text-size-sheet';
+import { getPageTitles } from '../page-titles';
 import { useBookmark, useRecordRecentPage } from '../reading-history';
 import { useLibraryPage } from '../use-library-page';
 import { UnknownDocumentScreen } from './unknown-document-screen';
@@ -30,14 +31,13 @@ function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactEleme
   const [isTextSizeVisible, setIsTextSizeVisible] = useState(false);
   const libraryPage = useLibraryPage(libraryDocument, locator);
   const { text, notes, contents } = libraryPage;
-  const label = formatCitationLabel(libraryDocument, locator);
-  const chapterTitle = getChapterTitle(libraryDocument, locator);
-  const pageHeading = text.status === 'ready' ? text.page.heading : undefined;
-  const heading = pageHeading ?? chapterTitle ?? libraryDocument.title;
-  // A printed page carries its own headings, so it is titled by its chapter.
-  const title =
-    (libraryDocument.locatorKind === 'page' ? chapterTitle : (pageHeading ?? chapterTitle)) ??
-    label;
+  const entry =
+    text.status === 'ready' ? text.page : contents.find((other) => other.locator === locator);
+  const { screenTitle, pageTitle, heading } = getPageTitles(
+    libraryDocument,
+    locator,
+    entry?.heading,
+  );
   const { doc } = libraryDocument;
   const pageReference = useMemo(() => ({ doc, locator, heading }), [doc, locator, heading]);
   const bookmark = useBookmark(pageReference);
@@ -47,7 +47,7 @@ function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactEleme
 
   return (
     <Screen
-      title={libraryDocument.locatorKind === 'term' ? 'Glossary' : label}
+      title={screenTitle}
       scroll={false}
       padded={false}
       headerRight={
@@ -61,6 +61,7 @@ function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactEleme
             icon={bookmark.isBookmarked ? BookmarkCheck : Bookmark}
             label={bookmark.isBookmarked ? 'Remove bookmark' : 'Add bookmark'}
             variant={bookmark.isBookmarked ? 'tinted' : 'plain'}
+            tone={bookmark.isBookmarked ? 'primary' : undefined}
             onPress={bookmark.toggle}
           />
         </View>
@@ -70,7 +71,7 @@ function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactEleme
         <PageContent
           libraryDocument={libraryDocument}
           locator={locator}
-          title={libraryDocument.locatorKind === 'term' ? locator : title}
+          title={pageTitle}
           libraryPage={libraryPage}
           keyTerms={keyTerms}
         />

@@ -67,7 +67,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'LibrarySearch'>
       );
     if (!search.data) return <LoadingView label="Searching" />;
     const { results, isLocalOnly, query: searchedQuery } = search.data;
-    const keyTerms = getHighlightTerms(searchedQuery);
+
     return (
       <FlashList
         key={searchedQuery}
@@ -76,13 +76,18 @@ export function SearchScreen({ route, navigation }: ScreenProps<'LibrarySearch'>
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
-        renderItem={({ item }) => <SearchResultCard result={item} keyTerms={keyTerms} />}
+        renderItem={({ item }) => (
+          <SearchResultCard
+            result={item}
+            keyTerms={getHighlightTerms(searchedQuery, item.snippet)}
+          />
+        )}
         ListHeaderComponent={
           isLocalOnly ? (
             <Notice
               tone="warning"
               className="mb-3"
-              message="No connection. Searched your downloads and the pages that lessons cite."
+              message="Offline results, from your downloads and the pages that lessons cite."
             />
           ) : null
         }

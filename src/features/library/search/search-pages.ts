@@ -9,6 +9,7 @@ const HEADING_EQUALS_SCORE = 60;
 const HEADING_PHRASE_SCORE = 30;
 const HEADING_TERM_SCORE = 8;
 const PHRASE_SCORE = 5;
+const MIN_PROSE_LENGTH = 100;
 const SNIPPET_LEAD_LENGTH = 50;
 const SNIPPET_LENGTH = 170;
 const STOP_WORDS = new Set([
@@ -44,10 +45,12 @@ export function parseSearchTerms(query: string): string[] {
   return splitWords(query).filter((word) => !STOP_WORDS.has(word));
 }
 
-/** What to highlight in a result: the whole phrase, and each word of more than one letter. */
-export function getHighlightTerms(query: string): string[] {
-  const terms = [splitWords(query).join(' '), ...parseSearchTerms(query)];
-  return [...new Set(terms)].filter((term) => term.length > 1);
+/** What to highlight in a result: the phrase where its snippet has it, else the single words. */
+export function getHighlightTerms(query: string, snippet: string): string[] {
+  const phrase = splitWords(query).join(' ');
+  return snippet.toLowerCase().includes(phrase)
+    ? [phrase]
+    : parseSearchTerms(query).filter(({ length }) => length > 1);
 }
 
 /** Offsets where `term` starts a word, up to MAX_COUNTED_OCCURRENCES. */
@@ -84,20 +87,30 @@ function scorePage(page: DocumentPage, terms: string[], phrase: string): number 
   return score + PHRASE_SCORE * findOccurrences(text, phrase).length;
 }
 
+/** An excerpt of the first paragraph of prose that matches, else of any line that does. */
 function createSnippet(page: DocumentPage, terms: string[], phrase: string): string {
-  const [matchOffset = 0] = [phrase, ...terms].flatMap((term) =>
-    findOccurrences(getLowercaseText(page), term),
-  );
+  const lines = page.text.split('\n');
+  const candidateLines = [...lines.filter(({ length }) => length >= MIN_PROSE_LENGTH), ...lines];
+  for (const term of [phrase, ...terms]) {
+    for (const line of candidateLines) {
+      const [matchOffset] = findOccurrences(line.toLowerCase(), term);
+      if (matchOffset !== undefined) return createExcerpt(line, matchOffset);
+    }
+  }
+  return createExcerpt(candidateLines[0] ?? '', 0);
+}
+
+function createExcerpt(line: string, matchOffset: number): string {
   const startOffset = Math.max(0, matchOffset - SNIPPET_LEAD_LENGTH);
   const endOffset = startOffset + SNIPPET_LENGTH;
-  const words = page.text
+  const words = line
     .slice(startOffset, endOffset)
     .replace(/###|\|/g, ' ')
     .trim()
     .split(/\s+/);
   // The first and last words of an excerpt can be cut short.
   if (startOffset > 0) words[0] = '…';
-  if (endOffset < page.text.length) words[words.length - 1] = '…';
+  if (endOffset < line.length) words[words.length - 1] = '…';
   return words.join(' ');
 }
 
