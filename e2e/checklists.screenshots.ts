@@ -63,7 +63,7 @@ test('read and recall', async ({ app, page }) => {
     'fuel pump off',
   ]) {
     await page.getByLabel('Item and action').fill(answer);
-    await page.keyboard.press('Enter');
+    await app.getButton(/^Check$/).click();
   }
   await app.capture('checklists-recall-result');
 });
@@ -96,6 +96,7 @@ test('helicopter cockpit', async ({ app, page }) => {
   await app.signIn();
   await app.open('ChecklistRun', POWER_FAILURE);
   const cockpit = await createCockpitDriver(page);
+  await cockpit.waitForStart();
   await cockpit.dragFlightControl(62);
   await expect(app.getText('2 of 10')).toBeVisible();
   await app.capture('checklists-cockpit-helicopter');

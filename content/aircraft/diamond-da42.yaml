@@ -87,13 +87,20 @@ controls:
     type: switch
     positions: ['ON', 'OFF']
     initialPosition: 'ON'
+    isPrimary: true
+  - id: rightAlternator
+    name: Right alternator
+    label: R ALT
+    type: switch
+    positions: ['ON', 'OFF']
+    initialPosition: 'ON'
+    isPrimary: true
   - id: avionics
     name: Avionics
     label: AVION
     type: switch
     positions: ['ON', 'OFF']
     initialPosition: 'ON'
-    isPrimary: true
   - id: landingLight
     name: Landing light
     label: LAND
@@ -125,7 +132,6 @@ controls:
     type: button
     positions: [PRESS, RELEASE]
     initialPosition: RELEASE
-    isPrimary: true
   - id: breaker
     name: Circuit breakers
     label: CB
@@ -177,6 +183,7 @@ controls:
     color: white
     positions: [UP, DOWN]
     initialPosition: UP
+    isPrimary: true
   - id: gearHandle
     name: Manual extension handle
     label: MAN EXT

@@ -75,7 +75,6 @@ controls:
     color: red
     positions: ['ON', 'OFF']
     initialPosition: 'ON'
-    isPrimary: true
   - id: fuelPump
     name: Fuel pump
     label: PUMP
@@ -103,6 +102,7 @@ controls:
     color: blue
     positions: [FORWARD, CRUISE, AFT]
     initialPosition: CRUISE
+    isPrimary: true
   - id: mixture
     name: Mixture
     label: MIXT
@@ -126,6 +126,7 @@ controls:
     color: white
     positions: [UP, DOWN]
     initialPosition: UP
+    isPrimary: true
   - id: cabinHeat
     name: Cabin heat
     label: HEAT

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/testing/render-app';
 
@@ -34,7 +34,8 @@ it('opens the same checklist as homework', async () => {
 it('reads the steps aloud in order', async () => {
   const speech = { speak: jest.fn(async () => undefined), stop: jest.fn() };
   await renderApp({ route: 'Checklist', params: ENGINE_FAILURE, services: { speech } });
-  await pressButton('Read aloud');
+  const button = await screen.findByRole('button', { name: 'Read aloud' });
+  await act(async () => fireEvent.press(button));
   await waitFor(() => expect(speech.speak).toHaveBeenCalledTimes(7));
   expect(speech.speak).toHaveBeenNthCalledWith(1, 'Airspeed: 68 knots');
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import type { Handbook } from '@/content/aircraft-schema';
+import { illustrationColors } from '@/theme/illustration-colors';
 import { useThemeColors } from '@/theme/theme-provider';
 
 import { formatUnitSuffix } from '../format-band';
@@ -18,7 +19,7 @@ export function BandReadout({
   handbook: Handbook;
   flight: Flight;
 }): ReactElement {
-  const { success, danger, neutral } = useThemeColors();
+  const { success, danger } = useThemeColors();
   const unitSuffix = formatUnitSuffix(handbook);
   const labels = handbook.rotor ? ROTOR_LABELS : AIRSPEED_LABELS;
 
@@ -30,10 +31,11 @@ export function BandReadout({
   });
   const text = useDerivedValue(() => {
     const currentStatus = status.get();
-    return `${Math.round(state.get().value)}${unitSuffix} · ${currentStatus ? labels[currentStatus] : 'no band to hold'}`;
+    if (!currentStatus) return 'No band to hold';
+    return `${Math.round(state.get().value)}${unitSuffix} · ${labels[currentStatus]}`;
   });
   const backgroundStyle = useAnimatedStyle(() => {
-    if (!status.get()) return { backgroundColor: neutral.tint };
+    if (!status.get()) return { backgroundColor: illustrationColors.metal };
     return { backgroundColor: status.get() === 'inside' ? success.edge : danger.fill };
   });
 

@@ -131,7 +131,7 @@ export function Cockpit({
           </CockpitButton>
           <FlightControlPad
             type={handbook.flightControl}
-            control={flight.control}
+            flight={flight}
             isHighlighted={guidedStep !== undefined && !highlightedInput}
           />
           <CockpitButton

@@ -7,7 +7,7 @@ import type { Handbook } from '@/content/aircraft-schema';
 import { slideSpring } from '@/theme/motion';
 
 import { CollectiveArtwork, StickArtwork, YokeArtwork } from './flight-control-artwork';
-import type { FlightControl } from './use-flight';
+import type { Flight } from './use-flight';
 
 /** The drag, in points, from the centre to either stop. */
 const FULL_TRAVEL = 80;
@@ -21,14 +21,14 @@ const CONTROL_TYPES = {
 
 interface FlightControlPadProps {
   type: Handbook['flightControl'];
-  control: FlightControl;
+  flight: Flight;
   isHighlighted: boolean;
 }
 
 /** A yoke or stick is pulled by dragging down and springs back; a collective stays where it is left. */
 export function FlightControlPad({
   type,
-  control,
+  flight: { state, control },
   isHighlighted,
 }: FlightControlPadProps): ReactElement {
   const { position, roll, isHeld } = control;
@@ -41,6 +41,8 @@ export function FlightControlPad({
         .minDistance(0)
         .onBegin(() => isHeld.set(true))
         .onChange(({ changeX, changeY }) => {
+          // Lowering the collective before the failure would do the first step in advance.
+          if (isCollective && state.get().elapsedSec === 0) return;
           position.set(
             clamp(position.get() + (isCollective ? -changeY : changeY) / FULL_TRAVEL, -1, 1),
           );
@@ -52,7 +54,7 @@ export function FlightControlPad({
           position.set(withSpring(0, slideSpring));
           roll.set(withSpring(0, slideSpring));
         }),
-    [isCollective, isHeld, position, roll],
+    [isCollective, isHeld, position, roll, state],
   );
 
   const artworkStyle = useAnimatedStyle(() => {

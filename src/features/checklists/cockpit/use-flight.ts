@@ -21,7 +21,7 @@ export interface TraceSample {
   band: Range;
 }
 
-export interface FlightControl {
+interface FlightControl {
   /** From -1 (yoke forward, collective down) to 1. */
   position: SharedValue<number>;
   /** From -1 (left) to 1. It only banks the view. */

@@ -43,7 +43,7 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
               {name}
             </Text>
           </View>
-          <Drawing width={160} />
+          <Drawing width={140} />
         </View>
         <View className="flex-row items-center gap-3 px-4 py-3">
           <ProgressBar
@@ -66,8 +66,8 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
           title="Surprise drill"
           caption={
             lastReactionSec === undefined
-              ? 'A random emergency'
-              : `Last reaction ${lastReactionSec.toFixed(1)} s`
+              ? 'Test your reflexes'
+              : `Reacted in  ${lastReactionSec.toFixed(1)} s`
           }
           onPress={() => navigation.navigate('SurpriseDrill', { aircraftId })}
         />

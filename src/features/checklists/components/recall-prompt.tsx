@@ -36,7 +36,9 @@ export function TypePrompt({ onAnswer }: Pick<SelectPromptProps, 'onAnswer'>): R
     <View className="gap-2">
       <TextField
         label="Item and action"
-        hint="Typos and short forms such as mags or ICO are fine."
+        hideLabel
+        placeholder="Type the item and its action"
+        hint="Typos and short forms (mags, ICO) are fine."
         value={text}
         autoFocus
         autoCapitalize="none"

@@ -38,7 +38,7 @@ export function RunBriefing({ handbook, run, options, onChange }: RunBriefingPro
       <OptionCard
         icon="stopwatch"
         title="Test"
-        subtitle="No hints; counts toward your best"
+        subtitle="No hints, and it counts"
         selected={options.mode === 'test'}
         onPress={() => onChange({ ...options, mode: 'test' })}
       />

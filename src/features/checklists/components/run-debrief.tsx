@@ -47,7 +47,7 @@ export function RunDebrief({
 }: RunDebriefProps): ReactElement {
   const { state, startedAt, durationSec, deviationCount, trace } = record;
   const score = scoreRun(state, deviationCount);
-  const reactionSec = computeReactionSec(state);
+  const reactionSec = computeReactionSec(plan, state);
   const valueName = plan.isHelicopter ? 'Rotor speed' : 'Airspeed';
 
   return (
@@ -95,7 +95,7 @@ export function RunDebrief({
             samples={trace}
           />
           <Text variant="caption" tone="muted">
-            {`More than 3 seconds outside the band is a deviation.${plan.isHelicopter ? '' : ' Runup trains to ±5 kt; the ACS allows ±10.'}`}
+            {`More than 3 seconds outside the band is a deviation.${plan.isHelicopter ? '' : '  The band is ±5 kt here; the ACS allows ±10 kt.'}`}
           </Text>
         </Card>
       )}

@@ -23,9 +23,14 @@ const OPPOSITE_RESPONSES: Readonly<Record<string, string>> = {
   IMMEDIATELY: 'AS SOON AS PRACTICAL',
 };
 
+function listWithOpposite(step: ChecklistStep): ChecklistStep[] {
+  const oppositeResponse = OPPOSITE_RESPONSES[step.response.toUpperCase()];
+  return oppositeResponse ? [step, { action: step.action, response: oppositeResponse }] : [step];
+}
+
 /**
- * The choices for `steps[stepIndex]`: the step, its opposite where it has one, then later steps,
- * `distractorSteps` and earlier steps. Choices omit `detail`, which would identify the right one.
+ * The choices for `steps[stepIndex]`: the step, then later steps, `distractorSteps` and earlier
+ * steps. Each comes with its opposite and without `detail`, so neither identifies the right one.
  */
 export function buildRecallOptions(
   steps: readonly ChecklistStep[],
@@ -35,10 +40,8 @@ export function buildRecallOptions(
 ): string[] {
   const step = steps[stepIndex];
   if (!step) return [];
-  const oppositeResponse = OPPOSITE_RESPONSES[step.response.toUpperCase()];
   const candidates = [
     step,
-    ...(oppositeResponse ? [{ action: step.action, response: oppositeResponse }] : []),
     ...shuffleItems(random, steps.slice(stepIndex + 1)),
     // Another procedure may word the same action differently, which would not be a wrong answer.
     ...shuffleItems(
@@ -47,5 +50,6 @@ export function buildRecallOptions(
     ),
     ...shuffleItems(random, steps.slice(0, stepIndex)),
   ];
-  return shuffleItems(random, [...new Set(candidates.map(formatStep))].slice(0, OPTION_COUNT));
+  const options = new Set(candidates.flatMap(listWithOpposite).map(formatStep));
+  return shuffleItems(random, [...options].slice(0, OPTION_COUNT));
 }

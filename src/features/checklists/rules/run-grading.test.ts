@@ -104,5 +104,10 @@ it('ignores a flown step that is no longer the next one', () => {
 });
 
 it('measures the reaction to the first correct step', () => {
-  expect(computeReactionSec(applyInputs(['carbHeat=ON', 'throttle=IDLE']))).toBe(2);
+  expect(computeReactionSec(abortPlan, applyInputs(['carbHeat=ON', 'throttle=IDLE']))).toBe(2);
+});
+
+it('does not take holding the speed for a reaction', () => {
+  const { plan } = loadPlan('cessna-172n', 'engine-failure-in-flight');
+  expect(computeReactionSec(plan, applyFlownStep(createRunState(plan), 0, 0.5))).toBeUndefined();
 });

@@ -14,7 +14,7 @@ export interface ControlInput {
   elapsedSec: number;
 }
 
-export interface StepProgress {
+interface StepProgress {
   status: StepStatus;
   remainingInputs: readonly RequiredInput[];
   completedSec?: number;
@@ -177,8 +177,14 @@ export function scoreRun(state: RunState, deviationCount: number): RunScore {
   };
 }
 
-/** The time to the first correct step, rounded to 0.1 s; undefined when there was none. */
-export function computeReactionSec({ steps }: RunState): number | undefined {
-  const completedSec = steps.find(({ status }) => status === 'correct')?.completedSec;
+/**
+ * The time to the first correct action, rounded to 0.1 s. A `hold` step is no action: a hand that
+ * was already on the flight control completes it.
+ */
+export function computeReactionSec(plan: RunPlan, { steps }: RunState): number | undefined {
+  const firstAction = steps.find(
+    ({ status }, index) => status === 'correct' && !plan.steps[index]?.hold,
+  );
+  const completedSec = firstAction?.completedSec;
   return completedSec === undefined ? undefined : Math.round(completedSec * 10) / 10;
 }

@@ -35,7 +35,7 @@ export interface RunPlan {
   distractorCallouts: ProcedureStep[];
 }
 
-export function isCallout(step: ProcedureStep): boolean {
+function isCallout(step: ProcedureStep): boolean {
   return !step.inputs && !step.hold && !step.collective;
 }
 

@@ -28,7 +28,7 @@ function ReactionTrend({ reactionTimes }: { reactionTimes: readonly number[] }):
       <Card className="items-center gap-2">
         <Mascot pose="thinking" size={110} halo />
         <Text tone="muted" className="text-center">
-          Fly your first drill to see how fast you get to the first correct step.
+          Fly your first drill to see how fast you get to the first correct action.
         </Text>
       </Card>
     );
@@ -59,7 +59,7 @@ function ReactionTrend({ reactionTimes }: { reactionTimes: readonly number[] }):
         height={120}
       />
       <Text variant="caption" tone="muted">
-        Seconds from the emergency to your first correct step. Lower is better.
+        Seconds from the emergency to your first correct switch, lever or callout. Lower is better.
       </Text>
     </Card>
   );
@@ -104,7 +104,7 @@ export function SurpriseDrillScreen({
           <GradientBanner
             tone="magenta"
             overline={name}
-            title="Something is about to go wrong"
+            title="Expect the unexpected"
             subtitle="No warning and no hints. Your weakest checklists come up most."
             illustration={<ColorIcon name="game-die" size={88} />}
           />

@@ -29,7 +29,7 @@ export function loadPlan(aircraftId: string, procedureId: string, scenarioIndex 
 }
 
 /** A proportional pilot, who sees the gauge but not the gusts. */
-export function computePilotInput(flight: FlightState, task: FlightTask) {
+function computePilotInput(flight: FlightState, task: FlightTask) {
   if (task.collective) return task.collective === 'lower' ? -0.8 : 1;
   const band = task.hold ?? task.band;
   if (!band) return 0;
