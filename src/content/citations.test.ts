@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { compareLocators, formatCitationLabel } from './citations';
 import { DOCUMENTS, findDocument } from './documents';
-import { findKeyTermBlockIndex } from './key-terms';
+import { findKeyTermBlockIndex, fitKeyTerms } from './key-terms';
 import { parsePageBlocks } from './page-blocks';
 
 const DATA_DIRECTORY = 'generated/app/data';
@@ -61,7 +61,8 @@ describe('every citation in the compiled content', () => {
           ...parsePageBlocks(page, findDocument(citation.doc)),
         ]);
       }
-      return findKeyTermBlockIndex(blocksByPage.get(page), citation.keyTerms) < 0;
+      const blocks = blocksByPage.get(page);
+      return findKeyTermBlockIndex(blocks, fitKeyTerms(blocks, citation.keyTerms)) < 0;
     });
     expect(unmarkedCitations).toEqual([]);
   });

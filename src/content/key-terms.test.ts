@@ -1,4 +1,4 @@
-import { findOpeningBlockIndex, splitByKeyTerms } from './key-terms';
+import { findOpeningBlockIndex, fitKeyTerms, splitByKeyTerms } from './key-terms';
 
 const listHighlights = (text: string, keyTerms: string[]) =>
   splitByKeyTerms(text, keyTerms).flatMap((segment) => (segment.isKeyTerm ? [segment.text] : []));
@@ -35,4 +35,9 @@ it('opens at the heading above distant key terms', () => {
     createParagraph('stall'),
   ];
   expect(findOpeningBlockIndex(blocks, ['stall'])).toBe(1);
+});
+
+it('shortens a key term that runs across two blocks', () => {
+  const blocks = [createParagraph('The traffic advisory'), createParagraph('Frequency')];
+  expect(fitKeyTerms(blocks, ['traffic advisory frequency'])).toEqual(['traffic advisory']);
 });

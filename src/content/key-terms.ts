@@ -54,3 +54,12 @@ export function findOpeningBlockIndex(blocks: PageBlock[], keyTerms: string[]): 
   if (precedingLength <= FIRST_SCREEN_CHARACTER_COUNT) return undefined;
   return blocks[index - 1]?.type === 'heading' ? index - 1 : index;
 }
+
+/** Shortens a key term that runs across two blocks to its words in the first, so that it shows. */
+export function fitKeyTerms(blocks: PageBlock[], keyTerms: string[]): string[] {
+  return keyTerms.map((keyTerm) => {
+    const words = keyTerm.trim().split(/\s+/);
+    const prefixes = words.map((_, index) => words.slice(0, words.length - index).join(' '));
+    return prefixes.find((prefix) => findKeyTermBlockIndex(blocks, [prefix]) >= 0) ?? keyTerm;
+  });
+}

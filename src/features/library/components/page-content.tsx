@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { formatCitationLabel } from '@/content/citations';
 import { useCourse } from '@/content/courses';
 import type { DocumentPage, LibraryDocument } from '@/content/document-schema';
-import { findOpeningBlockIndex } from '@/content/key-terms';
+import { findOpeningBlockIndex, fitKeyTerms } from '@/content/key-terms';
 import { parsePageBlocks } from '@/content/page-blocks';
 import { useProfile } from '@/features/profile';
 
@@ -74,6 +74,7 @@ export function PageContent({
     }
   }
 
+  const textKeyTerms = fitKeyTerms(blocks, keyTerms);
   const pageRange = page && describePageRange(page);
   return (
     <FlashList
@@ -82,10 +83,10 @@ export function PageContent({
       data={blocks}
       extraData={fontSize}
       getItemType={(block) => block.type}
-      initialScrollIndex={findOpeningBlockIndex(blocks, keyTerms)}
+      initialScrollIndex={findOpeningBlockIndex(blocks, textKeyTerms)}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       renderItem={({ item }) => (
-        <PageBlockView block={item} keyTerms={keyTerms} fontSize={fontSize} />
+        <PageBlockView block={item} keyTerms={textKeyTerms} fontSize={fontSize} />
       )}
       ListHeaderComponent={
         <View className="gap-1 pb-3 pt-1">
