@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import { useErrorBoundary } from '@/utils/use-error-boundary';
 
 import { useAccount } from './account-context';
@@ -24,9 +24,7 @@ export function useLocalValue<Value>(
   const value = useStore(localValues.store, (values) => values[localValue.name]);
   const setValue = useCallback(
     (newValue: Value | null) => {
-      localValues.set(localValue, newValue).catch(() => {
-        showToast({ message: 'Could not save to this phone. Free up some storage.' });
-      });
+      localValues.set(localValue, newValue).catch(showSaveError);
     },
     [localValue, localValues],
   );

@@ -7,7 +7,7 @@ import { FadeInSection } from '@/components/fade-in-section';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import { COURSES } from '@/content/courses';
 import { useUpdateProfile } from '@/features/profile';
 import { getDeviceTimeZone } from '@/utils/calendar-date';
@@ -53,9 +53,7 @@ export function OnboardingScreen({ onChoosePlacement }: OnboardingScreenProps): 
       category: course.category,
       courseId: course.id,
       timeZone: getDeviceTimeZone(),
-    }).catch(() =>
-      showToast({ message: 'Could not save to this phone. Free up some storage.', tone: 'danger' }),
-    );
+    }).catch(showSaveError);
   }
 
   function completeStep(): void {

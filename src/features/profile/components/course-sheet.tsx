@@ -5,7 +5,7 @@ import { OptionCard } from '@/components/option-card';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import type { CourseSummary } from '@/content/course-schema';
 import { COURSES } from '@/content/courses';
 
@@ -31,12 +31,7 @@ export function CourseSheet({ visible, onClose }: CourseSheetProps): ReactElemen
 
   function switchCourse({ id, certificate, category }: CourseSummary): void {
     onClose();
-    updateProfile({ courseId: id, certificate, category }).catch(() => {
-      showToast({
-        message: 'Could not switch course. Free up some storage and try again.',
-        tone: 'danger',
-      });
-    });
+    updateProfile({ courseId: id, certificate, category }).catch(showSaveError);
   }
 
   return (

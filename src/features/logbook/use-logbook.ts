@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+
+import { useProfile } from '@/features/profile';
+import { defineCollection, useRecord, useRecords } from '@/sync';
+
+import { listFlights } from './flights';
+import type { AircraftFields, Credentials, EntryFields, Flight, LogAircraft } from './types';
+
+export const logEntries = defineCollection<EntryFields>('logEntries');
+export const logAircraft = defineCollection<AircraftFields>('logAircraft');
+export const pilotCredentials = defineCollection<Credentials>('pilotCredentials');
+export const CREDENTIALS_ID = 'me';
+
+export interface Logbook {
+  /** Newest first. */
+  flights: Flight[];
+  aircraft: readonly LogAircraft[];
+  credentials: Credentials;
+  isStudent: boolean;
+}
+
+/** Returns `undefined` while the records load. */
+export function useLogbook(): Logbook | undefined {
+  const { certificate, role } = useProfile();
+  const entries = useRecords(logEntries);
+  const aircraft = useRecords(logAircraft);
+  const credentials = useRecord(pilotCredentials, CREDENTIALS_ID);
+
+  return useMemo(() => {
+    if (!entries || !aircraft || credentials === undefined) return undefined;
+    // Until the pilot enters a certificate, the course and the entries are the only evidence.
+    const isStudent = credentials?.certificateLevel
+      ? credentials.certificateLevel === 'student'
+      : certificate === 'private' && role === 'student' && !entries.some((entry) => entry.isCheckride || entry.isFlightReview);
+    return { flights: listFlights(entries, aircraft), aircraft, credentials: credentials ?? {}, isStudent };
+  }, [aircraft, certificate, credentials, entries, role]);
+}
