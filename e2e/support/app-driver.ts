@@ -10,6 +10,8 @@ import { API_URL } from './urls';
 const SESSION_KEY = 'runup.session';
 /** Long enough for sections to fade in and sheets to settle. */
 const ANIMATION_DURATION_MS = 900;
+/** Long enough to store the last page and the snapshots. */
+const FIRST_SYNC_WRITE_DURATION_MS = 3000;
 
 /** One phone: the app's browser preview and the stand-ins around it. */
 export class AppDriver {
@@ -32,6 +34,21 @@ export class AppDriver {
     await this.setSetting('hideDevTools', 'true');
     const path = route === 'Path' ? '' : toKebabCase(route);
     await this.page.goto(`/${path}?${new URLSearchParams(params)}`);
+  }
+
+  /** Launches once to download the whole account, then again from the device's storage. */
+  async openSynced(route?: string) {
+    const lastPage = this.page.waitForResponse(
+      async (response) =>
+        response.url().includes('/sync') &&
+        response.request().method() === 'GET' &&
+        !(await response.json()).hasMore,
+      { timeout: 120_000 },
+    );
+    await this.open(route);
+    await lastPage;
+    await this.page.waitForTimeout(FIRST_SYNC_WRITE_DURATION_MS);
+    await this.open(route);
   }
 
   setSetting<Name extends keyof PreviewSettings>(name: Name, value: PreviewSettings[Name]) {

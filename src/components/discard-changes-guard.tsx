@@ -10,10 +10,15 @@ interface DiscardChangesGuardProps {
 }
 
 /** Asks before a back button or gesture throws away what was typed. */
-export function DiscardChangesGuard({ hasChanges, savedRef }: DiscardChangesGuardProps): ReactElement {
+export function DiscardChangesGuard({
+  hasChanges,
+  savedRef,
+}: DiscardChangesGuardProps): ReactElement {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => (savedRef.current ? navigation.dispatch(data.action) : setPendingAction(data.action)));
+  usePreventRemove(hasChanges, ({ data }) =>
+    savedRef.current ? navigation.dispatch(data.action) : setPendingAction(data.action),
+  );
 
   return (
     <Dialog

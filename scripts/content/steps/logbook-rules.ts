@@ -16,7 +16,11 @@ const RULE_CITATIONS = [
 const step: ContentStep = {
   compile(context) {
     for (const citation of RULE_CITATIONS) {
-      resolveCitation(context, citation, { file: 'scripts/content/steps/logbook-rules.ts', itemId: citation.locator, authoredTexts: [] });
+      resolveCitation(context, citation, {
+        file: 'scripts/content/steps/logbook-rules.ts',
+        itemId: citation.locator,
+        authoredTexts: [],
+      });
     }
   },
 };

@@ -14,7 +14,9 @@ export const CATEGORY_CLASSES = Object.keys(CLASS_LABELS) as CategoryClass[];
 export type InstrumentCategory = 'airplane' | 'helicopter';
 export type RobinsonModel = 'R22' | 'R44';
 
-export function getInstrumentCategory(aircraft: LogAircraft | undefined): InstrumentCategory | undefined {
+export function getInstrumentCategory(
+  aircraft: LogAircraft | undefined,
+): InstrumentCategory | undefined {
   const categoryClass = aircraft?.categoryClass;
   if (!categoryClass || categoryClass === 'glider') return undefined;
   return categoryClass === 'helicopter' ? 'helicopter' : 'airplane';

@@ -81,5 +81,9 @@ export function getInstrumentHours(entry: EntryFields): number {
 
 /** "kpao-ktcy, kpao" becomes "KPAO KTCY KPAO". */
 export function normalizeRoute(route: string): string {
-  return route.toUpperCase().split(/[\s,>→-]+/).filter(Boolean).join(' ');
+  return route
+    .toUpperCase()
+    .split(/[\s,>→-]+/)
+    .filter(Boolean)
+    .join(' ');
 }

@@ -10,14 +10,24 @@ function compareDescending(first = '', second = ''): number {
 }
 
 /** Joins entries with their aircraft, newest first. Every rule relies on this order. */
-export function listFlights(entries: readonly (EntryFields & { id: string })[], aircraft: readonly LogAircraft[]): Flight[] {
+export function listFlights(
+  entries: readonly (EntryFields & { id: string })[],
+  aircraft: readonly LogAircraft[],
+): Flight[] {
   const aircraftById = new Map(aircraft.map((row) => [row.id, row]));
   return entries
     .map((entry) => ({ ...entry, aircraft: aircraftById.get(entry.aircraftId ?? '') }))
-    .sort((first, second) => compareDescending(first.date, second.date) || compareDescending(first.loggedAt, second.loggedAt));
+    .sort(
+      (first, second) =>
+        compareDescending(first.date, second.date) ||
+        compareDescending(first.loggedAt, second.loggedAt),
+    );
 }
 
-export function sumFlights<Entry extends EntryFields>(flights: readonly Entry[], getAmount: (flight: Entry) => number | undefined): number {
+export function sumFlights<Entry extends EntryFields>(
+  flights: readonly Entry[],
+  getAmount: (flight: Entry) => number | undefined,
+): number {
   return flights.reduce((total, flight) => total + (getAmount(flight) ?? 0), 0);
 }
 
@@ -31,12 +41,22 @@ export function formatHours(hours: number): string {
 }
 
 /** Flight time in each of the last 12 months, oldest first. `month` is `yyyy-MM`. */
-export function computeMonthlyHours(flights: readonly Flight[], today: CalendarDate): { month: string; hours: number }[] {
-  const months = Array.from({ length: 12 }, (_, index) => toCalendarDate(addMonths(parseISO(today), index - 11)).slice(0, 7));
-  const recentFlights = flights.filter((flight) => flight.date >= (months[0] ?? '') && !flight.isBroughtForward);
+export function computeMonthlyHours(
+  flights: readonly Flight[],
+  today: CalendarDate,
+): { month: string; hours: number }[] {
+  const months = Array.from({ length: 12 }, (_, index) =>
+    toCalendarDate(addMonths(parseISO(today), index - 11)).slice(0, 7),
+  );
+  const recentFlights = flights.filter(
+    (flight) => flight.date >= (months[0] ?? '') && !flight.isBroughtForward,
+  );
   return months.map((month) => ({
     month,
-    hours: sumFlights(recentFlights.filter((flight) => flight.date.startsWith(month)), getFlightHours),
+    hours: sumFlights(
+      recentFlights.filter((flight) => flight.date.startsWith(month)),
+      getFlightHours,
+    ),
   }));
 }
 
@@ -45,7 +65,9 @@ export function searchFlights(flights: Flight[], query: string): Flight[] {
   const words = query.toLowerCase().split(/\s+/).filter(Boolean);
   if (words.length === 0) return flights;
   return flights.filter(({ date, route, remarks, instructorName, aircraft }) => {
-    const text = [date, route, remarks, instructorName, aircraft?.registration, aircraft?.type].join(' ').toLowerCase();
+    const text = [date, route, remarks, instructorName, aircraft?.registration, aircraft?.type]
+      .join(' ')
+      .toLowerCase();
     return words.every((word) => text.includes(word));
   });
 }

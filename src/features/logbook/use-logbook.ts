@@ -31,7 +31,14 @@ export function useLogbook(): Logbook | undefined {
     // Until the pilot enters a certificate, the course and the entries are the only evidence.
     const isStudent = credentials?.certificateLevel
       ? credentials.certificateLevel === 'student'
-      : certificate === 'private' && role === 'student' && !entries.some((entry) => entry.isCheckride || entry.isFlightReview);
-    return { flights: listFlights(entries, aircraft), aircraft, credentials: credentials ?? {}, isStudent };
+      : certificate === 'private' &&
+        role === 'student' &&
+        !entries.some((entry) => entry.isCheckride || entry.isFlightReview);
+    return {
+      flights: listFlights(entries, aircraft),
+      aircraft,
+      credentials: credentials ?? {},
+      isStudent,
+    };
   }, [aircraft, certificate, credentials, entries, role]);
 }

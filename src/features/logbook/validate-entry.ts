@@ -1,6 +1,13 @@
 import type { CalendarDate } from '@/utils/calendar-date';
 
-import { COUNT_FIELDS, HOUR_FIELDS, type HourField, type LabelledField, TEXT_FIELDS, TEXT_LENGTH_LIMITS } from './entry-fields';
+import {
+  COUNT_FIELDS,
+  HOUR_FIELDS,
+  type HourField,
+  type LabelledField,
+  TEXT_FIELDS,
+  TEXT_LENGTH_LIMITS,
+} from './entry-fields';
 import type { EntryFields } from './types';
 
 export type EntryErrors = Partial<Record<LabelledField | 'date', string>>;
@@ -19,10 +26,12 @@ function validateHours(entry: EntryFields, field: HourField): string | undefined
   const hours = entry[field] ?? 0;
   if (!Number.isFinite(hours) || hours < 0) return 'Enter hours, like 1.3.';
   if (hours > MAXIMUM_BROUGHT_FORWARD) return 'At most 50,000 hours.';
-  if (hours > MAXIMUM_DAILY_HOURS && !entry.isBroughtForward) return 'More than 24 hours. Log earlier totals as “Brought forward”.';
+  if (hours > MAXIMUM_DAILY_HOURS && !entry.isBroughtForward)
+    return 'More than 24 hours. Log earlier totals as “Brought forward”.';
 
   const sessionHours = Math.max(entry.hours, entry.simulatorHours ?? 0);
-  const exceedsSession = !INDEPENDENT_HOUR_FIELDS.includes(field) && hours > sessionHours + ROUNDING_TOLERANCE_HOURS;
+  const exceedsSession =
+    !INDEPENDENT_HOUR_FIELDS.includes(field) && hours > sessionHours + ROUNDING_TOLERANCE_HOURS;
   return exceedsSession ? 'More than the total time.' : undefined;
 }
 
@@ -40,13 +49,17 @@ export function validateEntry(entry: EntryFields, today: CalendarDate): EntryErr
   const maximumCount = entry.isBroughtForward ? MAXIMUM_BROUGHT_FORWARD : MAXIMUM_DAILY_COUNT;
   for (const field of COUNT_FIELDS) {
     const count = entry[field] ?? 0;
-    if (!Number.isInteger(count) || count < 0 || count > maximumCount) errors[field] = `Enter a whole number up to ${maximumCount}.`;
+    if (!Number.isInteger(count) || count < 0 || count > maximumCount)
+      errors[field] = `Enter a whole number up to ${maximumCount}.`;
   }
-  if ((entry.dayFullStopLandings ?? 0) > (entry.dayLandings ?? 0)) errors.dayFullStopLandings = 'More than the day landings.';
-  if ((entry.nightFullStopLandings ?? 0) > (entry.nightLandings ?? 0)) errors.nightFullStopLandings = 'More than the night landings.';
+  if ((entry.dayFullStopLandings ?? 0) > (entry.dayLandings ?? 0))
+    errors.dayFullStopLandings = 'More than the day landings.';
+  if ((entry.nightFullStopLandings ?? 0) > (entry.nightLandings ?? 0))
+    errors.nightFullStopLandings = 'More than the night landings.';
 
   for (const field of TEXT_FIELDS) {
-    if ((entry[field]?.length ?? 0) > TEXT_LENGTH_LIMITS[field]) errors[field] = `Longer than ${TEXT_LENGTH_LIMITS[field]} characters.`;
+    if ((entry[field]?.length ?? 0) > TEXT_LENGTH_LIMITS[field])
+      errors[field] = `Longer than ${TEXT_LENGTH_LIMITS[field]} characters.`;
   }
   return errors;
 }

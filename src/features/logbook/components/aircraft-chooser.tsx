@@ -17,21 +17,40 @@ interface AircraftChooserProps {
 }
 
 /** Lists the most recently flown aircraft first, and can add one. */
-export function AircraftChooser({ logbook, selectedId, error, onSelect }: AircraftChooserProps): ReactElement {
+export function AircraftChooser({
+  logbook,
+  selectedId,
+  error,
+  onSelect,
+}: AircraftChooserProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const aircraft = useMemo(
-    () => [...new Set([...logbook.flights.flatMap((flight) => flight.aircraft ?? []), ...logbook.aircraft])],
+    () => [
+      ...new Set([
+        ...logbook.flights.flatMap((flight) => flight.aircraft ?? []),
+        ...logbook.aircraft,
+      ]),
+    ],
     [logbook],
   );
-  const shownAircraft = aircraft.filter(({ id }, index) => isExpanded || index < COLLAPSED_COUNT || id === selectedId);
+  const shownAircraft = aircraft.filter(
+    ({ id }, index) => isExpanded || index < COLLAPSED_COUNT || id === selectedId,
+  );
 
   return (
     <ChipGroup label="Aircraft" error={error}>
       {shownAircraft.map(({ id, registration, type }) => (
-        <Chip key={id} label={type && type !== registration ? `${registration} · ${type}` : registration} selected={id === selectedId} onPress={() => onSelect(id)} />
+        <Chip
+          key={id}
+          label={type && type !== registration ? `${registration} · ${type}` : registration}
+          selected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
       ))}
-      {shownAircraft.length < aircraft.length && <Chip label={`All ${aircraft.length}`} onPress={() => setIsExpanded(true)} />}
+      {shownAircraft.length < aircraft.length && (
+        <Chip label={`All ${aircraft.length}`} onPress={() => setIsExpanded(true)} />
+      )}
       <Chip label="Add aircraft" icon={Plus} onPress={() => setIsAdding(true)} />
       {isAdding && <AircraftSheet onSaved={onSelect} onDismissed={() => setIsAdding(false)} />}
     </ChipGroup>

@@ -33,15 +33,34 @@ export function CertificateFields({ credentials, onChange }: CertificateFieldsPr
   return (
     <Card className="gap-3">
       <ChipGroup label="Certificate that you hold">
-        {LEVELS.map(({ value, label }) => <Chip key={value} label={label} selected={certificateLevel === value} onPress={() => onChange({ certificateLevel: value })} />)}
+        {LEVELS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={certificateLevel === value}
+            onPress={() => onChange({ certificateLevel: value })}
+          />
+        ))}
       </ChipGroup>
       {certificateLevel && certificateLevel !== 'student' && (
         <ChipGroup label="Ratings">
           {CATEGORY_CLASSES.map((value) => (
-            <Chip key={value} label={CLASS_LABELS[value]} selected={ratedClasses?.includes(value)} onPress={() => onChange({ ratedClasses: toggleItem(ratedClasses, value) })} />
+            <Chip
+              key={value}
+              label={CLASS_LABELS[value]}
+              selected={ratedClasses?.includes(value)}
+              onPress={() => onChange({ ratedClasses: toggleItem(ratedClasses, value) })}
+            />
           ))}
           {INSTRUMENT_CATEGORIES.map(({ value, label }) => (
-            <Chip key={value} label={label} selected={instrumentCategories?.includes(value)} onPress={() => onChange({ instrumentCategories: toggleItem(instrumentCategories, value) })} />
+            <Chip
+              key={value}
+              label={label}
+              selected={instrumentCategories?.includes(value)}
+              onPress={() =>
+                onChange({ instrumentCategories: toggleItem(instrumentCategories, value) })
+              }
+            />
           ))}
         </ChipGroup>
       )}

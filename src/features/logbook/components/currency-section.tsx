@@ -18,7 +18,10 @@ export function CurrencySection({ logbook }: { logbook: Logbook }): ReactElement
   const navigation = useNavigation();
   const today = useToday();
   const [selectedCurrency, setSelectedCurrency] = useState<Currency>();
-  const currenciesByScope = useMemo(() => groupBy(listCurrencies(logbook, today), ({ scope }) => scope), [logbook, today]);
+  const currenciesByScope = useMemo(
+    () => groupBy(listCurrencies(logbook, today), ({ scope }) => scope),
+    [logbook, today],
+  );
   const unclassifiedCount = logbook.aircraft.filter(({ categoryClass }) => !categoryClass).length;
 
   return (
@@ -33,13 +36,31 @@ export function CurrencySection({ logbook }: { logbook: Logbook }): ReactElement
       {[...currenciesByScope].map(([scope = 'Pilot', currencies]) => (
         <Fragment key={scope}>
           <SectionLabel title={`Currency · ${scope}`} />
-          {currencies.map((currency) => <CurrencyRow key={currency.title} currency={currency} onPress={() => setSelectedCurrency(currency)} />)}
+          {currencies.map((currency) => (
+            <CurrencyRow
+              key={currency.title}
+              currency={currency}
+              onPress={() => setSelectedCurrency(currency)}
+            />
+          ))}
         </Fragment>
       ))}
       {!logbook.credentials.certificateLevel && (
-        <ListRow title="Add your certificate and medical" subtitle="See every date that applies to you" icon="identification-card" tone="primary" cardTone="primary" onPress={() => navigation.navigate('PilotCredentials')} />
+        <ListRow
+          title="Add your certificate and medical"
+          subtitle="See every date that applies to you"
+          icon="identification-card"
+          tone="primary"
+          cardTone="primary"
+          onPress={() => navigation.navigate('PilotCredentials')}
+        />
       )}
-      {selectedCurrency && <CurrencySheet currency={selectedCurrency} onDismissed={() => setSelectedCurrency(undefined)} />}
+      {selectedCurrency && (
+        <CurrencySheet
+          currency={selectedCurrency}
+          onDismissed={() => setSelectedCurrency(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -30,14 +30,25 @@ export function CurrencySheet({ currency, onDismissed }: CurrencySheetProps): Re
   }
 
   return (
-    <Sheet visible={state === 'open'} title={scope ? `${title}: ${scope}` : title} onClose={() => setState('closing')} onDismissed={finishClosing}>
+    <Sheet
+      visible={state === 'open'}
+      title={scope ? `${title}: ${scope}` : title}
+      onClose={() => setState('closing')}
+      onDismissed={finishClosing}
+    >
       <View className="gap-3">
-        <Notice tone={STATUS_TONES[status]} title={isLapsed ? 'Not current' : 'Current'} message={[describeValidity(currency), shortfall].filter(Boolean).join('. ')} />
+        <Notice
+          tone={STATUS_TONES[status]}
+          title={isLapsed ? 'Not current' : 'Current'}
+          message={[describeValidity(currency), shortfall].filter(Boolean).join('. ')}
+        />
         <SectionLabel title={isLapsed ? 'What restores it' : 'What renews it'} />
         <Text>{remedy}</Text>
         <SourceLink citation={rule} onPress={() => setState('openingRule')} />
         {countedFlights.length > 0 && <SectionLabel title="Flights counted" />}
-        {countedFlights.map((flight) => <FlightRow key={flight.id} flight={flight} showsYear />)}
+        {countedFlights.map((flight) => (
+          <FlightRow key={flight.id} flight={flight} showsYear />
+        ))}
       </View>
     </Sheet>
   );

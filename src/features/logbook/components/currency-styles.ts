@@ -16,4 +16,8 @@ export const KIND_STYLES: Record<CurrencyKind, { icon: ColorIconName; tone: Tone
   remotePilot: { icon: 'joystick', tone: 'violet' },
 };
 
-export const STATUS_TONES: Record<CurrencyStatus, Tone> = { current: 'success', dueSoon: 'warning', notCurrent: 'danger' };
+export const STATUS_TONES: Record<CurrencyStatus, Tone> = {
+  current: 'success',
+  dueSoon: 'warning',
+  notCurrent: 'danger',
+};

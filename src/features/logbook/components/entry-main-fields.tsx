@@ -30,7 +30,9 @@ export const EntryMainFields = withForm({
     const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
     // Cross-country time is a claim about this route, so a new entry does not inherit it.
     const [chosenFields, setChosenFields] = useState(() =>
-      listWholeFlightFields(modelFlight).filter((field) => values.hours !== undefined || field !== 'crossCountryHours'),
+      listWholeFlightFields(modelFlight).filter(
+        (field) => values.hours !== undefined || field !== 'crossCountryHours',
+      ),
     );
     // A field that was given its own time under "More" no longer follows the total.
     const linkedFields = chosenFields.filter((field) => Object.is(values[field], values.hours));
@@ -41,44 +43,81 @@ export const EntryMainFields = withForm({
 
     function toggleWholeFlight(field: WholeFlightField): void {
       const isLinked = linkedFields.includes(field);
-      setChosenFields(isLinked ? linkedFields.filter((other) => other !== field) : [...linkedFields, field]);
+      setChosenFields(
+        isLinked ? linkedFields.filter((other) => other !== field) : [...linkedFields, field],
+      );
       form.setFieldValue(field, isLinked ? undefined : values.hours);
     }
 
     function changeLandings(landingCount: number): void {
-      if (values.dayTakeoffs === values.dayLandings) form.setFieldValue('dayTakeoffs', landingCount);
-      form.setFieldValue('dayFullStopLandings', Math.min(values.dayFullStopLandings ?? 0, landingCount));
+      if (values.dayTakeoffs === values.dayLandings)
+        form.setFieldValue('dayTakeoffs', landingCount);
+      form.setFieldValue(
+        'dayFullStopLandings',
+        Math.min(values.dayFullStopLandings ?? 0, landingCount),
+      );
       form.setFieldValue('dayLandings', landingCount);
     }
 
     return (
       <>
         <View className="flex-row gap-3">
-          <form.AppField name="date">{(field) => <field.DateField label="Date" maximumDate={new Date()} className="flex-1" />}</form.AppField>
+          <form.AppField name="date">
+            {(field) => (
+              <field.DateField label="Date" maximumDate={new Date()} className="flex-1" />
+            )}
+          </form.AppField>
           <form.Field name="hours">
             {(field) => (
-              <NumberField label="Total time" suffix="hours" value={field.state.value} error={wasSubmitted ? field.state.meta.errors[0] : undefined} onChange={changeTotalHours} className="flex-1" />
+              <NumberField
+                label="Total time"
+                suffix="hours"
+                value={field.state.value}
+                error={wasSubmitted ? field.state.meta.errors[0] : undefined}
+                onChange={changeTotalHours}
+                className="flex-1"
+              />
             )}
           </form.Field>
         </View>
         <ChipGroup label="The whole flight was">
           {WHOLE_FLIGHT_FIELDS.map((field) => (
-            <Chip key={field} label={HOUR_LABELS[field]} selected={linkedFields.includes(field)} onPress={() => toggleWholeFlight(field)} />
+            <Chip
+              key={field}
+              label={HOUR_LABELS[field]}
+              selected={linkedFields.includes(field)}
+              onPress={() => toggleWholeFlight(field)}
+            />
           ))}
         </ChipGroup>
         <form.Field name="aircraftId">
           {(field) => (
-            <AircraftChooser logbook={logbook} selectedId={field.state.value} error={wasSubmitted ? field.state.meta.errors[0] : undefined} onSelect={field.handleChange} />
+            <AircraftChooser
+              logbook={logbook}
+              selectedId={field.state.value}
+              error={wasSubmitted ? field.state.meta.errors[0] : undefined}
+              onSelect={field.handleChange}
+            />
           )}
         </form.Field>
         <form.AppField name="route">
-          {(field) => <field.TextField label="Route" placeholder="KPAO KHAF KPAO" autoCapitalize="characters" autoCorrect={false} maxLength={TEXT_LENGTH_LIMITS.route} />}
+          {(field) => (
+            <field.TextField
+              label="Route"
+              placeholder="KPAO KHAF KPAO"
+              autoCapitalize="characters"
+              autoCorrect={false}
+              maxLength={TEXT_LENGTH_LIMITS.route}
+            />
+          )}
         </form.AppField>
         <Card padding="compact">
           <Stepper label="Day landings" value={values.dayLandings ?? 0} onChange={changeLandings} />
         </Card>
         <form.AppField name="remarks">
-          {(field) => <field.TextField label="Remarks" multiline maxLength={TEXT_LENGTH_LIMITS.remarks} />}
+          {(field) => (
+            <field.TextField label="Remarks" multiline maxLength={TEXT_LENGTH_LIMITS.remarks} />
+          )}
         </form.AppField>
       </>
     );

@@ -39,11 +39,17 @@ export function FlightRow({ flight, showsYear = false, onPress }: FlightRowProps
       subtitle={describeFlight(flight, showsYear)}
       leading={
         <View className="min-w-10 items-center">
-          <Text variant="label" tone="muted">{formatCalendarDate(flight.date, 'MMM')}</Text>
+          <Text variant="label" tone="muted">
+            {formatCalendarDate(flight.date, 'MMM')}
+          </Text>
           <Text variant="heading">{Number(flight.date.slice(8))}</Text>
         </View>
       }
-      trailing={<Text variant="heading" tabular>{formatHours(flight.hours || flight.simulatorHours || flight.groundHours || 0)}</Text>}
+      trailing={
+        <Text variant="heading" tabular>
+          {formatHours(flight.hours || flight.simulatorHours || flight.groundHours || 0)}
+        </Text>
+      }
       onPress={onPress}
     />
   );

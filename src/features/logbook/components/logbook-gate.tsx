@@ -14,5 +14,9 @@ interface LogbookGateProps {
 export function LogbookGate({ title, children }: LogbookGateProps): ReactElement {
   const logbook = useLogbook();
   if (logbook) return children(logbook);
-  return <Screen title={title}><LoadingView /></Screen>;
+  return (
+    <Screen title={title}>
+      <LoadingView />
+    </Screen>
+  );
 }

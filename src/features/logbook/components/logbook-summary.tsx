@@ -18,10 +18,34 @@ export function LogbookSummary({ logbook }: { logbook: Logbook }): ReactElement 
       <CurrencySection logbook={logbook} />
       <SectionLabel title="Tools" />
       <TileGrid>
-        <Tile title="Can I fly on…" caption="One answer, with reasons" icon="vertical-traffic-light" tone="success" onPress={() => navigation.navigate('FlightCheck')} />
-        <Tile title="Totals" caption={logbook.isStudent ? 'And hours to private' : 'By kind and month'} icon="bar-chart" tone="violet" onPress={() => navigation.navigate('LogbookTotals')} />
-        <Tile title="My aircraft" caption="Type and class" icon="small-airplane" tone="magenta" onPress={() => navigation.navigate('LogbookAircraft')} />
-        <Tile title="Certificates" caption="Ratings and medical" icon="identification-card" tone="primary" onPress={() => navigation.navigate('PilotCredentials')} />
+        <Tile
+          title="Can I fly on…"
+          caption="One answer, with reasons"
+          icon="vertical-traffic-light"
+          tone="success"
+          onPress={() => navigation.navigate('FlightCheck')}
+        />
+        <Tile
+          title="Totals"
+          caption={logbook.isStudent ? 'And hours to private' : 'By kind and month'}
+          icon="bar-chart"
+          tone="violet"
+          onPress={() => navigation.navigate('LogbookTotals')}
+        />
+        <Tile
+          title="My aircraft"
+          caption="Type and class"
+          icon="small-airplane"
+          tone="magenta"
+          onPress={() => navigation.navigate('LogbookAircraft')}
+        />
+        <Tile
+          title="Certificates"
+          caption="Ratings and medical"
+          icon="identification-card"
+          tone="primary"
+          onPress={() => navigation.navigate('PilotCredentials')}
+        />
       </TileGrid>
     </View>
   );

@@ -11,7 +11,11 @@ import { useToday } from '@/utils/use-today';
 
 import { citePart61 } from '../currency/currency';
 import { formatHours } from '../flights';
-import { type Requirement, UNTRACKED_REQUIREMENTS, listPrivateRequirements } from '../private-requirements';
+import {
+  type Requirement,
+  UNTRACKED_REQUIREMENTS,
+  listPrivateRequirements,
+} from '../private-requirements';
 import type { Flight } from '../types';
 
 function RequirementBar({ title, logged, required, unit }: Requirement): ReactElement {
@@ -21,8 +25,12 @@ function RequirementBar({ title, logged, required, unit }: Requirement): ReactEl
   return (
     <View className="gap-1">
       <View className="flex-row justify-between gap-2">
-        <Text variant="caption" weight="bold" className="flex-1">{title}</Text>
-        <Text variant="caption" weight="bold" tone={tone} tabular>{unit === 'hours' ? formatHours(shownAmount) : shownAmount} of {required}</Text>
+        <Text variant="caption" weight="bold" className="flex-1">
+          {title}
+        </Text>
+        <Text variant="caption" weight="bold" tone={tone} tabular>
+          {unit === 'hours' ? formatHours(shownAmount) : shownAmount} of {required}
+        </Text>
       </View>
       <ProgressBar label={title} value={Math.min(1, logged / required)} tone={tone} />
     </View>
@@ -35,10 +43,18 @@ export function PrivateProgress({ flights }: { flights: Flight[] }): ReactElemen
   return (
     <>
       <SectionLabel title={`Toward private pilot · ${category}`} />
-      <Card className="gap-3">{requirements.map((requirement) => <RequirementBar key={requirement.title} {...requirement} />)}</Card>
+      <Card className="gap-3">
+        {requirements.map((requirement) => (
+          <RequirementBar key={requirement.title} {...requirement} />
+        ))}
+      </Card>
       <Card tone="warning" className="gap-1">
         <Text variant="strong">Confirm with your instructor</Text>
-        {UNTRACKED_REQUIREMENTS[category].map((text) => <Text key={text} variant="caption">• {text}</Text>)}
+        {UNTRACKED_REQUIREMENTS[category].map((text) => (
+          <Text key={text} variant="caption">
+            • {text}
+          </Text>
+        ))}
       </Card>
       <SourceLink citation={citePart61('61.109')} />
     </>

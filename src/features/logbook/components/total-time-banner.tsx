@@ -21,19 +21,34 @@ export function TotalTimeBanner({ flights }: { flights: Flight[] }): ReactElemen
   return (
     <GradientBanner tone="violet" overline="Total time">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="score" onFill="violet" tabular>{formatHours(sumFlights(flights, getFlightHours))}</Text>
-        <Text variant="heading" onFill="violet">hours</Text>
+        <Text variant="score" onFill="violet" tabular>
+          {formatHours(sumFlights(flights, getFlightHours))}
+        </Text>
+        <Text variant="heading" onFill="violet">
+          hours
+        </Text>
       </View>
       <View className="flex-row items-end gap-2">
         {months.map(({ month, hours }) => {
           const monthName = formatCalendarDate(`${month}-01`, 'MMMM');
           return (
-            <View key={month} accessible role="img" aria-label={`${monthName}: ${formatHours(hours)} hours`} className="flex-1 gap-1">
+            <View
+              key={month}
+              accessible
+              role="img"
+              aria-label={`${monthName}: ${formatHours(hours)} hours`}
+              className="flex-1 gap-1"
+            >
               <View
-                className={cx('rounded-md', today.startsWith(month) ? 'bg-warning' : 'bg-on-violet opacity-40')}
+                className={cx(
+                  'rounded-md',
+                  today.startsWith(month) ? 'bg-warning' : 'bg-on-violet opacity-40',
+                )}
                 style={{ height: MINIMUM_BAR_HEIGHT + (BAR_HEIGHT_RANGE * hours) / maximumHours }}
               />
-              <Text variant="small" onFill="violet" className="text-center">{monthName[0]}</Text>
+              <Text variant="small" onFill="violet" className="text-center">
+                {monthName[0]}
+              </Text>
             </View>
           );
         })}

@@ -29,8 +29,15 @@ export function TransferSheet({ visible, flights, onClose }: TransferSheetProps)
   const fileExport = useMutation({
     mutationFn: (format: 'csv' | 'pdf') =>
       format === 'csv'
-        ? exporter.shareTextFile({ fileName: `${fileName}.csv`, mimeType: 'text/csv', text: formatLogbookCsv(flights) })
-        : exporter.sharePdf({ fileName: `${fileName}.pdf`, html: formatLogbookHtml(flights, displayName) }),
+        ? exporter.shareTextFile({
+            fileName: `${fileName}.csv`,
+            mimeType: 'text/csv',
+            text: formatLogbookCsv(flights),
+          })
+        : exporter.sharePdf({
+            fileName: `${fileName}.pdf`,
+            html: formatLogbookHtml(flights, displayName),
+          }),
   });
 
   function closeForImport(): void {
@@ -44,17 +51,45 @@ export function TransferSheet({ visible, flights, onClose }: TransferSheetProps)
   }
 
   return (
-    <Sheet visible={visible} title="Import and export" onClose={onClose} onDismissed={finishClosing}>
+    <Sheet
+      visible={visible}
+      title="Import and export"
+      onClose={onClose}
+      onDismissed={finishClosing}
+    >
       <View className="gap-3">
-        <ListRow title="Import a logbook" subtitle="From another app or a spreadsheet" icon="inbox-tray" tone="primary" onPress={closeForImport} />
+        <ListRow
+          title="Import a logbook"
+          subtitle="From another app or a spreadsheet"
+          icon="inbox-tray"
+          tone="primary"
+          onPress={closeForImport}
+        />
         {flights.length > 0 && (
           <>
-            <ListRow title="Export CSV" subtitle="For a spreadsheet or a backup" icon="bar-chart" tone="success" onPress={() => fileExport.mutate('csv')} />
-            <ListRow title="Export PDF" subtitle="To print for a checkride" icon="page-facing-up" tone="violet" onPress={() => fileExport.mutate('pdf')} />
+            <ListRow
+              title="Export CSV"
+              subtitle="For a spreadsheet or a backup"
+              icon="bar-chart"
+              tone="success"
+              onPress={() => fileExport.mutate('csv')}
+            />
+            <ListRow
+              title="Export PDF"
+              subtitle="To print for a checkride"
+              icon="page-facing-up"
+              tone="violet"
+              onPress={() => fileExport.mutate('pdf')}
+            />
           </>
         )}
         {fileExport.isPending && <Notice tone="primary" message="Preparing your file…" />}
-        {fileExport.isError && <Notice tone="danger" message="The file could not be made. Free up some storage and try again." />}
+        {fileExport.isError && (
+          <Notice
+            tone="danger"
+            message="The file could not be made. Free up some storage and try again."
+          />
+        )}
       </View>
     </Sheet>
   );

@@ -1,6 +1,11 @@
 import type { CalendarDate } from '@/utils/calendar-date';
 
-import { CLASS_LABELS, getInstrumentCategory, getRobinsonModel, normalizeDesignator } from '../aircraft-classes';
+import {
+  CLASS_LABELS,
+  getInstrumentCategory,
+  getRobinsonModel,
+  normalizeDesignator,
+} from '../aircraft-classes';
 import { formatHours, sumFlights } from '../flights';
 import type { LogAircraft } from '../types';
 import type { Logbook } from '../use-logbook';
@@ -33,37 +38,78 @@ export interface FlightCheck {
 }
 
 function checkCurrency(currency: Currency): FlightCheck {
-  return { title: currency.title, verdict: currency.status === 'notCurrent' ? 'fail' : 'pass', detail: summarizeCurrency(currency) };
+  return {
+    title: currency.title,
+    verdict: currency.status === 'notCurrent' ? 'fail' : 'pass',
+    detail: summarizeCurrency(currency),
+  };
 }
 
 function checkMedical({ credentials }: Logbook, date: CalendarDate): FlightCheck {
   const checks = listPrivateMedicals(credentials, date).map(checkCurrency);
-  const missingMedical: FlightCheck = { title: 'Medical', verdict: 'unknown', detail: 'Enter your medical or BasicMed dates' };
+  const missingMedical: FlightCheck = {
+    title: 'Medical',
+    verdict: 'unknown',
+    detail: 'Enter your medical or BasicMed dates',
+  };
   return checks.find(({ verdict }) => verdict === 'pass') ?? checks[0] ?? missingMedical;
 }
 
 function listSoloChecks(logbook: Logbook, plan: PlannedFlight): FlightCheck[] {
   const { credentials, flights, isStudent } = logbook;
   const { aircraft, date } = plan;
-  const isEndorsedType = aircraft.type !== '' && normalizeDesignator(credentials.soloAircraftType ?? '') === normalizeDesignator(aircraft.type);
+  const isEndorsedType =
+    aircraft.type !== '' &&
+    normalizeDesignator(credentials.soloAircraftType ?? '') === normalizeDesignator(aircraft.type);
   const checks: FlightCheck[] = [
     isEndorsedType
       ? checkCurrency(computeSoloCurrency(credentials, date))
-      : { title: 'Solo endorsement', verdict: 'fail', detail: `No rating or solo endorsement entered for the ${aircraft.type || aircraft.registration}` },
+      : {
+          title: 'Solo endorsement',
+          verdict: 'fail',
+          detail: `No rating or solo endorsement entered for the ${aircraft.type || aircraft.registration}`,
+        },
   ];
 
-  if (!isStudent) checks.push(checkCurrency(computeReviewCurrency(listDatedFlights(flights, date), date)));
-  if (plan.hasPassengers) checks.push({ title: 'Passengers', verdict: 'fail', detail: 'Not allowed without a rating for this class' });
-  if (plan.isIfr) checks.push({ title: 'IFR', verdict: 'fail', detail: 'Not allowed without a rating for this class' });
-  if (plan.isNight) checks.push({ title: 'Night solo', verdict: 'unknown', detail: 'Ask your instructor about a night endorsement' });
+  if (!isStudent)
+    checks.push(checkCurrency(computeReviewCurrency(listDatedFlights(flights, date), date)));
+  if (plan.hasPassengers)
+    checks.push({
+      title: 'Passengers',
+      verdict: 'fail',
+      detail: 'Not allowed without a rating for this class',
+    });
+  if (plan.isIfr)
+    checks.push({
+      title: 'IFR',
+      verdict: 'fail',
+      detail: 'Not allowed without a rating for this class',
+    });
+  if (plan.isNight)
+    checks.push({
+      title: 'Night solo',
+      verdict: 'unknown',
+      detail: 'Ask your instructor about a night endorsement',
+    });
 
   const model = getRobinsonModel(aircraft);
   if (model) {
-    const trainingHours = sumFlights(listModelFlights(flights, model), (flight) => flight.dualHours);
+    const trainingHours = sumFlights(
+      listModelFlights(flights, model),
+      (flight) => flight.dualHours,
+    );
     checks.push(
       trainingHours < SFAR_SOLO_TRAINING_HOURS
-        ? { title: 'SFAR 73', verdict: 'fail', detail: `${formatHours(trainingHours)} of 20 hours of training in the ${model}` }
-        : { title: 'SFAR 73', verdict: 'unknown', detail: 'Check that your SFAR 73 solo endorsement is under 90 days old' },
+        ? {
+            title: 'SFAR 73',
+            verdict: 'fail',
+            detail: `${formatHours(trainingHours)} of 20 hours of training in the ${model}`,
+          }
+        : {
+            title: 'SFAR 73',
+            verdict: 'unknown',
+            detail: 'Check that your SFAR 73 solo endorsement is under 90 days old',
+          },
     );
   }
   return checks;
@@ -75,14 +121,28 @@ function listRatedChecks(logbook: Logbook, plan: PlannedFlight): FlightCheck[] {
   const currencies = [computeReviewCurrency(flights, date)];
 
   const model = getRobinsonModel(aircraft);
-  if (model) currencies.push(computeSfarCurrency(logbook.flights.filter((flight) => flight.date <= date), model, date));
+  if (model)
+    currencies.push(
+      computeSfarCurrency(
+        logbook.flights.filter((flight) => flight.date <= date),
+        model,
+        date,
+      ),
+    );
   if (plan.hasPassengers) {
-    currencies.push(computePassengerCurrency(aircraft.isTailwheel ? 'tailwheel' : 'day', flights, aircraft, date));
+    currencies.push(
+      computePassengerCurrency(aircraft.isTailwheel ? 'tailwheel' : 'day', flights, aircraft, date),
+    );
     if (plan.isNight) currencies.push(computePassengerCurrency('night', flights, aircraft, date));
   }
 
   const checks = currencies.map(checkCurrency);
-  if (aircraft.requiresTypeRating) checks.push({ title: 'Type rating', verdict: 'unknown', detail: 'Runup does not track type ratings or their proficiency checks' });
+  if (aircraft.requiresTypeRating)
+    checks.push({
+      title: 'Type rating',
+      verdict: 'unknown',
+      detail: 'Runup does not track type ratings or their proficiency checks',
+    });
   if (plan.isIfr) {
     const category = getInstrumentCategory(aircraft);
     checks.push(
@@ -97,8 +157,16 @@ function listRatedChecks(logbook: Logbook, plan: PlannedFlight): FlightCheck[] {
 function listPrivilegeChecks(logbook: Logbook, plan: PlannedFlight): FlightCheck[] {
   const { categoryClass, registration } = plan.aircraft;
   const { ratedClasses } = logbook.credentials;
-  if (!categoryClass) return [{ title: 'Aircraft', verdict: 'unknown', detail: `Set the category and class of ${registration}` }];
-  if (logbook.isStudent || (ratedClasses && !ratedClasses.includes(categoryClass))) return listSoloChecks(logbook, plan);
+  if (!categoryClass)
+    return [
+      {
+        title: 'Aircraft',
+        verdict: 'unknown',
+        detail: `Set the category and class of ${registration}`,
+      },
+    ];
+  if (logbook.isStudent || (ratedClasses && !ratedClasses.includes(categoryClass)))
+    return listSoloChecks(logbook, plan);
 
   const ratingCheck: FlightCheck = ratedClasses
     ? { title: 'Rating', verdict: 'pass', detail: CLASS_LABELS[categoryClass] }
@@ -107,9 +175,13 @@ function listPrivilegeChecks(logbook: Logbook, plan: PlannedFlight): FlightCheck
 }
 
 /** Whether the pilot may act as pilot in command with student or private privileges, and why. */
-export function checkFlight(logbook: Logbook, plan: PlannedFlight): { verdict: Verdict; checks: FlightCheck[] } {
+export function checkFlight(
+  logbook: Logbook,
+  plan: PlannedFlight,
+): { verdict: Verdict; checks: FlightCheck[] } {
   const checks = [...listPrivilegeChecks(logbook, plan), checkMedical(logbook, plan.date)];
   const verdicts = checks.map((check) => check.verdict);
-  const verdict = (['fail', 'unknown'] as const).find((candidate) => verdicts.includes(candidate)) ?? 'pass';
+  const verdict =
+    (['fail', 'unknown'] as const).find((candidate) => verdicts.includes(candidate)) ?? 'pass';
   return { verdict, checks };
 }

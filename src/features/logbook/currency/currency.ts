@@ -6,7 +6,17 @@ import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/utils/cal
 
 import type { Flight } from '../types';
 
-export type CurrencyKind = 'day' | 'night' | 'tailwheel' | 'instrument' | 'review' | 'sfar73' | 'medical' | 'solo' | 'knowledgeTest' | 'remotePilot';
+export type CurrencyKind =
+  | 'day'
+  | 'night'
+  | 'tailwheel'
+  | 'instrument'
+  | 'review'
+  | 'sfar73'
+  | 'medical'
+  | 'solo'
+  | 'knowledgeTest'
+  | 'remotePilot';
 
 export type CurrencyStatus = 'current' | 'dueSoon' | 'notCurrent';
 
@@ -32,7 +42,11 @@ export function getEndOfCalendarMonths(date: CalendarDate, monthCount: number): 
   return toCalendarDate(endOfMonth(addMonths(parseISO(date), monthCount)));
 }
 
-export function getStatus(validThrough: CalendarDate | undefined, date: CalendarDate, warningDayCount = 30): CurrencyStatus {
+export function getStatus(
+  validThrough: CalendarDate | undefined,
+  date: CalendarDate,
+  warningDayCount = 30,
+): CurrencyStatus {
   if (!validThrough || validThrough < date) return 'notCurrent';
   return countDaysBetween(date, validThrough) <= warningDayCount ? 'dueSoon' : 'current';
 }
@@ -56,7 +70,11 @@ export interface EventTally {
 }
 
 /** Finds the most recent `requiredCount` events in `flights`, which are newest first. */
-export function tallyEvents(flights: readonly Flight[], requiredCount: number, getCount: (flight: Flight) => number | undefined): EventTally {
+export function tallyEvents(
+  flights: readonly Flight[],
+  requiredCount: number,
+  getCount: (flight: Flight) => number | undefined,
+): EventTally {
   const countedFlights: Flight[] = [];
   let total = 0;
   for (const flight of flights) {
@@ -69,10 +87,19 @@ export function tallyEvents(flights: readonly Flight[], requiredCount: number, g
     flights: countedFlights,
     date: total >= requiredCount ? countedFlights.at(-1)?.date : undefined,
     countMissing: (periodStart) =>
-      Math.max(0, countedFlights.reduce((missingCount, flight) => missingCount - (flight.date >= periodStart ? (getCount(flight) ?? 0) : 0), requiredCount)),
+      Math.max(
+        0,
+        countedFlights.reduce(
+          (missingCount, flight) =>
+            missingCount - (flight.date >= periodStart ? (getCount(flight) ?? 0) : 0),
+          requiredCount,
+        ),
+      ),
   };
 }
 
 export function listCountedFlights(tallies: EventTally[]): Flight[] {
-  return [...new Set(tallies.flatMap((tally) => tally.flights))].sort((first, second) => second.date.localeCompare(first.date));
+  return [...new Set(tallies.flatMap((tally) => tally.flights))].sort((first, second) =>
+    second.date.localeCompare(first.date),
+  );
 }

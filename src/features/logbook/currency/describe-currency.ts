@@ -16,5 +16,7 @@ export function summarizeCurrency(currency: Currency): string {
 export function describeStatus({ status, validThrough }: Currency, today: CalendarDate): string {
   if (status === 'current') return 'Current';
   if (status === 'notCurrent' || !validThrough) return 'Not current';
-  return validThrough === today ? 'Last day' : formatCount(countDaysBetween(today, validThrough), 'day');
+  return validThrough === today
+    ? 'Last day'
+    : formatCount(countDaysBetween(today, validThrough), 'day');
 }

@@ -4,7 +4,16 @@ import { formatCount } from '@/utils/format';
 import { type InstrumentCategory, getInstrumentCategory } from '../aircraft-classes';
 import { getInstrumentHours } from '../entry-fields';
 import type { Flight } from '../types';
-import { type Currency, type EventTally, citePart61, getEarliestDate, getEndOfCalendarMonths, getStatus, listCountedFlights, tallyEvents } from './currency';
+import {
+  type Currency,
+  type EventTally,
+  citePart61,
+  getEarliestDate,
+  getEndOfCalendarMonths,
+  getStatus,
+  listCountedFlights,
+  tallyEvents,
+} from './currency';
 
 // 14 CFR 61.57(c) and (d).
 const REQUIRED_APPROACH_COUNT = 6;
@@ -12,11 +21,17 @@ const PERIOD_MONTHS = 6;
 const GRACE_MONTHS = 6;
 
 /** The flights of one category that log a task under instrument conditions, or an IPC. */
-export function listInstrumentFlights(flights: readonly Flight[], category: InstrumentCategory): Flight[] {
+export function listInstrumentFlights(
+  flights: readonly Flight[],
+  category: InstrumentCategory,
+): Flight[] {
   return flights.filter((flight) => {
     const hasTask = Boolean(flight.approaches || flight.holds || flight.tracking);
     const hasInstrumentConditions = getInstrumentHours(flight) > 0 || flight.aircraft?.isSimulator;
-    return (flight.isIpc || (hasTask && hasInstrumentConditions)) && getInstrumentCategory(flight.aircraft) === category;
+    return (
+      (flight.isIpc || (hasTask && hasInstrumentConditions)) &&
+      getInstrumentCategory(flight.aircraft) === category
+    );
   });
 }
 
@@ -31,7 +46,10 @@ function tallyTasks(flights: readonly Flight[]): TaskTallies {
 }
 
 /** Replays the history, because tasks flown after the grace period restore nothing. */
-function findLatestPeriod(flights: Flight[]): { validThrough?: CalendarDate; countedFlights: Flight[] } {
+function findLatestPeriod(flights: Flight[]): {
+  validThrough?: CalendarDate;
+  countedFlights: Flight[];
+} {
   const periodEnds = new Map<string, CalendarDate>();
   // Date arithmetic dominates a long replay, so each month's result is computed once.
   function getPeriodEnd(date: CalendarDate): CalendarDate {
@@ -46,12 +64,16 @@ function findLatestPeriod(flights: Flight[]): { validThrough?: CalendarDate; cou
   let recentFlights: Flight[] = [];
   for (const flight of [...flights].reverse()) {
     const tallies = tallyTasks([flight, ...recentFlights]);
-    recentFlights = [flight, ...recentFlights].filter((candidate) => tallies.some((tally) => tally.flights.includes(candidate)));
+    recentFlights = [flight, ...recentFlights].filter((candidate) =>
+      tallies.some((tally) => tally.flights.includes(candidate)),
+    );
     // The grace period is as long as the currency period.
     const needsIpc = validThrough !== undefined && flight.date > getPeriodEnd(validThrough);
     if (needsIpc && !flight.isIpc) continue;
 
-    const startDate = flight.isIpc ? flight.date : getEarliestDate(tallies.map((tally) => tally.date));
+    const startDate = flight.isIpc
+      ? flight.date
+      : getEarliestDate(tallies.map((tally) => tally.date));
     const periodEnd = startDate && getPeriodEnd(startDate);
     if (periodEnd && periodEnd >= flight.date && periodEnd >= (validThrough ?? '')) {
       validThrough = periodEnd;
@@ -61,7 +83,10 @@ function findLatestPeriod(flights: Flight[]): { validThrough?: CalendarDate; cou
   return { validThrough, countedFlights };
 }
 
-function describeMissingTasks([approaches, hold, tracking]: TaskTallies, date: CalendarDate): string {
+function describeMissingTasks(
+  [approaches, hold, tracking]: TaskTallies,
+  date: CalendarDate,
+): string {
   const periodStart = addCalendarDays(getEndOfCalendarMonths(date, -PERIOD_MONTHS - 1), 1);
   const missingApproachCount = approaches.countMissing(periodStart);
   return [
@@ -73,7 +98,11 @@ function describeMissingTasks([approaches, hold, tracking]: TaskTallies, date: C
     .join(', ');
 }
 
-export function computeInstrumentCurrency(flights: readonly Flight[], category: InstrumentCategory, date: CalendarDate): Currency {
+export function computeInstrumentCurrency(
+  flights: readonly Flight[],
+  category: InstrumentCategory,
+  date: CalendarDate,
+): Currency {
   const instrumentFlights = listInstrumentFlights(flights, category);
   const tallies = tallyTasks(instrumentFlights);
   const { validThrough, countedFlights } = findLatestPeriod(instrumentFlights);
@@ -83,15 +112,26 @@ export function computeInstrumentCurrency(flights: readonly Flight[], category: 
     title: category === 'airplane' ? 'Instrument, airplane' : 'Instrument, helicopter',
     status: getStatus(validThrough, date),
     validThrough,
-    remedy: 'Within 6 calendar months, fly 6 approaches, a hold, and intercepting and tracking, or pass an IPC. Tasks count on an entry with instrument time or in a simulator.',
+    remedy:
+      'Within 6 calendar months, fly 6 approaches, a hold, and intercepting and tracking, or pass an IPC. Tasks count on an entry with instrument time or in a simulator.',
     rule: citePart61('61.57'),
     countedFlights: validThrough ? countedFlights : listCountedFlights(tallies),
   };
 
   if (currency.status !== 'notCurrent') return currency;
   if (graceEnd && date > graceEnd) {
-    return { ...currency, shortfall: 'Needs an IPC', remedy: `The grace period ended ${formatCalendarDate(graceEnd)}. Only an instrument proficiency check restores it.` };
+    return {
+      ...currency,
+      shortfall: 'Needs an IPC',
+      remedy: `The grace period ended ${formatCalendarDate(graceEnd)}. Only an instrument proficiency check restores it.`,
+    };
   }
-  const deadline = graceEnd ? ` After ${formatCalendarDate(graceEnd)}, only an IPC restores it.` : '';
-  return { ...currency, shortfall: `Needs ${describeMissingTasks(tallies, date)}`, remedy: currency.remedy + deadline };
+  const deadline = graceEnd
+    ? ` After ${formatCalendarDate(graceEnd)}, only an IPC restores it.`
+    : '';
+  return {
+    ...currency,
+    shortfall: `Needs ${describeMissingTasks(tallies, date)}`,
+    remedy: currency.remedy + deadline,
+  };
 }

@@ -15,19 +15,34 @@ export function listDatedFlights(flights: readonly Flight[], date: CalendarDate)
   return flights.filter((flight) => flight.date <= date && !flight.isBroughtForward);
 }
 
-function listScopeCurrencies(logbook: Logbook, flights: Flight[], fleet: LogAircraft[], date: CalendarDate): Currency[] {
+function listScopeCurrencies(
+  logbook: Logbook,
+  flights: Flight[],
+  fleet: LogAircraft[],
+  date: CalendarDate,
+): Currency[] {
   const [aircraft] = fleet;
   if (!aircraft) return [];
-  const currencies = [computePassengerCurrency('day', flights, aircraft, date), computePassengerCurrency('night', flights, aircraft, date)];
-  if (fleet.some(({ isTailwheel }) => isTailwheel)) currencies.push(computePassengerCurrency('tailwheel', flights, aircraft, date));
+  const currencies = [
+    computePassengerCurrency('day', flights, aircraft, date),
+    computePassengerCurrency('night', flights, aircraft, date),
+  ];
+  if (fleet.some(({ isTailwheel }) => isTailwheel))
+    currencies.push(computePassengerCurrency('tailwheel', flights, aircraft, date));
   const model = getRobinsonModel(aircraft);
   if (model) currencies.push(computeSfarCurrency(logbook.flights, model, date));
   return currencies;
 }
 
-function listInstrumentCategories({ credentials }: Logbook, flights: Flight[]): InstrumentCategory[] {
+function listInstrumentCategories(
+  { credentials }: Logbook,
+  flights: Flight[],
+): InstrumentCategory[] {
   const categories: InstrumentCategory[] = ['airplane', 'helicopter'];
-  return credentials.instrumentCategories ?? categories.filter((category) => listInstrumentFlights(flights, category).length > 0);
+  return (
+    credentials.instrumentCategories ??
+    categories.filter((category) => listInstrumentFlights(flights, category).length > 0)
+  );
 }
 
 /** Lists the rules that apply to this pilot, with the most recently flown class first. */
@@ -40,13 +55,19 @@ export function listCurrencies(logbook: Logbook, date: CalendarDate): Currency[]
   const flights = listDatedFlights(logbook.flights, date);
   const ratedAircraft = [...new Set(flights.map((flight) => flight.aircraft))].filter(
     (aircraft): aircraft is LogAircraft =>
-      aircraft?.categoryClass !== undefined && !aircraft.isSimulator && (credentials.ratedClasses?.includes(aircraft.categoryClass) ?? true),
+      aircraft?.categoryClass !== undefined &&
+      !aircraft.isSimulator &&
+      (credentials.ratedClasses?.includes(aircraft.categoryClass) ?? true),
   );
   const fliesCrewedAircraft = flights.length > 0 || credentials.certificateLevel !== undefined;
   return [
-    ...[...groupBy(ratedAircraft, getPassengerScope).values()].flatMap((fleet) => listScopeCurrencies(logbook, flights, fleet, date)),
+    ...[...groupBy(ratedAircraft, getPassengerScope).values()].flatMap((fleet) =>
+      listScopeCurrencies(logbook, flights, fleet, date),
+    ),
     ...(fliesCrewedAircraft ? [computeReviewCurrency(flights, date)] : []),
-    ...listInstrumentCategories(logbook, flights).map((category) => computeInstrumentCurrency(flights, category, date)),
+    ...listInstrumentCategories(logbook, flights).map((category) =>
+      computeInstrumentCurrency(flights, category, date),
+    ),
     ...credentialCurrencies,
   ];
 }

@@ -4,7 +4,14 @@ import { formatCount } from '@/utils/format';
 import { CLASS_LABELS, getRobinsonModel, normalizeDesignator } from '../aircraft-classes';
 import { countLandings, countTakeoffs } from '../entry-fields';
 import type { Flight, LogAircraft } from '../types';
-import { type Currency, citePart61, getEarliestDate, getStatus, listCountedFlights, tallyEvents } from './currency';
+import {
+  type Currency,
+  citePart61,
+  getEarliestDate,
+  getStatus,
+  listCountedFlights,
+  tallyEvents,
+} from './currency';
 
 // 14 CFR 61.57(a) and (b).
 const REQUIRED_COUNT = 3;
@@ -39,13 +46,17 @@ const RULES = {
     landingNoun: 'full stop',
     condition: 'in a tailwheel airplane',
     getTakeoffs: (flight) => (flight.aircraft?.isTailwheel ? countTakeoffs(flight) : 0),
-    getLandings: (flight) => (flight.aircraft?.isTailwheel ? (flight.dayFullStopLandings ?? 0) + (flight.nightFullStopLandings ?? 0) : 0),
+    getLandings: (flight) =>
+      flight.aircraft?.isTailwheel
+        ? (flight.dayFullStopLandings ?? 0) + (flight.nightFullStopLandings ?? 0)
+        : 0,
   },
 } satisfies Record<string, PassengerRule>;
 
 /** The model whose own experience is required: under SFAR 73 2(d), or for a type rating. */
 function getRequiredModel(aircraft: LogAircraft): string | undefined {
-  if (aircraft.requiresTypeRating) return normalizeDesignator(aircraft.type || aircraft.registration);
+  if (aircraft.requiresTypeRating)
+    return normalizeDesignator(aircraft.type || aircraft.registration);
   return getRobinsonModel(aircraft);
 }
 
@@ -66,7 +77,12 @@ function listQualifyingFlights(flights: readonly Flight[], target: LogAircraft):
   );
 }
 
-export function computePassengerCurrency(kind: keyof typeof RULES, flights: readonly Flight[], aircraft: LogAircraft, date: CalendarDate): Currency {
+export function computePassengerCurrency(
+  kind: keyof typeof RULES,
+  flights: readonly Flight[],
+  aircraft: LogAircraft,
+  date: CalendarDate,
+): Currency {
   const rule: PassengerRule = RULES[kind];
   const qualifyingFlights = listQualifyingFlights(flights, aircraft);
   const takeoffs = tallyEvents(qualifyingFlights, REQUIRED_COUNT, rule.getTakeoffs);

@@ -13,10 +13,12 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Oldest first, in a form that `parseLogbookFile` reads back unchanged. */
 export function formatLogbookCsv(flights: readonly Flight[]): string {
   const header = ['Date', ...Object.values(AIRCRAFT_HEADERS), ...Object.values(ENTRY_LABELS)];
-  const rows = [...flights].reverse().map((flight) => [
-    flight.date,
-    ...AIRCRAFT_FIELDS.map((field) => flight.aircraft?.[field]),
-    ...LABELLED_FIELDS.map((field) => flight[field]),
-  ]);
+  const rows = [...flights]
+    .reverse()
+    .map((flight) => [
+      flight.date,
+      ...AIRCRAFT_FIELDS.map((field) => flight.aircraft?.[field]),
+      ...LABELLED_FIELDS.map((field) => flight[field]),
+    ]);
   return BYTE_ORDER_MARK + Papa.unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN });
 }

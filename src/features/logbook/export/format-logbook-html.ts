@@ -37,14 +37,37 @@ export function formatLogbookHtml(flights: readonly Flight[], pilotName: string)
   const countFields = COUNT_FIELDS.filter((field) => flights.some((flight) => flight[field]));
 
   function formatSums(summedFlights: readonly Flight[]): string {
-    const hours = hourFields.map((field) => sumFlights(summedFlights, (flight) => (field === 'hours' ? getFlightHours(flight) : flight[field])));
+    const hours = hourFields.map((field) =>
+      sumFlights(summedFlights, (flight) =>
+        field === 'hours' ? getFlightHours(flight) : flight[field],
+      ),
+    );
     const counts = countFields.map((field) => sumFlights(summedFlights, (flight) => flight[field]));
-    return formatCells('td', [...hours.map((sum) => (sum ? formatHours(sum) : '')), ...counts.map((sum) => (sum ? String(sum) : ''))], 'number');
+    return formatCells(
+      'td',
+      [
+        ...hours.map((sum) => (sum ? formatHours(sum) : '')),
+        ...counts.map((sum) => (sum ? String(sum) : '')),
+      ],
+      'number',
+    );
   }
 
-  const headers = ['Date', 'Aircraft', 'Type', 'Route', ...[...hourFields, ...countFields].map((field) => ENTRY_LABELS[field]), 'Remarks'];
+  const headers = [
+    'Date',
+    'Aircraft',
+    'Type',
+    'Route',
+    ...[...hourFields, ...countFields].map((field) => ENTRY_LABELS[field]),
+    'Remarks',
+  ];
   const rows = [...flights].reverse().map((flight) => {
-    const leadingCells = formatCells('td', [flight.date, flight.aircraft?.registration ?? '', flight.aircraft?.type ?? '', flight.route ?? '']);
+    const leadingCells = formatCells('td', [
+      flight.date,
+      flight.aircraft?.registration ?? '',
+      flight.aircraft?.type ?? '',
+      flight.route ?? '',
+    ]);
     return `<tr>${leadingCells}${formatSums([flight])}${formatCells('td', [describeFlight(flight)])}</tr>`;
   });
   return `<!doctype html><html><head><meta charset="utf-8"><style>${STYLES}</style></head><body>

@@ -10,7 +10,16 @@ export const AIRCRAFT_HEADERS = {
 };
 
 /** Columns of other logbooks that are combined into an entry's fields. */
-type SourceColumn = 'date' | 'departure' | 'destination' | 'allLandings' | 'nightTouchAndGoes' | 'dayTouchAndGoes' | 'gearType' | 'equipmentType' | 'model';
+type SourceColumn =
+  | 'date'
+  | 'departure'
+  | 'destination'
+  | 'allLandings'
+  | 'nightTouchAndGoes'
+  | 'dayTouchAndGoes'
+  | 'gearType'
+  | 'equipmentType'
+  | 'model';
 
 export type Column = LabelledField | keyof typeof AIRCRAFT_HEADERS | SourceColumn;
 
@@ -20,8 +29,26 @@ const OWN_HEADERS: Partial<Record<Column, string>> = { ...ENTRY_LABELS, ...AIRCR
 const HEADER_ALIASES: Record<Column, string[]> = {
   date: ['date', 'flight date', 'date of flight', 'fecha'],
   // MyFlightbook's "Aircraft ID" is an internal number, so "Tail Number" comes before it.
-  registration: ['tail number', 'tail', 'tail no', 'n number', 'reg', 'aircraft id', 'aircraft ident', 'aircraft registration', 'ident', 'aircraft'],
-  type: ['type code', 'icao model', 'type', 'make and model', 'make/model', 'aircraft make and model'],
+  registration: [
+    'tail number',
+    'tail',
+    'tail no',
+    'n number',
+    'reg',
+    'aircraft id',
+    'aircraft ident',
+    'aircraft registration',
+    'ident',
+    'aircraft',
+  ],
+  type: [
+    'type code',
+    'icao model',
+    'type',
+    'make and model',
+    'make/model',
+    'aircraft make and model',
+  ],
   model: ['model', 'aircraft model'],
   categoryClass: ['aircraft class', 'class'],
   isTailwheel: [],
@@ -32,7 +59,18 @@ const HEADER_ALIASES: Record<Column, string[]> = {
   departure: ['from', 'departure', 'dep', 'origin'],
   destination: ['to', 'destination', 'arrival', 'dest', 'arr'],
   route: ['via', 'route of flight'],
-  hours: ['total flight time', 'total duration', 'total', 'total hours', 'hours', 'hrs', 'duration', 'duration of flight', 'flight time', 'time'],
+  hours: [
+    'total flight time',
+    'total duration',
+    'total',
+    'total hours',
+    'hours',
+    'hrs',
+    'duration',
+    'duration of flight',
+    'flight time',
+    'time',
+  ],
   picHours: ['pilot in command'],
   sicHours: ['second in command'],
   dualHours: ['dual rcvd', 'dual'],
@@ -48,7 +86,11 @@ const HEADER_ALIASES: Record<Column, string[]> = {
   dayLandings: ['day ldg', 'landings day', 'day ldgs'],
   nightLandings: ['night ldg', 'landings night', 'night ldgs'],
   dayFullStopLandings: ['day landings full stop', 'landing full-stop day', 'fs day landings'],
-  nightFullStopLandings: ['night landings full stop', 'landing full-stop night', 'fs night landings'],
+  nightFullStopLandings: [
+    'night landings full stop',
+    'landing full-stop night',
+    'fs night landings',
+  ],
   dayTouchAndGoes: ['landing touch-and-go day'],
   nightTouchAndGoes: ['landing touch-and-go night'],
   allLandings: ['all landings', 'landings', 'total landings', 'ldg', 'ldgs'],
@@ -70,7 +112,10 @@ const HEADER_ALIASES: Record<Column, string[]> = {
 function normalizeHeader(header: string): string {
   return header
     .toLowerCase()
-    .replace(/^\s*(flight|aircraft|aircrafttype)_(?=flightdate|aircraftid|type|selected|review|remarks|holds|from|to\b|route)/, '')
+    .replace(
+      /^\s*(flight|aircraft|aircrafttype)_(?=flightdate|aircraftid|type|selected|review|remarks|holds|from|to\b|route)/,
+      '',
+    )
     .replace(/\(.*?\)/g, '')
     .replace(/[^a-z0-9]/g, '');
 }
@@ -85,26 +130,49 @@ export interface ColumnLayout {
 const HEADER_NAMES = (Object.keys(HEADER_ALIASES) as Column[]).map((column) => {
   const names = [OWN_HEADERS[column] ?? [], HEADER_ALIASES[column]].flat().map(normalizeHeader);
   // Garmin appends "Duration" to a name, spreadsheets append "Time", and LogTen prepends "flight_".
-  const spellings = names.flatMap((name) => [name, `${name}duration`, `${name}time`, `${name}hours`, `flight${name}`]);
-  return { column, spellings: column.endsWith('ours') ? spellings : [...names, ...names.map((name) => `flight${name}`)] };
+  const spellings = names.flatMap((name) => [
+    name,
+    `${name}duration`,
+    `${name}time`,
+    `${name}hours`,
+    `flight${name}`,
+  ]);
+  return {
+    column,
+    spellings: column.endsWith('ours')
+      ? spellings
+      : [...names, ...names.map((name) => `flight${name}`)],
+  };
 });
 
 export function readColumnLayout(headerCells: string[]): ColumnLayout {
   const headers = headerCells.map(normalizeHeader);
   const indexes: ColumnLayout['indexes'] = {};
   for (const { column, spellings } of HEADER_NAMES) {
-    const matches = [...new Set(spellings.map((spelling) => headers.indexOf(spelling)))].filter((index) => index >= 0);
+    const matches = [...new Set(spellings.map((spelling) => headers.indexOf(spelling)))].filter(
+      (index) => index >= 0,
+    );
     if (matches.length > 0) indexes[column] = matches;
   }
-  const approachIndexes = headers.flatMap((header, index) => (/^(selected)?approach\d+$/.test(header) ? [index] : []));
+  const approachIndexes = headers.flatMap((header, index) =>
+    /^(selected)?approach\d+$/.test(header) ? [index] : [],
+  );
   return { indexes, approachIndexes };
 }
 
 /** Old and new ForeFlight exports name these twice, and fill in either. */
-const DUPLICATED_COLUMNS: Column[] = ['dayTakeoffs', 'nightTakeoffs', 'dayFullStopLandings', 'nightFullStopLandings', 'remarks'];
+const DUPLICATED_COLUMNS: Column[] = [
+  'dayTakeoffs',
+  'nightTakeoffs',
+  'dayFullStopLandings',
+  'nightFullStopLandings',
+  'remarks',
+];
 
 export function readCell(layout: ColumnLayout, cells: string[], column: Column): string {
   const values = (layout.indexes[column] ?? []).map((index) => cells[index] ?? '');
-  const filledValue = DUPLICATED_COLUMNS.includes(column) ? values.find((value) => value !== '' && value !== '0') : undefined;
+  const filledValue = DUPLICATED_COLUMNS.includes(column)
+    ? values.find((value) => value !== '' && value !== '0')
+    : undefined;
   return filledValue ?? values[0] ?? '';
 }

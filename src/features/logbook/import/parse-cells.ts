@@ -8,7 +8,9 @@ export function parseHours(cell: string): number {
   if (EMPTY_CELL.test(cell)) return 0;
   const clock = /^(\d+)\s*[:+h]\s*([0-5]\d)(?::00|\s*m(?:in)?)?$/i.exec(cell);
   const decimal = /^\+?(\d*[.,]?\d+)\.?\s*(?:h|hrs?|hours?)?$/i.exec(cell);
-  const hours = clock ? Number(clock[1]) + Number(clock[2]) / 60 : Number(decimal?.[1]?.replace(',', '.'));
+  const hours = clock
+    ? Number(clock[1]) + Number(clock[2]) / 60
+    : Number(decimal?.[1]?.replace(',', '.'));
   return Math.round(hours * HOUR_PRECISION) / HOUR_PRECISION;
 }
 
@@ -28,7 +30,9 @@ export function parseFlag(cell: string): boolean | undefined {
 export function parseApproachCount(cell: string): number {
   const plainCount = parseCount(cell);
   if (!Number.isNaN(plainCount)) return plainCount;
-  const counts = [...cell.matchAll(/^(\d+);|\((\d+)\)/g)].map((match) => Number(match[1] ?? match[2]));
+  const counts = [...cell.matchAll(/^(\d+);|\((\d+)\)/g)].map((match) =>
+    Number(match[1] ?? match[2]),
+  );
   return counts.length > 0 ? counts.reduce((total, count) => total + count) : 1;
 }
 

@@ -34,23 +34,36 @@ function rejectFile(rowNumber: number, cause: string): ParsedLogbook {
 }
 
 function indexAircraft(table: Table | undefined): Map<string, AircraftFields> {
-  const aircraft = table?.rows.flatMap(({ cells }) => readAircraft(table.layout, cells) ?? []) ?? [];
+  const aircraft =
+    table?.rows.flatMap(({ cells }) => readAircraft(table.layout, cells) ?? []) ?? [];
   return new Map(aircraft.map((fields) => [normalizeDesignator(fields.registration), fields]));
 }
 
-function readEntry({ layout, headerCells }: Table, cells: string[], { dateOrder, today }: Required<ParseOptions>): ImportedEntry {
-  if (cells.slice(headerCells.length).some(Boolean)) throw new CellError('The row has more cells than the header.');
+function readEntry(
+  { layout, headerCells }: Table,
+  cells: string[],
+  { dateOrder, today }: Required<ParseOptions>,
+): ImportedEntry {
+  if (cells.slice(headerCells.length).some(Boolean))
+    throw new CellError('The row has more cells than the header.');
   const dateCell = readCell(layout, cells, 'date');
   const date = parseDate(dateCell, dateOrder, today);
-  if (!date) throw new CellError(dateCell ? `Date: cannot read “${dateCell.slice(0, 40)}”.` : 'The row has no date.');
+  if (!date)
+    throw new CellError(
+      dateCell ? `Date: cannot read “${dateCell.slice(0, 40)}”.` : 'The row has no date.',
+    );
 
   const values = readEntryValues(layout, cells);
   const aircraft = readAircraft(layout, cells);
-  if (!aircraft && !Object.values(values).some(Boolean)) throw new CellError('The row has a date but no flight.');
+  if (!aircraft && !Object.values(values).some(Boolean))
+    throw new CellError('The row has a date but no flight.');
 
   const entry = { date, ...values, aircraft };
   const [firstError] = Object.entries(validateEntry(entry, today));
-  if (firstError) throw new CellError(`${ENTRY_LABELS[firstError[0] as LabelledField] ?? 'Date'}: ${firstError[1]}`);
+  if (firstError)
+    throw new CellError(
+      `${ENTRY_LABELS[firstError[0] as LabelledField] ?? 'Date'}: ${firstError[1]}`,
+    );
   return entry;
 }
 
@@ -59,7 +72,12 @@ export function parseLogbookFile(text: string, options: ParseOptions = {}): Pars
   const tables = readTables(text);
   if (!tables) {
     const isPlainText = !text.includes('\0');
-    return rejectFile(1, isPlainText ? 'No header row names both a Date and a Total time column.' : 'This is not UTF-8 text. Save it as “CSV UTF-8” and try again.');
+    return rejectFile(
+      1,
+      isPlainText
+        ? 'No header row names both a Date and a Total time column.'
+        : 'This is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
+    );
   }
 
   const { layout, rows } = tables.flights;
@@ -67,19 +85,30 @@ export function parseLogbookFile(text: string, options: ParseOptions = {}): Pars
   const dateOrder = options.dateOrder ?? detectDateOrder(dateCells);
   if (typeof dateOrder === 'object') {
     const rowNumber = rows[dateCells.indexOf(dateOrder.ambiguousDate)]?.rowNumber ?? 1;
-    return { ...rejectFile(rowNumber, `Date: “${dateOrder.ambiguousDate}” is ambiguous. Choose whether the day or the month comes first.`), ...dateOrder };
+    return {
+      ...rejectFile(
+        rowNumber,
+        `Date: “${dateOrder.ambiguousDate}” is ambiguous. Choose whether the day or the month comes first.`,
+      ),
+      ...dateOrder,
+    };
   }
 
   const today = options.today ?? toCalendarDate(new Date());
   const listedAircraft = indexAircraft(tables.aircraft);
   const entries: ImportedEntry[] = [];
   const rejectedRows: RejectedRow[] = [];
-  for (const { rowNumber, cells } of rows) {
+  for (const { rowNumber, cells, isMisquoted } of rows) {
     try {
+      if (isMisquoted)
+        throw new CellError('A quote in this row is not closed, which can hide the rows after it.');
       const entry = readEntry(tables.flights, cells, { dateOrder, today });
-      entry.aircraft = listedAircraft.get(normalizeDesignator(entry.aircraft?.registration ?? '')) ?? entry.aircraft;
+      entry.aircraft =
+        listedAircraft.get(normalizeDesignator(entry.aircraft?.registration ?? '')) ??
+        entry.aircraft;
       // ForeFlight, the one format with an aircraft table, quotes its comments twice.
-      if (tables.aircraft && entry.remarks) entry.remarks = entry.remarks.replace(/^"([\s\S]*)"$/, '$1');
+      if (tables.aircraft && entry.remarks)
+        entry.remarks = entry.remarks.replace(/^"([\s\S]*)"$/, '$1');
       entries.push(entry);
     } catch (error) {
       if (!(error instanceof CellError)) throw error;

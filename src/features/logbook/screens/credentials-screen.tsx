@@ -26,30 +26,59 @@ const MEDICAL_CLASSES = [
   { value: 'third', label: 'Third' },
 ] as const;
 
-function CredentialsView({ logbook: { credentials, aircraft } }: { logbook: Logbook }): ReactElement {
+function CredentialsView({
+  logbook: { credentials, aircraft },
+}: {
+  logbook: Logbook;
+}): ReactElement {
   const writer = useRecordWriter(pilotCredentials);
-  const aircraftTypes = [...new Set(aircraft.filter(({ isSimulator }) => !isSimulator).map(({ type }) => type))].filter(Boolean);
+  const aircraftTypes = [
+    ...new Set(aircraft.filter(({ isSimulator }) => !isSimulator).map(({ type }) => type)),
+  ].filter(Boolean);
 
   function saveChanges(changes: Credentials): void {
     writer.save(CREDENTIALS_ID, changes).catch(showSaveError);
   }
 
   function renderDate(name: DateFieldName, label: string): ReactElement {
-    return <DateField label={label} value={credentials[name] ?? ''} maximumDate={new Date()} clearable onChange={(date) => saveChanges({ [name]: date || undefined })} />;
+    return (
+      <DateField
+        label={label}
+        value={credentials[name] ?? ''}
+        maximumDate={new Date()}
+        clearable
+        onChange={(date) => saveChanges({ [name]: date || undefined })}
+      />
+    );
   }
 
   return (
     <Screen title="Certificates">
-      <GradientBanner title="Your dates" subtitle="Fill in what applies to you. Changes save as you go." illustration={<Mascot pose="reading" size={96} />} />
+      <GradientBanner
+        title="Your dates"
+        subtitle="Fill in what applies to you. Changes save as you go."
+        illustration={<Mascot pose="reading" size={96} />}
+      />
       <CertificateFields credentials={credentials} onChange={saveChanges} />
       <SectionLabel title="Medical certificate" />
       <Card className="gap-3">
         {renderDate('medicalExamDate', 'Examination date')}
         <ChipGroup label="Class">
-          {MEDICAL_CLASSES.map(({ value, label }) => <Chip key={value} label={label} selected={credentials.medicalClass === value} onPress={() => saveChanges({ medicalClass: value })} />)}
+          {MEDICAL_CLASSES.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              selected={credentials.medicalClass === value}
+              onPress={() => saveChanges({ medicalClass: value })}
+            />
+          ))}
         </ChipGroup>
       </Card>
-      <SwitchRow label="Under 40 on that date" value={credentials.wasUnder40AtExam ?? false} onChange={(wasUnder40AtExam) => saveChanges({ wasUnder40AtExam })} />
+      <SwitchRow
+        label="Under 40 on that date"
+        value={credentials.wasUnder40AtExam ?? false}
+        onChange={(wasUnder40AtExam) => saveChanges({ wasUnder40AtExam })}
+      />
       <SectionLabel title="BasicMed" />
       <Card className="gap-3">
         {renderDate('basicMedCourseDate', 'Course completed')}
@@ -59,8 +88,19 @@ function CredentialsView({ logbook: { credentials, aircraft } }: { logbook: Logb
       <Card className="gap-3">
         {renderDate('soloEndorsementDate', 'Endorsed on')}
         <ChipGroup label="Make and model">
-          {aircraftTypes.map((type) => <Chip key={type} label={type} selected={credentials.soloAircraftType === type} onPress={() => saveChanges({ soloAircraftType: type })} />)}
-          {aircraftTypes.length === 0 && <Text variant="caption" tone="muted">Add the aircraft under My aircraft first.</Text>}
+          {aircraftTypes.map((type) => (
+            <Chip
+              key={type}
+              label={type}
+              selected={credentials.soloAircraftType === type}
+              onPress={() => saveChanges({ soloAircraftType: type })}
+            />
+          ))}
+          {aircraftTypes.length === 0 && (
+            <Text variant="caption" tone="muted">
+              Add the aircraft under My aircraft first.
+            </Text>
+          )}
         </ChipGroup>
       </Card>
       <SectionLabel title="Tests" />
@@ -69,12 +109,20 @@ function CredentialsView({ logbook: { credentials, aircraft } }: { logbook: Logb
         {renderDate('remotePilotDate', 'Part 107 test or recurrent training')}
       </Card>
       {credentials.knowledgeTestDate && (
-        <SwitchRow label="It was the ATP multiengine test" value={credentials.isAtpMultiengineTest ?? false} onChange={(isAtpMultiengineTest) => saveChanges({ isAtpMultiengineTest })} />
+        <SwitchRow
+          label="It was the ATP multiengine test"
+          value={credentials.isAtpMultiengineTest ?? false}
+          onChange={(isAtpMultiengineTest) => saveChanges({ isAtpMultiengineTest })}
+        />
       )}
     </Screen>
   );
 }
 
 export function CredentialsScreen(): ReactElement {
-  return <LogbookGate title="Certificates">{(logbook) => <CredentialsView logbook={logbook} />}</LogbookGate>;
+  return (
+    <LogbookGate title="Certificates">
+      {(logbook) => <CredentialsView logbook={logbook} />}
+    </LogbookGate>
+  );
 }

@@ -20,7 +20,14 @@ import { useToday } from '@/utils/use-today';
 import { EntryMainFields } from '../components/entry-main-fields';
 import { EntryMoreFields } from '../components/entry-more-fields';
 import { LogbookGate } from '../components/logbook-gate';
-import { createEntryValues, entryFormOptions, getChangedEntryFields, toEntryFields, toEntryValues, validateEntryValues } from '../entry-form';
+import {
+  createEntryValues,
+  entryFormOptions,
+  getChangedEntryFields,
+  toEntryFields,
+  toEntryValues,
+  validateEntryValues,
+} from '../entry-form';
 import { type Logbook, logEntries } from '../use-logbook';
 
 const MAIN_FIELDS = ['date', 'hours', 'aircraftId'];
@@ -32,7 +39,11 @@ function EntryForm({ logbook, entryId }: { logbook: Logbook; entryId?: string })
   const { homeAirport } = useProfile();
   // A sync must not replace what is being typed, so the form keeps its first values.
   const [editedFlight] = useState(() => logbook.flights.find(({ id }) => id === entryId));
-  const [defaultValues] = useState(() => (editedFlight ? toEntryValues(editedFlight) : createEntryValues(logbook.flights[0], today, homeAirport)));
+  const [defaultValues] = useState(() =>
+    editedFlight
+      ? toEntryValues(editedFlight)
+      : createEntryValues(logbook.flights[0], today, homeAirport),
+  );
   const [showsMore, setShowsMore] = useState(false);
   const savedRef = useRef(false);
 
@@ -43,7 +54,10 @@ function EntryForm({ logbook, entryId }: { logbook: Logbook; entryId?: string })
       leaveAfter(
         editedFlight
           ? writer.save(editedFlight.id, getChangedEntryFields(defaultValues, value))
-          : writer.save(createId(), { ...toEntryFields(value), loggedAt: new Date().toISOString() }),
+          : writer.save(createId(), {
+              ...toEntryFields(value),
+              loggedAt: new Date().toISOString(),
+            }),
       ),
     validators: {
       onChange({ value }) {
@@ -69,23 +83,57 @@ function EntryForm({ logbook, entryId }: { logbook: Logbook; entryId?: string })
   async function deleteEntry(id: string): Promise<void> {
     await writer.remove(id);
     // A deleted record keeps its fields, and any edit restores it.
-    showToast({ message: 'Entry deleted', onUndo: () => void writer.save(id, {}).catch(showSaveError) });
+    showToast({
+      message: 'Entry deleted',
+      onUndo: () => void writer.save(id, {}).catch(showSaveError),
+    });
   }
 
   return (
     <Screen
       header="close"
       title={editedFlight ? 'Edit entry' : 'Log a flight'}
-      headerRight={editedFlight && <IconButton icon={Trash} label="Delete entry" tone="danger" onPress={() => void leaveAfter(deleteEntry(editedFlight.id))} />}
-      footer={<form.AppForm><form.SubmitButton label="Save" /></form.AppForm>}
+      headerRight={
+        editedFlight && (
+          <IconButton
+            icon={Trash}
+            label="Delete entry"
+            tone="danger"
+            onPress={() => void leaveAfter(deleteEntry(editedFlight.id))}
+          />
+        )
+      }
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Save" />
+        </form.AppForm>
+      }
     >
-      <EntryMainFields form={form} logbook={logbook} modelFlight={editedFlight ?? logbook.flights[0]} />
-      {showsMore ? <EntryMoreFields form={form} /> : <Button label="More" icon={ChevronDown} variant="outline" size="small" onPress={() => setShowsMore(true)} />}
+      <EntryMainFields
+        form={form}
+        logbook={logbook}
+        modelFlight={editedFlight ?? logbook.flights[0]}
+      />
+      {showsMore ? (
+        <EntryMoreFields form={form} />
+      ) : (
+        <Button
+          label="More"
+          icon={ChevronDown}
+          variant="outline"
+          size="small"
+          onPress={() => setShowsMore(true)}
+        />
+      )}
       <DiscardChangesGuard hasChanges={hasChanges} savedRef={savedRef} />
     </Screen>
   );
 }
 
 export function EntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
-  return <LogbookGate title="Log a flight">{(logbook) => <EntryForm logbook={logbook} entryId={route.params?.entryId} />}</LogbookGate>;
+  return (
+    <LogbookGate title="Log a flight">
+      {(logbook) => <EntryForm logbook={logbook} entryId={route.params?.entryId} />}
+    </LogbookGate>
+  );
 }

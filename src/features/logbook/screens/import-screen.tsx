@@ -35,14 +35,20 @@ function FileReview({ file, logbook, onChooseFile }: FileReviewProps): ReactElem
   const aircraftWriter = useRecordWriter(logAircraft);
   const [dateOrder, setDateOrder] = useState<DateOrder>();
   const parsed = useMemo(() => parseLogbookFile(file.text, { dateOrder }), [dateOrder, file]);
-  const plan = useMemo(() => planImport(parsed.entries, logbook.flights, logbook.aircraft), [logbook, parsed]);
+  const plan = useMemo(
+    () => planImport(parsed.entries, logbook.flights, logbook.aircraft),
+    [logbook, parsed],
+  );
   const entryCount = plan.newEntries.length;
   const exceedsLimit = logbook.flights.length + entryCount > MAXIMUM_ENTRY_COUNT;
   const importRequest = useMutation({
     async mutationFn() {
       await aircraftWriter.saveMany(plan.newAircraft);
       await entryWriter.saveMany(plan.newEntries);
-      showToast({ message: `Imported ${formatCount(entryCount, 'entry', 'entries')}`, tone: 'success' });
+      showToast({
+        message: `Imported ${formatCount(entryCount, 'entry', 'entries')}`,
+        tone: 'success',
+      });
       navigation.goBack();
     },
     onError: showSaveError,
@@ -61,11 +67,35 @@ function FileReview({ file, logbook, onChooseFile }: FileReviewProps): ReactElem
       </Screen>
     );
   }
-  const importLabel = entryCount > 0 ? `Import ${formatCount(entryCount, 'entry', 'entries')}` : 'Nothing new to import';
+  const importLabel =
+    entryCount > 0
+      ? `Import ${formatCount(entryCount, 'entry', 'entries')}`
+      : 'Nothing new to import';
   return (
-    <Screen title={TITLE} footer={<Button label={importLabel} disabled={entryCount === 0 || exceedsLimit} loading={importRequest.isPending} onPress={() => importRequest.mutate()} />}>
-      <ListRow title={file.name} subtitle="Choose another file" icon="page-facing-up" tone="primary" onPress={onChooseFile} />
-      {exceedsLimit && <Notice tone="danger" message={`A logbook holds up to ${formatInteger(MAXIMUM_ENTRY_COUNT)} entries. Bring older flights forward as totals.`} />}
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label={importLabel}
+          disabled={entryCount === 0 || exceedsLimit}
+          loading={importRequest.isPending}
+          onPress={() => importRequest.mutate()}
+        />
+      }
+    >
+      <ListRow
+        title={file.name}
+        subtitle="Choose another file"
+        icon="page-facing-up"
+        tone="primary"
+        onPress={onChooseFile}
+      />
+      {exceedsLimit && (
+        <Notice
+          tone="danger"
+          message={`A logbook holds up to ${formatInteger(MAXIMUM_ENTRY_COUNT)} entries. Bring older flights forward as totals.`}
+        />
+      )}
       <ImportPreview parsed={parsed} plan={plan} existingAircraft={logbook.aircraft} />
     </Screen>
   );
@@ -76,7 +106,10 @@ function ImportView({ logbook }: { logbook: Logbook }): ReactElement {
   const chooseFile = (): void => mutate();
   if (file) return <FileReview file={file} logbook={logbook} onChooseFile={chooseFile} />;
 
-  const errorMessage = error instanceof FileTooLargeError ? 'The file is over 20 MB. Split it and import each part.' : 'The file could not be read. Save it as “CSV UTF-8” and try again.';
+  const errorMessage =
+    error instanceof FileTooLargeError
+      ? 'The file is over 20 MB. Split it and import each part.'
+      : 'The file could not be read. Save it as “CSV UTF-8” and try again.';
   return (
     <Screen title={TITLE}>
       {isPending && <LoadingView label="Reading your file" />}

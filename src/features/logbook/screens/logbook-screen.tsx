@@ -23,12 +23,23 @@ import { searchFlights } from '../flights';
 import type { Flight } from '../types';
 import type { Logbook } from '../use-logbook';
 
-function FlightItem({ flight, previousDate }: { flight: Flight; previousDate?: string }): ReactElement {
+function FlightItem({
+  flight,
+  previousDate,
+}: {
+  flight: Flight;
+  previousDate?: string;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="gap-3 pb-3">
-      {!previousDate?.startsWith(flight.date.slice(0, 7)) && <SectionLabel title={formatCalendarDate(flight.date, 'MMMM yyyy')} />}
-      <FlightRow flight={flight} onPress={() => navigation.navigate('LogEntry', { entryId: flight.id })} />
+      {!previousDate?.startsWith(flight.date.slice(0, 7)) && (
+        <SectionLabel title={formatCalendarDate(flight.date, 'MMMM yyyy')} />
+      )}
+      <FlightRow
+        flight={flight}
+        onPress={() => navigation.navigate('LogEntry', { entryId: flight.id })}
+      />
     </View>
   );
 }
@@ -43,10 +54,19 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
   const hasFlights = logbook.flights.length > 0;
 
   const emptyView = isSearching ? (
-    <EmptyView pose="thinking" title="No flights match" message="Try an airport, a registration or a word from your remarks." />
+    <EmptyView
+      pose="thinking"
+      title="No flights match"
+      message="Try an airport, a registration or a word from your remarks."
+    />
   ) : (
     <View className="gap-3">
-      <EmptyView pose="reading" title="Your logbook starts here" message="Log a flight, or bring your logbook from another app." action={{ label: 'Import a logbook', onPress: () => navigation.navigate('LogbookImport') }} />
+      <EmptyView
+        pose="reading"
+        title="Your logbook starts here"
+        message="Log a flight, or bring your logbook from another app."
+        action={{ label: 'Import a logbook', onPress: () => navigation.navigate('LogbookImport') }}
+      />
       <LogbookSummary logbook={logbook} />
     </View>
   );
@@ -56,34 +76,60 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
       title="Logbook"
       scroll={false}
       padded={false}
-      headerCenter={isSearching ? <SearchField label="Search flights" value={query} onChangeText={setQuery} autoFocus /> : undefined}
+      headerCenter={
+        isSearching ? (
+          <SearchField label="Search flights" value={query} onChangeText={setQuery} autoFocus />
+        ) : undefined
+      }
       headerRight={
         isSearching ? (
           <IconButton icon={X} label="Close search" onPress={() => setQuery(undefined)} />
         ) : (
           <View className="flex-row">
             {hasFlights && <IconButton icon={Search} label="Search" onPress={() => setQuery('')} />}
-            <IconButton icon={ArrowDownUp} label="Import and export" onPress={() => setIsTransferOpen(true)} />
+            <IconButton
+              icon={ArrowDownUp}
+              label="Import and export"
+              onPress={() => setIsTransferOpen(true)}
+            />
           </View>
         )
       }
-      footer={!isSearching && <Button label="Log a flight" icon={Plus} onPress={() => navigation.navigate('LogEntry')} />}
+      footer={
+        !isSearching && (
+          <Button
+            label="Log a flight"
+            icon={Plus}
+            onPress={() => navigation.navigate('LogEntry')}
+          />
+        )
+      }
     >
       <FlashList
         data={flights}
         keyExtractor={(flight) => flight.id}
-        renderItem={({ item, index }) => <FlightItem flight={item} previousDate={flights[index - 1]?.date} />}
-        ListHeaderComponent={hasFlights && !isSearching ? <LogbookSummary logbook={logbook} /> : null}
+        renderItem={({ item, index }) => (
+          <FlightItem flight={item} previousDate={flights[index - 1]?.date} />
+        )}
+        ListHeaderComponent={
+          hasFlights && !isSearching ? <LogbookSummary logbook={logbook} /> : null
+        }
         ListEmptyComponent={emptyView}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
       />
-      <TransferSheet visible={isTransferOpen} flights={logbook.flights} onClose={() => setIsTransferOpen(false)} />
+      <TransferSheet
+        visible={isTransferOpen}
+        flights={logbook.flights}
+        onClose={() => setIsTransferOpen(false)}
+      />
     </Screen>
   );
 }
 
 export function LogbookScreen(): ReactElement {
-  return <LogbookGate title="Logbook">{(logbook) => <LogbookView logbook={logbook} />}</LogbookGate>;
+  return (
+    <LogbookGate title="Logbook">{(logbook) => <LogbookView logbook={logbook} />}</LogbookGate>
+  );
 }

@@ -25,24 +25,50 @@ function TotalsView({ logbook: { flights, isStudent } }: { logbook: Logbook }): 
   return (
     <Screen title="Totals">
       <View className="flex-row gap-2">
-        <StatTile label="Hours" value={formatHours(sumFlights(flights, getFlightHours))} tone="violet" />
-        <StatTile label="Landings" value={formatInteger(sumFlights(flights, countLandings))} tone="success" />
-        <StatTile label="Approaches" value={formatInteger(sumFlights(flights, ({ approaches }) => approaches))} tone="primary" />
+        <StatTile
+          label="Hours"
+          value={formatHours(sumFlights(flights, getFlightHours))}
+          tone="violet"
+        />
+        <StatTile
+          label="Landings"
+          value={formatInteger(sumFlights(flights, countLandings))}
+          tone="success"
+        />
+        <StatTile
+          label="Approaches"
+          value={formatInteger(sumFlights(flights, ({ approaches }) => approaches))}
+          tone="primary"
+        />
       </View>
       {isStudent && <PrivateProgress flights={flights} />}
       <SectionLabel title="Hours by kind" />
       <Card className="flex-row flex-wrap gap-y-3">
         {HOUR_FIELDS.filter((field) => field !== 'hours').map((field) => (
-          <Stat key={field} label={HOUR_LABELS[field]} value={formatHours(sumFlights(flights, (flight) => flight[field]))} className="w-1/2 pr-2" />
+          <Stat
+            key={field}
+            label={HOUR_LABELS[field]}
+            value={formatHours(sumFlights(flights, (flight) => flight[field]))}
+            className="w-1/2 pr-2"
+          />
         ))}
       </Card>
       <SectionLabel title="Hours by month" />
       <Card className="gap-2">
         {months.map(({ month, hours }) => (
           <View key={month} className="flex-row items-center gap-3">
-            <Text variant="caption" tone="muted" className="min-w-20">{formatCalendarDate(`${month}-01`, 'MMM yyyy')}</Text>
-            <ProgressBar label={month} value={hours / maximumHours} tone="violet" className="flex-1" />
-            <Text variant="caption" weight="bold" tabular className="min-w-10 text-right">{formatHours(hours)}</Text>
+            <Text variant="caption" tone="muted" className="min-w-20">
+              {formatCalendarDate(`${month}-01`, 'MMM yyyy')}
+            </Text>
+            <ProgressBar
+              label={month}
+              value={hours / maximumHours}
+              tone="violet"
+              className="flex-1"
+            />
+            <Text variant="caption" weight="bold" tabular className="min-w-10 text-right">
+              {formatHours(hours)}
+            </Text>
           </View>
         ))}
       </Card>
