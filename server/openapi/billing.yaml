@@ -15,7 +15,7 @@ paths:
     get:
       tags: [billing]
       operationId: getEntitlement
-      summary: The caller's entitlement, after re-reading the purchases that are due for a check.
+      summary: The caller's entitlement, after re-reading their subscriptions from the store.
       responses:
         '200':
           description: The entitlement.
@@ -68,9 +68,6 @@ components:
     StoreName:
       type: string
       enum: [appStore, googlePlay]
-    StoreProduct:
-      type: string
-      enum: [monthly, lifetime, streakSaver]
     StoreList:
       type: object
       required: [stores]
