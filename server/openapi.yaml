@@ -125,7 +125,7 @@ paths:
       tags:
         - billing
       operationId: getEntitlement
-      summary: The caller's entitlement, after re-reading the purchases that are due for a check.
+      summary: The caller's entitlement, after re-reading their subscriptions from the store.
       responses:
         '200':
           description: The entitlement.
@@ -513,12 +513,6 @@ components:
       enum:
         - appStore
         - googlePlay
-    StoreProduct:
-      type: string
-      enum:
-        - monthly
-        - lifetime
-        - streakSaver
     StoreList:
       type: object
       required:

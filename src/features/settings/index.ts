@@ -1,4 +1,4 @@
-export { type SettingsParamList, settingsScreens } from './routes';
-export const ReminderScheduler = (): null => null;
-export const SyncProblemCard = (): null => null;
+export { ReminderScheduler } from './components/reminder-scheduler';
+export { SyncProblemCard } from './components/sync-problem-card';
 export { readReminderPreferences, useReminderPreferences } from './reminder-preferences';
+export { type SettingsParamList, settingsScreens } from './routes';

@@ -1,5 +1,20 @@
 import type { ScreenMap } from '@/utils/navigation-types';
 
-export type SettingsParamList = { Settings: undefined; SyncStatus: undefined };
+import { AboutScreen } from './screens/about-screen';
+import { DeleteAccountScreen } from './screens/delete-account-screen';
+import { SettingsScreen } from './screens/settings-screen';
+import { SyncStatusScreen } from './screens/sync-status-screen';
 
-export const settingsScreens: ScreenMap<SettingsParamList> = {};
+export type SettingsParamList = {
+  Settings: undefined;
+  SyncStatus: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
+};
+
+export const settingsScreens: ScreenMap<SettingsParamList> = {
+  Settings: () => SettingsScreen,
+  SyncStatus: () => SyncStatusScreen,
+  About: () => AboutScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+};

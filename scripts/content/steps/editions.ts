@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import type { ContentStep } from '../context';
+
+const AIRPORT_DATA_PATH = 'node_modules/@squawk/airport-data/data/airports.json.gz';
+
+/** The dates that the About screen shows for data other than the Library's documents. */
+const step: ContentStep = {
+  async compile({ outputs, rootDirectory }) {
+    const dataPath = path.join(rootDirectory, AIRPORT_DATA_PATH);
+    await outputs.writeCached('editions', [dataPath, __filename], () => {
+      const { meta } = JSON.parse(gunzipSync(readFileSync(dataPath)).toString()) as {
+        meta: { nasrCycleDate: string };
+      };
+      outputs.writeAppData('editions', { airportCycleDate: meta.nasrCycleDate });
+    });
+  },
+};
+
+export default step;

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Schemas } from '@/api/schemas';
+import { Avatar } from '@/components/avatar';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { SectionLabel } from '@/components/section-label';
+import { COURSES } from '@/content/courses';
+import { useProfile } from '@/features/profile';
+import { defineCollection, useRecord } from '@/sync';
+import { US_STATE_NAMES } from '@/utils/us-states';
+
+import { LANGUAGE_OPTIONS, ROLE_OPTIONS } from '../profile-options';
+import { type ProfileField, ProfileSheets } from './profile-sheets';
+
+const accounts = defineCollection<Schemas['Account']>('account');
+
+export function ProfileSettings(): ReactElement {
+  const { displayName, language, courseId, homeAirport, state, role } = useProfile();
+  const email = useRecord(accounts, 'me')?.email;
+  const [editedField, setEditedField] = useState<ProfileField>();
+  const courseTitle = COURSES.find(({ id }) => id === courseId)?.title;
+
+  const rows = [
+    {
+      field: 'courseId',
+      title: 'Course',
+      subtitle: courseTitle,
+      icon: 'small-airplane',
+      tone: 'primary',
+    },
+    {
+      field: 'language',
+      title: 'Language',
+      subtitle: LANGUAGE_OPTIONS[language].title,
+      icon: 'globe-showing-americas',
+      tone: 'teal',
+    },
+    {
+      field: 'homeAirport',
+      title: 'Home airport',
+      subtitle: homeAirport,
+      icon: 'round-pushpin',
+      tone: 'magenta',
+    },
+    {
+      field: 'state',
+      title: 'State',
+      subtitle: US_STATE_NAMES[state] ?? 'Not set',
+      icon: 'world-map',
+      tone: 'success',
+    },
+    {
+      field: 'role',
+      title: 'Role',
+      subtitle: ROLE_OPTIONS[role].title,
+      icon: 'identification-card',
+      tone: 'violet',
+    },
+  ] as const;
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={displayName} size={56} />}
+        title={displayName}
+        subtitle={email}
+        onPress={() => setEditedField('displayName')}
+      />
+      <SectionLabel title="Studying" />
+      <ListGroup>
+        {rows.map(({ field, ...rowProps }) => (
+          <ListRow
+            key={field}
+            {...rowProps}
+            variant="plain"
+            onPress={() => setEditedField(field)}
+          />
+        ))}
+      </ListGroup>
+      <ProfileSheets editedField={editedField} onClose={() => setEditedField(undefined)} />
+    </>
+  );
+}
