@@ -1,6 +1,6 @@
 title: Private Pilot Helicopter
 shortTitle: Private
-published: false
+published: true
 order: 20
 certificate: private
 category: helicopter
