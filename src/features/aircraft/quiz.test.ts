@@ -17,3 +17,10 @@ it.each(AIRCRAFT_IDS)(
     }
   },
 );
+
+it('puts the answer in the middle in fewer than half of the questions', () => {
+  const random = createSeededRandom('rank');
+  const questions = AIRCRAFT_IDS.flatMap((id) => buildQuiz(loadHandbook(id).knowledge, random));
+  const middleCount = questions.filter(({ choices, answer }) => choices[1] === answer).length;
+  expect(middleCount / questions.length).toBeLessThan(0.5);
+});

@@ -1,5 +1,5 @@
 import type { Handbook, HandbookFigure } from '@/content/aircraft-schema';
-import { shuffleItems, type RandomSource } from '@/utils/random';
+import { pickInteger, shuffleItems, type RandomSource } from '@/utils/random';
 
 const QUESTION_COUNT = 8;
 const CHOICE_COUNT = 3;
@@ -35,13 +35,14 @@ function createQuestion(
     .filter((other) => other.unit === unit && Math.abs(other.value / value - 1) < 0.3)
     .map((other) => other.value);
   const scaledValues = DISTRACTOR_RATIOS.map((ratio) => roundLike(value * ratio, value));
-  const values = [
-    ...new Set([
-      value,
-      ...shuffleItems(random, neighbourValues),
-      ...shuffleItems(random, scaledValues),
-    ]),
-  ]
+  const distractors = [
+    ...new Set([...shuffleItems(random, neighbourValues), ...shuffleItems(random, scaledValues)]),
+  ];
+  // The choices are sorted, so the answer's rank is drawn to keep it from tending to the middle.
+  const lowerCount = pickInteger(random, 0, CHOICE_COUNT - 1);
+  const lowerValues = distractors.filter((other) => other < value).slice(0, lowerCount);
+  const higherValues = distractors.filter((other) => other > value);
+  const values = [...new Set([value, ...lowerValues, ...higherValues, ...distractors])]
     .slice(0, CHOICE_COUNT)
     .sort((first, second) => first - second);
   return {

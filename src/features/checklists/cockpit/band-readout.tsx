@@ -32,7 +32,10 @@ export function BandReadout({
   const text = useDerivedValue(() => {
     const currentStatus = status.get();
     if (!currentStatus) return 'No band to hold';
-    return `${Math.round(state.get().value)}${unitSuffix} · ${labels[currentStatus]}`;
+    // Rounded away from the band, so that a limit is never shown as outside itself.
+    const { value } = state.get();
+    const readings = { low: Math.floor(value), inside: Math.round(value), high: Math.ceil(value) };
+    return `${readings[currentStatus]}${unitSuffix} · ${labels[currentStatus]}`;
   });
   const backgroundStyle = useAnimatedStyle(() => {
     if (!status.get()) return { backgroundColor: illustrationColors.metal };
