@@ -27,8 +27,9 @@ func newRejection(format string, args ...any) error {
 func (s *Service) ApplyEdits(ctx context.Context, session httpapi.Session, edits []RecordEdit) (rejections []error, err error) {
 	rejections = make([]error, len(edits))
 	err = s.db.Write(ctx, func(tx *database.Tx) error {
+		counts := liveCounts{}
 		for index, edit := range edits {
-			err := s.applyEditOnce(tx, session, edit)
+			err := s.applyEditOnce(tx, session, edit, counts)
 			if rejected, ok := errors.AsType[rejection](err); ok {
 				rejections[index] = rejected.error
 			} else if err != nil {
@@ -40,20 +41,20 @@ func (s *Service) ApplyEdits(ctx context.Context, session httpapi.Session, edits
 	return rejections, err
 }
 
-func (s *Service) applyEditOnce(tx *database.Tx, session httpapi.Session, edit RecordEdit) error {
+func (s *Service) applyEditOnce(tx *database.Tx, session httpapi.Session, edit RecordEdit, counts liveCounts) error {
 	marker := appliedEdit{UserID: session.UserID, EditID: edit.EditID}
 	var markerCount int64
 	err := tx.Model(&marker).Where("user_id = ? AND edit_id = ?", marker.UserID, marker.EditID).Count(&markerCount).Error
 	if err != nil || markerCount > 0 {
 		return err
 	}
-	if err := s.applyEdit(tx, session, edit); err != nil {
+	if err := s.applyEdit(tx, session, edit, counts); err != nil {
 		return err
 	}
 	return tx.Create(&marker).Error
 }
 
-func (s *Service) applyEdit(tx *database.Tx, session httpapi.Session, edit RecordEdit) error {
+func (s *Service) applyEdit(tx *database.Tx, session httpapi.Session, edit RecordEdit, counts liveCounts) error {
 	collection, ok := s.collections[edit.Collection]
 	if !ok {
 		return newRejection("collection %s is not client-writable", edit.Collection)
@@ -66,15 +67,16 @@ func (s *Service) applyEdit(tx *database.Tx, session httpapi.Session, edit Recor
 		return err
 	}
 	if edit.Deleted {
+		delete(counts, collection.Name)
 		return s.applyDelete(tx, record, session.ID, edit.BaseSequence)
-	}
-	if !record.isLive() {
-		if err := collection.checkCapacity(tx, session.UserID); err != nil {
-			return err
-		}
 	}
 	if record.Fields, err = collection.mergeFields(record, edit.Fields); err != nil {
 		return err
+	}
+	if !record.isLive() {
+		if err := counts.reserveRecord(tx, session.UserID, collection); err != nil {
+			return err
+		}
 	}
 	record.Deleted = false
 	return s.saveEdit(tx, record, session.ID)
@@ -97,14 +99,21 @@ func (s *Service) applyDelete(tx *database.Tx, record Record, sessionID string, 
 	return upsertRecord(tx, record)
 }
 
-func (c Collection) checkCapacity(tx *database.Tx, userID string) error {
-	var recordCount int64
-	if err := selectLiveRecords(tx.DB, userID, c.Name).Count(&recordCount).Error; err != nil {
-		return err
+// liveCounts caches the record count of each collection for one batch. Counting for each edit would
+// make a large import quadratic.
+type liveCounts map[string]int64
+
+func (counts liveCounts) reserveRecord(tx *database.Tx, userID string, collection Collection) error {
+	recordCount, isCached := counts[collection.Name]
+	if !isCached {
+		if err := selectLiveRecords(tx.DB, userID, collection.Name).Count(&recordCount).Error; err != nil {
+			return err
+		}
 	}
-	if recordCount >= int64(c.MaxCount) {
-		return newRejection("collection %s is limited to %d records", c.Name, c.MaxCount)
+	if recordCount >= int64(collection.MaxCount) {
+		return newRejection("collection %s is limited to %d records", collection.Name, collection.MaxCount)
 	}
+	counts[collection.Name] = recordCount + 1
 	return nil
 }
 

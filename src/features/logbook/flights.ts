@@ -15,13 +15,19 @@ export function listFlights(
   aircraft: readonly LogAircraft[],
 ): Flight[] {
   const aircraftById = new Map(aircraft.map((row) => [row.id, row]));
+  // A property after the spread gives each flight its own object shape, which slows every rule.
   return entries
-    .map((entry) => ({ ...entry, aircraft: aircraftById.get(entry.aircraftId ?? '') }))
+    .map((entry) => ({ aircraft: aircraftById.get(entry.aircraftId ?? ''), ...entry }))
     .sort(
       (first, second) =>
         compareDescending(first.date, second.date) ||
         compareDescending(first.loggedAt, second.loggedAt),
     );
+}
+
+/** Most recently flown first. */
+export function listFlownAircraft(flights: readonly Flight[]): LogAircraft[] {
+  return [...new Set(flights.map((flight) => flight.aircraft))].filter((aircraft) => aircraft !== undefined);
 }
 
 export function sumFlights<Entry extends EntryFields>(

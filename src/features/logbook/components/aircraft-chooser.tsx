@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Chip } from '@/components/chip';
 
+import { listFlownAircraft } from '../flights';
 import type { Logbook } from '../use-logbook';
 import { AircraftSheet } from './aircraft-sheet';
 import { ChipGroup } from './chip-group';
@@ -28,7 +29,7 @@ export function AircraftChooser({
   const aircraft = useMemo(
     () => [
       ...new Set([
-        ...logbook.flights.flatMap((flight) => flight.aircraft ?? []),
+        ...listFlownAircraft(logbook.flights),
         ...logbook.aircraft,
       ]),
     ],

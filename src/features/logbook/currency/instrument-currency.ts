@@ -59,28 +59,31 @@ function findLatestPeriod(flights: Flight[]): {
     return periodEnd;
   }
 
+  // Oldest first: the flight of each of the last six approaches, and of the last hold and tracking.
+  const approachFlights: Flight[] = [];
+  let holdFlight: Flight | undefined;
+  let trackingFlight: Flight | undefined;
   let validThrough: CalendarDate | undefined;
-  let countedFlights: Flight[] = [];
-  let recentFlights: Flight[] = [];
+  let periodFlights: (Flight | undefined)[] = [];
   for (const flight of [...flights].reverse()) {
-    const tallies = tallyTasks([flight, ...recentFlights]);
-    recentFlights = [flight, ...recentFlights].filter((candidate) =>
-      tallies.some((tally) => tally.flights.includes(candidate)),
-    );
+    for (let count = 0; count < (flight.approaches ?? 0); count += 1) approachFlights.push(flight);
+    approachFlights.splice(0, approachFlights.length - REQUIRED_APPROACH_COUNT);
+    if (flight.holds) holdFlight = flight;
+    if (flight.tracking) trackingFlight = flight;
+
     // The grace period is as long as the currency period.
     const needsIpc = validThrough !== undefined && flight.date > getPeriodEnd(validThrough);
     if (needsIpc && !flight.isIpc) continue;
 
-    const startDate = flight.isIpc
-      ? flight.date
-      : getEarliestDate(tallies.map((tally) => tally.date));
+    const taskDates = [approachFlights.at(-REQUIRED_APPROACH_COUNT)?.date, holdFlight?.date, trackingFlight?.date];
+    const startDate = flight.isIpc ? flight.date : getEarliestDate(taskDates);
     const periodEnd = startDate && getPeriodEnd(startDate);
     if (periodEnd && periodEnd >= flight.date && periodEnd >= (validThrough ?? '')) {
       validThrough = periodEnd;
-      countedFlights = flight.isIpc ? [flight] : recentFlights;
+      periodFlights = flight.isIpc ? [flight] : [...approachFlights, holdFlight, trackingFlight];
     }
   }
-  return { validThrough, countedFlights };
+  return { validThrough, countedFlights: flights.filter((flight) => periodFlights.includes(flight)) };
 }
 
 function describeMissingTasks(

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/utils/calendar-date';
 import { groupBy } from '@/utils/group-by';
 
 import { type InstrumentCategory, getRobinsonModel } from '../aircraft-classes';
+import { listFlownAircraft } from '../flights';
 import type { Flight, LogAircraft } from '../types';
 import type { Logbook } from '../use-logbook';
 import { listCredentialCurrencies } from './credential-currency';
@@ -53,9 +54,7 @@ export function listCurrencies(logbook: Logbook, date: CalendarDate): Currency[]
   if (isStudent) return credentialCurrencies;
 
   const flights = listDatedFlights(logbook.flights, date);
-  const ratedAircraft = [...new Set(flights.map((flight) => flight.aircraft))].filter(
-    (aircraft): aircraft is LogAircraft =>
-      aircraft?.categoryClass !== undefined &&
+  const ratedAircraft = listFlownAircraft(flights).filter((aircraft) => aircraft.categoryClass !== undefined &&
       !aircraft.isSimulator &&
       (credentials.ratedClasses?.includes(aircraft.categoryClass) ?? true),
   );

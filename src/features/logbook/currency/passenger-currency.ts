@@ -3,6 +3,7 @@ import { formatCount } from '@/utils/format';
 
 import { CLASS_LABELS, getRobinsonModel, normalizeDesignator } from '../aircraft-classes';
 import { countLandings, countTakeoffs } from '../entry-fields';
+import { listFlownAircraft } from '../flights';
 import type { Flight, LogAircraft } from '../types';
 import {
   type Currency,
@@ -68,13 +69,15 @@ export function getPassengerScope(aircraft: LogAircraft): string | undefined {
 
 function listQualifyingFlights(flights: readonly Flight[], target: LogAircraft): Flight[] {
   const requiredModel = getRequiredModel(target);
-  return flights.filter(
-    ({ aircraft }) =>
-      aircraft &&
-      !aircraft.isSimulator &&
-      aircraft.categoryClass === target.categoryClass &&
-      (!requiredModel || getRequiredModel(aircraft) === requiredModel),
+  const qualifyingAircraft = new Set(
+    listFlownAircraft(flights).filter(
+      (aircraft) =>
+        !aircraft.isSimulator &&
+        aircraft.categoryClass === target.categoryClass &&
+        (!requiredModel || getRequiredModel(aircraft) === requiredModel),
+    ),
   );
+  return flights.filter(({ aircraft }) => aircraft && qualifyingAircraft.has(aircraft));
 }
 
 export function computePassengerCurrency(

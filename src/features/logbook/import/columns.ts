@@ -111,6 +111,7 @@ const HEADER_ALIASES: Record<Column, string[]> = {
 /** Drops LogTen's key prefix, bracketed hints such as "(FAA)", case and punctuation. */
 function normalizeHeader(header: string): string {
   return header
+    .normalize('NFKC')
     .toLowerCase()
     .replace(
       /^\s*(flight|aircraft|aircrafttype)_(?=flightdate|aircraftid|type|selected|review|remarks|holds|from|to\b|route)/,
@@ -166,11 +167,11 @@ const DUPLICATED_COLUMNS: Column[] = [
   'nightTakeoffs',
   'dayFullStopLandings',
   'nightFullStopLandings',
-  'remarks',
 ];
 
 export function readCell(layout: ColumnLayout, cells: string[], column: Column): string {
   const values = (layout.indexes[column] ?? []).map((index) => cells[index] ?? '');
+  if (column === 'remarks') return [...new Set(values.filter(Boolean))].join('\n');
   const filledValue = DUPLICATED_COLUMNS.includes(column)
     ? values.find((value) => value !== '' && value !== '0')
     : undefined;

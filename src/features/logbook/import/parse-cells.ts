@@ -7,7 +7,7 @@ const EMPTY_CELL = /^(|-+|–|—|n\/a)$/i;
 export function parseHours(cell: string): number {
   if (EMPTY_CELL.test(cell)) return 0;
   const clock = /^(\d+)\s*[:+h]\s*([0-5]\d)(?::00|\s*m(?:in)?)?$/i.exec(cell);
-  const decimal = /^\+?(\d*[.,]?\d+)\.?\s*(?:h|hrs?|hours?)?$/i.exec(cell);
+  const decimal = /^\+?(\d*[.,]?\d+(?:e[+-]\d+)?)\.?\s*(?:h|hrs?|hours?)?$/i.exec(cell);
   const hours = clock
     ? Number(clock[1]) + Number(clock[2]) / 60
     : Number(decimal?.[1]?.replace(',', '.'));

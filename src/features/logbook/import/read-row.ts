@@ -50,7 +50,7 @@ function readValue<Value>(
   cell: string,
   parseCell: (cell: string) => Value | undefined,
 ): Value {
-  const value = parseCell(cell);
+  const value = parseCell(cell.normalize('NFKC'));
   if (value === undefined || Number.isNaN(value))
     throw new CellError(`${label}: cannot read “${cell.slice(0, 40)}”.`);
   return value;
