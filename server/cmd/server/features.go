@@ -2,14 +2,20 @@ package main
 
 import (
 	"runup/server/internal/app"
+	"runup/server/internal/billing"
 	"runup/server/internal/library"
+	"runup/server/internal/logbook"
 	"runup/server/internal/practice"
 	"runup/server/internal/reports"
+	"runup/server/internal/settings"
 )
 
 // features lists the packages that the server registers, in order.
 var features = []app.Feature{
-	library.Register,
+	app.FromEnv(billing.RegisterFromConfig),
+	settings.Register,
 	practice.Register,
 	reports.Register,
+	library.Register,
+	logbook.Register,
 }
