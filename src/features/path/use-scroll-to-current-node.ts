@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type Ref, useEffect, useRef, useState } from 'react';
+import { type Ref, useCallback, useRef, useState } from 'react';
 
 import type { PathRow } from './path-rows';
 
@@ -17,15 +17,16 @@ export function useScrollToCurrentNode(rows: readonly PathRow[]): ListProps {
   const ref = useRef<FlashListRef<PathRow>>(null);
   const scrolledKey = useRef<string>(undefined);
   const [isLoaded, setIsLoaded] = useState(false);
-  const isFocused = useIsFocused();
   const index = rows.findIndex((row) => row.type === 'node' && row.isCurrent);
   const key = rows[index]?.key;
 
-  useEffect(() => {
-    if (!isLoaded || !isFocused || key === undefined || key === scrolledKey.current) return;
-    scrolledKey.current = key;
-    void ref.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION });
-  }, [index, isFocused, isLoaded, key]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLoaded || key === undefined || key === scrolledKey.current) return;
+      scrolledKey.current = key;
+      void ref.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION });
+    }, [index, isLoaded, key]),
+  );
 
   return { ref, onLoad: () => setIsLoaded(true) };
 }

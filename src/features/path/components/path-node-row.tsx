@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { cx } from 'class-variance-authority';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ColorIcon } from '@/components/color-icon';
@@ -42,10 +42,18 @@ interface PathNodeRowProps {
   language: Language;
 }
 
-export function PathNodeRow({ course, row, language }: PathNodeRowProps): ReactElement {
+interface NodeButtonProps extends PathNodeRowProps {
+  session: PlayerSession | null | undefined;
+}
+
+const NodeButton = memo(function NodeButton({
+  course,
+  row,
+  language,
+  session,
+}: NodeButtonProps): ReactElement {
   const navigation = useNavigation();
   const { node, xPercent, isCurrent } = row;
-  const [session] = useStoredSession(course, node);
   const { progress, pressHandlers } = usePressProgress();
   const caption = describeNode(row, session);
   const isLabelOnLeft = xPercent > 50;
@@ -92,4 +100,10 @@ export function PathNodeRow({ course, row, language }: PathNodeRowProps): ReactE
       </View>
     </Pressable>
   );
+});
+
+/** Every answer in a lesson renders each row again, so the drawing is memoised below this. */
+export function PathNodeRow(props: PathNodeRowProps): ReactElement {
+  const [session] = useStoredSession(props.course, props.row.node);
+  return <NodeButton {...props} session={session} />;
 }
