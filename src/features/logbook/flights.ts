@@ -27,7 +27,9 @@ export function listFlights(
 
 /** Most recently flown first. */
 export function listFlownAircraft(flights: readonly Flight[]): LogAircraft[] {
-  return [...new Set(flights.map((flight) => flight.aircraft))].filter((aircraft) => aircraft !== undefined);
+  return [...new Set(flights.map((flight) => flight.aircraft))].filter(
+    (aircraft) => aircraft !== undefined,
+  );
 }
 
 export function sumFlights<Entry extends EntryFields>(

@@ -27,12 +27,7 @@ export function AircraftChooser({
   const [isAdding, setIsAdding] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const aircraft = useMemo(
-    () => [
-      ...new Set([
-        ...listFlownAircraft(logbook.flights),
-        ...logbook.aircraft,
-      ]),
-    ],
+    () => [...new Set([...listFlownAircraft(logbook.flights), ...logbook.aircraft])],
     [logbook],
   );
   const shownAircraft = aircraft.filter(

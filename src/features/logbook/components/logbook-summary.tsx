@@ -2,51 +2,44 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SectionLabel } from '@/components/section-label';
-import { Tile } from '@/components/tile';
-import { TileGrid } from '@/components/tile-grid';
+import { PressableCard } from '@/components/card';
+import { ColorIcon } from '@/components/color-icon';
+import { Text } from '@/components/text';
 
 import type { Logbook } from '../use-logbook';
 import { CurrencySection } from './currency-section';
 import { TotalTimeBanner } from './total-time-banner';
+
+const TOOLS = [
+  { route: 'FlightCheck', label: 'Can I fly?', icon: 'vertical-traffic-light' },
+  { route: 'LogbookTotals', label: 'Totals', icon: 'bar-chart' },
+  { route: 'LogbookAircraft', label: 'Aircraft', icon: 'small-airplane' },
+  { route: 'PilotCredentials', label: 'Ratings', icon: 'identification-card' },
+] as const;
 
 export function LogbookSummary({ logbook }: { logbook: Logbook }): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="gap-3 pb-3">
       <TotalTimeBanner flights={logbook.flights} />
+      <View className="flex-row gap-2">
+        {TOOLS.map(({ route, label, icon }) => (
+          <PressableCard
+            key={route}
+            label={label}
+            padding="none"
+            className="flex-1"
+            contentClassName="items-center gap-1 py-2"
+            onPress={() => navigation.navigate(route)}
+          >
+            <ColorIcon name={icon} size={28} />
+            <Text variant="small" weight="extrabold" className="text-center">
+              {label}
+            </Text>
+          </PressableCard>
+        ))}
+      </View>
       <CurrencySection logbook={logbook} />
-      <SectionLabel title="Tools" />
-      <TileGrid>
-        <Tile
-          title="Can I fly on…"
-          caption="One answer, with reasons"
-          icon="vertical-traffic-light"
-          tone="success"
-          onPress={() => navigation.navigate('FlightCheck')}
-        />
-        <Tile
-          title="Totals"
-          caption={logbook.isStudent ? 'And hours to private' : 'By kind and month'}
-          icon="bar-chart"
-          tone="violet"
-          onPress={() => navigation.navigate('LogbookTotals')}
-        />
-        <Tile
-          title="My aircraft"
-          caption="Type and class"
-          icon="small-airplane"
-          tone="magenta"
-          onPress={() => navigation.navigate('LogbookAircraft')}
-        />
-        <Tile
-          title="Certificates"
-          caption="Ratings and medical"
-          icon="identification-card"
-          tone="primary"
-          onPress={() => navigation.navigate('PilotCredentials')}
-        />
-      </TileGrid>
     </View>
   );
 }

@@ -75,7 +75,11 @@ function findLatestPeriod(flights: Flight[]): {
     const needsIpc = validThrough !== undefined && flight.date > getPeriodEnd(validThrough);
     if (needsIpc && !flight.isIpc) continue;
 
-    const taskDates = [approachFlights.at(-REQUIRED_APPROACH_COUNT)?.date, holdFlight?.date, trackingFlight?.date];
+    const taskDates = [
+      approachFlights.at(-REQUIRED_APPROACH_COUNT)?.date,
+      holdFlight?.date,
+      trackingFlight?.date,
+    ];
     const startDate = flight.isIpc ? flight.date : getEarliestDate(taskDates);
     const periodEnd = startDate && getPeriodEnd(startDate);
     if (periodEnd && periodEnd >= flight.date && periodEnd >= (validThrough ?? '')) {
@@ -83,7 +87,10 @@ function findLatestPeriod(flights: Flight[]): {
       periodFlights = flight.isIpc ? [flight] : [...approachFlights, holdFlight, trackingFlight];
     }
   }
-  return { validThrough, countedFlights: flights.filter((flight) => periodFlights.includes(flight)) };
+  return {
+    validThrough,
+    countedFlights: flights.filter((flight) => periodFlights.includes(flight)),
+  };
 }
 
 function describeMissingTasks(

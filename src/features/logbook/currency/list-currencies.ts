@@ -54,7 +54,9 @@ export function listCurrencies(logbook: Logbook, date: CalendarDate): Currency[]
   if (isStudent) return credentialCurrencies;
 
   const flights = listDatedFlights(logbook.flights, date);
-  const ratedAircraft = listFlownAircraft(flights).filter((aircraft) => aircraft.categoryClass !== undefined &&
+  const ratedAircraft = listFlownAircraft(flights).filter(
+    (aircraft) =>
+      aircraft.categoryClass !== undefined &&
       !aircraft.isSimulator &&
       (credentials.ratedClasses?.includes(aircraft.categoryClass) ?? true),
   );

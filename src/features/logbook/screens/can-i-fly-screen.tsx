@@ -95,7 +95,7 @@ function CanIFlyView({ logbook }: { logbook: Logbook }): ReactElement {
         </>
       )}
       <Button
-        label="Edit certificates and medical"
+        label="Edit ratings and medical"
         variant="outline"
         size="small"
         onPress={() => navigation.navigate('PilotCredentials')}

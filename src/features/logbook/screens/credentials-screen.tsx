@@ -53,7 +53,7 @@ function CredentialsView({
   }
 
   return (
-    <Screen title="Certificates">
+    <Screen title="Ratings and medical">
       <GradientBanner
         title="Your dates"
         subtitle="Fill in what applies to you. Changes save as you go."
@@ -121,7 +121,7 @@ function CredentialsView({
 
 export function CredentialsScreen(): ReactElement {
   return (
-    <LogbookGate title="Certificates">
+    <LogbookGate title="Ratings and medical">
       {(logbook) => <CredentialsView logbook={logbook} />}
     </LogbookGate>
   );

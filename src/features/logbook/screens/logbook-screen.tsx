@@ -106,6 +106,8 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
       }
     >
       <FlashList
+        // The empty state has another header, and FlashList would keep its measurements.
+        key={String(hasFlights)}
         data={flights}
         keyExtractor={(flight) => flight.id}
         renderItem={({ item, index }) => (
