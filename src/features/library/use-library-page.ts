@@ -14,6 +14,8 @@ export type PageText =
 
 export interface LibraryPage {
   text: PageText;
+  /** The official heading, which the contents can supply before the text arrives. */
+  heading: string | undefined;
   notes: LibraryNote[];
   contents: ContentsEntry[];
   /** False until the app's own copy and the downloaded copy have been read. */
@@ -29,6 +31,8 @@ export function useLibraryPage(libraryDocument: LibraryDocument, locator: string
     bundled.data?.citedPages.find(isAtLocator) ?? downloaded.pages?.find(isAtLocator);
   const isLocalDataLoaded = !bundled.isLoading && !downloaded.isLoading;
   const contents = downloaded.pages ?? bundled.data?.contents ?? [];
+  // Without the official text, the contents carry the headings of our own notes.
+  const officialEntry = bundled.data?.hasOfficialText ? contents.find(isAtLocator) : undefined;
   const remote = useRemotePage(libraryDocument.id, locator, isLocalDataLoaded && !localPage);
 
   function getText(): PageText {
@@ -43,6 +47,7 @@ export function useLibraryPage(libraryDocument: LibraryDocument, locator: string
 
   return {
     text: getText(),
+    heading: (localPage ?? remote.data ?? officialEntry)?.heading,
     notes: bundled.data?.notes.filter(isAtLocator) ?? [],
     contents,
     isLocalDataLoaded,

@@ -31,12 +31,10 @@ function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactEleme
   const [isTextSizeVisible, setIsTextSizeVisible] = useState(false);
   const libraryPage = useLibraryPage(libraryDocument, locator);
   const { text, notes, contents } = libraryPage;
-  const entry =
-    text.status === 'ready' ? text.page : contents.find((other) => other.locator === locator);
   const { screenTitle, pageTitle, heading } = getPageTitles(
     libraryDocument,
     locator,
-    entry?.heading,
+    libraryPage.heading,
   );
   const { doc } = libraryDocument;
   const pageReference = useMemo(() => ({ doc, locator, heading }), [doc, locator, heading]);

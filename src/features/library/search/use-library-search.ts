@@ -40,7 +40,7 @@ function getSearchablePages({
   if (hasOfficialText) return citedPages;
   return [...groupBy(notes, ({ locator }) => locator)].map(([locator, pageNotes]) => ({
     locator,
-    heading: pageNotes[0]?.heading.en,
+    heading: `Runup note: ${pageNotes[0]?.heading.en}`,
     text: pageNotes.map(({ text }) => text.en).join('\n'),
   }));
 }
