@@ -1,4 +1,4 @@
-import { geoDistance } from 'd3-geo';
+import { computeDistanceNm, type Position } from '@/aviation';
 
 import {
   convertRowToAirport,
@@ -6,13 +6,6 @@ import {
   type Airport,
   type AirportIndex,
 } from './airport-schema';
-
-const EARTH_RADIUS_NM = 3440.065;
-
-export interface Position {
-  lat: number;
-  lon: number;
-}
 
 export interface NearbyAirport extends Airport {
   distanceNm: number;
@@ -86,8 +79,7 @@ export function findNearestAirports(
     .filter(filter)
     .map((airport) => ({
       ...airport,
-      distanceNm:
-        EARTH_RADIUS_NM * geoDistance([position.lon, position.lat], [airport.lon, airport.lat]),
+      distanceNm: computeDistanceNm(position, airport),
     }))
     .filter(({ distanceNm }) => distanceNm <= maxDistanceNm)
     .sort((a, b) => a.distanceNm - b.distanceNm)

@@ -1,4 +1,4 @@
-export const COPIED_RUN_WORD_COUNT = 12;
+const COPIED_RUN_WORD_COUNT = 12;
 
 export function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+(?:[.,'’][\p{L}\p{N}]+)*/gu) ?? [];

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { compareLocators } from '@/content/citations';
+import { compareLocators, formatCitationLabel } from '@/content/citations';
 import type {
   BundledDocument,
   DocumentEntry,
@@ -39,8 +39,9 @@ function buildBundledDocument(
       ? pages.map(({ locator, endLocator, heading }) => ({ locator, endLocator, heading }))
       : [...citedLocators].sort(compareLocators).map((locator) => ({
           locator,
-          heading: citations.find((item) => item.note && item.citation.locator === locator)?.note
-            ?.heading.en,
+          heading:
+            citations.find((item) => item.note && item.citation.locator === locator)?.note?.heading
+              .en ?? formatCitationLabel(document, locator),
         })),
     citedPages: pages.filter(({ locator }) => citedLocators.has(locator)),
     notes: citations.flatMap(({ citation, note }) =>

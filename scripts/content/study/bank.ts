@@ -51,7 +51,7 @@ export const loadUnitFiles = memoizeByContext((context): UnitFile[] =>
   context.readYamlDirectory('content/units', unitFileSchema),
 );
 
-export function listBilingualTexts({ stem, explanation, choices }: Question): BilingualText[] {
+function listBilingualTexts({ stem, explanation, choices }: Question): BilingualText[] {
   const choiceTexts = choices.flatMap(({ text, distractorRationale }) =>
     distractorRationale ? [text, distractorRationale] : [text],
   );

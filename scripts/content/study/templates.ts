@@ -9,7 +9,7 @@ const MAX_DRAW_COUNT = 500;
 
 type QuestionInput = z.input<typeof questionSchema>;
 
-export function createTemplateRandom(seedText: string): TemplateRandom {
+function createTemplateRandom(seedText: string): TemplateRandom {
   const random = createSeededRandom(seedText);
   return {
     drawInteger: (min, max, step = 1) =>

@@ -87,7 +87,7 @@ export function createDirectory(files: Record<string, unknown> = {}) {
   return directory;
 }
 
-export function createContext(rootDirectory: string) {
+function createContext(rootDirectory: string) {
   return new ContentContext({
     rootDirectory,
     referenceDirectory: path.join(rootDirectory, 'data'),

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -60,6 +60,8 @@ export function PageContent({
     () => (course ? listCitingQuestions(course, libraryDocument.doc, locator) : []),
     [course, libraryDocument, locator],
   );
+  // The footer starts off screen below the text, so it waits until the text has been drawn.
+  const showsFooter = useDeferredValue(blocks, []) === blocks || !page;
   const hasStudyMaterial = notes.length + questions.length > 0;
 
   if (!page && !isLocalDataLoaded) return <LoadingView />;
@@ -106,16 +108,18 @@ export function PageContent({
         </View>
       }
       ListFooterComponent={
-        <View className="gap-3">
-          {!page && <Notice message={describeTextAbsence(text, hasStudyMaterial)} />}
-          <StudyNotes notes={notes} keyTerms={page ? [] : keyTerms} fontSize={fontSize} />
-          <CitingQuestions
-            questions={questions}
-            drillTitle={formatCitationLabel(libraryDocument, locator)}
-            showsExplanations={!page}
-          />
-          <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />
-        </View>
+        showsFooter ? (
+          <View className="gap-3">
+            {!page && <Notice message={describeTextAbsence(text, hasStudyMaterial)} />}
+            <StudyNotes notes={notes} keyTerms={page ? [] : keyTerms} fontSize={fontSize} />
+            <CitingQuestions
+              questions={questions}
+              drillTitle={formatCitationLabel(libraryDocument, locator)}
+              showsExplanations={!page}
+            />
+            <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />{' '}
+          </View>
+        ) : null
       }
     />
   );
