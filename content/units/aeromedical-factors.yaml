@@ -7,6 +7,11 @@ courses:
   private-helicopter: 200
   instrument-airplane: 200
   instrument-helicopter: 200
+  commercial-airplane: 200
+  commercial-helicopter: 200
+  instructor-airplane: 200
+  instructor-helicopter: 200
+  atp-airplane: 200
 lessons:
 - oxygen-and-pressure
 - disorientation-and-illusions

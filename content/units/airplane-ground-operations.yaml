@@ -4,6 +4,8 @@ title:
 topic: maneuvers
 courses:
   private-airplane: 170
+  commercial-airplane: 170
+  instructor-airplane: 170
 lessons:
   - airplane-preflight-inspection
   - airplane-start-and-taxi

@@ -4,6 +4,7 @@ title:
 topic: maneuvers
 courses:
   private-airplane: 190
+  instructor-airplane: 190
 lessons:
   - airplane-steep-turns-and-ground-reference
   - airplane-slow-flight-and-stalls

@@ -4,6 +4,7 @@ title:
 topic: performance
 courses:
   private-airplane: 150
+  instructor-airplane: 150
 lessons:
   - airplane-density-altitude-and-climb
   - airplane-takeoff-and-landing-distance

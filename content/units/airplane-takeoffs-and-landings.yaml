@@ -4,6 +4,8 @@ title:
 topic: maneuvers
 courses:
   private-airplane: 180
+  commercial-airplane: 180
+  instructor-airplane: 180
 lessons:
   - airplane-takeoffs
   - airplane-normal-and-crosswind-landings

@@ -4,6 +4,7 @@ title:
 topic: performance
 courses:
   private-airplane: 160
+  instructor-airplane: 160
 lessons:
   - airplane-weights-arms-and-moments
   - airplane-loading-calculations

@@ -6,6 +6,10 @@ courses:
   private-airplane: 50
   private-helicopter: 50
   drone: 70
+  commercial-airplane: 50
+  commercial-helicopter: 50
+  instructor-airplane: 50
+  instructor-helicopter: 50
 lessons:
   - runway-and-taxiway-markings
   - airport-signs

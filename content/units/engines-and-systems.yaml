@@ -4,6 +4,8 @@ title:
 topic: systems
 courses:
   private-airplane: 20
+  commercial-airplane: 20
+  instructor-airplane: 20
 lessons:
   - flight-controls-and-landing-gear
   - engine-and-propeller

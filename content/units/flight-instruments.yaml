@@ -7,6 +7,8 @@ courses:
   private-helicopter: 30
   instrument-airplane: 20
   instrument-helicopter: 20
+  instructor-airplane: 30
+  instructor-helicopter: 30
 lessons:
   - airspeed-and-pitot-static
   - the-altimeter

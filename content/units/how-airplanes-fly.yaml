@@ -4,6 +4,7 @@ title:
 topic: aerodynamics
 courses:
   private-airplane: 10
+  instructor-airplane: 10
 lessons:
   - lift-and-the-four-forces
   - drag-and-ground-effect

@@ -5,6 +5,9 @@ topic: human-factors
 courses:
   private-airplane: 220
   private-helicopter: 220
+  commercial-helicopter: 220
+  instructor-airplane: 220
+  instructor-helicopter: 220
 lessons:
   - night-vision-and-illusions
   - night-equipment-and-aircraft-lights

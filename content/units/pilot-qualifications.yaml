@@ -5,6 +5,8 @@ topic: regulations
 courses:
   private-airplane: 70
   private-helicopter: 70
+  instructor-airplane: 70
+  instructor-helicopter: 70
 lessons:
 - certificates-and-privileges
 - medical-certificates

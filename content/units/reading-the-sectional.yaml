@@ -6,6 +6,10 @@ courses:
   private-airplane: 130
   private-helicopter: 130
   drone: 60
+  commercial-airplane: 130
+  commercial-helicopter: 130
+  instructor-airplane: 130
+  instructor-helicopter: 130
 lessons:
   - sectional-coordinates-and-scale
   - sectional-airport-data

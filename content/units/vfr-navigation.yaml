@@ -5,6 +5,10 @@ topic: navigation
 courses:
   private-airplane: 140
   private-helicopter: 140
+  commercial-airplane: 140
+  commercial-helicopter: 140
+  instructor-airplane: 140
+  instructor-helicopter: 140
 lessons:
   - pilotage-and-dead-reckoning
   - vfr-flight-planning

@@ -8,6 +8,12 @@ courses:
   instrument-airplane: 70
   instrument-helicopter: 70
   drone: 90
+  commercial-airplane: 120
+  commercial-helicopter: 120
+  instructor-airplane: 120
+  instructor-helicopter: 120
+  atp-airplane: 120
+  atp-helicopter: 120
 lessons:
 - weather-observations
 - weather-forecasts

@@ -8,6 +8,12 @@ courses:
   instrument-airplane: 50
   instrument-helicopter: 50
   drone: 80
+  commercial-airplane: 100
+  commercial-helicopter: 100
+  instructor-airplane: 100
+  instructor-helicopter: 100
+  atp-airplane: 100
+  atp-helicopter: 100
 lessons:
 - pressure-and-wind
 - stability-and-temperature

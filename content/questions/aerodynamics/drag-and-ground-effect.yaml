@@ -1,5 +1,5 @@
 - id: drag-curve-identify-induced
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -36,7 +36,7 @@
     es: La inducida baja al aumentar la velocidad, porque el ala necesita menos ángulo de ataque.
 
 - id: drag-curve-speed-doubled
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -73,7 +73,7 @@
     es: 'La curva es la resistencia parásita, que crece con el cuadrado de la velocidad: 2 × 2 = 4.'
 
 - id: drag-curve-minimum-point
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -110,7 +110,7 @@
     es: El punto más bajo de la resistencia total es L/D máx.
 
 - id: drag-curve-slow-side
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -147,7 +147,7 @@
     es: El vuelo lento exige un gran ángulo de ataque, y eso añade resistencia inducida.
 
 - id: induced-drag-half-speed
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -181,7 +181,7 @@
     es: 'La mitad de la velocidad cuadruplica la inducida: 40 × 4 = 160.'
 
 - id: wing-root-fairing-drag
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -215,7 +215,7 @@
     es: En la unión chocan dos corrientes de aire, y el carenado las suaviza.
 
 - id: clean-wing-skin-friction
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -249,7 +249,7 @@
     es: Una superficie lisa y limpia deja pasar el aire con más facilidad.
 
 - id: wingtip-vortex-cause
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -283,7 +283,7 @@
     es: El aire rodea la punta desde la presión alta de abajo hacia la presión baja de arriba.
 
 - id: ground-effect-height-wingspan
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -317,7 +317,7 @@
     es: A un décimo de la envergadura, la resistencia inducida es un 48 por ciento menor.
 
 - id: ground-effect-early-liftoff
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -351,7 +351,7 @@
     es: El efecto suelo permite volar a una velocidad que no basta más arriba.
 
 - id: ground-effect-fast-flare
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -385,7 +385,7 @@
     es: Con menos resistencia para disipar la velocidad extra, el avión usa más pista.
 
 - id: ground-effect-leaving-needs
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

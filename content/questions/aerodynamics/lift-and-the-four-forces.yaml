@@ -1,5 +1,5 @@
 - id: four-forces-steady-cruise
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -33,7 +33,7 @@
     es: Si no cambian la velocidad ni la altitud, las fuerzas opuestas se cancelan.
 
 - id: lift-direction-flight-path
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -67,7 +67,7 @@
     es: La sustentación forma un ángulo recto con la trayectoria, y solo se opone directamente al peso en vuelo nivelado.
 
 - id: slowing-level-angle-of-attack
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -101,7 +101,7 @@
     es: Un ángulo de ataque mayor repone la sustentación perdida con la velocidad.
 
 - id: added-power-acceleration-ends
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -135,7 +135,7 @@
     es: El exceso de empuje acelera el avión hasta que la resistencia creciente lo cancela.
 
 - id: added-power-same-angle-climbs
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -169,7 +169,7 @@
     es: Más velocidad con el mismo ángulo da más sustentación. Reduce el ángulo poco a poco para seguir nivelado.
 
 - id: stall-cause-critical-angle
-  acsCodes: [PA.VII.B.K1]
+  acsCodes: [PA.VII.B.K1, AI.X.C.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -203,7 +203,7 @@
     es: Más allá del ángulo de ataque crítico, el flujo se separa del ala.
 
 - id: critical-angle-added-weight
-  acsCodes: [PA.VII.B.K1]
+  acsCodes: [PA.VII.B.K1, AI.X.C.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -237,7 +237,7 @@
     es: El peso, el factor de carga y la altitud de densidad no alteran el ángulo de pérdida.
 
 - id: stall-during-dive-pullout
-  acsCodes: [PA.VII.B.K1]
+  acsCodes: [PA.VII.B.K1, AI.X.C.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -274,7 +274,7 @@
     es: La nariz sube antes de que cambie la trayectoria y el ángulo de ataque se dispara.
 
 - id: wing-root-stalls-first
-  acsCodes: [PA.VII.B.K2]
+  acsCodes: [PA.VII.B.K2, AI.X.C.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -308,7 +308,7 @@
     es: Las puntas siguen volando un poco más y conservan el control de alabeo.
 
 - id: frost-early-airflow-separation
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -342,7 +342,7 @@
     es: 'La escarcha altera el flujo uniforme: el ala pierde sustentación y entra antes en pérdida.'
 
 - id: stalled-wing-remaining-lift
-  acsCodes: [PA.VII.B.K1]
+  acsCodes: [PA.VII.B.K1, AI.X.C.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -376,7 +376,7 @@
     es: Un ala en pérdida aún sustenta, pero no lo suficiente para sostener el avión.
 
 - id: steady-climb-lift-amount
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

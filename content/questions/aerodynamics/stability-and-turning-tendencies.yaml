@@ -1,5 +1,5 @@
 - id: axis-of-roll
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -37,7 +37,7 @@
     es: 'El avión está inclinado: alabeó sobre la línea que va de la nariz a la cola.'
 
 - id: static-stability-neutral
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -71,7 +71,7 @@
     es: La estabilidad neutra no corrige ni agrava la perturbación.
 
 - id: dynamic-stability-growing-oscillation
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -105,7 +105,7 @@
     es: La primera tendencia es volver, pero el movimiento crece con el tiempo.
 
 - id: longitudinal-stability-motion
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -139,7 +139,7 @@
     es: La estabilidad longitudinal evita que la nariz se aleje hacia arriba o abajo.
 
 - id: throttle-closed-nose-drops
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -173,7 +173,7 @@
     es: Llega menos flujo descendente a la cola, que ya no sostiene la nariz con la misma fuerza.
 
 - id: dihedral-lateral-stability
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -207,7 +207,7 @@
     es: El diedro da estabilidad lateral, igual que la flecha y el efecto quilla.
 
 - id: stable-airplane-center-of-gravity
-  acsCodes: [PA.I.F.K2e]
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -241,7 +241,7 @@
     es: La cola equilibra un avión pesado de nariz, que así tiende a volver a una actitud segura.
 
 - id: p-factor-descending-blade
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -275,7 +275,7 @@
     es: Con gran ángulo de ataque, el centro de empuje se desplaza a la derecha del disco.
 
 - id: slipstream-strongest-condition
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -309,7 +309,7 @@
     es: La espiral es más compacta en despegues y entradas en pérdida con potencia.
 
 - id: tailwheel-precession-yaw
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -343,7 +343,7 @@
     es: Una fuerza en lo alto del disco actúa 90° después, a la derecha, y lleva la nariz a la izquierda.
 
 - id: torque-takeoff-roll-tire
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -377,7 +377,7 @@
     es: El lado izquierdo es empujado hacia abajo y esa llanta frena más. Corrige con el timón.
 
 - id: controllability-definition
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

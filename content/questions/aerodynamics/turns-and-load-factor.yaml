@@ -1,5 +1,5 @@
 - id: turning-force-horizontal-lift
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -33,7 +33,7 @@
     es: La inclinación dirige parte de la sustentación al centro del viraje.
 
 - id: turn-back-pressure-reason
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -71,7 +71,7 @@
     es: Al inclinarte, tira del mando hasta que la sustentación vertical iguale de nuevo al peso.
 
 - id: load-supported-sixty-bank
-  acsCodes: [PA.V.A.K2d]
+  acsCodes: [PA.V.A.K2d, AI.IX.A.K3d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -107,7 +107,7 @@
     es: El factor de carga es 2, y 2,300 × 2 = 4,600 libras.
 
 - id: stall-speed-steep-turn-calculation
-  acsCodes: [PA.V.A.K2d]
+  acsCodes: [PA.V.A.K2d, AI.IX.A.K3d]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -144,7 +144,7 @@
     es: A 2 G, la velocidad de pérdida es 50 × √2, unos 71 nudos.
 
 - id: normal-category-bank-exceeds-limit
-  acsCodes: [PA.V.A.K2d]
+  acsCodes: [PA.V.A.K2d, AI.IX.A.K3d]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -180,7 +180,7 @@
     es: El límite de la categoría normal es 3.8 G, y 80° imponen 5.76.
 
 - id: utility-category-limit-load
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -214,7 +214,7 @@
     es: Los aviones utilitarios se construyen para acrobacia leve, hasta 4.4 G.
 
 - id: load-factor-same-bank-faster
-  acsCodes: [PA.V.A.K2d]
+  acsCodes: [PA.V.A.K2d, AI.IX.A.K3d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -248,7 +248,7 @@
     es: En un viraje nivelado y coordinado, solo la inclinación fija el factor de carga.
 
 - id: faster-turn-same-bank-radius
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -282,7 +282,7 @@
     es: Con inclinación fija, la velocidad amplía el viraje y retarda el cambio de rumbo.
 
 - id: skidding-turn-cause
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -320,7 +320,7 @@
     es: 'La bola está hacia afuera: estás derrapando. Reduce el régimen o aumenta la inclinación.'
 
 - id: rough-air-slow-to-maneuvering
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -357,7 +357,7 @@
     es: A la velocidad de maniobra, el ala entra en pérdida antes de que una ráfaga la sobrecargue.
 
 - id: load-factor-from-wing-load
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -391,7 +391,7 @@
     es: 'El factor de carga es la carga total entre el peso: 6,000 ÷ 2,000 = 3.'
 
 - id: steep-turn-power-needed
-  acsCodes: [PA.I.F.K3]
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

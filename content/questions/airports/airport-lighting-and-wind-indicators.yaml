@@ -1,5 +1,5 @@
 - id: beacon-heliport-colors
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -33,7 +33,7 @@
     es: Solo un helipuerto iluminado usa los tres colores.
 
 - id: beacon-military-flashes
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -67,7 +67,7 @@
     es: El doble destello blanco distingue los faros militares.
 
 - id: beacon-on-in-daylight
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -101,7 +101,7 @@
     es: Sugiere tiempo inferior al VFR básico, pero confírmalo con un reporte.
 
 - id: taxiway-edge-light-color
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -135,7 +135,7 @@
     es: Los bordes de las calles de rodaje son azules; sus ejes, verdes.
 
 - id: runway-end-identifier-lights
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -169,7 +169,7 @@
     es: Las luces identificadoras de extremo de pista destacan el umbral de su entorno.
 
 - id: papi-slightly-low
-  acsCodes: [PA.II.D.K3, PH.III.A.K1]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -206,7 +206,7 @@
     es: Tres luces rojas y una blanca indican un poco bajo.
 
 - id: papi-high-indication
-  acsCodes: [PA.II.D.K3, PH.III.A.K1]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -243,7 +243,7 @@
     es: Cuatro luces blancas indican que estás muy por encima de la senda.
 
 - id: vasi-obstruction-clearance
-  acsCodes: [PA.II.D.K3, PH.III.A.K1]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -280,7 +280,7 @@
     es: Un VASI te protege hasta 4 NM y 10° a cada lado del eje prolongado.
 
 - id: segmented-circle-runway-choice
-  acsCodes: [PA.II.D.K4, PH.III.C.K2, UA.V.B.K4]
+  acsCodes: [PA.II.D.K4, PH.III.C.K2, UA.V.B.K4, CA.II.D.K4, CH.III.C.K2, AI.V.D.K5, HI.VI.C.K2]
   difficulty: 3
   source:
     doc: AIM
@@ -319,7 +319,7 @@
     es: El viento viene del sur, y el tramo base de la pista 18 llega desde el oeste.
 
 - id: wind-cone-direction-reading
-  acsCodes: [PA.II.D.K4, PH.III.C.K2, UA.V.B.K4]
+  acsCodes: [PA.II.D.K4, PH.III.C.K2, UA.V.B.K4, CA.II.D.K4, CH.III.C.K2, AI.V.D.K5, HI.VI.C.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -358,7 +358,7 @@
     es: El extremo ancho de la manga apunta hacia el viento.
 
 - id: tetrahedron-small-end
-  acsCodes: [PA.II.D.K4, PH.III.C.K2, UA.V.B.K4]
+  acsCodes: [PA.II.D.K4, PH.III.C.K2, UA.V.B.K4, CA.II.D.K4, CH.III.C.K2, AI.V.D.K5, HI.VI.C.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -392,7 +392,7 @@
     es: El tetraedro apunta en la dirección de aterrizaje y no indica nada más.
 
 - id: runway-edge-lights-yellow
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K8, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM

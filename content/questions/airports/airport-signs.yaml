@@ -1,5 +1,5 @@
 - id: sign-runway-holding-position
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -37,7 +37,7 @@
     es: Los números blancos sobre rojo marcan la entrada a esa pista.
 
 - id: sign-threshold-side
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 3
   source:
     doc: AIM
@@ -75,7 +75,7 @@
     es: Cada número está del mismo lado que su umbral.
 
 - id: sign-taxiway-location
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -113,7 +113,7 @@
     es: El amarillo sobre negro muestra tu ubicación actual.
 
 - id: sign-taxiway-direction
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -152,7 +152,7 @@
     es: Un letrero de dirección nombra una calle y muestra el giro hacia ella.
 
 - id: sign-distance-remaining
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -190,7 +190,7 @@
     es: Una cifra blanca sobre negro da la pista restante en miles de pies.
 
 - id: sign-no-entry
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -227,7 +227,7 @@
     es: Marca lugares como vías de vehículos o el extremo equivocado de una calle de un solo sentido.
 
 - id: sign-runway-boundary
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -264,7 +264,7 @@
     es: El letrero de límite de pista mira hacia ella y está junto a la marca de punto de espera.
 
 - id: sign-ils-boundary
-  acsCodes: [PA.II.D.K3, PH.III.A.K1]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -301,7 +301,7 @@
     es: El letrero repite la marca en escalera del pavimento.
 
 - id: sign-approach-area-holding
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -339,7 +339,7 @@
     es: La calle pasa por donde una aeronave podría interferir con las llegadas.
 
 - id: sign-runway-location
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -377,7 +377,7 @@
     es: El amarillo sobre negro es un letrero de ubicación, tanto en pistas como en calles.
 
 - id: sign-destination-route
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -416,7 +416,7 @@
     es: Un letrero de destino es negro sobre amarillo, y su flecha indica el camino.
 
 - id: security-display-area-access
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K5]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K5, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM

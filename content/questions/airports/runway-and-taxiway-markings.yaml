@@ -1,5 +1,5 @@
 - id: runway-number-magnetic-direction
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -37,7 +37,7 @@
     es: Agrega un cero al número de pista para obtener su dirección magnética.
 
 - id: runway-parallel-reciprocal
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 3
   source:
     doc: AIM
@@ -71,7 +71,7 @@
     es: Los números y las letras se asignan según la aproximación, así que ambos cambian.
 
 - id: displaced-threshold-use
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -108,7 +108,7 @@
     es: El área anterior a un umbral desplazado puede usarse para despegar.
 
 - id: chevron-pavement-use
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -145,7 +145,7 @@
     es: Los galones amarillos marcan pavimento no utilizable alineado con la pista.
 
 - id: closed-runway-cross
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -182,7 +182,7 @@
     es: Las cruces amarillas marcan una pista cerrada.
 
 - id: holding-position-solid-side
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -219,7 +219,7 @@
     es: Las líneas continuas están del lado de espera, con la pista más allá.
 
 - id: holding-position-clear-of-runway
-  acsCodes: [PA.II.D.K3, PH.III.A.K1]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -256,7 +256,7 @@
     es: Toda la aeronave debe cruzar la marca de punto de espera.
 
 - id: ils-holding-marking-identify
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -293,7 +293,7 @@
     es: La marca en escalera indica dónde parar si te ordenan esperar fuera del área crítica del ILS.
 
 - id: enhanced-centerline-warning
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -330,7 +330,7 @@
     es: El eje mejorado abarca hasta 150 pies antes del punto de espera.
 
 - id: nonmovement-boundary-sides
-  acsCodes: [PA.II.D.K3, PH.III.A.K2, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K2, UA.V.B.K3, CA.II.D.K3, CH.III.A.K2, AI.V.D.K4, HI.VI.A.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -367,7 +367,7 @@
     es: Una línea continua y una discontinua separan el área de no movimiento de la de movimiento.
 
 - id: aiming-point-distance
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K3, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -401,7 +401,7 @@
     es: El punto de visada está a unos 1,000 pies del umbral.
 
 - id: hospital-heliport-marking
-  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K1]
+  acsCodes: [PA.II.D.K3, PH.III.A.K1, UA.V.B.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
   difficulty: 1
   source:
     doc: AIM

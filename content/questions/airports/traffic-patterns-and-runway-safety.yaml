@@ -1,5 +1,5 @@
 - id: pattern-leg-identify-base
-  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K4]
+  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K4, CA.III.B.K1, CH.III.C.K1, AI.VI.B.K1, HI.VI.C.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -37,7 +37,7 @@
     es: El tramo base es perpendicular a la pista, frente a su extremo de aproximación.
 
 - id: pattern-downwind-position
-  acsCodes: [PA.III.B.K2, PH.III.C.K2, UA.V.B.K4]
+  acsCodes: [PA.III.B.K2, PH.III.C.K2, UA.V.B.K4, CA.III.B.K2, CH.III.C.K2, AI.VI.B.K2, HI.VI.C.K2]
   difficulty: 3
   source:
     doc: AIM
@@ -71,7 +71,7 @@
     es: Vuela en sentido opuesto al aterrizaje, con la pista a su izquierda.
 
 - id: pattern-altitude-propeller
-  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K4]
+  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K4, CA.III.B.K1, CH.III.C.K1, AI.VI.B.K1, HI.VI.C.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -105,7 +105,7 @@
     es: 'La altura recomendada es 1,000 pies AGL: 650 + 1,000.'
 
 - id: pattern-helicopter-height
-  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K4]
+  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K4, CA.III.B.K1, CH.III.C.K1, AI.VI.B.K1, HI.VI.C.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -139,7 +139,7 @@
     es: Los helicópteros pueden volar un circuito similar, más bajo y por dentro del de los aviones.
 
 - id: pattern-departure-direction
-  acsCodes: [PA.III.B.K2, PH.III.C.K2, UA.V.B.K4]
+  acsCodes: [PA.III.B.K2, PH.III.C.K2, UA.V.B.K4, CA.III.B.K2, CH.III.C.K2, AI.VI.B.K2, HI.VI.C.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -177,7 +177,7 @@
     es: Sal de frente o a 45° hacia el lado del circuito, pasado el final de la pista.
 
 - id: airport-information-source
-  acsCodes: [PA.II.D.K1, PH.III.C.K1, UA.V.B.K6b]
+  acsCodes: [PA.II.D.K1, PH.III.C.K1, UA.V.B.K6b, CA.II.D.K1, CH.III.C.K1, AI.V.D.K2, HI.VI.C.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -211,7 +211,7 @@
     es: El Chart Supplement tiene la ficha más completa de cada aeropuerto.
 
 - id: taxi-clearance-runway-crossing
-  acsCodes: [PA.II.D.K6c, PH.III.A.R5, UA.V.B.K2]
+  acsCodes: [PA.II.D.K6c, PH.III.A.R5, UA.V.B.K2, CA.II.D.K6c, CH.III.A.R5, AI.V.D.K7c, HI.VI.A.R5]
   difficulty: 2
   source:
     doc: AIM
@@ -248,7 +248,7 @@
     es: Cada cruce de pista necesita su propia autorización explícita.
 
 - id: line-up-and-wait-meaning
-  acsCodes: [PA.II.D.R4, PH.III.A.R5, UA.V.B.K2]
+  acsCodes: [PA.II.D.R4, PH.III.A.R5, UA.V.B.K2, CA.II.D.R4, CH.III.A.R5, AI.V.D.R4, HI.VI.A.R5]
   difficulty: 2
   source:
     doc: AIM
@@ -282,7 +282,7 @@
     es: Toma posición en la pista, pero aún no puede despegar.
 
 - id: progressive-taxi-request
-  acsCodes: [PA.II.D.K2, PH.IV.D.K2, PA.II.D.K6e]
+  acsCodes: [PA.II.D.K2, PH.IV.D.K2, PA.II.D.K6e, CA.II.D.K2, CA.II.D.K6e, CH.IV.D.K2, AI.V.D.K3, AI.V.D.K7e, HI.VII.D.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -316,7 +316,7 @@
     es: El controlador te guiará paso a paso.
 
 - id: hold-short-readback
-  acsCodes: [PA.II.D.K2, PH.IV.D.K2]
+  acsCodes: [PA.II.D.K2, PH.IV.D.K2, CA.II.D.K2, CH.IV.D.K2, AI.V.D.K3, HI.VII.D.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -350,7 +350,7 @@
     es: Colaciona siempre la pista asignada y toda instrucción de esperar fuera.
 
 - id: land-and-hold-short-decline
-  acsCodes: [PA.III.B.K1, PH.III.C.K1]
+  acsCodes: [PA.III.B.K1, PH.III.C.K1, CA.III.B.K1, CH.III.C.K1, AI.VI.B.K1, HI.VI.C.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -384,7 +384,7 @@
     es: La decisión es tuya, y se espera que la rechaces si dudas de la seguridad.
 
 - id: wildlife-strike-report
-  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K7]
+  acsCodes: [PA.III.B.K1, PH.III.C.K1, UA.V.B.K7, CA.III.B.K1, CH.III.C.K1, AI.VI.B.K1, HI.VI.C.K1]
   difficulty: 1
   source:
     doc: AIM

@@ -1,5 +1,5 @@
 - id: class-a-vertical-limits
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -36,7 +36,7 @@
     es: La capa superior es la Clase A, de 18,000 pies MSL a FL 600.
 
 - id: class-b-identify-profile
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1a]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1a, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -73,7 +73,7 @@
     es: La Clase B tiene un área de superficie y dos o más capas más anchas encima.
 
 - id: class-b-typical-ceiling
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1a]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1a, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -107,7 +107,7 @@
     es: Cada Clase B es distinta, pero su techo habitual es 10,000 pies MSL.
 
 - id: class-c-ceiling-from-elevation
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1b]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1b, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -141,7 +141,7 @@
     es: 800 + 4,000 = 4,800 pies MSL.
 
 - id: class-c-under-shelf
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1b]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1b, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: AIM
@@ -175,7 +175,7 @@
     es: Entre 5 y 10 NM, la Clase C no llega al suelo.
 
 - id: class-d-ceiling-from-elevation
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1c]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1c, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -212,7 +212,7 @@
     es: 'La columna pequeña es Clase D: 1,100 + 2,500 = 3,600.'
 
 - id: class-d-tower-closed
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1c]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1c, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -246,7 +246,7 @@
     es: El Chart Supplement indica qué clase rige en los demás horarios.
 
 - id: class-e-magenta-vignette-floor
-  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1d]
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1d, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -283,7 +283,7 @@
     es: El sombreado magenta marca un área de transición Clase E desde 700 pies AGL.
 
 - id: class-e-floor-over-terrain
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1d, UA.II.A.K1e]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1d, UA.II.A.K1e, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: AIM
@@ -317,7 +317,7 @@
     es: Estás a 350 pies AGL, bajo una base situada a 2,200 pies MSL.
 
 - id: class-g-uncontrolled
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1e]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1e, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -351,7 +351,7 @@
     es: La Clase G es todo lo no designado de la A a la E.
 
 - id: class-e-surface-area-purpose
-  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1d]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.II.A.K1d, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM

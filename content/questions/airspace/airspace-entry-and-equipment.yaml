@@ -1,5 +1,5 @@
 - id: class-b-radar-contact-not-clearance
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -36,7 +36,7 @@
     es: La Clase B exige una autorización explícita del ATC antes de entrar.
 
 - id: class-b-pilot-certificate
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -70,7 +70,7 @@
     es: El certificado de piloto privado cumple el requisito de Clase B en todas partes.
 
 - id: class-c-standby-with-call-sign
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -110,7 +110,7 @@
     es: Una respuesta con tu distintivo establece la comunicación bidireccional.
 
 - id: class-c-reply-without-call-sign
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -147,7 +147,7 @@
     es: El controlador no te identificó, así que no hay comunicación establecida.
 
 - id: class-c-required-equipment
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -181,7 +181,7 @@
     es: El ATC debe poder ver tu posición y altitud.
 
 - id: class-c-satellite-departure
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -215,7 +215,7 @@
     es: Llama a la dependencia de la Clase C poco después de despegar.
 
 - id: class-d-transit-requirement
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -252,7 +252,7 @@
     es: En Clase D, establece primero la comunicación y mantenla mientras estés dentro.
 
 - id: tower-in-class-g-contact
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -286,7 +286,7 @@
     es: El requisito abarca 4 NM desde el aeropuerto, hasta 2,500 pies AGL.
 
 - id: mode-c-veil-under-shelf
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -320,7 +320,7 @@
     es: El velo de Modo C abarca 30 NM, de la superficie a 10,000 pies MSL.
 
 - id: adsb-above-class-c
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -354,7 +354,7 @@
     es: Se exige ADS-B Out tanto sobre las clases B y C como dentro de ellas.
 
 - id: transponder-high-terrain-exception
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -392,7 +392,7 @@
     es: A 11,500 pies estás a 2,000 pies AGL, zona que la regla de 10,000 pies excluye.
 
 - id: class-a-vfr-not-allowed
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91

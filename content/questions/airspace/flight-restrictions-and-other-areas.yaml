@@ -1,5 +1,5 @@
 - id: tfr-where-published
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -33,7 +33,7 @@
     es: Un NOTAM define el área y el motivo de una restricción temporal de vuelo.
 
 - id: tfr-hazard-who-may-enter
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -67,7 +67,7 @@
     es: Este tipo, el más estricto, solo admite aeronaves que atienden el peligro bajo el mando en el lugar.
 
 - id: tfr-notam-reading
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -108,7 +108,7 @@
     es: 'El área empieza en la superficie: debes estar a más de 3 NM o fuera de su horario.'
 
 - id: tfr-presidential-visit
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -142,7 +142,7 @@
     es: Nadie puede volar cerca de la visita en contra del NOTAM.
 
 - id: tfr-airshow-and-sports
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -176,7 +176,7 @@
     es: La FAA restringe el espacio aéreo en grandes exhibiciones aéreas y eventos deportivos.
 
 - id: training-route-four-digits
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -214,7 +214,7 @@
     es: Cuatro dígitos indican que toda la ruta está a 1,500 pies AGL o menos.
 
 - id: training-route-ir-meaning
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -252,7 +252,7 @@
     es: Las rutas IR llevan vuelos de entrenamiento militar, en general a más de 250 nudos.
 
 - id: parachute-area-listing
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -289,7 +289,7 @@
     es: El Chart Supplement enumera las áreas de paracaidismo.
 
 - id: trsa-primary-airport-class
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -323,7 +323,7 @@
     es: Una TRSA es un área de servicio radar superpuesta a las clases D y E.
 
 - id: wildlife-refuge-requested-altitude
-  acsCodes: [PA.I.E.K3, PH.I.E.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -357,7 +357,7 @@
     es: Se pide a los pilotos mantenerse a 2,000 pies sobre el refugio.
 
 - id: washington-awareness-training
-  acsCodes: [PA.I.E.K3, PH.I.E.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -391,7 +391,7 @@
     es: A menos de 60 NM en VFR necesitas el curso de la FAA y su certificado.
 
 - id: vfr-corridor-clearance
-  acsCodes: [PA.I.E.K3, PH.I.E.K3]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: AIM

@@ -1,5 +1,5 @@
 - id: prohibited-area-purpose
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: AIM
@@ -33,7 +33,7 @@
     es: En ellas se prohíbe volar para proteger lo que hay debajo.
 
 - id: restricted-area-permission
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: 14 CFR 73
@@ -71,7 +71,7 @@
     es: La R indica un área restringida, que exige permiso previo cuando está activa.
 
 - id: restricted-area-hazards
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: AIM
@@ -105,7 +105,7 @@
     es: Las áreas restringidas confinan peligros inusuales, a menudo invisibles.
 
 - id: restricted-area-schedule-reading
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 3
   source:
     doc: 14 CFR 73
@@ -142,7 +142,7 @@
     es: La restricción rige dentro de las altitudes y los horarios designados.
 
 - id: warning-area-location
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: AIM
@@ -176,7 +176,7 @@
     es: Señalan actividad peligrosa sobre aguas nacionales o internacionales.
 
 - id: moa-active-vfr-action
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -210,7 +210,7 @@
     es: Puedes volar allí, pero con mucho cuidado y consultando el tráfico a la agencia de control.
 
 - id: moa-purpose
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 1
   source:
     doc: AIM
@@ -244,7 +244,7 @@
     es: El ATC separa los vuelos IFR en una MOA activa o los desvía.
 
 - id: moa-current-status-source
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -278,7 +278,7 @@
     es: El estado de una MOA cambia a menudo, y Flight Service tiene la información vigente.
 
 - id: alert-area-collision-responsibility
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -312,7 +312,7 @@
     es: Las reglas normales rigen para todos en un área de alerta.
 
 - id: controlled-firing-area-uncharted
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -346,7 +346,7 @@
     es: Observadores o radar detienen la actividad y nadie debe cambiar de ruta.
 
 - id: national-security-area-request
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -380,7 +380,7 @@
     es: Evitarla es una petición, que un NOTAM puede convertir en prohibición temporal.
 
 - id: moa-military-speed
-  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2]
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: AIM

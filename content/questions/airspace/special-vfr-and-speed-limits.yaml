@@ -1,5 +1,5 @@
 - id: special-vfr-cloud-clearance
-  acsCodes: [PA.I.E.K4, PH.I.E.K4]
+  acsCodes: [PA.I.E.K4, PH.I.E.K4, CA.I.E.K4, CH.I.E.K4, AI.II.G.K5, HI.II.H.K5]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -33,7 +33,7 @@
     es: El VFR especial elimina las distancias fijas, pero nunca permite volar en nubes.
 
 - id: special-vfr-needed-from-report
-  acsCodes: [PA.I.E.K4, PH.I.E.K4]
+  acsCodes: [PA.I.E.K4, PH.I.E.K4, CA.I.E.K4, CH.I.E.K4, AI.II.G.K5, HI.II.H.K5]
   difficulty: 3
   source:
     doc: AIM
@@ -70,7 +70,7 @@
     es: Dos millas están por debajo del VFR básico, pero bastan para VFR especial.
 
 - id: special-vfr-class-e-request
-  acsCodes: [PA.I.E.K4, PH.I.E.K4]
+  acsCodes: [PA.I.E.K4, PH.I.E.K4, CA.I.E.K4, CH.I.E.K4, AI.II.G.K5, HI.II.H.K5]
   difficulty: 2
   source:
     doc: AIM
@@ -104,7 +104,7 @@
     es: El VFR especial siempre requiere autorización del ATC.
 
 - id: special-vfr-clearance-limit
-  acsCodes: [PA.I.E.K4, PH.I.E.K4]
+  acsCodes: [PA.I.E.K4, PH.I.E.K4, CA.I.E.K4, CH.I.E.K4, AI.II.G.K5, HI.II.H.K5]
   difficulty: 2
   source:
     doc: AIM
@@ -138,7 +138,7 @@
     es: Fuera del área de superficie debes cumplir los mínimos del VFR básico.
 
 - id: special-vfr-obstacle-responsibility
-  acsCodes: [PA.I.E.K4, PH.I.E.K4]
+  acsCodes: [PA.I.E.K4, PH.I.E.K4, CA.I.E.K4, CH.I.E.K4, AI.II.G.K5, HI.II.H.K5]
   difficulty: 2
   source:
     doc: AIM
@@ -172,7 +172,7 @@
     es: Librar el terreno y los obstáculos sigue siendo tarea del piloto.
 
 - id: special-vfr-airplane-visibility
-  acsCodes: [PA.I.E.K4]
+  acsCodes: [PA.I.E.K4, CA.I.E.K4, AI.II.G.K5]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -209,7 +209,7 @@
     es: La visibilidad de ¾ de milla es menor que la milla que necesitan los aviones.
 
 - id: special-vfr-airplane-night
-  acsCodes: [PA.I.E.K4]
+  acsCodes: [PA.I.E.K4, CA.I.E.K4, AI.II.G.K5]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -243,7 +243,7 @@
     es: De noche, piloto y avión deben ser aptos para vuelo por instrumentos.
 
 - id: special-vfr-helicopter-visibility
-  acsCodes: [PH.I.E.K4]
+  acsCodes: [PH.I.E.K4, CH.I.E.K4, HI.II.H.K5]
   difficulty: 2
   source:
     doc: AIM
@@ -280,7 +280,7 @@
     es: Los helicópteros pueden operar en VFR especial con menos de 1 milla de visibilidad.
 
 - id: special-vfr-helicopter-night
-  acsCodes: [PH.I.E.K4]
+  acsCodes: [PH.I.E.K4, CH.I.E.K4, HI.II.H.K5]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -314,7 +314,7 @@
     es: Los límites nocturnos del VFR especial no abarcan a los helicópteros.
 
 - id: speed-limit-below-ten-thousand
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -348,7 +348,7 @@
     es: Bajo 10,000 pies MSL, el límite es de 250 nudos indicados.
 
 - id: speed-limit-under-class-b
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -382,7 +382,7 @@
     es: El espacio bajo la Clase B se limita a 200 nudos indicados.
 
 - id: speed-limit-near-class-c-airport
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: 14 CFR 91

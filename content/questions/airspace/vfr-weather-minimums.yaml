@@ -1,5 +1,5 @@
 - id: vfr-minimums-class-b
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -36,7 +36,7 @@
     es: En Clase B necesitas 3 millas, pero ninguna distancia fija de las nubes.
 
 - id: vfr-highest-altitude-under-cloud
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -70,7 +70,7 @@
     es: Bajo 10,000 pies MSL, mantente 500 pies bajo las nubes.
 
 - id: vfr-above-cloud-tops
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -104,7 +104,7 @@
     es: Debes estar 1,000 pies sobre las nubes.
 
 - id: vfr-visibility-high-class-e
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -142,7 +142,7 @@
     es: A 10,500 pies rige el mínimo mayor de 5 millas.
 
 - id: vfr-horizontal-distance-class-d
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -176,7 +176,7 @@
     es: La Clase D exige 2,000 pies horizontales.
 
 - id: vfr-class-d-ceiling-report
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -213,7 +213,7 @@
     es: El VFR básico bajo el techo en un área de superficie exige 1,000 pies.
 
 - id: vfr-class-e-surface-visibility-report
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -250,7 +250,7 @@
     es: La visibilidad en tierra debe ser de al menos 3 millas, y el reporte da 2.
 
 - id: vfr-class-g-day-above-twelve-hundred
-  acsCodes: [PA.I.E.K1, PH.I.E.K1]
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -284,7 +284,7 @@
     es: Sobre 1,200 pies AGL rigen las distancias habituales a las nubes, pero de día la visibilidad sigue en 1 milla.
 
 - id: vfr-class-g-day-airplane
-  acsCodes: [PA.I.E.K1]
+  acsCodes: [PA.I.E.K1, CA.I.E.K1, AI.II.G.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -318,7 +318,7 @@
     es: De día y a baja altura en Clase G, un avión necesita 1 milla y no entrar en nubes.
 
 - id: vfr-class-g-night-pattern-airplane
-  acsCodes: [PA.I.E.K1]
+  acsCodes: [PA.I.E.K1, CA.I.E.K1, AI.II.G.K1]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -352,7 +352,7 @@
     es: Con al menos 1 milla puedes permanecer en un circuito cerrado, libre de nubes.
 
 - id: vfr-class-g-day-helicopter
-  acsCodes: [PH.I.E.K1]
+  acsCodes: [PH.I.E.K1, CH.I.E.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -386,7 +386,7 @@
     es: De día, un helicóptero a baja altura en Clase G necesita media milla y estar libre de nubes.
 
 - id: vfr-class-g-night-helicopter
-  acsCodes: [PH.I.E.K1]
+  acsCodes: [PH.I.E.K1, CH.I.E.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91

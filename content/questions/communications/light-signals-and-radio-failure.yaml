@@ -1,5 +1,5 @@
 - id: light-signal-steady-green-flight
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -37,7 +37,7 @@
     es: En vuelo, la luz verde fija es tu autorización para aterrizar.
 
 - id: light-signal-flashing-green-ground
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -75,7 +75,7 @@
     es: En tierra, el verde intermitente autoriza a rodar.
 
 - id: light-signal-steady-red-flight
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -113,7 +113,7 @@
     es: En vuelo, el rojo fijo te indica ceder el paso y esperar.
 
 - id: light-signal-flashing-red-flight
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -151,7 +151,7 @@
     es: En vuelo, el rojo intermitente prohíbe aterrizar.
 
 - id: light-signal-flashing-white-ground
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -189,7 +189,7 @@
     es: El blanco intermitente te hace regresar y solo se usa en tierra.
 
 - id: light-signal-alternating
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -227,7 +227,7 @@
     es: El rojo y verde alternados son una advertencia general.
 
 - id: light-signal-acknowledge-night
-  acsCodes: [PA.III.A.K3, PH.III.B.K3]
+  acsCodes: [PA.III.A.K3, PH.III.B.K3, CA.III.A.K3, CH.III.B.K3, AI.VI.A.K3, HI.VI.B.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -261,7 +261,7 @@
     es: En la oscuridad, la torre ve mejor tus luces que tus movimientos.
 
 - id: radio-failure-class-d-arrival
-  acsCodes: [PA.III.A.K5, PH.III.B.K5]
+  acsCodes: [PA.III.A.K5, PH.III.B.K5, CA.III.A.K5, CH.III.B.K5, AI.VI.A.K5, HI.VI.B.K5]
   difficulty: 2
   source:
     doc: AIM
@@ -295,7 +295,7 @@
     es: Identifica el flujo; luego entra al circuito y busca señales luminosas.
 
 - id: radio-failure-squawk
-  acsCodes: [PA.III.A.K5, PH.III.B.K5, PA.III.A.K4, PH.III.B.K4]
+  acsCodes: [PA.III.A.K5, PH.III.B.K5, PA.III.A.K4, PH.III.B.K4, CA.III.A.K5, CA.III.A.K4, CH.III.B.K5, CH.III.B.K4, AI.VI.A.K5, AI.VI.A.K4, HI.VI.B.K5, HI.VI.B.K4]
   difficulty: 1
   source:
     doc: AIM
@@ -329,7 +329,7 @@
     es: Usa 7600 si pierdes las comunicaciones.
 
 - id: radio-stuck-microphone
-  acsCodes: [PA.III.A.K6, PH.III.B.K6]
+  acsCodes: [PA.III.A.K6, PH.III.B.K6, CA.III.A.K6, CH.III.B.K6, AI.VI.A.K6, HI.VI.B.K6]
   difficulty: 2
   source:
     doc: AIM
@@ -363,7 +363,7 @@
     es: Un micrófono trabado bloquea la frecuencia para ti y para todos.
 
 - id: runway-entrance-lights-conflict
-  acsCodes: [PA.III.A.K9, PH.III.B.K9]
+  acsCodes: [PA.III.A.K9, PH.III.B.K9, CA.III.A.K9, CH.III.B.K9, AI.VI.A.K8, HI.VI.B.K8]
   difficulty: 2
   source:
     doc: AIM
@@ -397,7 +397,7 @@
     es: Las luces de entrada a pista indican que no es seguro entrar.
 
 - id: takeoff-hold-lights-extinguish
-  acsCodes: [PA.III.A.K9, PH.III.B.K9]
+  acsCodes: [PA.III.A.K9, PH.III.B.K9, CA.III.A.K9, CH.III.B.K9, AI.VI.A.K8, HI.VI.B.K8]
   difficulty: 2
   source:
     doc: AIM

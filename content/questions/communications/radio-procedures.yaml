@@ -1,5 +1,5 @@
 - id: radio-initial-call-order
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 1
   source:
     doc: AIM
@@ -33,7 +33,7 @@
     es: Nombrar primero la dependencia llama la atención del controlador correcto.
 
 - id: radio-altitude-phraseology
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -71,7 +71,7 @@
     es: Di los miles dígito por dígito y luego los cientos.
 
 - id: radio-heading-phraseology
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -108,7 +108,7 @@
     es: Da los tres dígitos del rumbo magnético.
 
 - id: radio-time-conversion
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 3
   source:
     doc: AIM
@@ -142,7 +142,7 @@
     es: 'La hora de verano del Centro va 5 horas detrás de UTC: 1430 + 5 = 1930.'
 
 - id: radio-call-sign-abbreviation
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -176,7 +176,7 @@
     es: El ATC inicia la abreviación y luego tú puedes usarla.
 
 - id: radio-multicom-frequency
-  acsCodes: [PA.III.A.K1, PH.III.B.K1]
+  acsCodes: [PA.III.A.K1, PH.III.B.K1, CA.III.A.K1, CH.III.B.K1, AI.VI.A.K1, HI.VI.B.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -210,7 +210,7 @@
     es: Usa la frecuencia MULTICOM, 122.9.
 
 - id: radio-ctaf-inbound-distance
-  acsCodes: [PA.III.A.K2, PH.III.B.K2, PA.II.D.K6b]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, PA.II.D.K6b, CA.III.A.K2, CA.II.D.K6b, CH.III.B.K2, AI.VI.A.K2, AI.V.D.K7b, HI.VI.B.K2]
   difficulty: 1
   source:
     doc: AIM
@@ -244,7 +244,7 @@
     es: Escucha y usa la CTAF desde 10 millas hasta aterrizar.
 
 - id: radio-flight-service-frequency
-  acsCodes: [PA.III.A.K1, PH.III.B.K1]
+  acsCodes: [PA.III.A.K1, PH.III.B.K1, CA.III.A.K1, CH.III.B.K1, AI.VI.A.K1, HI.VI.B.K1]
   difficulty: 1
   source:
     doc: AIM
@@ -278,7 +278,7 @@
     es: La mayoría de las estaciones de Flight Service tienen 122.2 como frecuencia común.
 
 - id: radio-ground-point-seven
-  acsCodes: [PA.III.A.K1, PH.III.B.K1]
+  acsCodes: [PA.III.A.K1, PH.III.B.K1, CA.III.A.K1, CH.III.B.K1, AI.VI.A.K1, HI.VI.B.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -312,7 +312,7 @@
     es: La mayoría de las frecuencias de superficie empiezan por 121, y los controladores pueden omitirlo.
 
 - id: radio-ground-change-timing
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -346,7 +346,7 @@
     es: Sigue con la torre hasta que te indique cambiar.
 
 - id: atis-missing-ceiling-visibility
-  acsCodes: [PA.III.B.K4, PH.III.C.K4]
+  acsCodes: [PA.III.B.K4, PH.III.C.K4, CA.III.B.K4, CH.III.C.K4, AI.VI.B.K4, HI.VI.C.K4]
   difficulty: 2
   source:
     doc: AIM
@@ -388,7 +388,7 @@
     es: Ambos pueden omitirse cuando el tiempo es así de bueno.
 
 - id: radio-student-identification
-  acsCodes: [PA.III.A.K2, PH.III.B.K2]
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 1
   source:
     doc: AIM

@@ -1,5 +1,5 @@
 - id: transponder-squawk-vfr
-  acsCodes: [PA.III.A.K4, PH.III.B.K4]
+  acsCodes: [PA.III.A.K4, PH.III.B.K4, CA.III.A.K4, CH.III.B.K4, AI.VI.A.K4, HI.VI.B.K4]
   difficulty: 1
   source:
     doc: AIM
@@ -33,7 +33,7 @@
     es: El código VFR es 1200, y el reporte de altitud sigue activo.
 
 - id: transponder-code-change-order
-  acsCodes: [PA.III.A.K4, PH.III.B.K4]
+  acsCodes: [PA.III.A.K4, PH.III.B.K4, CA.III.A.K4, CH.III.B.K4, AI.VI.A.K4, HI.VI.B.K4]
   difficulty: 3
   source:
     doc: AIM
@@ -70,7 +70,7 @@
     es: Cambia primero el segundo dígito para que no aparezca un código de alarma.
 
 - id: transponder-ident-use
-  acsCodes: [PA.III.A.K4, PH.III.B.K4]
+  acsCodes: [PA.III.A.K4, PH.III.B.K4, CA.III.A.K4, CH.III.B.K4, AI.VI.A.K4, HI.VI.B.K4]
   difficulty: 1
   source:
     doc: AIM
@@ -104,7 +104,7 @@
     es: El controlador pide IDENT cuando lo necesita.
 
 - id: transponder-emergency-code
-  acsCodes: [PA.III.A.K4, PH.III.B.K4]
+  acsCodes: [PA.III.A.K4, PH.III.B.K4, CA.III.A.K4, CH.III.B.K4, AI.VI.A.K4, HI.VI.B.K4]
   difficulty: 1
   source:
     doc: AIM
@@ -138,7 +138,7 @@
     es: Usa 7700 y establece contacto por radio lo antes posible.
 
 - id: transponder-on-while-taxiing
-  acsCodes: [PA.III.A.K4, PH.III.B.K4]
+  acsCodes: [PA.III.A.K4, PH.III.B.K4, CA.III.A.K4, CH.III.B.K4, AI.VI.A.K4, HI.VI.B.K4]
   difficulty: 2
   source:
     doc: AIM
@@ -172,7 +172,7 @@
     es: Mantén el transpondedor y el ADS-B Out transmitiendo en tierra en todos los aeropuertos.
 
 - id: radar-traffic-clock-direction
-  acsCodes: [PA.III.A.K7, PH.III.B.K7]
+  acsCodes: [PA.III.A.K7, PH.III.B.K7, CA.III.A.K7, CH.III.B.K7, AI.VI.A.K7, HI.VI.B.K7]
   difficulty: 2
   source:
     doc: AIM
@@ -209,7 +209,7 @@
     es: Vuelas al este, así que las 3, a tu derecha, son el sur.
 
 - id: radar-traffic-wind-correction
-  acsCodes: [PA.III.A.K7, PH.III.B.K7]
+  acsCodes: [PA.III.A.K7, PH.III.B.K7, CA.III.A.K7, CH.III.B.K7, AI.VI.A.K7, HI.VI.B.K7]
   difficulty: 3
   source:
     doc: AIM
@@ -243,7 +243,7 @@
     es: El tráfico está sobre tu derrota, 30° a la izquierda de la nariz.
 
 - id: radar-advisories-see-and-avoid
-  acsCodes: [PA.III.A.K7, PH.III.B.K7]
+  acsCodes: [PA.III.A.K7, PH.III.B.K7, CA.III.A.K7, CH.III.B.K7, AI.VI.A.K7, HI.VI.B.K7]
   difficulty: 2
   source:
     doc: AIM
@@ -277,7 +277,7 @@
     es: El servicio ayuda, pero ver y evitar sigue siendo tu tarea.
 
 - id: radar-safety-alert
-  acsCodes: [PA.III.A.K7, PH.III.B.K7]
+  acsCodes: [PA.III.A.K7, PH.III.B.K7, CA.III.A.K7, CH.III.B.K7, AI.VI.A.K7, HI.VI.B.K7]
   difficulty: 1
   source:
     doc: AIM
@@ -311,7 +311,7 @@
     es: Advierte de una cercanía peligrosa al terreno, a obstáculos o a otras aeronaves.
 
 - id: radar-trsa-participation
-  acsCodes: [PA.III.A.K7, PH.III.B.K7]
+  acsCodes: [PA.III.A.K7, PH.III.B.K7, CA.III.A.K7, CH.III.B.K7, AI.VI.A.K7, HI.VI.B.K7]
   difficulty: 1
   source:
     doc: AIM
@@ -345,7 +345,7 @@
     es: Participar en el servicio TRSA es decisión del piloto.
 
 - id: urgency-doubt-about-fuel
-  acsCodes: [PA.III.A.R2, PH.III.B.R2]
+  acsCodes: [PA.III.A.R2, PH.III.B.R2, CA.III.A.R2, CH.III.B.R2, AI.VI.A.R2, HI.VI.B.R2]
   difficulty: 2
   source:
     doc: AIM
@@ -379,7 +379,7 @@
     es: Dudar de la posición, el combustible o el tiempo es motivo suficiente para llamar.
 
 - id: ntsb-notice-after-inflight-fire
-  acsCodes: [PA.III.A.K8, PH.III.B.K8]
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, CA.III.A.K8, CH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830

@@ -1,5 +1,5 @@
 - id: wake-strongest-configuration
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 1
   source:
     doc: AIM
@@ -33,7 +33,7 @@
     es: 'Recuerda: pesada, limpia y lenta.'
 
 - id: wake-generation-begins
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 1
   source:
     doc: AIM
@@ -67,7 +67,7 @@
     es: Los vórtices son producto de la sustentación y duran desde la rotación hasta la toma.
 
 - id: wake-crossing-en-route
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -101,7 +101,7 @@
     es: En ese tiempo, la estela baja unos cientos de pies bajo la trayectoria.
 
 - id: wake-most-hazardous-wind
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 3
   source:
     doc: AIM
@@ -138,7 +138,7 @@
     es: Un viento ligero de cola y cruzado retiene un vórtice sobre la pista y lo lleva a la zona de contacto.
 
 - id: wake-light-crosswind-vortex
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -172,7 +172,7 @@
     es: Los vórtices se separan a 2 o 3 nudos, y el viento frena al que va en su contra.
 
 - id: wake-landing-behind-arrival
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -206,7 +206,7 @@
     es: La estela queda bajo su trayectoria y termina donde tocó.
 
 - id: wake-landing-behind-departure
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -240,7 +240,7 @@
     es: El avión no generó vórtices antes de rotar.
 
 - id: wake-departing-behind-departure
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -274,7 +274,7 @@
     es: Mantente sobre su trayectoria de ascenso hasta poder virar lejos de la estela.
 
 - id: wake-parallel-runway-drift
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -308,7 +308,7 @@
     es: Considera un riesgo de estela las pistas paralelas separadas menos de 2,500 pies.
 
 - id: wake-low-approach-interval
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -342,7 +342,7 @@
     es: Generó sustentación sobre toda la pista, y solo el tiempo disipa la estela.
 
 - id: wake-hovering-helicopter-distance
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM
@@ -376,7 +376,7 @@
     es: 'Mantente a tres diámetros de rotor: 3 × 50 = 150 pies.'
 
 - id: wake-avoidance-responsibility
-  acsCodes: [PA.III.B.R3, PH.III.C.R3]
+  acsCodes: [PA.III.B.R3, PH.III.C.R3, CA.III.B.R3, CH.III.C.R3, AI.VI.B.R3, HI.VI.C.R3]
   difficulty: 2
   source:
     doc: AIM

@@ -1,6 +1,5 @@
 - id: forced-landing-first-step
-  acsCodes:
-    - PA.IX.B.K1
+  acsCodes: [PA.IX.B.K1, CA.IX.B.K1, AI.XII.B.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -37,8 +36,7 @@
     en: You are already below best glide speed, so pitch down at once.
     es: Ya estás bajo la velocidad de mejor planeo, así que baja la nariz de inmediato.
 - id: forced-landing-after-takeoff
-  acsCodes:
-    - PA.IX.B.K1
+  acsCodes: [PA.IX.B.K1, CA.IX.B.K1, AI.XII.B.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -72,8 +70,7 @@
     en: Landing ahead keeps you under control, into the wind and slow.
     es: Aterrizar al frente te mantiene con control, contra el viento y lento.
 - id: forced-landing-stretch
-  acsCodes:
-    - PA.IX.B.K2a
+  acsCodes: [PA.IX.B.K2a, CA.IX.B.K2a, AI.XII.B.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -108,8 +105,7 @@
     en: Below best glide speed the path steepens, so choose a closer spot instead.
     es: Bajo la velocidad de mejor planeo la trayectoria se empina; mejor elige un lugar más cercano.
 - id: forced-landing-minimum-sink
-  acsCodes:
-    - PA.IX.B.K2b
+  acsCodes: [PA.IX.B.K2b, CA.IX.B.K2b, AI.XII.B.K2b]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -143,9 +139,7 @@
     en: Minimum sink speed is a little slower than best glide and trades distance for time.
     es: La velocidad de mínimo descenso es algo menor que la de mejor planeo y cambia distancia por tiempo.
 - id: forced-landing-glide-wind
-  acsCodes:
-    - PA.IX.B.K2c
-    - PA.IX.B.K3
+  acsCodes: [PA.IX.B.K2c, PA.IX.B.K3, CA.IX.B.K2c, CA.IX.B.K3, AI.XII.B.K2c, AI.XII.B.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -186,8 +180,7 @@
     en: You have 6 minutes at a groundspeed of 50 knots.
     es: Tienes 6 minutos a 50 nudos sobre el suelo.
 - id: forced-landing-glide-weight
-  acsCodes:
-    - PA.IX.B.K2a
+  acsCodes: [PA.IX.B.K2a, CA.IX.B.K2a, AI.XII.B.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -221,8 +214,7 @@
     en: The glide angle stays the same if you fly the faster best glide speed for that weight.
     es: El ángulo de planeo no cambia si vuelas la velocidad de mejor planeo, más alta, para ese peso.
 - id: forced-landing-impact-energy
-  acsCodes:
-    - PA.IX.B.K3
+  acsCodes: [PA.IX.B.K3, CA.IX.B.K3, AI.XII.B.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -256,8 +248,7 @@
     en: Groundspeed doubles from 30 to 60 knots, which quadruples the energy.
     es: La velocidad sobre el suelo se duplica de 30 a 60 nudos, lo que cuadruplica la energía.
 - id: forced-landing-flap-timing
-  acsCodes:
-    - PA.IX.B.K4
+  acsCodes: [PA.IX.B.K4, CA.IX.B.K4, AI.XII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -291,8 +282,7 @@
     en: Flaps lower the touchdown speed but shorten the glide, so do not use them early.
     es: Los flaps reducen la velocidad de contacto, pero acortan el planeo; no los uses antes de tiempo.
 - id: forced-landing-precautionary
-  acsCodes:
-    - PA.IX.B.K4
+  acsCodes: [PA.IX.B.K4, CA.IX.B.K4, AI.XII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -326,8 +316,7 @@
     en: A precautionary landing gives you time to choose and power to fix errors.
     es: Un aterrizaje de precaución te da tiempo para elegir y potencia para corregir errores.
 - id: forced-landing-trees
-  acsCodes:
-    - PA.IX.B.K4
+  acsCodes: [PA.IX.B.K4, CA.IX.B.K4, AI.XII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -361,8 +350,7 @@
     en: Dense, low crowns cushion the airplane. Meet them into the wind, just above stall speed.
     es: Las copas bajas y densas amortiguan el avión. Llega a ellas contra el viento, justo sobre la pérdida.
 - id: forced-landing-mayday
-  acsCodes:
-    - PA.IX.B.K6
+  acsCodes: [PA.IX.B.K6, CA.IX.B.K6, AI.XII.B.K6]
   difficulty: 1
   source:
     doc: AIM
@@ -397,8 +385,7 @@
     en: Mayday has absolute priority, and the facility already working you can help fastest.
     es: Mayday tiene prioridad absoluta, y la dependencia que ya te atiende puede ayudar más rápido.
 - id: forced-landing-carb-ice
-  acsCodes:
-    - PA.IX.C.K1
+  acsCodes: [PA.IX.C.K1, CA.IX.C.K1, AI.XII.C.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,6 +1,5 @@
 - id: emergency-response-engine-fire
-  acsCodes:
-    - PA.IX.C.K3
+  acsCodes: [PA.IX.C.K3, CA.IX.C.K3, AI.XII.C.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -34,8 +33,7 @@
     en: Cut off the fuel to starve the fire, and do not restart if it goes out.
     es: Corta el combustible para ahogar el fuego, y no reenciendas si se apaga.
 - id: emergency-response-electrical-fire
-  acsCodes:
-    - PA.IX.C.K3
+  acsCodes: [PA.IX.C.K3, CA.IX.C.K3, AI.XII.C.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -69,8 +67,7 @@
     en: Removing electrical power removes the source. Material may keep burning, so land soon.
     es: Cortar la electricidad elimina la fuente. El material puede seguir ardiendo, así que aterriza pronto.
 - id: emergency-response-extinguisher
-  acsCodes:
-    - PA.IX.D.K2
+  acsCodes: [PA.IX.D.K2, CA.IX.D.K2, AI.XII.D.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -104,8 +101,7 @@
     en: Put the fire out first, then ventilate. Close the vents again if the smoke increases.
     es: Apaga primero el fuego y luego ventila. Vuelve a cerrar si el humo aumenta.
 - id: emergency-response-descent-reason
-  acsCodes:
-    - PA.IX.A.K1
+  acsCodes: [PA.IX.A.K1, CA.IX.A.K1, AI.XII.A.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -139,9 +135,7 @@
     en: Fire or loss of pressurization makes getting down quickly the priority.
     es: Un incendio o una despresurización hacen prioritario bajar rápido.
 - id: emergency-response-descent-bank
-  acsCodes:
-    - PA.IX.A.K2
-    - PA.IX.A.K4
+  acsCodes: [PA.IX.A.K2, PA.IX.A.K4, CA.IX.A.K2, CA.IX.A.K4, AI.XII.A.K3, AI.XII.A.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -179,8 +173,7 @@
     en: The bank avoids negative G as the nose drops, and lets you look for traffic below.
     es: La inclinación evita G negativas al bajar la nariz y permite buscar tráfico debajo.
 - id: emergency-response-descent-limit
-  acsCodes:
-    - PA.IX.A.K3
+  acsCodes: [PA.IX.A.K3, CA.IX.A.K3, AI.XII.A.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -217,9 +210,7 @@
     en: Even in an emergency descent, stay within the limit for your configuration, here VFE.
     es: Incluso en un descenso de emergencia, respeta el límite de tu configuración, aquí VFE.
 - id: emergency-response-elt-battery
-  acsCodes:
-    - PA.IX.D.K1
-    - PA.IX.B.K5
+  acsCodes: [PA.IX.D.K1, PA.IX.B.K5, CA.IX.D.K1, CA.IX.B.K5, AI.XII.D.K1, AI.XII.B.K5]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -260,8 +251,7 @@
     en: The uses total 70 minutes, which is more than one cumulative hour.
     es: Los usos suman 70 minutos, más de una hora acumulada.
 - id: emergency-response-elt-test
-  acsCodes:
-    - PA.IX.D.K1
+  acsCodes: [PA.IX.D.K1, CA.IX.D.K1, AI.XII.D.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -295,9 +285,7 @@
     en: Test in the first five minutes after the hour, for no more than three sweeps.
     es: Prueba en los primeros cinco minutos de la hora, con no más de tres barridos.
 - id: emergency-response-survival
-  acsCodes:
-    - PA.IX.D.K3a
-    - PA.IX.D.K3b
+  acsCodes: [PA.IX.D.K3a, PA.IX.D.K3b, CA.IX.D.K3a, CA.IX.D.K3b, AI.XII.D.K3a, AI.XII.D.K3b]
   difficulty: 2
   source:
     doc: AIM
@@ -331,8 +319,7 @@
     en: Carry, and know how to use, gear for the country where you could come down.
     es: Lleva, y aprende a usar, equipo para la zona donde podrías tener que aterrizar.
 - id: emergency-response-ditching
-  acsCodes:
-    - PA.IX.D.K3c
+  acsCodes: [PA.IX.D.K3c, CA.IX.D.K3c, AI.XII.D.K3c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -367,8 +354,7 @@
     en: Keep the gear up and limit the flaps, then touch down at minimum speed.
     es: Deja el tren arriba, limita los flaps y toca a la velocidad mínima.
 - id: emergency-response-parachute
-  acsCodes:
-    - PA.IX.D.K4
+  acsCodes: [PA.IX.D.K4, CA.IX.D.K4, AI.XII.D.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -403,8 +389,7 @@
     en: Brief passengers on when and how to use it in case you cannot.
     es: Explica a los pasajeros cuándo y cómo usarlo por si tú no puedes.
 - id: emergency-response-autoland
-  acsCodes:
-    - PA.IX.D.K5
+  acsCodes: [PA.IX.D.K5, CA.IX.D.K5, AI.XII.D.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C

@@ -1,6 +1,5 @@
 - id: malfunction-alternator
-  acsCodes:
-    - PA.IX.C.K2a
+  acsCodes: [PA.IX.C.K2a, CA.IX.C.K2a, AI.XII.C.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -34,8 +33,7 @@
     en: The lower the load, the longer the battery lasts for what you really need.
     es: Cuanto menor el consumo, más dura la batería para lo realmente necesario.
 - id: malfunction-weak-battery
-  acsCodes:
-    - PA.IX.C.K2a
+  acsCodes: [PA.IX.C.K2a, CA.IX.C.K2a, AI.XII.C.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -69,8 +67,7 @@
     en: Flap and gear motors draw heavy current and can cause a total electrical loss.
     es: Los motores de flaps y tren consumen mucha corriente y pueden causar una falla eléctrica total.
 - id: malfunction-vacuum
-  acsCodes:
-    - PA.IX.C.K2b
+  acsCodes: [PA.IX.C.K2b, CA.IX.C.K2b, AI.XII.C.K2b]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -114,8 +111,7 @@
     en: The attitude indicator has failed with the vacuum. The independent instruments all agree.
     es: El indicador de actitud falló con el vacío. Los instrumentos independientes coinciden.
 - id: malfunction-static-restricted
-  acsCodes:
-    - PA.IX.C.K2c
+  acsCodes: [PA.IX.C.K2c, CA.IX.C.K2c, AI.XII.C.K2c]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -149,8 +145,7 @@
     en: The trapped pressure lags behind, so you are lower and slower than indicated.
     es: La presión atrapada se retrasa, así que vas más bajo y más lento de lo indicado.
 - id: malfunction-alternate-static
-  acsCodes:
-    - PA.IX.C.K2c
+  acsCodes: [PA.IX.C.K2c, CA.IX.C.K2c, AI.XII.C.K2c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -184,8 +179,7 @@
     en: A large movement confirms a static problem, so keep using the alternate source.
     es: Un movimiento grande confirma un problema estático; sigue usando la fuente alterna.
 - id: malfunction-glass-backup
-  acsCodes:
-    - PA.IX.C.K2d
+  acsCodes: [PA.IX.C.K2d, CA.IX.C.K2d, AI.XII.C.K2d]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -219,8 +213,7 @@
     en: In many light airplanes, one blockage feeds bad data to both.
     es: En muchos aviones livianos, una sola obstrucción envía datos erróneos a ambos.
 - id: malfunction-no-flap
-  acsCodes:
-    - PA.IX.C.K2e
+  acsCodes: [PA.IX.C.K2e, CA.IX.C.K2e, AI.XII.C.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -259,8 +252,7 @@
     en: A no-flap landing can need up to 50 percent more distance.
     es: Un aterrizaje sin flaps puede necesitar hasta 50 por ciento más de distancia.
 - id: malfunction-split-flap
-  acsCodes:
-    - PA.IX.C.K2e
+  acsCodes: [PA.IX.C.K2e, CA.IX.C.K2e, AI.XII.C.K2e]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -298,8 +290,7 @@
     en: The airplane rolls toward the wing with less flap. Counter it with aileron and rudder.
     es: El avión se inclina hacia el ala con menos flap. Contrarréstalo con alerón y timón.
 - id: malfunction-gear-leg
-  acsCodes:
-    - PA.IX.C.K2e
+  acsCodes: [PA.IX.C.K2e, CA.IX.C.K2e, AI.XII.C.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -333,8 +324,7 @@
     en: Use aileron to delay contact until you are slow, then expect a strong yaw to the left.
     es: Usa alerón para retrasar el contacto hasta ir lento, y luego espera una fuerte guiñada a la izquierda.
 - id: malfunction-trim-runaway
-  acsCodes:
-    - PA.IX.C.K2f
+  acsCodes: [PA.IX.C.K2f, CA.IX.C.K2f, AI.XII.C.K2f]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -368,8 +358,7 @@
     en: Disable the trim promptly. Know beforehand where its switch or breaker is.
     es: Desactiva pronto el compensador. Aprende de antemano dónde está su interruptor o disyuntor.
 - id: malfunction-door
-  acsCodes:
-    - PA.IX.C.K5
+  acsCodes: [PA.IX.C.K5, CA.IX.C.K5, AI.XII.C.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -407,8 +396,7 @@
     en: The airplane flies well with the door open. Close it after you land.
     es: El avión vuela bien con la puerta abierta. Ciérrala después de aterrizar.
 - id: malfunction-oxygen-grease
-  acsCodes:
-    - PA.IX.C.K4
+  acsCodes: [PA.IX.C.K4, CA.IX.C.K4, AI.XII.C.K4]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

@@ -1,9 +1,5 @@
 - id: disorientation-trust-instruments
-  acsCodes:
-  - PA.I.H.K1d
-  - PH.I.H.K1d
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1d, PH.I.H.K1d, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1d, CH.I.H.K1d, AI.II.A.K1d, HI.II.A.K1d, AA.I.F.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -41,11 +37,7 @@
     en: The instrument shows a right bank. Believe it and ignore the sensation.
     es: El instrumento muestra alabeo a la derecha. Créele e ignora la sensación.
 - id: the-leans-sensation
-  acsCodes:
-  - PA.I.H.K1d
-  - PH.I.H.K1d
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1d, PH.I.H.K1d, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1d, CH.I.H.K1d, AI.II.A.K1d, HI.II.A.K1d, AA.I.F.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -79,11 +71,7 @@
     en: 'This is the leans: the ear missed the slow entry but senses the quick recovery.'
     es: 'Es la ilusión de inclinación (leans): el oído no notó la entrada lenta, pero sí la salida rápida.'
 - id: coriolis-illusion-head-movement
-  acsCodes:
-  - PA.I.H.K1d
-  - PH.I.H.K1d
-  - IR.IV.A.R1
-  - IH.IV.A.R1
+  acsCodes: [PA.I.H.K1d, PH.I.H.K1d, IR.IV.A.R1, IH.IV.A.R1, CA.I.H.K1d, CH.I.H.K1d, AI.II.A.K1d, HI.II.A.K1d, AA.I.F.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -117,11 +105,7 @@
     en: Moving your head in a turn stirs the inner ear fluid, so keep head movement small.
     es: Mover la cabeza en un viraje agita el líquido del oído interno; muévela poco.
 - id: graveyard-spiral-pull
-  acsCodes:
-  - PA.I.H.K1d
-  - PH.I.H.K1d
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1d, PH.I.H.K1d, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1d, CH.I.H.K1d, AI.II.A.K1d, HI.II.A.K1d, AA.I.F.K1d]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -164,11 +148,7 @@
     en: 'You are in a descending left turn that you no longer feel: a graveyard spiral.'
     es: 'Estás en un viraje descendente a la izquierda que ya no sientes: una espiral mortal.'
 - id: somatogravic-acceleration
-  acsCodes:
-  - PA.I.H.K1d
-  - PH.I.H.K1d
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1d, PH.I.H.K1d, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1d, CH.I.H.K1d, AI.II.A.K1d, HI.II.A.K1d, AA.I.F.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -202,11 +182,7 @@
     en: Acceleration feels like tilting back, which tempts you to push into a dive.
     es: Acelerar se siente como inclinarse atrás, y eso tienta a picar.
 - id: inversion-illusion-level-off
-  acsCodes:
-  - PA.I.H.K1d
-  - PH.I.H.K1d
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1d, PH.I.H.K1d, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1d, CH.I.H.K1d, AI.II.A.K1d, HI.II.A.K1d, AA.I.F.K1d]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -240,11 +216,7 @@
     en: This inversion illusion may lead you to push the nose down, which makes it worse.
     es: Esta ilusión de inversión puede llevarte a bajar la nariz, lo que la empeora.
 - id: false-horizon-cloud-deck
-  acsCodes:
-  - PA.I.H.K1k
-  - PH.I.H.K1k
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1k, PH.I.H.K1k, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1k, CH.I.H.K1k, AI.II.A.K1k, HI.II.A.K1k, AA.I.F.K1k]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -282,11 +254,7 @@
     en: You have lined up with sloping clouds and are really in a left bank.
     es: Te alineaste con nubes inclinadas y en realidad estás alabeado a la izquierda.
 - id: narrow-runway-illusion
-  acsCodes:
-  - PA.I.H.K1k
-  - PH.I.H.K1k
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1k, PH.I.H.K1k, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1k, CH.I.H.K1k, AI.II.A.K1k, HI.II.A.K1k, AA.I.F.K1k]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -320,11 +288,7 @@
     en: A narrow runway looks farther below you than it is.
     es: Una pista estrecha parece estar más abajo de lo que está.
 - id: black-hole-approach-papi
-  acsCodes:
-  - PA.I.H.K1k
-  - PH.I.H.K1k
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1k, PH.I.H.K1k, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1k, CH.I.H.K1k, AI.II.A.K1k, HI.II.A.K1k, AA.I.F.K1k]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -361,11 +325,7 @@
     en: Featureless terrain makes you seem higher than you are, so you drift low.
     es: Un terreno sin referencias te hace creer que estás más alto, y terminas bajo.
 - id: downsloping-runway-illusion
-  acsCodes:
-  - PA.I.H.K1k
-  - PH.I.H.K1k
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1k, PH.I.H.K1k, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1k, CH.I.H.K1k, AI.II.A.K1k, HI.II.A.K1k, AA.I.F.K1k]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -399,11 +359,7 @@
     en: A downslope makes you feel lower than you are.
     es: Una pendiente descendente te hace sentir más bajo de lo que estás.
 - id: entering-fog-illusion
-  acsCodes:
-  - PA.I.H.K1k
-  - PH.I.H.K1k
-  - IR.IV.A.R2
-  - IH.IV.A.R2
+  acsCodes: [PA.I.H.K1k, PH.I.H.K1k, IR.IV.A.R2, IH.IV.A.R2, CA.I.H.K1k, CH.I.H.K1k, AI.II.A.K1k, HI.II.A.K1k, AA.I.F.K1k]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -437,11 +393,7 @@
     en: Pilots who believe it often steepen the approach abruptly.
     es: Quien la cree suele empinar bruscamente la aproximación.
 - id: airsickness-relief
-  acsCodes:
-  - PA.I.H.K1e
-  - PH.I.H.K1e
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1e, PH.I.H.K1e, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1e, CH.I.H.K1e, AI.II.A.K1e, HI.II.A.K1e, AA.I.F.K1e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,9 +1,5 @@
 - id: alcohol-eight-hours
-  acsCodes:
-  - PA.I.H.K2
-  - PH.I.H.K2
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K2, PH.I.H.K2, IR.I.A.R3, IH.I.A.R3, CA.I.H.K2, CH.I.H.K2, AI.II.A.K2, HI.II.A.K2, AA.I.F.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -37,11 +33,7 @@
     en: The rule requires 8 hours after any alcoholic drink.
     es: La regla exige 8 horas tras cualquier bebida alcohólica.
 - id: alcohol-concentration-limit
-  acsCodes:
-  - PA.I.H.K2
-  - PH.I.H.K2
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K2, PH.I.H.K2, IR.I.A.R3, IH.I.A.R3, CA.I.H.K2, CH.I.H.K2, AI.II.A.K2, HI.II.A.K2, AA.I.F.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -75,9 +67,7 @@
     en: A concentration of 0.04 or more bars you from crew duty.
     es: Una concentración de 0.04 o más te impide actuar como tripulante.
 - id: intoxicated-passenger
-  acsCodes:
-  - PA.I.H.K2
-  - PH.I.H.K2
+  acsCodes: [PA.I.H.K2, PH.I.H.K2, CA.I.H.K2, CH.I.H.K2, AI.II.A.K2, HI.II.A.K2, AA.I.F.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -111,11 +101,7 @@
     en: A pilot may not carry someone who appears intoxicated, except in an emergency.
     es: Un piloto no puede llevar a quien parezca ebrio, salvo en emergencia.
 - id: hangover-impairment
-  acsCodes:
-  - PA.I.H.K3
-  - PH.I.H.K3
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K3, PH.I.H.K3, IR.I.A.R3, IH.I.A.R3, CA.I.H.K3, CH.I.H.K3, AI.II.A.K3, HI.II.A.K3, AA.I.F.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -149,11 +135,7 @@
     en: A hangover still slows your mind and your reactions.
     es: La resaca aún enlentece tu mente y tus reacciones.
 - id: alcohol-and-altitude
-  acsCodes:
-  - PA.I.H.K3
-  - PH.I.H.K3
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K3, PH.I.H.K3, IR.I.A.R3, IH.I.A.R3, CA.I.H.K3, CH.I.H.K3, AI.II.A.K3, HI.II.A.K3, AA.I.F.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -187,11 +169,7 @@
     en: Alcohol hinders the brain's use of oxygen just when less is available.
     es: El alcohol dificulta que el cerebro use oxígeno justo cuando hay menos.
 - id: sedating-medicine-wait
-  acsCodes:
-  - PA.I.H.K3
-  - PH.I.H.K3
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K3, PH.I.H.K3, IR.I.A.R3, IH.I.A.R3, CA.I.H.K3, CH.I.H.K3, AI.II.A.K3, HI.II.A.K3, AA.I.F.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -230,11 +208,7 @@
     en: 'Wait five times the longest interval: 5 × 8 = 40 hours.'
     es: 'Espera cinco veces el intervalo más largo: 5 × 8 = 40 horas.'
 - id: antihistamine-side-effects
-  acsCodes:
-  - PA.I.H.K3
-  - PH.I.H.K3
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K3, PH.I.H.K3, IR.I.A.R3, IH.I.A.R3, CA.I.H.K3, CH.I.H.K3, AI.II.A.K3, HI.II.A.K3, AA.I.F.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -268,11 +242,7 @@
     en: This antihistamine sedates and is slow to leave your system.
     es: Este antihistamínico seda y tarda en salir del organismo.
 - id: acute-fatigue-remedy
-  acsCodes:
-  - PA.I.H.K1h
-  - PH.I.H.K1h
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1h, PH.I.H.K1h, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1h, CH.I.H.K1h, AI.II.A.K1h, HI.II.A.K1h, AA.I.F.K1h]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -306,11 +276,7 @@
     en: Only adequate rest prevents or cures acute fatigue.
     es: Solo el descanso adecuado previene o cura la fatiga aguda.
 - id: chronic-fatigue-action
-  acsCodes:
-  - PA.I.H.K1h
-  - PH.I.H.K1h
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1h, PH.I.H.K1h, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1h, CH.I.H.K1h, AI.II.A.K1h, HI.II.A.K1h, AA.I.F.K1h]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -344,11 +310,7 @@
     en: Chronic fatigue often stems from stress or disease and usually needs treatment.
     es: La fatiga crónica suele deberse a estrés o enfermedad y por lo general requiere tratamiento.
 - id: chronic-stress-example
-  acsCodes:
-  - PA.I.H.K1g
-  - PH.I.H.K1g
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1g, PH.I.H.K1g, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1g, CH.I.H.K1g, AI.II.A.K1g, HI.II.A.K1g, AA.I.F.K1g]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -382,11 +344,7 @@
     en: Long-term pressure can exceed your ability to cope and sharply lower performance.
     es: La presión prolongada puede superar tu capacidad de afrontarla y bajar mucho tu rendimiento.
 - id: dehydration-first-sign
-  acsCodes:
-  - PA.I.H.K1i
-  - PH.I.H.K1i
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1i, PH.I.H.K1i, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1i, CH.I.H.K1i, AI.II.A.K1i, HI.II.A.K1i, AA.I.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -420,11 +378,7 @@
     en: Tiredness comes first, before thirst is a dependable warning.
     es: El cansancio llega primero, antes de que la sed sea un aviso fiable.
 - id: hydration-on-hot-flight
-  acsCodes:
-  - PA.I.H.K1i
-  - PH.I.H.K1i
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1i, PH.I.H.K1i, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1i, CH.I.H.K1i, AI.II.A.K1i, HI.II.A.K1i, AA.I.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,10 +1,5 @@
 - id: attitude-skips-rules
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: Treating rules as silly or unnecessary is the anti-authority attitude.
     es: Ver las reglas como tontas o innecesarias es la actitud de antiautoridad.
 - id: attitude-acts-without-thinking
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -77,12 +67,7 @@
     en: Impulsive pilots do the first thing that comes to mind instead of the best thing.
     es: El piloto impulsivo hace lo primero que se le ocurre en vez de lo mejor.
 - id: attitude-accidents-happen-to-others
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -116,12 +101,7 @@
     en: Believing that you will never be involved leads you to take more chances.
     es: Creer que nunca te tocará te lleva a arriesgar más.
 - id: attitude-showing-off
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -155,12 +135,7 @@
     en: Taking risks to impress others is the macho attitude, in women as in men.
     es: Arriesgarse para impresionar es la actitud de macho, tanto en mujeres como en hombres.
 - id: attitude-leaves-it-to-luck
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -194,12 +169,7 @@
     en: A resigned pilot doubts that his or her actions matter and leaves things to others.
     es: El piloto resignado duda de que sus actos importen y deja todo a otros.
 - id: antidote-for-macho
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -233,12 +203,7 @@
     en: It reminds you that a needless risk proves nothing.
     es: Te recuerda que un riesgo innecesario no demuestra nada.
 - id: antidote-for-rushing
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -272,12 +237,7 @@
     en: The thought is impulsive, and its antidote buys time to choose well.
     es: El pensamiento es impulsivo, y su antídoto da tiempo para elegir bien.
 - id: antidote-never-had-problem
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -311,12 +271,7 @@
     en: The thought shows invulnerability, so remind yourself that you are not exempt.
     es: El pensamiento muestra invulnerabilidad; recuérdate que no estás exento.
 - id: neutralizing-attitude-first-step
-  acsCodes:
-  - PA.I.H.R2
-  - PH.I.H.R2
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K4
+  acsCodes: [PA.I.H.R2, PH.I.H.R2, IR.I.A.R3, IH.I.A.R3, UA.V.D.K4, CA.I.H.R2, CH.I.H.R2, AI.II.A.R2, HI.II.A.R2, AA.I.F.R2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -350,12 +305,7 @@
     en: You can counter a thought only after you notice it.
     es: Solo puedes contrarrestar un pensamiento después de notarlo.
 - id: expectation-bias-changed-notam
-  acsCodes:
-  - PA.I.H.R4
-  - PH.I.H.R4
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K3
+  acsCodes: [PA.I.H.R4, PH.I.H.R4, IR.I.A.R3, IH.I.A.R3, UA.V.D.K3, CA.I.H.R4, CH.I.H.R4, AI.II.A.R4, HI.II.A.R4, AA.I.F.R4]
   difficulty: 2
   source:
     doc: FAA-H-8083-2A
@@ -389,12 +339,7 @@
     en: A strong expectation can override the evidence in front of you.
     es: Una expectativa fuerte puede imponerse a la evidencia que tienes delante.
 - id: confirmation-bias-dismissed-report
-  acsCodes:
-  - PA.I.H.R4
-  - PH.I.H.R4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K3
+  acsCodes: [PA.I.H.R4, PH.I.H.R4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K3, CA.I.H.R4, CH.I.H.R4, AI.II.A.R4, HI.II.A.R4, AA.I.F.R4]
   difficulty: 2
   source:
     doc: FAA-H-8083-2A
@@ -428,12 +373,7 @@
     en: Suppressing information that conflicts with your belief is confirmation bias.
     es: Suprimir la información que contradice tu creencia es sesgo de confirmación.
 - id: external-pressure-danger
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

@@ -1,5 +1,5 @@
 - id: night-position-lights-head-on
-  acsCodes: [PA.XI.A.K7, PH.IX.A.K7]
+  acsCodes: [PA.XI.A.K7, PH.IX.A.K7, CH.I.I.K7, AI.II.M.K9, HI.II.M.K7]
   difficulty: 2
   source:
     doc: FAA-H-8083-21B
@@ -33,7 +33,7 @@
     es: Roja a la derecha significa que viene hacia ti. Prepárate para cambiar de rumbo.
 
 - id: night-position-lights-red-only
-  acsCodes: [PA.XI.A.K7, PH.IX.A.K7]
+  acsCodes: [PA.XI.A.K7, PH.IX.A.K7, CH.I.I.K7, AI.II.M.K9, HI.II.M.K7]
   difficulty: 3
   source:
     doc: FAA-H-8083-21B
@@ -67,7 +67,7 @@
     es: La roja va en su lado izquierdo, que queda hacia ti cuando cruza a la izquierda.
 
 - id: night-position-lights-white-only
-  acsCodes: [PA.XI.A.K7, PH.IX.A.K7]
+  acsCodes: [PA.XI.A.K7, PH.IX.A.K7, CH.I.I.K7, AI.II.M.K9, HI.II.M.K7]
   difficulty: 2
   source:
     doc: FAA-H-8083-21B
@@ -101,7 +101,7 @@
     es: La luz de posición blanca va en la cola.
 
 - id: night-position-lights-required-time
-  acsCodes: [PA.XI.A.K3, PH.IX.A.K3]
+  acsCodes: [PA.XI.A.K3, PH.IX.A.K3, CH.I.I.K3, AI.II.M.K3, HI.II.M.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -138,7 +138,7 @@
     es: Las luces de posición se exigen desde la puesta hasta la salida del sol.
 
 - id: night-currency-latest-landing
-  acsCodes: [PA.XI.A.R5, PH.IX.A.R5]
+  acsCodes: [PA.XI.A.R5, PH.IX.A.R5, CH.I.I.R5, AI.II.M.R7, HI.II.M.R7]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -175,7 +175,7 @@
     es: La vigencia nocturna se exige desde 1 hora tras la puesta del sol.
 
 - id: night-currency-touch-and-go
-  acsCodes: [PA.XI.A.R5, PH.IX.A.R5]
+  acsCodes: [PA.XI.A.R5, PH.IX.A.R5, CH.I.I.R5, AI.II.M.R7, HI.II.M.R7]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -212,7 +212,7 @@
     es: Tienes dos de los tres aterrizajes completos exigidos en 90 días.
 
 - id: night-landing-light-required
-  acsCodes: [PA.XI.A.K3, PH.IX.A.K3]
+  acsCodes: [PA.XI.A.K3, PH.IX.A.K3, CH.I.I.K3, AI.II.M.K3, HI.II.M.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -246,7 +246,7 @@
     es: La regla vincula la luz de aterrizaje a las operaciones remuneradas.
 
 - id: night-spare-fuses
-  acsCodes: [PA.XI.A.K3, PH.IX.A.K3]
+  acsCodes: [PA.XI.A.K3, PH.IX.A.K3, CH.I.I.K3, AI.II.M.K3, HI.II.M.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -280,7 +280,7 @@
     es: Lleva un juego de repuesto, o tres de cada tipo, al alcance del piloto.
 
 - id: night-anticollision-off-for-safety
-  acsCodes: [PA.XI.A.K3, PH.IX.A.K3]
+  acsCodes: [PA.XI.A.K3, PH.IX.A.K3, CH.I.I.K3, AI.II.M.K3, HI.II.M.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -314,7 +314,7 @@
     es: El piloto al mando puede apagarlas si las condiciones lo hacen más seguro.
 
 - id: night-anticollision-failure
-  acsCodes: [PA.XI.A.R7, PH.IX.A.R7]
+  acsCodes: [PA.XI.A.R7, PH.IX.A.R7, CH.I.I.R7, AI.II.M.R1, HI.II.M.R1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -348,7 +348,7 @@
     es: Puedes continuar hasta un lugar donde se repare o reemplace la luz.
 
 - id: night-flashlight-preflight-color
-  acsCodes: [PA.XI.A.K4, PH.IX.A.K2]
+  acsCodes: [PA.XI.A.K4, PH.IX.A.K2, CH.I.I.K2, AI.II.M.K4, HI.II.M.K4]
   difficulty: 1
   source:
     doc: FAA-H-8083-21B
@@ -382,7 +382,7 @@
     es: Inspecciona la aeronave con luz blanca sin filtro.
 
 - id: night-red-light-chart-colors
-  acsCodes: [PA.XI.A.K4, PH.IX.A.K2, PA.XI.A.K5, PH.IX.A.K5]
+  acsCodes: [PA.XI.A.K4, PH.IX.A.K2, PA.XI.A.K5, PH.IX.A.K5, CH.I.I.K2, CH.I.I.K5, AI.II.M.K4, AI.II.M.K5, HI.II.M.K4, HI.II.M.K5]
   difficulty: 2
   source:
     doc: AIM

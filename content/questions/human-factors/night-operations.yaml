@@ -1,5 +1,5 @@
 - id: night-pilot-controlled-lighting-medium
-  acsCodes: [PA.XI.A.K2, PH.IX.A.K4]
+  acsCodes: [PA.XI.A.K2, PH.IX.A.K4, CH.I.I.K4, AI.II.M.K2, HI.II.M.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -33,7 +33,7 @@
     es: Cinco pulsaciones en 5 segundos eligen la intensidad media.
 
 - id: night-pilot-controlled-lighting-timer
-  acsCodes: [PA.XI.A.K2, PH.IX.A.K4]
+  acsCodes: [PA.XI.A.K2, PH.IX.A.K4, CH.I.I.K4, AI.II.M.K2, HI.II.M.K2]
   difficulty: 3
   source:
     doc: AIM
@@ -67,7 +67,7 @@
     es: Se apagarían a las 2125. Al pulsar de nuevo se reinician los 15 minutos.
 
 - id: night-threshold-light-color
-  acsCodes: [PA.XI.A.K2, PH.IX.A.K4]
+  acsCodes: [PA.XI.A.K2, PH.IX.A.K4, CH.I.I.K4, AI.II.M.K2, HI.II.M.K2]
   difficulty: 1
   source:
     doc: AIM
@@ -101,7 +101,7 @@
     es: Las luces de extremo se ven verdes al llegar y rojas desde la pista.
 
 - id: night-centerline-lights-red
-  acsCodes: [PA.XI.A.K2, PH.IX.A.K4]
+  acsCodes: [PA.XI.A.K2, PH.IX.A.K4, CH.I.I.K4, AI.II.M.K2, HI.II.M.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -135,7 +135,7 @@
     es: Los últimos 1,000 pies de luces de eje son todos rojos.
 
 - id: night-obstruction-red-beacon
-  acsCodes: [PA.XI.A.K2, PH.IX.A.K4]
+  acsCodes: [PA.XI.A.K2, PH.IX.A.K4, CH.I.I.K4, AI.II.M.K2, HI.II.M.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -169,7 +169,7 @@
     es: Las luces rojas destellantes y fijas marcan obstáculos de noche.
 
 - id: night-wire-support-lights
-  acsCodes: [PA.XI.A.K2, PH.IX.A.K4]
+  acsCodes: [PA.XI.A.K2, PH.IX.A.K4, CH.I.I.K4, AI.II.M.K2, HI.II.M.K2]
   difficulty: 2
   source:
     doc: AIM
@@ -203,7 +203,7 @@
     es: Esa secuencia marca los soportes de líneas eléctricas aéreas.
 
 - id: night-taxi-strobe-courtesy
-  acsCodes: [PA.XI.A.K6, PH.IX.A.K6]
+  acsCodes: [PA.XI.A.K6, PH.IX.A.K6, CH.I.I.K6, AI.II.M.K8, HI.II.M.K6]
   difficulty: 2
   source:
     doc: AIM
@@ -237,7 +237,7 @@
     es: Las estroboscópicas deben ir apagadas al rodar si afectan la visión de otros.
 
 - id: night-line-up-lights
-  acsCodes: [PA.XI.A.K6, PH.IX.A.K6]
+  acsCodes: [PA.XI.A.K6, PH.IX.A.K6, CH.I.I.K6, AI.II.M.K8, HI.II.M.K6]
   difficulty: 2
   source:
     doc: AIM
@@ -271,7 +271,7 @@
     es: Muestra las demás luces al esperar; la de aterrizaje indica que vas a salir.
 
 - id: night-taxi-speed
-  acsCodes: [PA.XI.A.K6, PH.IX.A.K6]
+  acsCodes: [PA.XI.A.K6, PH.IX.A.K6, CH.I.I.K6, AI.II.M.K8, HI.II.M.K6]
   difficulty: 2
   source:
     doc: FAA-H-8083-21B
@@ -305,7 +305,7 @@
     es: 'De noche cuesta más ver los obstáculos: reduce la velocidad.'
 
 - id: night-ground-lights-fading
-  acsCodes: [PA.XI.A.R6, PH.IX.A.R6, PA.XI.A.K5, PH.IX.A.K5]
+  acsCodes: [PA.XI.A.R6, PH.IX.A.R6, PA.XI.A.K5, PH.IX.A.K5, CH.I.I.R6, CH.I.I.K5, AI.II.M.R2, AI.II.M.K5, HI.II.M.R2, HI.II.M.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -339,7 +339,7 @@
     es: Las luces que se desvanecen suelen ser la primera señal de visibilidad reducida.
 
 - id: night-halo-ground-fog
-  acsCodes: [PA.XI.A.R6, PH.IX.A.R6]
+  acsCodes: [PA.XI.A.R6, PH.IX.A.R6, CH.I.I.R6, AI.II.M.R2, HI.II.M.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -373,7 +373,7 @@
     es: Los halos indican niebla, que parece menos densa desde arriba que en la aproximación.
 
 - id: night-cruise-altitude-choice
-  acsCodes: [PA.XI.A.K5, PH.IX.A.K5]
+  acsCodes: [PA.XI.A.K5, PH.IX.A.K5, CH.I.I.K5, AI.II.M.K5, HI.II.M.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-21B

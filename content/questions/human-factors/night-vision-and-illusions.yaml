@@ -1,5 +1,5 @@
 - id: night-vision-receptors
-  acsCodes: [PA.XI.A.K1, PH.IX.A.K1]
+  acsCodes: [PA.XI.A.K1, PH.IX.A.K1, CH.I.I.K1, AI.II.M.K1, HI.II.M.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -33,7 +33,7 @@
     es: Los bastones son sensibles a la luz tenue y están fuera del centro de la retina.
 
 - id: night-off-center-viewing
-  acsCodes: [PA.XI.A.K1, PH.IX.A.K1]
+  acsCodes: [PA.XI.A.K1, PH.IX.A.K1, CH.I.I.K1, AI.II.M.K1, HI.II.M.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -67,7 +67,7 @@
     es: Mirar descentrado lleva la imagen a los bastones.
 
 - id: night-adaptation-time
-  acsCodes: [PA.XI.A.K1, PH.IX.A.K1]
+  acsCodes: [PA.XI.A.K1, PH.IX.A.K1, CH.I.I.K1, AI.II.M.K1, HI.II.M.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -101,7 +101,7 @@
     es: Los bastones tardan unos 30 minutos en adaptarse.
 
 - id: night-bright-light-one-eye
-  acsCodes: [PA.XI.A.K5, PH.IX.A.K5]
+  acsCodes: [PA.XI.A.K5, PH.IX.A.K5, CH.I.I.K5, AI.II.M.K5, HI.II.M.K5]
   difficulty: 2
   source:
     doc: AIM
@@ -135,7 +135,7 @@
     es: El ojo cerrado sigue adaptado a la oscuridad.
 
 - id: night-vision-altitude-effect
-  acsCodes: [PA.XI.A.K1, PH.IX.A.K1]
+  acsCodes: [PA.XI.A.K1, PH.IX.A.K1, CH.I.I.K1, AI.II.M.K1, HI.II.M.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -173,7 +173,7 @@
     es: La adaptación a la oscuridad empeora sobre 5,000 pies, y estás a 8,500.
 
 - id: night-vision-smoking
-  acsCodes: [PA.XI.A.K1, PH.IX.A.K1]
+  acsCodes: [PA.XI.A.K1, PH.IX.A.K1, CH.I.I.K1, AI.II.M.K1, HI.II.M.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -207,7 +207,7 @@
     es: Un fumador al nivel del mar ve de noche como un no fumador a 5,000 pies.
 
 - id: night-autokinesis
-  acsCodes: [PA.XI.A.K8, PH.IX.A.K8]
+  acsCodes: [PA.XI.A.K8, PH.IX.A.K8, CH.I.I.K8, AI.II.M.K7, HI.II.M.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -241,7 +241,7 @@
     es: Es autocinesis, y el barrido visual la evita.
 
 - id: night-false-horizon
-  acsCodes: [PA.XI.A.K8, PH.IX.A.K8]
+  acsCodes: [PA.XI.A.K8, PH.IX.A.K8, CH.I.I.K8, AI.II.M.K7, HI.II.M.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -279,7 +279,7 @@
     es: Los patrones de luces pueden parecer el horizonte. En realidad estás inclinado.
 
 - id: night-black-hole-approach
-  acsCodes: [PA.XI.A.K8, PH.IX.A.K8]
+  acsCodes: [PA.XI.A.K8, PH.IX.A.K8, CH.I.I.K8, AI.II.M.K7, HI.II.M.K9]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -316,7 +316,7 @@
     es: Sin referencias en el suelo, pareces más alto y tiendes a volar demasiado bajo.
 
 - id: night-bright-runway-illusion
-  acsCodes: [PA.XI.A.K8, PH.IX.A.K8]
+  acsCodes: [PA.XI.A.K8, PH.IX.A.K8, CH.I.I.K8, AI.II.M.K7, HI.II.M.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -350,7 +350,7 @@
     es: Las luces intensas con poco alrededor acortan la distancia aparente.
 
 - id: night-flicker-vertigo
-  acsCodes: [PA.XI.A.K8, PH.IX.A.K8]
+  acsCodes: [PA.XI.A.K8, PH.IX.A.K8, CH.I.I.K8, AI.II.M.K7, HI.II.M.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -384,7 +384,7 @@
     es: Un parpadeo de 4 a 20 ciclos por segundo puede causar reacciones peligrosas.
 
 - id: night-off-center-fading
-  acsCodes: [PA.XI.A.K5, PH.IX.A.K5]
+  acsCodes: [PA.XI.A.K5, PH.IX.A.K5, CH.I.I.K5, AI.II.M.K5, HI.II.M.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,9 +1,5 @@
 - id: hypoxia-at-altitude-cause
-  acsCodes:
-  - PA.I.H.K1a
-  - PH.I.H.K1a
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1a, PH.I.H.K1a, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1a, CH.I.H.K1a, AI.II.A.K1a, HI.II.A.K1a, AA.I.F.K1a]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -37,11 +33,7 @@
     en: Lower pressure pushes fewer oxygen molecules through the lungs' membranes.
     es: Con menos presión pasan menos moléculas de oxígeno por las membranas pulmonares.
 - id: hypoxia-recognize-and-act
-  acsCodes:
-  - PA.I.H.K1a
-  - PH.I.H.K1a
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1a, PH.I.H.K1a, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1a, CH.I.H.K1a, AI.II.A.K1a, HI.II.A.K1a, AA.I.F.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -80,11 +72,7 @@
     en: Euphoria and cyanosis point to hypoxia, which needs more oxygen at once.
     es: La euforia y la cianosis indican hipoxia, que exige más oxígeno de inmediato.
 - id: hypoxia-after-blood-donation
-  acsCodes:
-  - PA.I.H.K1a
-  - PH.I.H.K1a
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1a, PH.I.H.K1a, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1a, CH.I.H.K1a, AI.II.A.K1a, HI.II.A.K1a, AA.I.F.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -118,11 +106,7 @@
     en: Less blood carries less oxygen, and recovery can take weeks.
     es: Menos sangre transporta menos oxígeno, y recuperarse puede tomar semanas.
 - id: hypoxia-night-vision-altitude
-  acsCodes:
-  - PA.I.H.K1a
-  - PH.I.H.K1a
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1a, PH.I.H.K1a, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1a, CH.I.H.K1a, AI.II.A.K1a, HI.II.A.K1a, AA.I.F.K1a]
   difficulty: 1
   source:
     doc: AIM
@@ -156,11 +140,7 @@
     en: Night vision suffers at a cabin altitude as low as 5,000 feet.
     es: La visión nocturna empeora desde 5,000 pies de altitud de cabina.
 - id: useful-consciousness-meaning
-  acsCodes:
-  - PA.I.H.K1a
-  - PH.I.H.K1a
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1a, PH.I.H.K1a, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1a, CH.I.H.K1a, AI.II.A.K1a, HI.II.A.K1a, AA.I.F.K1a]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -194,11 +174,7 @@
     en: It is your time to make and carry out sound decisions, and it shrinks quickly with altitude.
     es: Es tu tiempo para tomar y ejecutar buenas decisiones, y se acorta rápido con la altitud.
 - id: hyperventilation-cause
-  acsCodes:
-  - PA.I.H.K1b
-  - PH.I.H.K1b
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1b, PH.I.H.K1b, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1b, CH.I.H.K1b, AI.II.A.K1b, HI.II.A.K1b, AA.I.F.K1b]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -232,11 +208,7 @@
     en: Breathing too fast and deep flushes carbon dioxide from the blood.
     es: Respirar muy rápido y hondo elimina dióxido de carbono de la sangre.
 - id: hyperventilation-passenger
-  acsCodes:
-  - PA.I.H.K1b
-  - PH.I.H.K1b
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1b, PH.I.H.K1b, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1b, CH.I.H.K1b, AI.II.A.K1b, HI.II.A.K1b, AA.I.F.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -274,11 +246,7 @@
     en: At 2,500 feet this suggests hyperventilation. Slower breathing restores carbon dioxide.
     es: A 2,500 pies esto sugiere hiperventilación. Respirar más lento repone el dióxido de carbono.
 - id: carbon-monoxide-response
-  acsCodes:
-  - PA.I.H.K1f
-  - PH.I.H.K1f
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1f, PH.I.H.K1f, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1f, CH.I.H.K1f, AI.II.A.K1f, HI.II.A.K1f, AA.I.F.K1f]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -312,11 +280,7 @@
     en: 'Treat it as carbon monoxide: stop the source, get fresh air and use oxygen if available.'
     es: 'Trátalo como monóxido: corta la fuente, ventila y usa oxígeno si hay.'
 - id: ear-block-in-descent
-  acsCodes:
-  - PA.I.H.K1c
-  - PH.I.H.K1c
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1c, PH.I.H.K1c, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1c, CH.I.H.K1c, AI.II.A.K1c, HI.II.A.K1c, AA.I.F.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -353,11 +317,7 @@
     en: In a descent, this sends air up the Eustachian tubes to equalize the middle ear.
     es: En descenso, esto lleva aire por las trompas de Eustaquio e iguala el oído medio.
 - id: sinus-block-prevention
-  acsCodes:
-  - PA.I.H.K1c
-  - PH.I.H.K1c
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1c, PH.I.H.K1c, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1c, CH.I.H.K1c, AI.II.A.K1c, HI.II.A.K1c, AA.I.F.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -391,11 +351,7 @@
     en: Congestion can plug the sinus openings and cause severe pain on the way down.
     es: La congestión puede tapar los senos y causar dolor intenso al bajar.
 - id: scuba-wait-high-flight
-  acsCodes:
-  - PA.I.H.K1l
-  - PH.I.H.K1l
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1l, PH.I.H.K1l, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1l, CH.I.H.K1l, AI.II.A.K1l, HI.II.A.K1l, AA.I.F.K1l]
   difficulty: 3
   source:
     doc: AIM
@@ -433,11 +389,7 @@
     en: Above 8,000 feet, wait at least 24 hours after any dive.
     es: Sobre 8,000 pies, espera al menos 24 horas tras cualquier buceo.
 - id: scuba-nitrogen-hazard
-  acsCodes:
-  - PA.I.H.K1l
-  - PH.I.H.K1l
-  - IR.I.A.R3
-  - IH.I.A.R3
+  acsCodes: [PA.I.H.K1l, PH.I.H.K1l, IR.I.A.R3, IH.I.A.R3, CA.I.H.K1l, CH.I.H.K1l, AI.II.A.K1l, HI.II.A.K1l, AA.I.F.K1l]
   difficulty: 1
   source:
     doc: AIM

@@ -1,10 +1,5 @@
 - id: resource-management-scope
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K2
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K2, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: Resource management draws on everything available, before and during the flight.
     es: La gestión de recursos aprovecha todo lo disponible, antes y durante el vuelo.
 - id: situational-awareness-meaning
-  acsCodes:
-  - PA.I.H.R3
-  - PH.I.H.R3
-  - IR.V.A.R2
-  - IH.V.A.R2
-  - UA.V.D.K3
+  acsCodes: [PA.I.H.R3, PH.I.H.R3, IR.V.A.R2, IH.V.A.R2, UA.V.D.K3, CA.I.H.R3, CH.I.H.R3, AI.II.A.R3, HI.II.A.R3, AA.I.F.R3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -77,12 +67,7 @@
     en: It means understanding the whole operation and where it is heading.
     es: Significa comprender toda la operación y hacia dónde va.
 - id: distraction-faulty-gauge
-  acsCodes:
-  - PA.I.H.R3
-  - PH.I.H.R3
-  - IR.V.A.R2
-  - IH.V.A.R2
-  - UA.V.D.K3
+  acsCodes: [PA.I.H.R3, PH.I.H.R3, IR.V.A.R2, IH.V.A.R2, UA.V.D.K3, CA.I.H.R3, CH.I.H.R3, AI.II.A.R3, HI.II.A.R3, AA.I.F.R3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -116,12 +101,7 @@
     en: Small problems cause accidents when they pull attention away from flying.
     es: Los problemas pequeños causan accidentes cuando apartan la atención del vuelo.
 - id: overload-first-sign
-  acsCodes:
-  - PA.I.H.R3
-  - PH.I.H.R3
-  - IR.V.A.R2
-  - IH.V.A.R2
-  - UA.V.D.K1b
+  acsCodes: [PA.I.H.R3, PH.I.H.R3, IR.V.A.R2, IH.V.A.R2, UA.V.D.K1b, CA.I.H.R3, CH.I.H.R3, AI.II.A.R3, HI.II.A.R3, AA.I.F.R3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -155,12 +135,7 @@
     en: Output drops first; then attention narrows to one item.
     es: Primero baja el rendimiento; luego la atención se reduce a una sola cosa.
 - id: overload-response
-  acsCodes:
-  - PA.I.H.R3
-  - PH.I.H.R3
-  - IR.V.A.R2
-  - IH.V.A.R2
-  - UA.V.D.K1b
+  acsCodes: [PA.I.H.R3, PH.I.H.R3, IR.V.A.R2, IH.V.A.R2, UA.V.D.K1b, CA.I.H.R3, CH.I.H.R3, AI.II.A.R3, HI.II.A.R3, AA.I.F.R3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -194,12 +169,7 @@
     en: Stop and think, then do the essential things first.
     es: Detente a pensar y haz primero lo esencial.
 - id: workload-prepare-early
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.V.A.R2
-  - IH.V.A.R2
-  - UA.V.D.K1b
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.V.A.R2, IH.V.A.R2, UA.V.D.K1b, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -233,12 +203,7 @@
     en: Doing work early leaves attention free when demands peak.
     es: Adelantar trabajo deja atención libre cuando más se necesita.
 - id: fixation-causes
-  acsCodes:
-  - PA.I.H.R3
-  - PH.I.H.R3
-  - IR.IV.A.R1
-  - IH.IV.A.R1
-  - UA.V.D.K3
+  acsCodes: [PA.I.H.R3, PH.I.H.R3, IR.IV.A.R1, IH.IV.A.R1, UA.V.D.K3, CA.I.H.R3, CH.I.H.R3, AI.II.A.R3, HI.II.A.R3, AA.I.F.R3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -272,12 +237,7 @@
     en: Fatigue and stress lead to fixation, which hides the overall picture.
     es: La fatiga y el estrés llevan a la fijación, que oculta el panorama.
 - id: automation-skill-erosion
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.IV.B.K4
-  - IH.IV.B.K4
-  - UA.V.D.K1
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.IV.B.K4, IH.IV.B.K4, UA.V.D.K1, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -311,12 +271,7 @@
     en: Skills fade without use, so practice flying by hand.
     es: La destreza se pierde sin uso; practica el vuelo manual.
 - id: who-makes-risk-decisions
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K2
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K2, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -350,8 +305,7 @@
     en: Use others as resources, but never let them make your risk decisions.
     es: Usa a otros como recurso, pero no dejes que decidan tus riesgos.
 - id: crew-communication-method
-  acsCodes:
-  - UA.V.D.K1a
+  acsCodes: [UA.V.D.K1a]
   difficulty: 2
   source:
     doc: AC 107-2A
@@ -385,11 +339,7 @@
     en: Choose beforehand a method that is clear and does not distract.
     es: Elige de antemano un método claro y que no distraiga.
 - id: five-p-decision-points
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -423,11 +373,7 @@
     en: Use the 5 Ps at preflight, before takeoff, en route, before descent and before the approach.
     es: Usa las 5P en el prevuelo, antes de despegar, en ruta, antes del descenso y antes de la aproximación.
 - id: sterile-flight-deck
-  acsCodes:
-  - PA.I.H.R3
-  - PH.I.H.R3
-  - IR.V.A.R2
-  - IH.V.A.R2
+  acsCodes: [PA.I.H.R3, PH.I.H.R3, IR.V.A.R2, IH.V.A.R2, CA.I.H.R3, CH.I.H.R3, AI.II.A.R3, HI.II.A.R3, AA.I.F.R3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,10 +1,5 @@
 - id: hazard-versus-risk
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: A hazard is a present condition; the risk is the possible failure of the blade.
     es: El peligro es una condición presente; el riesgo es la posible falla de la pala.
 - id: risk-matrix-factors
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -78,12 +68,7 @@
     en: Risk grows with both the chance of an event and its consequences.
     es: El riesgo crece con la probabilidad del suceso y con sus consecuencias.
 - id: risk-occasional-catastrophic
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -117,12 +102,7 @@
     en: That pair falls in the matrix's high-risk area.
     es: Ese par cae en la zona de riesgo alto de la matriz.
 - id: imsafe-purpose
-  acsCodes:
-  - PA.II.A.K1
-  - PH.II.A.K1
-  - IR.I.A.R3
-  - IH.I.A.R3
-  - UA.V.D.K5
+  acsCodes: [PA.II.A.K1, PH.II.A.K1, IR.I.A.R3, IH.I.A.R3, UA.V.D.K5, CA.II.A.K1, CH.II.A.K1, AI.V.A.K1, HI.V.A.K1, AA.II.A.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -156,12 +136,7 @@
     en: It covers illness, medication, stress, alcohol, fatigue and emotion.
     es: Cubre enfermedad, medicación, estrés, alcohol, fatiga y emoción.
 - id: pave-someone-waiting
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -195,12 +170,7 @@
     en: Outside influences that push you to finish a flight are external pressures.
     es: Las influencias ajenas que te empujan a completar un vuelo son presiones externas.
 - id: personal-minimums-against-metar
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.A.R2
-  - IH.I.A.R2
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.A.R2, IH.I.A.R2, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -239,12 +209,7 @@
     en: The 4,500-foot ceiling and 10 SM are fine, but 22-knot gusts exceed your limit.
     es: El techo de 4,500 pies y las 10 SM cumplen, pero las ráfagas de 22 nudos exceden tu límite.
 - id: when-to-lower-minimums
-  acsCodes:
-  - PA.I.C.R1b
-  - PH.I.C.R1b
-  - IR.I.A.R2
-  - IH.I.A.R2
-  - UA.V.D.K1
+  acsCodes: [PA.I.C.R1b, PH.I.C.R1b, IR.I.A.R2, IH.I.A.R2, UA.V.D.K1, CA.I.C.R1b, CH.I.C.R1b, AI.III.C.R1b, HI.III.C.R1b, AA.I.C.R1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-2A
@@ -278,12 +243,7 @@
     en: Never adjust personal minimums to make one particular flight possible.
     es: Nunca ajustes tus mínimos para hacer posible un vuelo concreto.
 - id: personal-minimums-basis
-  acsCodes:
-  - PA.I.C.R1b
-  - PH.I.C.R1b
-  - IR.I.B.R1b
-  - IH.I.B.R1b
-  - UA.V.D.K1
+  acsCodes: [PA.I.C.R1b, PH.I.C.R1b, IR.I.B.R1b, IH.I.B.R1b, UA.V.D.K1, CA.I.C.R1b, CH.I.C.R1b, AI.III.C.R1b, HI.III.C.R1b, AA.I.C.R1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -317,12 +277,7 @@
     en: They are your own limits, and they move only as your skill does.
     es: Son tus propios límites y solo cambian con tu destreza.
 - id: three-p-next-step
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K1
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K1, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -356,12 +311,7 @@
     en: You perceive the hazard, process its impact and then perform the best action.
     es: Percibes el peligro, procesas su impacto y luego ejecutas la mejor acción.
 - id: decide-model-last-step
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K1
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K1, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -395,12 +345,7 @@
     en: The model is a loop that closes by checking whether the action worked.
     es: El modelo es un ciclo que se cierra al comprobar si la acción funcionó.
 - id: team-consult-instructor
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K5
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K5, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -434,12 +379,7 @@
     en: TEAM stands for transfer, eliminate, accept and mitigate.
     es: TEAM significa transferir, eliminar, aceptar y mitigar.
 - id: relieving-schedule-pressure
-  acsCodes:
-  - PA.I.H.K4
-  - PH.I.H.K4
-  - IR.I.B.R1
-  - IH.I.B.R1
-  - UA.V.D.K1
+  acsCodes: [PA.I.H.K4, PH.I.H.K4, IR.I.B.R1, IH.I.B.R1, UA.V.D.K1, CA.I.H.K4, CH.I.H.K4, AI.II.A.K4, HI.II.A.K4, AA.I.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,5 +1,5 @@
 - id: airspeed-yellow-arc-meaning
-  acsCodes: [PA.I.G.K1h, IR.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, IR.II.B.K1a, AI.II.E.K1h]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -36,7 +36,7 @@
     es: La aguja está en el arco amarillo de precaución.
 
 - id: airspeed-flap-limit-reading
-  acsCodes: [PA.I.G.K1h, IR.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, IR.II.B.K1a, AI.II.E.K1h]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -73,7 +73,7 @@
     es: El tope del arco blanco marca la VFE.
 
 - id: airspeed-structural-cruise-reading
-  acsCodes: [PA.I.G.K1h, IR.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, IR.II.B.K1a, AI.II.E.K1h]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -110,7 +110,7 @@
     es: La VNO está donde el arco verde se une al amarillo.
 
 - id: true-airspeed-rule-of-thumb
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -144,7 +144,7 @@
     es: 'Seis veces el 2 por ciento es 12 por ciento: 100 + 12 = 112 nudos.'
 
 - id: calibrated-airspeed-definition
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -178,7 +178,7 @@
     es: La calibración elimina los errores del instrumento y de la ubicación de sus tomas.
 
 - id: pitot-blockage-instruments-affected
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -212,7 +212,7 @@
     es: Solo el velocímetro usa aire de impacto.
 
 - id: pitot-blocked-drain-open
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -246,7 +246,7 @@
     es: La presión escapa por el drenaje hasta igualar la estática.
 
 - id: pitot-and-drain-blocked-climb
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -280,7 +280,7 @@
     es: La presión atrapada se compara con una estática que baja, y la lectura sube contigo.
 
 - id: static-blocked-diagnosis
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -317,7 +317,7 @@
     es: Con la presión estática atrapada, ninguno detecta el ascenso.
 
 - id: static-blocked-airspeed-above
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -351,7 +351,7 @@
     es: La presión estática atrapada es muy alta para la nueva altitud y reduce la lectura.
 
 - id: alternate-static-indications
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -385,7 +385,7 @@
     es: La presión de cabina es algo menor que la exterior y ambas lecturas suben.
 
 - id: vertical-speed-lag
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

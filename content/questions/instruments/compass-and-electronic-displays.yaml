@@ -1,5 +1,5 @@
 - id: compass-read-heading
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -36,7 +36,7 @@
     es: La línea de fe está en el 24, que representa 240°.
 
 - id: compass-accelerate-east
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -73,7 +73,7 @@
     es: 'Recuerda ANDS: al acelerar, norte; al desacelerar, sur.'
 
 - id: compass-decelerate-west
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -110,7 +110,7 @@
     es: La desaceleración lleva la lectura del oeste hacia el sur.
 
 - id: compass-turn-from-north-lags
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -147,7 +147,7 @@
     es: Desde el norte la brújula se atrasa; desde el sur se adelanta.
 
 - id: compass-rollout-north-rule
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -181,7 +181,7 @@
     es: Detén antes un viraje al norte; aquí, 15 + 15 = 30°.
 
 - id: compass-deviation-cause
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -215,7 +215,7 @@
     es: La brújula responde a los campos de la aeronave además del terrestre.
 
 - id: compass-correction-card-use
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -252,7 +252,7 @@
     es: 080° + 10° son 090° magnéticos, y la tarjeta indica seguir 093°.
 
 - id: compass-oscillation-average
-  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d]
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -286,7 +286,7 @@
     es: Usa el promedio de las oscilaciones.
 
 - id: display-ahrs-failure
-  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c]
+  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c, AI.II.E.K1g, HI.II.F.K1g]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -320,7 +320,7 @@
     es: El AHRS hace el trabajo de los giróscopos de actitud y rumbo.
 
 - id: display-air-data-source
-  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c]
+  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c, AI.II.E.K1g, HI.II.F.K1g]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -354,7 +354,7 @@
     es: Esa computadora convierte las presiones pitot y estática en esas lecturas.
 
 - id: display-trend-vector
-  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c]
+  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c, AI.II.E.K1g, HI.II.F.K1g]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -388,7 +388,7 @@
     es: El vector de tendencia proyecta el cambio actual 6 segundos adelante.
 
 - id: display-heading-source
-  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c]
+  acsCodes: [PA.I.G.K1g, PH.I.G.K1f, IR.II.B.K1c, IH.II.B.K1c, AI.II.E.K1g, HI.II.F.K1g]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

@@ -1,5 +1,5 @@
 - id: attitude-read-climbing-left
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -37,7 +37,7 @@
     es: La miniatura está en el cielo, con el ala izquierda hacia el suelo.
 
 - id: attitude-return-to-level
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -75,7 +75,7 @@
     es: La aeronave está nariz abajo e inclinada a la derecha.
 
 - id: turn-coordinator-timed-ninety
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -113,7 +113,7 @@
     es: 'El ala está en la marca de viraje estándar: 90 ÷ 3 = 30 segundos.'
 
 - id: turn-coordinator-slip-correction
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -151,7 +151,7 @@
     es: La bola está hacia adentro de un viraje a la derecha. Pisa la bola.
 
 - id: turn-coordinator-information
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -185,7 +185,7 @@
     es: Su giróscopo inclinado detecta el alabeo y el viraje.
 
 - id: heading-indicator-reset-interval
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -219,7 +219,7 @@
     es: El giróscopo se desvía y hay que reajustarlo a menudo.
 
 - id: heading-indicator-drift-cause
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -253,7 +253,7 @@
     es: La fricción hace precesar al giróscopo y la Tierra gira bajo él.
 
 - id: heading-indicator-standard-turn
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -290,7 +290,7 @@
     es: 20 × 3° son 60°, y 330° más 60° es 030°.
 
 - id: gyro-rigidity-in-space
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -324,7 +324,7 @@
     es: La rigidez le da al instrumento una referencia fija.
 
 - id: gyro-vacuum-failure-survivor
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -358,7 +358,7 @@
     es: El coordinador es eléctrico, para que una sola falla no anule todos los giróscopos.
 
 - id: six-pack-descending-left-turn
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -401,7 +401,7 @@
     es: El ala izquierda está abajo, la nariz baja y el variómetro confirma el descenso.
 
 - id: six-pack-attitude-disagrees
-  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1b, IH.II.B.K1b]
+  acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1b, IH.II.B.K1b, AI.II.E.K2, HI.II.F.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C

@@ -1,5 +1,5 @@
 - id: altimeter-read-below-ten-thousand
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -37,7 +37,7 @@
     es: La aguja corta está entre 6 y 7, y la larga en el 8.
 
 - id: altimeter-read-above-ten-thousand
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -75,7 +75,7 @@
     es: La aguja fina pasó el 1, la corta está entre 1 y 2, y la larga en el 5.
 
 - id: altimeter-high-to-low-error
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -113,7 +113,7 @@
     es: 'La diferencia de 0.30 pulgadas son 300 pies: 4,500 − 300 = 4,200.'
 
 - id: altimeter-low-to-high-error
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -147,7 +147,7 @@
     es: 'La mayor presión hace que el altímetro marque de menos: 0.50 × 1,000 pies.'
 
 - id: altimeter-overnight-pressure-drop
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -181,7 +181,7 @@
     es: El altímetro interpreta la menor presión como un ascenso de 200 pies.
 
 - id: altimeter-cold-air-terrain
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -215,7 +215,7 @@
     es: El aire frío y denso acerca los niveles de presión al suelo.
 
 - id: altimeter-pressure-altitude-reading
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -253,7 +253,7 @@
     es: La altitud de presión es la lectura con el ajuste estándar.
 
 - id: absolute-altitude-over-terrain
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -291,7 +291,7 @@
     es: 'La altitud absoluta es la altura sobre el suelo: 5,500 − 2,100 = 3,400.'
 
 - id: true-altitude-definition
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -325,7 +325,7 @@
     es: La altitud verdadera se mide desde el nivel medio del mar.
 
 - id: density-altitude-from-pressure-altitude
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -359,13 +359,7 @@
     es: La altitud de densidad ajusta la de presión por temperatura no estándar.
 
 - id: altimeter-preflight-tolerance
-  acsCodes:
-    - PA.I.G.K1h
-    - PH.I.G.K1i
-    - IR.II.B.K1a
-    - IH.II.B.K1a
-    - IR.II.C.K1
-    - IH.II.C.K1
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, IR.II.C.K1, IH.II.C.K1, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -403,7 +397,7 @@
     es: Marca 900 pies, 120 de más. Un error mayor de 75 pies requiere un taller.
 
 - id: altimeter-setting-meaning
-  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a]
+  acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

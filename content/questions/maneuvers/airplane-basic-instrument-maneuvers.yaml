@@ -1,7 +1,5 @@
 - id: basic-instruments-radial-scan
-  acsCodes:
-    - PA.VIII.A.K1d
-    - PA.VIII.B.K1d
+  acsCodes: [PA.VIII.A.K1d, PA.VIII.B.K1d, AI.XI.A.K1d, AI.XI.B.K1d]
   difficulty: 1
   source:
     doc: FAA-H-8083-15B
@@ -35,9 +33,7 @@
     en: Every glance returns to the attitude indicator, which gets most of your time.
     es: Cada mirada vuelve al indicador de actitud, que ocupa la mayor parte de tu tiempo.
 - id: basic-instruments-fixation
-  acsCodes:
-    - PA.VIII.D.K1d
-    - PA.VIII.C.K1d
+  acsCodes: [PA.VIII.D.K1d, PA.VIII.C.K1d, AI.XI.D.K1d, AI.XI.C.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-15B
@@ -71,8 +67,7 @@
     en: Staring at one instrument lets other errors grow unseen.
     es: Mirar fijo un instrumento deja crecer otros errores sin que los veas.
 - id: basic-instruments-nose-high
-  acsCodes:
-    - PA.VIII.E.K2
+  acsCodes: [PA.VIII.E.K2, AI.XI.E.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-15B
@@ -115,8 +110,7 @@
     en: The nose is high and the speed is low, so prevent the stall first.
     es: La nariz está alta y la velocidad es baja, así que primero evita la pérdida.
 - id: basic-instruments-nose-low
-  acsCodes:
-    - PA.VIII.E.K2
+  acsCodes: [PA.VIII.E.K2, AI.XI.E.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -160,9 +154,7 @@
     en: This is a diving spiral. Stop the acceleration and remove the bank before you pull.
     es: Es una espiral descendente. Frena la aceleración y quita la inclinación antes de tirar.
 - id: basic-instruments-trust
-  acsCodes:
-    - PA.VIII.E.K1
-    - PA.VIII.A.K1b
+  acsCodes: [PA.VIII.E.K1, PA.VIII.A.K1b, AI.XI.E.K1, AI.XI.A.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -205,9 +197,7 @@
     en: The instruments agree that you are straight and level. Your inner ear is wrong.
     es: Los instrumentos coinciden en que vuelas recto y nivelado. Tu oído interno se equivoca.
 - id: basic-instruments-turn-bank
-  acsCodes:
-    - PA.VIII.D.K1b
-    - PA.VIII.E.K3
+  acsCodes: [PA.VIII.D.K1b, PA.VIII.E.K3, AI.XI.D.K1b, AI.XI.E.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -245,8 +235,7 @@
     en: A very shallow bank costs little lift and is easier to control.
     es: Una inclinación muy suave resta poca sustentación y es más fácil de controlar.
 - id: basic-instruments-climb
-  acsCodes:
-    - PA.VIII.B.K1b
+  acsCodes: [PA.VIII.B.K1b, AI.XI.B.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -280,9 +269,7 @@
     en: Keep close to level attitude, add power, and accept the speed that results.
     es: Mantente cerca de la actitud nivelada, da potencia y acepta la velocidad que resulte.
 - id: basic-instruments-descent
-  acsCodes:
-    - PA.VIII.C.K1b
-    - PA.VIII.C.K1c
+  acsCodes: [PA.VIII.C.K1b, PA.VIII.C.K1c, AI.XI.C.K1b, AI.XI.C.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -319,9 +306,7 @@
     en: Control the descent with small power changes and keep it within 500 feet per minute.
     es: Controla el descenso con pequeños cambios de potencia y no pases de 500 pies por minuto.
 - id: basic-instruments-vsi-lag
-  acsCodes:
-    - PA.VIII.B.K1a
-    - PA.VIII.C.K1a
+  acsCodes: [PA.VIII.B.K1a, PA.VIII.C.K1a, AI.XI.B.K1a, AI.XI.C.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -355,9 +340,7 @@
     en: The needle lags, and rough control makes the lag worse.
     es: La aguja tiene retardo, y los mandos bruscos lo empeoran.
 - id: basic-instruments-heading-drift
-  acsCodes:
-    - PA.VIII.D.K1a
-    - PA.VIII.A.K1a
+  acsCodes: [PA.VIII.D.K1a, PA.VIII.A.K1a, AI.XI.D.K1a, AI.XI.A.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -395,8 +378,7 @@
     en: Friction makes the heading indicator drift, so realign it in straight, steady flight.
     es: La fricción hace derivar el indicador de rumbo; realinéalo en vuelo recto y estable.
 - id: basic-instruments-autopilot
-  acsCodes:
-    - PA.VIII.E.K4
+  acsCodes: [PA.VIII.E.K4, AI.XI.E.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -430,9 +412,7 @@
     en: Use every available aid to keep the wings level.
     es: Usa toda ayuda disponible para mantener las alas niveladas.
 - id: basic-instruments-tell-atc
-  acsCodes:
-    - PA.VIII.F.K3
-    - PA.VIII.F.K1
+  acsCodes: [PA.VIII.F.K3, PA.VIII.F.K1, AI.II.I.R5, AI.VI.A.K2]
   difficulty: 2
   source:
     doc: AIM

@@ -1,6 +1,5 @@
 - id: landing-aim-point-rises
-  acsCodes:
-    - PA.IV.B.K1
+  acsCodes: [PA.IV.B.K1, CA.IV.B.K1, AI.VII.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -34,8 +33,7 @@
     en: A spot that rises in the windshield is one that you will not reach.
     es: Un punto que sube en el parabrisas es uno que no alcanzarás.
 - id: landing-low-final
-  acsCodes:
-    - PA.IV.B.K1
+  acsCodes: [PA.IV.B.K1, CA.IV.B.K1, AI.VII.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -72,8 +70,7 @@
     en: You are low. Power holds the airspeed while pitch stops the descent.
     es: Estás bajo. La potencia mantiene la velocidad mientras el cabeceo detiene el descenso.
 - id: landing-high-final
-  acsCodes:
-    - PA.IV.B.K1
+  acsCodes: [PA.IV.B.K1, CA.IV.B.K1, AI.VII.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -110,8 +107,7 @@
     en: You are high. Less power and more drag steepen the path without adding speed.
     es: Estás alto. Menos potencia y más resistencia empinan la trayectoria sin añadir velocidad.
 - id: landing-flaps-purpose
-  acsCodes:
-    - PA.IV.B.K1
+  acsCodes: [PA.IV.B.K1, CA.IV.B.K1, AI.VII.B.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -145,9 +141,7 @@
     en: Flaps add lift for a slower approach and drag for a steeper one.
     es: Los flaps añaden sustentación para ir más lento y resistencia para bajar con más ángulo.
 - id: landing-gust-factor
-  acsCodes:
-    - PA.IV.B.K2
-    - PA.IV.D.K2
+  acsCodes: [PA.IV.B.K2, PA.IV.D.K2, CA.IV.B.K2, CA.IV.D.K2, AI.VII.B.K3, AI.VII.D.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -185,8 +179,7 @@
     en: The gust factor is 22 − 12 = 10 knots. Add half of it.
     es: El factor de ráfaga es 22 − 12 = 10 nudos. Suma la mitad.
 - id: landing-wing-low-inputs
-  acsCodes:
-    - PA.IV.B.K3
+  acsCodes: [PA.IV.B.K3, CA.IV.B.K3, AI.VII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -221,8 +214,7 @@
     en: Bank into the wind to stop drift, and use opposite rudder to stay aligned.
     es: Inclínate hacia el viento para frenar la deriva y usa timón opuesto para seguir alineado.
 - id: landing-first-wheel
-  acsCodes:
-    - PA.IV.B.K3
+  acsCodes: [PA.IV.B.K3, CA.IV.B.K3, AI.VII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -256,8 +248,7 @@
     en: Hold the correction through the flare and land on the upwind wheel.
     es: Mantén la corrección durante la nivelación y toca con la rueda del lado del viento.
 - id: landing-flare-correction
-  acsCodes:
-    - PA.IV.B.K3
+  acsCodes: [PA.IV.B.K3, CA.IV.B.K3, AI.VII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -291,9 +282,7 @@
     en: The controls lose effect as airspeed falls, so feed in more aileron and rudder.
     es: Los mandos pierden efecto al bajar la velocidad, así que aplica más alerón y timón.
 - id: landing-crab-touchdown
-  acsCodes:
-    - PA.IV.B.K3
-    - PA.IV.D.K3
+  acsCodes: [PA.IV.B.K3, PA.IV.D.K3, CA.IV.B.K3, CA.IV.D.K3, AI.VII.B.K4, AI.VII.D.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -327,8 +316,7 @@
     en: Align the nose with the runway before the wheels touch.
     es: Alinea la nariz con la pista antes de que toquen las ruedas.
 - id: landing-floating
-  acsCodes:
-    - PA.IV.B.K2
+  acsCodes: [PA.IV.B.K2, CA.IV.B.K2, AI.VII.B.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -362,8 +350,7 @@
     en: If you cannot land in the first third, go around.
     es: Si no puedes aterrizar en el primer tercio, vete al aire.
 - id: landing-balloon
-  acsCodes:
-    - PA.IV.B.K1
+  acsCodes: [PA.IV.B.K1, CA.IV.B.K1, AI.VII.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -398,8 +385,7 @@
     en: A balloon leaves you slow and high. Cushion a small one with power; otherwise go around.
     es: Quedas lento y alto. Si es leve, amortigua con potencia; si no, vete al aire.
 - id: landing-rollout
-  acsCodes:
-    - PA.IV.B.K3
+  acsCodes: [PA.IV.B.K3, CA.IV.B.K3, AI.VII.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

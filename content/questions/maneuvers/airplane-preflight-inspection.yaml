@@ -1,6 +1,5 @@
 - id: preflight-self-check
-  acsCodes:
-    - PA.II.A.K1
+  acsCodes: [PA.II.A.K1, CA.II.A.K1, AI.V.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -35,8 +34,7 @@
     en: IMSAFE covers illness, medication, stress, alcohol, fatigue and emotion.
     es: IMSAFE abarca enfermedad, medicamentos, estrés, alcohol, fatiga y emociones.
 - id: preflight-who-decides
-  acsCodes:
-    - PA.II.A.K3d
+  acsCodes: [PA.II.A.K3d, CA.II.A.K3d, AI.V.A.K3d]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -71,8 +69,7 @@
     en: The pilot in command makes this determination for every flight.
     es: El piloto al mando toma esta decisión en cada vuelo.
 - id: preflight-records
-  acsCodes:
-    - PA.II.A.K2
+  acsCodes: [PA.II.A.K2, CA.II.A.K2, AI.V.A.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -114,8 +111,7 @@
     en: The transponder's 24 calendar months ended on May 31, 2026.
     es: Los 24 meses calendario del transpondedor terminaron el 31 de mayo de 2026.
 - id: preflight-water-sample
-  acsCodes:
-    - PA.II.A.K3c
+  acsCodes: [PA.II.A.K3c, CA.II.A.K3c, AI.V.A.K3c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -149,8 +145,7 @@
     en: The beads are water. Sample until none appears, and call a mechanic if it persists.
     es: Las gotas son agua. Drena hasta que no aparezca y llama a un mecánico si persiste.
 - id: preflight-jet-fuel
-  acsCodes:
-    - PA.II.A.K3c
+  acsCodes: [PA.II.A.K3c, CA.II.A.K3c, AI.V.A.K3c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -185,8 +180,7 @@
     en: Do not fly. A piston engine can run on that mixture just long enough to fail after takeoff.
     es: No vueles. Un motor de pistón puede funcionar con esa mezcla justo lo suficiente para fallar tras el despegue.
 - id: preflight-fuel-vent
-  acsCodes:
-    - PA.II.A.K3b
+  acsCodes: [PA.II.A.K3b, CA.II.A.K3b, AI.V.A.K3b]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -221,8 +215,7 @@
     en: Air must replace the fuel drawn from a tank, or the flow eventually stops.
     es: El aire debe reemplazar el combustible que sale del tanque, o el flujo termina por detenerse.
 - id: preflight-black-rivet
-  acsCodes:
-    - PA.II.A.K3c
+  acsCodes: [PA.II.A.K3c, CA.II.A.K3c, AI.V.A.K3c]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -256,8 +249,7 @@
     en: Black oxide forms as a rivet moves in its hole, so have a mechanic look.
     es: El óxido negro se forma cuando el remache se mueve en su orificio; haz que lo vea un mecánico.
 - id: preflight-tire-cord
-  acsCodes:
-    - PA.II.A.K3a
+  acsCodes: [PA.II.A.K3a, CA.II.A.K3a, AI.V.A.K3a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -291,8 +283,7 @@
     en: Visible cord, cuts and bulges all ground a tire.
     es: La lona visible, los cortes y los bultos dejan un neumático fuera de servicio.
 - id: preflight-away-from-airport
-  acsCodes:
-    - PA.II.A.K4
+  acsCodes: [PA.II.A.K4, CA.II.A.K4, AI.V.A.K4]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -327,8 +318,7 @@
     en: Leaving the airport's vicinity adds weather, fuel needs, alternatives and known delays.
     es: Alejarte del aeropuerto añade meteorología, combustible, alternativas y demoras conocidas.
 - id: preflight-belt-briefing
-  acsCodes:
-    - PA.II.B.K1
+  acsCodes: [PA.II.B.K1, CA.II.B.K1, AI.V.B.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -362,8 +352,7 @@
     en: Each person must be briefed on both fastening and unfastening the restraints.
     es: Cada persona debe recibir instrucción para abrochar y soltar las sujeciones.
 - id: preflight-loose-baggage
-  acsCodes:
-    - PA.II.B.K4
+  acsCodes: [PA.II.B.K4, CA.II.B.K4, AI.V.B.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -397,8 +386,7 @@
     en: Your balance calculation holds only while the load stays where you put it.
     es: Tu cálculo de balance solo vale mientras la carga siga donde la pusiste.
 - id: preflight-expired-waypoints
-  acsCodes:
-    - PA.II.B.K3
+  acsCodes: [PA.II.B.K3, CA.II.B.K3, AI.V.B.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

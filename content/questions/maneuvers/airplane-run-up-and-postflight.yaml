@@ -1,6 +1,5 @@
 - id: run-up-magneto-drop
-  acsCodes:
-    - PA.II.F.K1b
+  acsCodes: [PA.II.F.K1b, CA.II.F.K1b, AI.V.F.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -41,8 +40,7 @@
     en: The right magneto drops 250 RPM, which is over the limit.
     es: El magneto derecho cae 250 RPM, más que el límite.
 - id: run-up-carb-heat-check
-  acsCodes:
-    - PA.II.F.K1b
+  acsCodes: [PA.II.F.K1b, CA.II.F.K1b, AI.V.F.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -76,8 +74,7 @@
     en: Warm air first costs power, and the recovery comes as ice clears.
     es: El aire caliente primero resta potencia, y la recuperación llega al desaparecer el hielo.
 - id: run-up-face-wind
-  acsCodes:
-    - PA.II.F.K1a
+  acsCodes: [PA.II.F.K1a, CA.II.F.K1a, AI.V.F.K1a]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -111,8 +108,7 @@
     en: Little air flows through the cowling on the ground, so the cylinders can overheat.
     es: En tierra pasa poco aire por la cubierta, así que los cilindros pueden sobrecalentarse.
 - id: run-up-gravel
-  acsCodes:
-    - PA.II.F.K1c
+  acsCodes: [PA.II.F.K1c, CA.II.F.K1c, AI.V.F.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -146,8 +142,7 @@
     en: Stones chip the blades, and each chip concentrates stress.
     es: Las piedras mellan las palas, y cada mella concentra el esfuerzo.
 - id: run-up-control-check
-  acsCodes:
-    - PA.II.F.K1c
+  acsCodes: [PA.II.F.K1c, CA.II.F.K1c, AI.V.F.K1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -181,8 +176,7 @@
     en: Only full travel shows that nothing restricts the controls.
     es: Solo el recorrido completo demuestra que nada restringe los mandos.
 - id: run-up-taxi-turn-check
-  acsCodes:
-    - PA.II.F.K1b
+  acsCodes: [PA.II.F.K1b, CA.II.F.K1b, AI.V.F.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -220,8 +214,7 @@
     en: On the ground, the indicator shows the turn's direction while the ball moves to the outside.
     es: En tierra, el indicador muestra el sentido del viraje y la bola se va hacia afuera.
 - id: run-up-runway-heading
-  acsCodes:
-    - PA.II.F.K1a
+  acsCodes: [PA.II.F.K1a, CA.II.F.K1a, AI.V.F.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -259,8 +252,7 @@
     en: The compass must agree with the runway number before you roll.
     es: La brújula debe coincidir con el número de pista antes de iniciar la carrera.
 - id: run-up-after-landing-list
-  acsCodes:
-    - PA.II.B.K2
+  acsCodes: [PA.II.B.K2, CA.II.B.K2, AI.V.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -295,8 +287,7 @@
     en: Give the rollout your full attention, clear the runway, and then stop for the checklist.
     es: Dedica toda tu atención a la carrera, libera la pista y luego detente para la lista.
 - id: run-up-shutdown
-  acsCodes:
-    - PA.XII.A.K1
+  acsCodes: [PA.XII.A.K1, CA.XI.A.K1, AI.XIV.A.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -330,8 +321,7 @@
     en: Move the mixture to idle cutoff, and turn the ignition off once the engine stops.
     es: Lleva la mezcla a corte y apaga el encendido cuando el motor se detenga.
 - id: run-up-live-propeller
-  acsCodes:
-    - PA.XII.A.K1
+  acsCodes: [PA.XII.A.K1, CA.XI.A.K1, AI.XIV.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -365,8 +355,7 @@
     en: A magneto stays live if its ground is lost, so treat every propeller as ready to start.
     es: Un magneto queda activo si pierde su tierra; trata toda hélice como lista para arrancar.
 - id: run-up-fill-tanks
-  acsCodes:
-    - PA.XII.A.K1
+  acsCodes: [PA.XII.A.K1, CA.XI.A.K1, AI.XIV.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -400,8 +389,7 @@
     en: Full tanks leave little room for moist air.
     es: Los tanques llenos dejan poco espacio al aire húmedo.
 - id: run-up-discrepancy
-  acsCodes:
-    - PA.XII.A.K2
+  acsCodes: [PA.XII.A.K2, CA.XI.A.K2, AI.XIV.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91

@@ -1,6 +1,5 @@
 - id: stall-practice-slow-target
-  acsCodes:
-    - PA.VII.A.K1
+  acsCodes: [PA.VII.A.K1, AI.X.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -37,8 +36,7 @@
     en: The white arc starts at 40 knots. Aim for 5 to 10 above that, with no stall warning.
     es: El arco blanco empieza en 40 nudos. Busca de 5 a 10 más, sin aviso de pérdida.
 - id: stall-practice-slow-power
-  acsCodes:
-    - PA.VII.A.K1
+  acsCodes: [PA.VII.A.K1, AI.X.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -75,8 +73,7 @@
     en: On the back side of the curve, induced drag climbs quickly as you slow.
     es: En la parte trasera de la curva, la resistencia inducida crece rápido al reducir la velocidad.
 - id: stall-practice-slow-yaw
-  acsCodes:
-    - PA.VII.A.K1
+  acsCodes: [PA.VII.A.K1, AI.X.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -114,8 +111,7 @@
     en: High power at a high angle of attack yaws the nose left, so press the pedal on the ball's side.
     es: Mucha potencia con gran ángulo de ataque guiña a la izquierda; pisa el pedal del lado de la bola.
 - id: stall-practice-slow-horn
-  acsCodes:
-    - PA.VII.A.K1
+  acsCodes: [PA.VII.A.K1, AI.X.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -150,8 +146,7 @@
     en: Correct any stall warning promptly, and use power to hold altitude.
     es: Corrige de inmediato todo aviso de pérdida y usa la potencia para mantener la altitud.
 - id: stall-practice-first-action
-  acsCodes:
-    - PA.VII.B.K4
+  acsCodes: [PA.VII.B.K4, AI.X.C.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -185,8 +180,7 @@
     en: Get the wing flying again, and then roll level.
     es: Haz que el ala vuelva a volar y luego nivela.
 - id: stall-practice-roots-first
-  acsCodes:
-    - PA.VII.B.K2
+  acsCodes: [PA.VII.B.K2, AI.X.C.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -221,8 +215,7 @@
     en: Twist gives the tips a lower angle of attack, so air still flows over the ailerons.
     es: La torsión da a las puntas menor ángulo de ataque, y el aire sigue fluyendo sobre los alerones.
 - id: stall-practice-full-stall-cue
-  acsCodes:
-    - PA.VII.C.K2
+  acsCodes: [PA.VII.C.K2, AI.X.D.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -256,8 +249,7 @@
     en: An uncommanded pitch down, sometimes with a roll, means that the critical angle has been exceeded.
     es: Una caída de nariz no comandada, a veces con alabeo, indica que se superó el ángulo crítico.
 - id: stall-practice-power-off-models
-  acsCodes:
-    - PA.VII.B.K3
+  acsCodes: [PA.VII.B.K3, AI.X.C.K4]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -291,9 +283,7 @@
     en: It copies the configuration and speed of a landing approach.
     es: Reproduce la configuración y la velocidad de una aproximación.
 - id: stall-practice-departure-stall
-  acsCodes:
-    - PA.VII.C.K3
-    - PA.VII.C.K4
+  acsCodes: [PA.VII.C.K3, PA.VII.C.K4, AI.X.D.K4, AI.X.D.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -327,8 +317,7 @@
     en: Reduce the angle of attack, keep the power, and stay coordinated with rudder.
     es: Reduce el ángulo de ataque, conserva la potencia y coordina con el timón.
 - id: stall-practice-secondary
-  acsCodes:
-    - PA.VII.B.K4
+  acsCodes: [PA.VII.B.K4, AI.X.C.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -362,9 +351,7 @@
     en: This is a secondary stall. Lower the nose again and return to level smoothly.
     es: Es una pérdida secundaria. Baja otra vez la nariz y vuelve a nivelar con suavidad.
 - id: stall-practice-accelerated
-  acsCodes:
-    - PA.VII.B.K1
-    - PA.VII.C.K1
+  acsCodes: [PA.VII.B.K1, PA.VII.C.K1, AI.X.C.K2, AI.X.D.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -401,8 +388,7 @@
     en: Load factor raises the stall speed, as in a tight turn or an abrupt pull-up.
     es: El factor de carga eleva la velocidad de pérdida, como en un viraje cerrado o un tirón brusco.
 - id: stall-practice-trim-stall
-  acsCodes:
-    - PA.VII.C.K3
+  acsCodes: [PA.VII.C.K3, AI.X.D.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -1,6 +1,5 @@
 - id: special-landing-short-speed
-  acsCodes:
-    - PA.IV.F.K1
+  acsCodes: [PA.IV.F.K1, CA.IV.F.K1, AI.VII.F.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -37,8 +36,7 @@
     en: The white arc starts at VS0, 40 knots, and 1.3 × 40 is 52.
     es: El arco blanco empieza en VS0, 40 nudos, y 1.3 × 40 es 52.
 - id: special-landing-short-low
-  acsCodes:
-    - PA.IV.F.K1
+  acsCodes: [PA.IV.F.K1, CA.IV.F.K1, AI.VII.F.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -72,9 +70,7 @@
     en: Only added power can flatten the path safely. Go around if in doubt.
     es: Solo más potencia aplana la trayectoria con seguridad. Si dudas, vete al aire.
 - id: special-landing-short-gusts
-  acsCodes:
-    - PA.IV.F.K2
-    - PA.IV.F.K3
+  acsCodes: [PA.IV.F.K2, PA.IV.F.K3, CA.IV.F.K2, CA.IV.F.K3, AI.VII.F.K3, AI.VII.F.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -108,8 +104,7 @@
     en: Excess speed means a later touchdown and a longer roll.
     es: El exceso de velocidad implica un contacto más lejano y una carrera más larga.
 - id: special-landing-soft-power
-  acsCodes:
-    - PA.IV.D.K1
+  acsCodes: [PA.IV.D.K1, CA.IV.D.K1, AI.VII.D.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -143,8 +138,7 @@
     en: Power lets the wings hand the weight to the wheels slowly.
     es: La potencia permite que las alas pasen el peso a las ruedas poco a poco.
 - id: special-landing-soft-rollout
-  acsCodes:
-    - PA.IV.D.K1
+  acsCodes: [PA.IV.D.K1, CA.IV.D.K1, AI.VII.D.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -178,9 +172,7 @@
     en: Keeping the nosewheel light reduces the risk of nosing over.
     es: Aligerar la rueda de nariz reduce el riesgo de capotar.
 - id: special-landing-slip-when
-  acsCodes:
-    - PA.IV.M.K4
-    - PA.IV.M.K1
+  acsCodes: [PA.IV.M.K4, PA.IV.M.K1, CA.IV.B.K1, AI.VII.M.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -217,9 +209,7 @@
     en: A slip turns the fuselage partly sideways to the air and adds a lot of drag.
     es: El resbale expone el costado del fuselaje al aire y añade mucha resistencia.
 - id: special-landing-slip-direction
-  acsCodes:
-    - PA.IV.M.K3
-    - PA.IV.M.K2
+  acsCodes: [PA.IV.M.K3, PA.IV.M.K2, CA.IV.B.K2, AI.VII.M.K4, AI.VII.M.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -258,8 +248,7 @@
     en: The wind is from the right, and banking into it makes the centerline easier to hold.
     es: El viento viene de la derecha, e inclinarte hacia él facilita mantener el eje.
 - id: special-landing-slip-airspeed
-  acsCodes:
-    - PA.IV.M.K1
+  acsCodes: [PA.IV.M.K1, CA.IV.B.K1, AI.VII.M.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -293,8 +282,7 @@
     en: The indicator can be well off in a slip, so rely on attitude, sound and feel too.
     es: El indicador puede errar bastante en un resbale; guíate también por la actitud, el sonido y el tacto.
 - id: special-landing-go-around-first
-  acsCodes:
-    - PA.IV.N.K1
+  acsCodes: [PA.IV.N.K1, CA.IV.N.K1, AI.VII.N.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -328,8 +316,7 @@
     en: Power comes first, then attitude, then configuration.
     es: Primero va la potencia, luego la actitud y después la configuración.
 - id: special-landing-go-around-trim
-  acsCodes:
-    - PA.IV.N.K1
+  acsCodes: [PA.IV.N.K1, CA.IV.N.K1, AI.VII.N.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -364,8 +351,7 @@
     en: Power with nose-up trim pitches the airplane up and yaws it left.
     es: La potencia con compensación nariz arriba levanta la nariz y produce guiñada a la izquierda.
 - id: special-landing-go-around-flaps
-  acsCodes:
-    - PA.IV.N.K2
+  acsCodes: [PA.IV.N.K2, CA.IV.N.K2, AI.VII.N.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -399,8 +385,7 @@
     en: Partial retraction sheds drag while the airplane accelerates to replace the lift.
     es: La retracción parcial quita resistencia mientras el avión acelera para reponer la sustentación.
 - id: special-landing-go-around-drift
-  acsCodes:
-    - PA.IV.N.K3
+  acsCodes: [PA.IV.N.K3, CA.IV.N.K3, AI.VII.N.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -1,6 +1,5 @@
 - id: spin-awareness-ingredients
-  acsCodes:
-    - PA.VII.D.K2
+  acsCodes: [PA.VII.D.K2, AI.X.I.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -34,8 +33,7 @@
     en: The wing must be stalled while yaw or sideslip acts on the airplane.
     es: El ala debe estar en pérdida mientras actúa una guiñada o un resbale.
 - id: spin-awareness-overshoot
-  acsCodes:
-    - PA.VII.B.K3
+  acsCodes: [PA.VII.B.K3, AI.X.C.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -74,8 +72,7 @@
     en: Forcing the turn risks a cross-control stall with no height to recover.
     es: Forzar el viraje arriesga una pérdida con mandos cruzados sin altura para recuperar.
 - id: spin-awareness-skid-direction
-  acsCodes:
-    - PA.VII.D.K1
+  acsCodes: [PA.VII.D.K1, AI.X.I.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -113,8 +110,7 @@
     en: In an uncoordinated stall, the airplane rotates toward the applied rudder.
     es: En una pérdida descoordinada, el avión gira hacia el timón aplicado.
 - id: spin-awareness-which-rudder
-  acsCodes:
-    - PA.VII.D.K3
+  acsCodes: [PA.VII.D.K3, AI.X.I.K4]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -153,8 +149,7 @@
     en: The turn indicator shows rotation to the right, so apply left rudder. Ignore the ball.
     es: El indicador de viraje muestra giro a la derecha, así que aplica timón izquierdo. Ignora la bola.
 - id: spin-awareness-power-idle
-  acsCodes:
-    - PA.VII.D.K3
+  acsCodes: [PA.VII.D.K3, AI.X.I.K4]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -188,8 +183,7 @@
     en: Power makes a spin worse, so remove it first.
     es: La potencia agrava la barrena, así que quítala primero.
 - id: spin-awareness-ailerons
-  acsCodes:
-    - PA.VII.D.K3
+  acsCodes: [PA.VII.D.K3, AI.X.I.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -223,8 +217,7 @@
     en: Aileron in either direction can delay recovery.
     es: El alerón en cualquier sentido puede retrasar la recuperación.
 - id: spin-awareness-elevator
-  acsCodes:
-    - PA.VII.D.K3
+  acsCodes: [PA.VII.D.K3, AI.X.I.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -258,8 +251,7 @@
     en: Forward elevator right after the rudder reduces the angle of attack and breaks the stall.
     es: El elevador adelante justo después del timón reduce el ángulo de ataque y rompe la pérdida.
 - id: spin-awareness-developed
-  acsCodes:
-    - PA.VII.D.K2
+  acsCodes: [PA.VII.D.K2, AI.X.I.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -294,8 +286,7 @@
     en: A spin is developed once aerodynamic and inertial forces balance.
     es: La barrena está desarrollada cuando se equilibran las fuerzas aerodinámicas y de inercia.
 - id: spin-awareness-spin-or-spiral
-  acsCodes:
-    - PA.VII.D.K2
+  acsCodes: [PA.VII.D.K2, AI.X.I.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -332,8 +323,7 @@
     en: Rapidly rising speed shows that the wing is not stalled.
     es: El rápido aumento de velocidad indica que el ala no está en pérdida.
 - id: spin-awareness-placard
-  acsCodes:
-    - PA.VII.D.K1
+  acsCodes: [PA.VII.D.K1, AI.X.I.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -367,8 +357,7 @@
     en: Such airplanes may never have had to recover from a fully developed spin.
     es: Es posible que esos aviones nunca hayan tenido que recuperar una barrena desarrollada.
 - id: spin-awareness-prevent
-  acsCodes:
-    - PA.VII.D.K1
+  acsCodes: [PA.VII.D.K1, AI.X.I.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -402,8 +391,7 @@
     en: Rudder controls yaw, and without yaw a stall does not become a spin.
     es: El timón controla la guiñada, y sin guiñada la pérdida no se vuelve barrena.
 - id: spin-awareness-rolling-pullout
-  acsCodes:
-    - PA.VIII.E.K2
+  acsCodes: [PA.VIII.E.K2, AI.XI.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

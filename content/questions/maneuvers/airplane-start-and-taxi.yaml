@@ -1,6 +1,5 @@
 - id: start-taxi-no-oil-pressure
-  acsCodes:
-    - PA.II.C.K4
+  acsCodes: [PA.II.C.K4, CA.II.C.K1, AI.V.C.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -34,8 +33,7 @@
     en: Without oil pressure in the specified time, serious engine damage is likely.
     es: Sin presión de aceite en el tiempo indicado, es probable un daño grave del motor.
 - id: start-taxi-starter-limit
-  acsCodes:
-    - PA.II.C.K3
+  acsCodes: [PA.II.C.K3, CA.II.C.K3, AI.V.C.R3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -69,8 +67,7 @@
     en: Starters are not built for continuous duty, and heat damages them.
     es: Los motores de arranque no son de uso continuo y el calor los daña.
 - id: start-taxi-cold-start
-  acsCodes:
-    - PA.II.C.K1
+  acsCodes: [PA.II.C.K1, CA.II.C.K1, AI.V.C.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -104,8 +101,7 @@
     en: Use preheat and the right seasonal oil when temperatures are near or below freezing.
     es: Usa precalentamiento y el aceite de temporada correcto con temperaturas cercanas o inferiores a cero.
 - id: start-taxi-external-power
-  acsCodes:
-    - PA.II.C.K2
+  acsCodes: [PA.II.C.K2, CA.II.C.K2, AI.V.C.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -139,8 +135,7 @@
     en: An external source can take the battery's place in powering the starter.
     es: Una fuente externa puede sustituir a la batería para alimentar el motor de arranque.
 - id: start-taxi-quartering-tailwind
-  acsCodes:
-    - PA.II.D.K4
+  acsCodes: [PA.II.D.K4, CA.II.D.K4, AI.V.D.K5]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -177,8 +172,7 @@
     en: The wind is from the southwest, a left quartering tailwind. Lower the elevator and the upwind aileron.
     es: El viento es del suroeste, de cola por la izquierda. Baja el elevador y el alerón del lado del viento.
 - id: start-taxi-quartering-headwind
-  acsCodes:
-    - PA.II.D.K4
+  acsCodes: [PA.II.D.K4, CA.II.D.K4, AI.V.D.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -212,9 +206,7 @@
     en: Turning the yoke into the wind raises the upwind aileron and keeps that wing down.
     es: Girar el mando hacia el viento sube el alerón de ese lado y mantiene el ala abajo.
 - id: start-taxi-crossing-runway
-  acsCodes:
-    - PA.II.D.K6c
-    - PA.II.D.K3
+  acsCodes: [PA.II.D.K6c, PA.II.D.K3, CA.II.D.K6c, CA.II.D.K3, AI.V.D.K7c, AI.V.D.K4]
   difficulty: 2
   source:
     doc: AIM
@@ -252,9 +244,7 @@
     en: ATC must clear you explicitly across each runway.
     es: ATC debe autorizarte expresamente a cruzar cada pista.
 - id: start-taxi-readback
-  acsCodes:
-    - PA.II.D.K2
-    - PA.II.D.K6b
+  acsCodes: [PA.II.D.K2, PA.II.D.K6b, CA.II.D.K2, CA.II.D.K6b, AI.V.D.K3, AI.V.D.K7b]
   difficulty: 2
   source:
     doc: AIM
@@ -289,9 +279,7 @@
     en: Always read back the runway assignment and any instruction to hold short of a runway.
     es: Colaciona siempre la pista asignada y toda instrucción de mantener fuera de una pista.
 - id: start-taxi-familiar-route
-  acsCodes:
-    - PA.II.D.K6a
-    - PA.II.D.K1
+  acsCodes: [PA.II.D.K6a, PA.II.D.K1, CA.II.D.K6a, CA.II.D.K1, AI.V.D.K7a, AI.V.D.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -326,9 +314,7 @@
     en: Habit makes you hear the usual instructions, so review the actual route each time.
     es: La costumbre te hace oír las instrucciones de siempre; revisa cada vez la ruta real.
 - id: start-taxi-night-strobes
-  acsCodes:
-    - PA.II.D.K5
-    - PA.II.D.K6d
+  acsCodes: [PA.II.D.K5, PA.II.D.K6d, CA.II.D.K5, CA.II.D.K6d, AI.V.D.K6, AI.V.D.K7d]
   difficulty: 2
   source:
     doc: AIM
@@ -363,8 +349,7 @@
     en: Turn off strobes that affect others on the ground, but keep the position lights on.
     es: Apaga las estroboscópicas que afecten a otros en tierra, pero deja las luces de posición.
 - id: start-taxi-fog-taxi
-  acsCodes:
-    - PA.II.D.K6e
+  acsCodes: [PA.II.D.K6e, CA.II.D.K6e, AI.V.D.K7e]
   difficulty: 2
   source:
     doc: AIM
@@ -398,8 +383,7 @@
     en: In low visibility, report the first sign of disorientation.
     es: Con baja visibilidad, informa al primer indicio de desorientación.
 - id: start-taxi-taxi-speed
-  acsCodes:
-    - PA.II.D.K6
+  acsCodes: [PA.II.D.K6, CA.II.D.K6, AI.V.D.K7]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -1,6 +1,5 @@
 - id: turning-maneuver-roll-in
-  acsCodes:
-    - PA.V.A.K1
+  acsCodes: [PA.V.A.K1, AI.IX.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -35,8 +34,7 @@
     en: More angle of attack restores vertical lift, and power offsets the drag that it brings.
     es: Más ángulo de ataque repone la sustentación vertical, y la potencia compensa la resistencia que trae.
 - id: turning-maneuver-steep-stall-speed
-  acsCodes:
-    - PA.V.A.K2d
+  acsCodes: [PA.V.A.K2d, AI.IX.A.K3d]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -73,8 +71,7 @@
     en: At 60° the load factor is 2, and 48 × 1.41 is about 68 knots.
     es: A 60° el factor de carga es 2, y 48 × 1.41 son unos 68 nudos.
 - id: turning-maneuver-overbanking
-  acsCodes:
-    - PA.V.A.K2b
+  acsCodes: [PA.V.A.K2b, AI.IX.A.K3b]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -112,9 +109,7 @@
     en: This is a steep right turn, and the airplane will keep rolling right unless you oppose it.
     es: Es un viraje escarpado a la derecha, y el avión seguirá inclinándose si no lo contrarrestas.
 - id: turning-maneuver-nose-low
-  acsCodes:
-    - PA.V.A.K1
-    - PA.V.A.K2a
+  acsCodes: [PA.V.A.K1, PA.V.A.K2a, AI.IX.A.K1, AI.IX.A.K3a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -148,8 +143,7 @@
     en: Shallow the bank in a coordinated way, and then raise the nose.
     es: Reduce la inclinación de forma coordinada y luego sube la nariz.
 - id: turning-maneuver-rollout-lead
-  acsCodes:
-    - PA.V.A.K1
+  acsCodes: [PA.V.A.K1, AI.IX.A.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -183,8 +177,7 @@
     en: Lead by half the bank angle, 25°. Headings increase in a right turn.
     es: Anticipa con la mitad de la inclinación, 25°. Los rumbos aumentan al virar a la derecha.
 - id: turning-maneuver-entry-speed
-  acsCodes:
-    - PA.V.A.K2c
+  acsCodes: [PA.V.A.K2c, AI.IX.A.K3c]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -218,8 +211,7 @@
     en: At or below that speed, a hard pull reaches the stall before the design load limit.
     es: A esa velocidad o menos, un tirón fuerte llega a la pérdida antes que al límite de carga de diseño.
 - id: turning-maneuver-faster-turn
-  acsCodes:
-    - PA.V.A.K2e
+  acsCodes: [PA.V.A.K2e, AI.IX.A.K3e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -254,8 +246,7 @@
     en: At a given bank, the rate of turn falls as airspeed rises.
     es: Con una inclinación dada, el régimen de viraje baja al subir la velocidad.
 - id: turning-maneuver-steepest-point
-  acsCodes:
-    - PA.V.B.K3
+  acsCodes: [PA.V.B.K3, AI.IX.E.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -289,9 +280,7 @@
     en: Heading south you have a direct tailwind and the highest groundspeed.
     es: Con rumbo sur tienes viento de cola directo y la mayor velocidad sobre el suelo.
 - id: turning-maneuver-downwind-to-base
-  acsCodes:
-    - PA.V.B.K4
-    - PA.V.B.K2
+  acsCodes: [PA.V.B.K4, PA.V.B.K2, AI.IX.E.K4, AI.IX.E.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-3C
@@ -329,8 +318,7 @@
     en: On base the tailwind becomes a crosswind, so the turn continues into a crab.
     es: En el tramo básico el viento de cola pasa a ser cruzado, así que el viraje sigue hasta corregir la deriva.
 - id: turning-maneuver-s-turn-bank
-  acsCodes:
-    - PA.V.B.K2
+  acsCodes: [PA.V.B.K2, AI.IX.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -364,8 +352,7 @@
     en: Groundspeed is highest at entry and falls as you turn into the wind.
     es: La velocidad sobre el suelo es máxima al entrar y baja al virar hacia el viento.
 - id: turning-maneuver-purpose
-  acsCodes:
-    - PA.V.B.K1
+  acsCodes: [PA.V.B.K1, AI.IX.E.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -399,8 +386,7 @@
     en: You control the path over the ground while scanning for traffic and checking instruments.
     es: Controlas la trayectoria sobre el suelo mientras buscas tráfico y revisas los instrumentos.
 - id: turning-maneuver-site
-  acsCodes:
-    - PA.V.B.K1
+  acsCodes: [PA.V.B.K1, AI.IX.E.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

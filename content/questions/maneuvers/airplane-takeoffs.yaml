@@ -1,6 +1,5 @@
 - id: takeoff-into-wind
-  acsCodes:
-    - PA.IV.A.K1
+  acsCodes: [PA.IV.A.K1, CA.IV.A.K1, AI.VII.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -34,8 +33,7 @@
     en: The headwind supplies 15 knots of your airspeed, which shortens the roll.
     es: El viento de frente aporta 15 nudos de tu velocidad, lo que acorta la carrera.
 - id: takeoff-crosswind-aileron
-  acsCodes:
-    - PA.IV.A.K1
+  acsCodes: [PA.IV.A.K1, CA.IV.A.K1, AI.VII.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -74,8 +72,7 @@
     en: The wind is from the left. Use full aileron into it, then reduce as speed builds.
     es: El viento viene de la izquierda. Aplica todo el alerón hacia él y redúcelo al ganar velocidad.
 - id: takeoff-crosswind-climb
-  acsCodes:
-    - PA.IV.A.K1
+  acsCodes: [PA.IV.A.K1, CA.IV.A.K1, AI.VII.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -109,8 +106,7 @@
     en: Once climbing, turn the nose into the wind and level the wings.
     es: Una vez en ascenso, apunta la nariz hacia el viento y nivela las alas.
 - id: takeoff-normal-climb-speed
-  acsCodes:
-    - PA.IV.A.K2
+  acsCodes: [PA.IV.A.K2, CA.IV.A.K2, AI.VII.A.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -149,8 +145,7 @@
     en: A normal takeoff accelerates to VY, the best rate of climb.
     es: En un despegue normal aceleras a VY, el mejor régimen de ascenso.
 - id: takeoff-left-yaw
-  acsCodes:
-    - PA.IV.C.K6
+  acsCodes: [PA.IV.C.K6, CA.IV.C.K6, AI.VII.C.K7]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -185,8 +180,7 @@
     en: Torque and P-factor pull the nose left, and rudder holds it straight.
     es: El torque y el factor P llevan la nariz a la izquierda, y el timón la mantiene recta.
 - id: takeoff-obstacle-speed
-  acsCodes:
-    - PA.IV.E.K2
+  acsCodes: [PA.IV.E.K2, CA.IV.E.K2, AI.VII.E.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -223,9 +217,7 @@
     en: Fly VX until the obstacle is behind you.
     es: Vuela a VX hasta dejar atrás el obstáculo.
 - id: takeoff-flap-retraction
-  acsCodes:
-    - PA.IV.E.K3
-    - PA.IV.A.K3
+  acsCodes: [PA.IV.E.K3, PA.IV.A.K3, CA.IV.E.K3, CA.IV.A.K3, AI.VII.E.K4, AI.VII.A.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -259,9 +251,7 @@
     en: Leave the configuration alone until you are clear, then raise the flaps in steps.
     es: No cambies la configuración hasta estar libre; luego sube los flaps por etapas.
 - id: takeoff-hot-ground-effect
-  acsCodes:
-    - PA.IV.E.K1
-    - PA.IV.C.K1
+  acsCodes: [PA.IV.E.K1, PA.IV.C.K1, CA.IV.E.K1, CA.IV.C.K1, AI.VII.E.K2, AI.VII.C.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -295,8 +285,7 @@
     en: Ground effect hides induced drag, which returns within about a wingspan of height.
     es: El efecto suelo oculta resistencia inducida, que vuelve a cerca de una envergadura de altura.
 - id: takeoff-soft-nose-high
-  acsCodes:
-    - PA.IV.C.K5
+  acsCodes: [PA.IV.C.K5, CA.IV.C.K5, AI.VII.C.K6]
   difficulty: 1
   source:
     doc: FAA-H-8083-3C
@@ -330,9 +319,7 @@
     en: Early lift unloads the tires, so the soft surface drags on them less.
     es: La sustentación temprana descarga los neumáticos, y la superficie blanda los frena menos.
 - id: takeoff-soft-liftoff
-  acsCodes:
-    - PA.IV.C.K4
-    - PA.IV.C.K2
+  acsCodes: [PA.IV.C.K4, PA.IV.C.K2, CA.IV.C.K4, CA.IV.C.K2, AI.VII.C.K5, AI.VII.C.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -369,8 +356,7 @@
     en: Stay in ground effect until you reach at least VX.
     es: Permanece en efecto suelo hasta alcanzar al menos VX.
 - id: takeoff-soft-setup
-  acsCodes:
-    - PA.IV.C.K3
+  acsCodes: [PA.IV.C.K3, CA.IV.C.K3, AI.VII.C.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
@@ -405,8 +391,7 @@
     en: Flaps add early lift, and continuous motion keeps the wheels from sinking.
     es: Los flaps dan sustentación temprana y el movimiento continuo evita que las ruedas se hundan.
 - id: takeoff-abort-point
-  acsCodes:
-    - PA.IV.A.K1
+  acsCodes: [PA.IV.A.K1, CA.IV.A.K1, AI.VII.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -1,7 +1,5 @@
 - id: enroute-divert-paved
-  acsCodes:
-    - PA.VI.C.K1
-    - PH.VII.C.K1
+  acsCodes: [PA.VI.C.K1, PH.VII.C.K1, CA.VI.C.K1, CH.VII.C.K1, AI.II.I.K12, HI.II.J.K12]
   difficulty: 3
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -40,9 +38,7 @@
     en: Washburn, about 8 NM southeast, has a filled symbol with a runway drawn in it.
     es: Washburn, a unas 8 NM al sureste, tiene un símbolo relleno con la pista dibujada.
 - id: enroute-divert-airway
-  acsCodes:
-    - PA.VI.C.K1
-    - PH.VII.C.K1
+  acsCodes: [PA.VI.C.K1, PH.VII.C.K1, CA.VI.C.K1, CH.VII.C.K1, AI.II.I.K12, HI.II.J.K12]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -82,9 +78,7 @@
     en: The airway is the 034° radial, so its reciprocal leads to Jamestown.
     es: La aerovía es el radial 034°, así que su recíproco lleva a Jamestown.
 - id: enroute-raim-satellites
-  acsCodes:
-    - PA.VI.B.K2
-    - PH.VII.B.K2
+  acsCodes: [PA.VI.B.K2, PH.VII.B.K2, CA.VI.B.K2, CH.VII.B.K2, AI.II.H.K2, HI.II.I.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -118,9 +112,7 @@
     en: RAIM needs one more satellite than the four used for position.
     es: RAIM necesita un satélite más que los cuatro usados para la posición.
 - id: enroute-handheld-disagrees
-  acsCodes:
-    - PA.VI.B.K2
-    - PH.VII.B.K2
+  acsCodes: [PA.VI.B.K2, PH.VII.B.K2, CA.VI.B.K2, CH.VII.B.K2, AI.II.H.K2, HI.II.I.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -154,9 +146,7 @@
     en: A unit without integrity monitoring can be wrong silently, so believe the sources that agree.
     es: Un equipo sin control de integridad puede fallar sin avisar, así que cree en las fuentes que coinciden.
 - id: enroute-expired-database
-  acsCodes:
-    - PA.I.D.K1a
-    - PH.I.D.K1a
+  acsCodes: [PA.I.D.K1a, PH.I.D.K1a, CA.I.D.K1a, CH.I.D.K1a, AI.II.I.K14, HI.II.J.K14]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -191,9 +181,7 @@
     en: An old database is legal under VFR, but its airspace should not guide critical decisions.
     es: Una base vieja es legal en VFR, pero su espacio aéreo no debe guiar decisiones críticas.
 - id: enroute-flight-following
-  acsCodes:
-    - PA.VI.B.K3
-    - PH.VII.B.K3
+  acsCodes: [PA.VI.B.K3, PH.VII.B.K3, CA.VI.B.K3, CH.VII.B.K3, AI.II.H.K3, HI.II.I.K3]
   difficulty: 2
   source:
     doc: AIM
@@ -227,9 +215,7 @@
     en: Advisories are given only when the controller is able, so keep scanning.
     es: Los avisos se dan solo cuando el controlador puede, así que sigue vigilando.
 - id: enroute-squawk-vfr
-  acsCodes:
-    - PA.VI.B.K4
-    - PH.VII.B.K4
+  acsCodes: [PA.VI.B.K4, PH.VII.B.K4, CA.VI.B.K4, CH.VII.B.K4, AI.II.H.K4, HI.II.I.K4]
   difficulty: 2
   source:
     doc: AIM
@@ -264,9 +250,7 @@
     en: Squawk VFR means code 1200 with altitude reporting enabled.
     es: Squawk VFR significa código 1200 con el reporte de altitud activado.
 - id: enroute-emergency-deviation
-  acsCodes:
-    - PA.VI.C.K2
-    - PH.VII.C.K2
+  acsCodes: [PA.VI.C.K2, PH.VII.C.K2, CA.VI.C.K2, CH.VII.C.K2, AI.II.I.K12, HI.II.J.K12]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -300,9 +284,7 @@
     en: You may deviate in an emergency, but must notify ATC as soon as you can.
     es: Puedes desviarte en una emergencia, pero debes avisar a ATC en cuanto puedas.
 - id: enroute-divert-fuel
-  acsCodes:
-    - PA.VI.C.K1
-    - PH.VII.C.K1
+  acsCodes: [PA.VI.C.K1, PH.VII.C.K1, CA.VI.C.K1, CH.VII.C.K1, AI.II.I.K12, HI.II.J.K12]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -336,9 +318,7 @@
     en: At 1.5 NM per minute the leg takes 20 minutes, which uses a third of 9 gallons.
     es: A 1.5 NM por minuto el tramo toma 20 minutos y consume un tercio de 9 galones.
 - id: enroute-lost-climb
-  acsCodes:
-    - PA.VI.D.K1
-    - PH.VII.D.K1
+  acsCodes: [PA.VI.D.K1, PH.VII.D.K1, CA.VI.D.K1, CH.VII.D.K1, AI.II.I.K12, HI.II.J.K12]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -372,9 +352,7 @@
     en: Altitude improves radio and navigation reception as well as radar coverage.
     es: La altitud mejora la recepción de radio y navegación, y la cobertura radar.
 - id: enroute-two-radials
-  acsCodes:
-    - PA.VI.D.K1
-    - PH.VII.D.K1
+  acsCodes: [PA.VI.D.K1, PH.VII.D.K1, CA.VI.D.K1, CH.VII.D.K1, AI.II.I.K12, HI.II.J.K12]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -413,9 +391,7 @@
     en: You are where A's 090° radial crosses B's 180° radial.
     es: Estás donde el radial 090° de A cruza el radial 180° de B.
 - id: enroute-lost-low-fuel
-  acsCodes:
-    - PA.VI.D.K2
-    - PH.VII.D.K2
+  acsCodes: [PA.VI.D.K2, PH.VII.D.K2, CA.VI.D.K2, CH.VII.D.K2, AI.II.I.K12, HI.II.J.K12]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,7 +1,5 @@
 - id: dead-reckoning-cooperstown-course
-  acsCodes:
-    - PA.VI.A.K5a
-    - PH.VII.A.K5a
+  acsCodes: [PA.VI.A.K5a, PH.VII.A.K5a, CA.VI.A.K5a, CH.VII.A.K5a, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -41,9 +39,7 @@
     en: The true course is about 218°. Subtract the charted 5°E variation to get 213°.
     es: El curso verdadero es de unos 218°. Resta la variación de 5°E para obtener 213°.
 - id: dead-reckoning-minot-time
-  acsCodes:
-    - PA.VI.A.K5c
-    - PH.VII.A.K5c
+  acsCodes: [PA.VI.A.K5c, PH.VII.A.K5c, CA.VI.A.K5c, CH.VII.A.K5c, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -82,9 +78,7 @@
     en: The distance is about 59 NM. At a groundspeed of 80 knots it takes 44 minutes.
     es: La distancia es de unas 59 NM. A 80 nudos sobre el suelo toma 44 minutos.
 - id: dead-reckoning-compass-heading
-  acsCodes:
-    - PA.VI.A.K5a
-    - PH.VII.A.K5a
+  acsCodes: [PA.VI.A.K5a, PH.VII.A.K5a, CA.VI.A.K5a, CH.VII.A.K5a, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -125,9 +119,7 @@
     en: 140 + 6 gives true heading 146°. Add 8 for magnetic heading 154°, then subtract 2.
     es: 140 + 6 da un rumbo verdadero de 146°. Suma 8 para el magnético de 154° y luego resta 2.
 - id: dead-reckoning-deviation-card
-  acsCodes:
-    - PA.VI.A.K2
-    - PH.VII.A.K2
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, CA.VI.A.K2, CH.VII.A.K2, AI.II.I.K9, HI.II.J.K9]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -167,9 +159,7 @@
     en: The correction is −4° at 090° and −2° at 120°, so use −3° halfway between.
     es: La corrección es −4° en 090° y −2° en 120°, así que usa −3° a mitad de camino.
 - id: dead-reckoning-deviation-cause
-  acsCodes:
-    - PA.VI.A.K2
-    - PH.VII.A.K2
+  acsCodes: [PA.VI.A.K2, PH.VII.A.K2, CA.VI.A.K2, CH.VII.A.K2, AI.II.I.K9, HI.II.J.K9]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -203,9 +193,7 @@
     en: Each aircraft's own metal and wiring deflect its compass differently.
     es: El metal y el cableado de cada aeronave desvían su brújula de forma distinta.
 - id: dead-reckoning-wind-correction
-  acsCodes:
-    - PA.VI.A.K5b
-    - PH.VII.A.K5b
+  acsCodes: [PA.VI.A.K5b, PH.VII.A.K5b, CA.VI.A.K5b, CH.VII.A.K5b, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -240,9 +228,7 @@
     en: A west wind pushes you east, so point the nose into it until track matches course.
     es: El viento del oeste te empuja al este, así que apunta hacia él hasta que la trayectoria coincida con el curso.
 - id: dead-reckoning-revise-estimate
-  acsCodes:
-    - PA.VI.A.K7
-    - PH.VII.A.K7
+  acsCodes: [PA.VI.A.K7, PH.VII.A.K7, CA.VI.A.K7, CH.VII.A.K7, AI.II.I.K11, HI.II.J.K11]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -276,9 +262,7 @@
     en: 18 NM in 12 minutes is 90 knots, and 66 NM at 90 knots takes 44 minutes.
     es: 18 NM en 12 minutos son 90 nudos, y 66 NM a 90 nudos toman 44 minutos.
 - id: dead-reckoning-missed-checkpoint
-  acsCodes:
-    - PA.VI.A.K1
-    - PH.VII.A.K1
+  acsCodes: [PA.VI.A.K1, PH.VII.A.K1, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -312,9 +296,7 @@
     en: No single checkpoint is essential. Your planned heading should lead you to the next.
     es: Ningún punto es indispensable. El rumbo planeado debe llevarte al siguiente.
 - id: dead-reckoning-best-checkpoint
-  acsCodes:
-    - PA.VI.A.K4c
-    - PH.VII.A.K4c
+  acsCodes: [PA.VI.A.K4c, PH.VII.A.K4c, CA.VI.A.K4c, CH.VII.A.K4c, AI.II.I.K10, HI.II.J.K10]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -348,9 +330,7 @@
     en: Choose a large feature that a second feature confirms.
     es: Elige un elemento grande que otro elemento confirme.
 - id: dead-reckoning-brackets
-  acsCodes:
-    - PA.VI.A.K4a
-    - PH.VII.A.K4a
+  acsCodes: [PA.VI.A.K4a, PH.VII.A.K4a, CA.VI.A.K4a, CH.VII.A.K4a, AI.II.I.K1, HI.II.J.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -384,9 +364,7 @@
     en: 'Features on both sides bracket the course: if you cross neither, you cannot stray far.'
     es: 'Las referencias a ambos lados encuadran el curso: si no cruzas ninguna, no te alejas mucho.'
 - id: dead-reckoning-tailwind-distance
-  acsCodes:
-    - PA.VI.A.K5c
-    - PH.VII.A.K5c
+  acsCodes: [PA.VI.A.K5c, PH.VII.A.K5c, CA.VI.A.K5c, CH.VII.A.K5c, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -420,9 +398,7 @@
     en: Groundspeed is 110 knots, and 110 × 1.5 is 165 NM.
     es: La velocidad sobre el suelo es 110 nudos, y 110 × 1.5 son 165 NM.
 - id: dead-reckoning-midpoint-meridian
-  acsCodes:
-    - PA.VI.A.K5
-    - PH.VII.A.K5
+  acsCodes: [PA.VI.A.K5, PH.VII.A.K5, CA.VI.A.K5, CH.VII.A.K5, AI.II.I.K3, HI.II.J.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

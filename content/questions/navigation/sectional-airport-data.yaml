@@ -1,8 +1,5 @@
 - id: sectional-minot-ctaf
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -41,10 +38,7 @@
     en: The circled C after 118.2 shows that the tower frequency is also the CTAF.
     es: La C en un círculo después de 118.2 indica que la frecuencia de torre también es la CTAF.
 - id: sectional-cooperstown-data
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -84,10 +78,7 @@
     en: The block reads 1424 for elevation and 35 for runway length in hundreds of feet.
     es: El bloque indica 1424 de elevación y 35 de longitud de pista en cientos de pies.
 - id: sectional-lincoln-right-traffic
-  acsCodes:
-    - PA.I.D.K1
-    - PH.I.D.K1
-    - UA.V.B.K6b
+  acsCodes: [PA.I.D.K1, PH.I.D.K1, UA.V.B.K6b, CA.I.D.K1, CH.I.D.K1, AI.II.I.K1, HI.II.J.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -126,10 +117,7 @@
     en: The entries for runways 18 and 35 carry the note Rgt tfc.
     es: Las entradas de las pistas 18 y 35 llevan la nota Rgt tfc.
 - id: sectional-lincoln-class-hours
-  acsCodes:
-    - PA.I.E.K1
-    - PH.I.E.K1
-    - UA.V.B.K6b
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, UA.V.B.K6b, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -168,10 +156,7 @@
     en: The AIRSPACE line gives Class C from 1130Z to 0600Z and Class E at other times.
     es: La línea AIRSPACE indica Clase C de 1130Z a 0600Z y Clase E el resto del tiempo.
 - id: sectional-blue-airport
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K1
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K1, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -209,10 +194,7 @@
     en: Towered airports are blue, and all others are magenta.
     es: Los aeropuertos con torre son azules y los demás son magenta.
 - id: sectional-private-symbol
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K1
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K1, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -249,10 +231,7 @@
     en: A circled R is a restricted or private landing field that is not for public use.
     es: Una R en un círculo es un campo restringido o privado, que no es de uso público.
 - id: sectional-heliport-symbol
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K1
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K1, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -289,10 +268,7 @@
     en: A circled H marks a heliport, so watch for low helicopter traffic.
     es: Una H en un círculo marca un helipuerto; vigila el tráfico bajo de helicópteros.
 - id: sectional-rp-note
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K4
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K4, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -332,10 +308,7 @@
     en: RP 27 means a right pattern for runway 27 only; runway 9 keeps standard left turns.
     es: RP 27 significa circuito derecho solo para la pista 27; la 9 conserva los virajes estándar a la izquierda.
 - id: sectional-lighting-asterisk
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K8
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K8, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -373,10 +346,7 @@
     en: The lights may be part-time, on request or pilot controlled. The Chart Supplement says which.
     es: Las luces pueden ser de horario parcial, a pedido o controladas por el piloto. El Chart Supplement lo aclara.
 - id: sectional-tower-star
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K2
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K2, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -415,10 +385,7 @@
     en: A star after the CT frequency shows part-time operation; look up the hours in the tower tabulation.
     es: Una estrella tras la frecuencia CT indica horario parcial; busca las horas en la tabla de torres.
 - id: sectional-fuel-ticks
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -452,10 +419,7 @@
     en: Tick marks mean fuel; the Chart Supplement gives the details.
     es: Las marcas indican combustible; el Chart Supplement da los detalles.
 - id: sectional-airport-elevation
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22

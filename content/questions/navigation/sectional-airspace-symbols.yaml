@@ -1,8 +1,5 @@
 - id: sectional-savannah-shelf
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1b
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1b, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -41,10 +38,7 @@
     en: The outer ring is labeled 41 over 13, in hundreds of feet MSL.
     es: El anillo exterior lleva 41 sobre 13, en cientos de pies MSL.
 - id: sectional-jamestown-surface
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1d
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1d, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -83,10 +77,7 @@
     en: The dashed magenta line around the airport marks Class E starting at the surface.
     es: La línea magenta discontinua alrededor del aeropuerto marca Clase E desde la superficie.
 - id: sectional-garrison-floor
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1e
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1e, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 3
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -125,10 +116,7 @@
     en: Inside magenta shading Class E starts at 700 feet AGL, and 1,937 + 700 is about 2,640.
     es: Dentro del sombreado magenta la Clase E empieza a 700 pies AGL, y 1,937 + 700 son unos 2,640.
 - id: sectional-minot-ceiling
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1c
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1c, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -168,10 +156,7 @@
     en: The boxed number inside the dashed blue circle is the top of Class D in hundreds of feet.
     es: El número en recuadro dentro del círculo azul discontinuo es el techo de la Clase D en cientos de pies.
 - id: sectional-class-b-sector
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -211,10 +196,7 @@
     en: The Class B floor is 3,000 feet MSL, which is 2,000 feet above this ground.
     es: El piso de Clase B es 3,000 pies MSL, es decir, 2,000 pies sobre este terreno.
 - id: sectional-class-c-t
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1b
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1b, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -254,10 +236,7 @@
     en: A ceiling of T means the Class C ends where the overlying Class B begins.
     es: Un techo T significa que la Clase C termina donde empieza la Clase B superior.
 - id: sectional-class-d-minus
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1c
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1c, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -296,10 +275,7 @@
     en: A minus sign before a Class D ceiling means up to, but not including, that altitude.
     es: Un signo menos antes del techo de Clase D significa hasta esa altitud, sin incluirla.
 - id: sectional-shading-low
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.A.K1e
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.A.K1e, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -336,10 +312,7 @@
     en: Magenta shading puts the floor of Class E at 700 feet AGL, with Class G beneath.
     es: El sombreado magenta sitúa el piso de Clase E a 700 pies AGL, con Clase G debajo.
 - id: sectional-four-digit-route
-  acsCodes:
-    - PA.I.E.K3
-    - PH.I.E.K3
-    - UA.II.A.K3
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -378,10 +351,7 @@
     en: VR marks a visual military training route, and four digits mean no segment is above 1,500 feet AGL.
     es: VR marca una ruta visual de entrenamiento militar, y cuatro dígitos indican que ningún tramo supera 1,500 pies AGL.
 - id: sectional-route-width
-  acsCodes:
-    - PA.I.E.K3
-    - PH.I.E.K3
-    - UA.II.A.K3
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K3, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -420,10 +390,7 @@
     en: Only the centerline is charted; the route may extend several miles to each side.
     es: Solo se dibuja el eje; la ruta puede extenderse varias millas a cada lado.
 - id: sectional-restricted-hours
-  acsCodes:
-    - PA.I.E.K3
-    - PH.I.E.K3
-    - UA.II.A.K2
+  acsCodes: [PA.I.E.K3, PH.I.E.K3, UA.II.A.K2, CA.I.E.K3, CH.I.E.K3, AI.II.G.K3, HI.II.H.K3]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -463,10 +430,7 @@
     en: The tabulation lists each area's altitudes, time of use and controlling agency.
     es: La tabla indica las altitudes, el horario y la dependencia que controla cada área.
 - id: sectional-checkpoint-flag
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

@@ -1,8 +1,5 @@
 - id: sectional-garrison-position
-  acsCodes:
-    - PA.VI.A.K1
-    - PH.VII.A.K1
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K1, PH.VII.A.K1, UA.V.B.K6a, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -42,10 +39,7 @@
     en: Garrison is about 21 minutes south of 48°N and 26 minutes west of 101°W.
     es: Garrison está unos 21 minutos al sur de 48°N y 26 minutos al oeste de 101°W.
 - id: sectional-find-airport
-  acsCodes:
-    - PA.VI.A.K1
-    - PH.VII.A.K1
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K1, PH.VII.A.K1, UA.V.B.K6a, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -84,10 +78,7 @@
     en: Go 4 minutes south of the 47° line and 19 minutes east of the 99° line to reach Jamestown.
     es: Baja 4 minutos desde la línea de 47° y avanza 19 minutos al este de la línea de 99° para llegar a Jamestown.
 - id: sectional-decimal-position
-  acsCodes:
-    - PA.VI.A.K1
-    - PH.VII.A.K1
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K1, PH.VII.A.K1, UA.V.B.K6a, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -127,10 +118,7 @@
     en: 'Multiply each decimal by 60 to get minutes: 47°25''N, 98°06''W, which is Cooperstown.'
     es: 'Multiplica cada decimal por 60 para obtener minutos: 47°25''N, 98°06''W, que es Cooperstown.'
 - id: sectional-measure-distance
-  acsCodes:
-    - PA.VI.A.K5c
-    - PH.VII.A.K5c
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K5c, PH.VII.A.K5c, UA.V.B.K6a, CA.VI.A.K5c, CH.VII.A.K5c, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -170,10 +158,7 @@
     en: The line between the two airports spans about 27 on the nautical mile scale, counted from its zero mark.
     es: La línea entre ambos aeropuertos mide unas 27 en la escala de millas náuticas, contando desde el cero.
 - id: sectional-inches-to-miles
-  acsCodes:
-    - PA.VI.A.K5c
-    - PH.VII.A.K5c
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K5c, PH.VII.A.K5c, UA.V.B.K6a, CA.VI.A.K5c, CH.VII.A.K5c, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -207,10 +192,7 @@
     en: At 6.86 NM per inch, 2.5 inches is about 17 NM.
     es: A 6.86 NM por pulgada, 2.5 pulgadas son unas 17 NM.
 - id: sectional-terminal-chart
-  acsCodes:
-    - PA.I.D.K1
-    - PH.I.D.K1
-    - UA.V.B.K6a
+  acsCodes: [PA.I.D.K1, PH.I.D.K1, UA.V.B.K6a, CA.I.D.K1, CH.I.D.K1, AI.II.I.K1, HI.II.J.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -245,10 +227,7 @@
     en: Terminal area charts are drawn at 1:250,000, twice the scale of a sectional.
     es: Las cartas de área terminal se trazan a 1:250,000, el doble de la escala de una seccional.
 - id: sectional-isogonic-symbol
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -287,10 +266,7 @@
     en: An isogonic line joins points of equal variation, named for the side on which magnetic north lies.
     es: Una línea isogónica une puntos de igual variación, nombrada según el lado en que queda el norte magnético.
 - id: sectional-latitude-lines
-  acsCodes:
-    - PA.VI.A.K1
-    - PH.VII.A.K1
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K1, PH.VII.A.K1, UA.V.B.K6a, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -324,10 +300,7 @@
     en: Latitude lines are parallel to the equator and show how far north or south of it you are.
     es: Las líneas de latitud son paralelas al ecuador e indican qué tan al norte o al sur de él estás.
 - id: sectional-coordinate-direction
-  acsCodes:
-    - PA.VI.A.K1
-    - PH.VII.A.K1
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K1, PH.VII.A.K1, UA.V.B.K6a, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -367,10 +340,7 @@
     en: Point B has more north latitude and more west longitude.
     es: El punto B tiene más latitud norte y más longitud oeste.
 - id: sectional-quadrant-size
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.V.B.K6a
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.V.B.K6a, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -405,10 +375,7 @@
     en: Ticked lines divide the chart every 30 minutes of latitude and longitude.
     es: Las líneas graduadas dividen la carta cada 30 minutos de latitud y longitud.
 - id: sectional-meridian-reference
-  acsCodes:
-    - PA.VI.A.K5a
-    - PH.VII.A.K5a
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K5a, PH.VII.A.K5a, UA.V.B.K6a, CA.VI.A.K5a, CH.VII.A.K5a, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -443,10 +410,7 @@
     en: Meridians lead to the geographic pole, so an angle measured clockwise from one is a true direction.
     es: Los meridianos llevan al polo geográfico, así que un ángulo medido desde uno en sentido horario es una dirección verdadera.
 - id: sectional-supplement-newer
-  acsCodes:
-    - PA.I.D.K1
-    - PH.I.D.K1
-    - UA.V.B.K6b
+  acsCodes: [PA.I.D.K1, PH.I.D.K1, UA.V.B.K6b, CA.I.D.K1, CH.I.D.K1, AI.II.I.K1, HI.II.J.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,8 +1,5 @@
 - id: sectional-sanborn-tower
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.B.K7
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.B.K7, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -41,10 +38,7 @@
     en: The tower is labeled 2149 (689), and the number in parentheses is height above ground.
     es: La torre lleva el rótulo 2149 (689), y el número entre paréntesis es la altura sobre el suelo.
 - id: sectional-garrison-mef
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.V.B.K6a, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -83,10 +77,7 @@
     en: The large 2 and smaller 8 inside that quadrant mean 2,800 feet MSL.
     es: El 2 grande y el 8 pequeño de ese cuadrante significan 2,800 pies MSL.
 - id: sectional-wind-farm
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.B.K7
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.B.K7, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -126,10 +117,7 @@
     en: The outline encloses a wind farm, and the box gives the elevation of its highest turbine.
     es: El contorno encierra un parque eólico, y el recuadro da la elevación de su turbina más alta.
 - id: sectional-minot-tower-base
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.II.B.K7
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.II.B.K7, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 3
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -169,10 +157,7 @@
     en: The top is 3,149 feet MSL and the tower is 1,031 feet tall, so its base is at 2,118 feet.
     es: La cima está a 3,149 pies MSL y la torre mide 1,031 pies, así que la base está a 2,118 pies.
 - id: sectional-obstacle-top
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.B.K7
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.B.K7, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -212,10 +197,7 @@
     en: The top is 1,275 feet MSL, and 200 feet more is 1,475.
     es: La cima está a 1,275 pies MSL, y 200 pies más dan 1,475.
 - id: sectional-tall-symbol
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.B.K7
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.B.K7, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -252,10 +234,7 @@
     en: Obstacles 1,000 feet tall or more get the tall symbol; shorter ones get the small one.
     es: Los obstáculos de 1,000 pies o más llevan el símbolo alto; los demás, el pequeño.
 - id: sectional-mef-symbol
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.V.B.K6a, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -295,10 +274,7 @@
     en: The maximum elevation figure covers the highest feature in the quadrant, natural or built.
     es: La cifra de elevación máxima cubre el elemento más alto del cuadrante, natural o construido.
 - id: sectional-close-contours
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.V.B.K6a, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -332,10 +308,7 @@
     en: Close contours mean that elevation changes a lot over a short distance.
     es: Las curvas juntas indican un gran cambio de elevación en poca distancia.
 - id: sectional-uncharted-tower
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.II.B.K8
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.II.B.K8, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -369,10 +342,7 @@
     en: Sectionals typically show obstacles taller than 200 feet, so an empty spot on the chart may still hold a tower.
     es: Las seccionales suelen mostrar obstáculos de más de 200 pies, así que un lugar vacío en la carta puede tener una torre.
 - id: sectional-uc-label
-  acsCodes:
-    - PA.I.E.K2
-    - PH.I.E.K2
-    - UA.II.B.K7
+  acsCodes: [PA.I.E.K2, PH.I.E.K2, UA.II.B.K7, CA.I.E.K2, CH.I.E.K2, AI.II.G.K2, HI.II.H.K2]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -412,10 +382,7 @@
     en: UC marks an obstacle under construction, or one whose position or elevation is not yet verified.
     es: UC marca un obstáculo en construcción o cuya posición o elevación aún no se verificó.
 - id: sectional-turbine-lights
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.II.B.K8
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.II.B.K8, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 2
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22
@@ -450,10 +417,7 @@
     en: The lights sit at the hub, and the unlit blades can sweep 200 to 300 feet higher.
     es: Las luces están en el buje, y las aspas sin luces pueden pasar de 200 a 300 pies más arriba.
 - id: sectional-color-tints
-  acsCodes:
-    - PA.VI.A.K3
-    - PH.VII.A.K3
-    - UA.V.B.K6a
+  acsCodes: [PA.VI.A.K3, PH.VII.A.K3, UA.V.B.K6a, CA.VI.A.K3, CH.VII.A.K3, AI.II.I.K15, HI.II.J.K15]
   difficulty: 1
   source:
     doc: Aeronautical Chart Users Guide 2026-01-22

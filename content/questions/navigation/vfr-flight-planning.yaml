@@ -1,7 +1,5 @@
 - id: flight-planning-barnes-altitude
-  acsCodes:
-    - PA.I.D.K2
-    - PH.I.D.K2
+  acsCodes: [PA.I.D.K2, PH.I.D.K2, CA.I.D.K2, CH.I.D.K2, AI.II.I.K2, HI.II.J.K2]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -40,9 +38,7 @@
     en: The magnetic course is about 265°, which calls for even thousands plus 500 feet.
     es: El curso magnético es de unos 265°, que exige miles pares más 500 pies.
 - id: flight-planning-lincoln-approach
-  acsCodes:
-    - PA.I.D.K1
-    - PH.I.D.K1
+  acsCodes: [PA.I.D.K1, PH.I.D.K1, CA.I.D.K1, CH.I.D.K1, AI.II.I.K1, HI.II.J.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -81,9 +77,7 @@
     en: Southwest of the field lies in the 180°–359° sector, which uses 124.0.
     es: El suroeste del campo está en el sector 180°–359°, que usa 124.0.
 - id: flight-planning-loup-city-fuel
-  acsCodes:
-    - PA.I.D.K1
-    - PH.I.D.K1
+  acsCodes: [PA.I.D.K1, PH.I.D.K1, CA.I.D.K1, CH.I.D.K1, AI.II.I.K1, HI.II.J.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -122,9 +116,7 @@
     en: Loup City has 100LL but is unattended, and its remarks give numbers to call.
     es: Loup City tiene 100LL pero no tiene personal, y sus observaciones dan números para llamar.
 - id: flight-planning-eta-zulu
-  acsCodes:
-    - PA.I.D.K3b
-    - PH.I.D.K3b
+  acsCodes: [PA.I.D.K3b, PH.I.D.K3b, CA.I.D.K3b, CH.I.D.K3b, AI.II.I.K5b, HI.II.J.K5b]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -159,9 +151,7 @@
     en: You land at 1215 CDT. Add 5 hours to get 1715Z.
     es: Aterrizas a las 1215 CDT. Suma 5 horas y obtienes 1715Z.
 - id: flight-planning-eta-local
-  acsCodes:
-    - PA.I.D.K3b
-    - PH.I.D.K3b
+  acsCodes: [PA.I.D.K3b, PH.I.D.K3b, CA.I.D.K3b, CH.I.D.K3b, AI.II.I.K5b, HI.II.J.K5b]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -195,9 +185,7 @@
     en: Arrival is at 1610 Pacific, and Mountain time is one hour later.
     es: Llegas a las 1610 del Pacífico, y en la Montaña es una hora más tarde.
 - id: flight-planning-fuel-total
-  acsCodes:
-    - PA.I.D.K3c
-    - PH.I.D.K3c
+  acsCodes: [PA.I.D.K3c, PH.I.D.K3c, CA.I.D.K3c, CH.I.D.K3c, AI.II.I.K5c, HI.II.J.K5c]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -239,9 +227,7 @@
     en: At 90 knots the leg takes 2 hours. Three hours at 9 GPH is 27 gallons.
     es: A 90 nudos el tramo toma 2 horas. Tres horas a 9 GPH son 27 galones.
 - id: flight-planning-descent-distance
-  acsCodes:
-    - PA.I.D.K3a
-    - PH.I.D.K3a
+  acsCodes: [PA.I.D.K3a, PH.I.D.K3a, CA.I.D.K3a, CH.I.D.K3a, AI.II.I.K5a, HI.II.J.K5a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -275,9 +261,7 @@
     en: The descent takes 8 minutes, and at 1.5 NM per minute you cover 12 NM.
     es: El descenso toma 8 minutos, y a 1.5 NM por minuto recorres 12 NM.
 - id: flight-planning-course-not-heading
-  acsCodes:
-    - PA.VI.A.K4b
-    - PH.VII.A.K4b
+  acsCodes: [PA.VI.A.K4b, PH.VII.A.K4b, CA.VI.A.K4b, CH.VII.A.K4b, AI.II.I.K2, HI.II.J.K2]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -317,9 +301,7 @@
     en: The rule uses magnetic course, here 174°, so fly odd thousands plus 500.
     es: La regla usa el curso magnético, aquí 174°, así que vuela miles impares más 500.
 - id: flight-planning-fuel-on-board
-  acsCodes:
-    - PA.I.D.K4
-    - PH.I.D.K4
+  acsCodes: [PA.I.D.K4, PH.I.D.K4, CA.I.D.K4, CH.I.D.K4, AI.II.I.K6, HI.II.J.K6]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -353,9 +335,7 @@
     en: 'File all usable fuel as time: 36 ÷ 8 is 4.5 hours.'
     es: 'Declara todo el combustible utilizable como tiempo: 36 ÷ 8 son 4.5 horas.'
 - id: flight-planning-activate
-  acsCodes:
-    - PA.I.D.K5
-    - PH.I.D.K5
+  acsCodes: [PA.I.D.K5, PH.I.D.K5, CA.I.D.K5, CH.I.D.K5, AI.II.I.K8, HI.II.J.K8]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -390,9 +370,7 @@
     en: A filed plan does nothing for you until Flight Service knows that you have departed.
     es: Un plan presentado no te sirve hasta que Flight Service sabe que saliste.
 - id: flight-planning-close-at-tower
-  acsCodes:
-    - PA.I.D.K5
-    - PH.I.D.K5
+  acsCodes: [PA.I.D.K5, PH.I.D.K5, CA.I.D.K5, CH.I.D.K5, AI.II.I.K8, HI.II.J.K8]
   difficulty: 2
   source:
     doc: AIM
@@ -427,9 +405,7 @@
     en: You must close it yourself. Half an hour after your ETA, search and rescue procedures begin.
     es: Debes cerrarlo tú. Media hora después de tu ETA comienzan los procedimientos de búsqueda y rescate.
 - id: flight-planning-intercepted
-  acsCodes:
-    - PA.I.D.K6
-    - PH.I.D.K6
+  acsCodes: [PA.I.D.K6, PH.I.D.K6, CA.I.D.K6, CH.I.D.K6, AI.II.I.K13, HI.II.J.K13]
   difficulty: 2
   source:
     doc: AIM

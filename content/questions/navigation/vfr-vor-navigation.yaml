@@ -1,7 +1,5 @@
 - id: vfr-vor-indicator-five
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -40,9 +38,7 @@
     en: The needle is centered on 210° with TO, so you are on the reciprocal radial, 030°.
     es: La aguja está centrada en 210° con TO, así que estás en el radial recíproco, 030°.
 - id: vfr-vor-indicator-nine
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -81,9 +77,7 @@
     en: Centered on 030° with FROM places you on the 030° radial, northeast of the station.
     es: Centrada en 030° con FROM te sitúa en el radial 030°, al noreste de la estación.
 - id: vfr-vor-indicator-four
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -122,9 +116,7 @@
     en: The flag shows TO and the needle is left, so the course lies to your left.
     es: La bandera indica TO y la aguja está a la izquierda, así que el curso queda a tu izquierda.
 - id: vfr-vor-buchanan-course
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -164,9 +156,7 @@
     en: Buchanan lies near the 315° radial on the compass rose, so the course to the station is near 135°.
     es: Buchanan está cerca del radial 315° de la rosa, así que el curso a la estación es de unos 135°.
 - id: vfr-vor-direct-from
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -205,9 +195,7 @@
     en: Turn the selector 180° to 070°, and the needle centers with TO.
     es: Gira el selector 180° hasta 070° y la aguja se centrará con TO.
 - id: vfr-vor-drift-wind
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -246,9 +234,7 @@
     en: The course is now to your right, so wind from the right has pushed you left.
     es: El curso quedó a tu derecha, así que un viento de la derecha te empujó a la izquierda.
 - id: vfr-vor-reverse-sensing
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -287,9 +273,7 @@
     en: Flying inbound with FROM reverses the needle. Select 270° to get TO and normal sensing.
     es: Acercarte con FROM invierte la aguja. Selecciona 270° para obtener TO e indicación normal.
 - id: vfr-vor-no-identifier
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -323,9 +307,7 @@
     en: The identifier is removed during maintenance to warn you not to navigate by the station.
     es: La identificación se retira durante el mantenimiento para advertir que no navegues con la estación.
 - id: vfr-vor-vot-check
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: AIM
@@ -360,9 +342,7 @@
     en: A VOT gives 180° TO or 0° FROM wherever you are parked.
     es: Un VOT da 180° TO o 0° FROM sin importar dónde estés estacionado.
 - id: vfr-vor-weak-signal
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -402,9 +382,7 @@
     en: VOR needs line of sight, and altitude lifts you out of the ridge's shadow.
     es: El VOR necesita línea de vista, y la altitud te saca de la sombra de la sierra.
 - id: vfr-vor-station-passage
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -438,9 +416,7 @@
     en: You have passed the station. Leave the selector alone and keep correcting toward the needle.
     es: Pasaste la estación. No toques el selector y sigue corrigiendo hacia la aguja.
 - id: vfr-vor-vortac-services
-  acsCodes:
-    - PA.VI.B.K1
-    - PH.VII.B.K1
+  acsCodes: [PA.VI.B.K1, PH.VII.B.K1, CA.VI.B.K1, CH.VII.B.K1, AI.II.H.K1, HI.II.I.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,6 +1,5 @@
 - id: cruise-performance-manifold-pressure
-  acsCodes:
-    - PA.VI.A.K6
+  acsCodes: [PA.VI.A.K6, AI.II.I.K4]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -39,8 +38,7 @@
     en: In the ISA −20°C block, go halfway between 20.1 and 19.8.
     es: En el bloque ISA −20°C, toma el punto medio entre 20.1 y 19.8.
 - id: cruise-performance-trip-fuel
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -79,8 +77,7 @@
     en: At 158 knots the leg takes 2.5 hours, at 11.5 gallons per hour.
     es: A 158 nudos el tramo toma 2.5 horas, a 11.5 galones por hora.
 - id: cruise-performance-crosswind-runway-27
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -119,8 +116,7 @@
     en: The angle is 60°. From the 20-knot arc, read down to about 17 knots.
     es: El ángulo es 60°. Desde el arco de 20 nudos, baja hasta unos 17 nudos.
 - id: cruise-performance-strongest-wind
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -159,8 +155,7 @@
     en: Go up from 13 on the crosswind axis to the 40° line, which you meet at the 20-knot arc.
     es: Sube desde 13 en el eje de viento cruzado hasta la línea de 40°, que cruzas en el arco de 20 nudos.
 - id: cruise-performance-headwind-component
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -198,8 +193,7 @@
     en: 'Read across from the plotted point to the headwind axis: about 26 knots.'
     es: 'Lee desde el punto marcado hasta el eje de viento de frente: unos 26 nudos.'
 - id: cruise-performance-choose-runway
-  acsCodes:
-    - PA.I.F.K2d
+  acsCodes: [PA.I.F.K2d, AI.II.F.K2d]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -233,8 +227,7 @@
     en: Runway 22 is 20° from the wind, for a crosswind of about 6 knots.
     es: La pista 22 está a 20° del viento, con unos 6 nudos de viento cruzado.
 - id: cruise-performance-gust-component
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -273,8 +266,7 @@
     en: At 30° the crosswind is half the wind, and half of the 24-knot gust is 12.
     es: A 30° el viento cruzado es la mitad del viento, y la mitad de la ráfaga de 24 nudos es 12.
 - id: cruise-performance-best-range
-  acsCodes:
-    - PA.VI.A.K6
+  acsCodes: [PA.VI.A.K6, AI.II.I.K4]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -315,8 +307,7 @@
     en: 'Divide speed by fuel flow: 112 ÷ 8 is 14 NM per gallon, the best of the three.'
     es: 'Divide la velocidad por el consumo: 112 ÷ 8 son 14 NM por galón, el mejor de los tres.'
 - id: cruise-performance-endurance
-  acsCodes:
-    - PA.VI.A.K6
+  acsCodes: [PA.VI.A.K6, AI.II.I.K4]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -350,8 +341,7 @@
     en: Endurance is greatest where power required, and so fuel flow, is lowest.
     es: La autonomía es máxima donde la potencia necesaria, y por tanto el consumo, es mínima.
 - id: cruise-performance-minimum-drag
-  acsCodes:
-    - PA.I.F.K3
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -388,8 +378,7 @@
     en: The lowest total drag is the best lift-to-drag ratio, which gives the most distance for the fuel.
     es: La menor resistencia total es la mejor relación sustentación/resistencia, que da más distancia por combustible.
 - id: cruise-performance-top-speed
-  acsCodes:
-    - PA.I.F.K3
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -423,8 +412,7 @@
     en: The airplane stops accelerating when drag absorbs everything that the engine can deliver.
     es: El avión deja de acelerar cuando la resistencia absorbe todo lo que entrega el motor.
 - id: cruise-performance-which-speed
-  acsCodes:
-    - PA.VI.A.K5d
+  acsCodes: [PA.VI.A.K5d, AI.II.I.K5a]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

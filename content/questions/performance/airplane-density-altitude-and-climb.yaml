@@ -1,6 +1,5 @@
 - id: climb-performance-pressure-altitude
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -39,8 +38,7 @@
     en: The table gives −348 for 30.3, and 2,840 − 348 is 2,492 feet.
     es: La tabla da −348 para 30.3, y 2,840 − 348 son 2,492 pies.
 - id: climb-performance-hot-day-chart
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -79,8 +77,7 @@
     en: Add 205 to get a pressure altitude of 5,000 feet. That line meets 90°F near 8,000 feet.
     es: Suma 205 para obtener 5,000 pies de altitud de presión. Esa línea cruza los 90°F cerca de 8,000 pies.
 - id: climb-performance-warming-day
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -119,8 +116,7 @@
     en: Along the 4,000-foot line, density altitude goes from about 3,600 to about 6,100 feet.
     es: Sobre la línea de 4,000 pies, la altitud de densidad pasa de unos 3,600 a unos 6,100 pies.
 - id: climb-performance-interpolate-setting
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -159,8 +155,7 @@
     en: Halfway between 485 and 392 is about 439 feet, which you add to the elevation.
     es: El punto medio entre 485 y 392 es unos 439 pies, que sumas a la elevación.
 - id: climb-performance-altimeter-standard
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -199,8 +194,7 @@
     en: With 29.92 in the window, the altimeter reads the pressure altitude that performance charts use.
     es: Con 29.92 en la ventanilla, el altímetro marca la altitud de presión que usan las tablas de rendimiento.
 - id: climb-performance-worst-day
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -242,8 +236,7 @@
     en: Monday combines heat, moisture and low pressure, so its air is the thinnest.
     es: El lunes combina calor, humedad y baja presión, así que su aire es el menos denso.
 - id: climb-performance-humidity
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -277,8 +270,7 @@
     en: Water vapor is lighter than dry air, so humidity raises density altitude.
     es: El vapor de agua es más liviano que el aire seco, así que la humedad eleva la altitud de densidad.
 - id: climb-performance-standard-equal
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -313,8 +305,7 @@
     en: The two match at standard temperature, which falls about 2°C per 1,000 feet from 15°C.
     es: Ambas coinciden a temperatura estándar, que baja unos 2°C por cada 1,000 pies desde 15°C.
 - id: climb-performance-best-rate
-  acsCodes:
-    - PA.I.F.K2b
+  acsCodes: [PA.I.F.K2b, AI.II.F.K2b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -348,8 +339,7 @@
     en: Best rate of climb speed gains the most altitude each minute.
     es: La velocidad de mejor régimen gana la mayor altitud por minuto.
 - id: climb-performance-flaps-climb
-  acsCodes:
-    - PA.I.F.K2c
+  acsCodes: [PA.I.F.K2c, AI.II.F.K2c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -384,8 +374,7 @@
     en: Climb comes from the power left over after overcoming drag.
     es: El ascenso proviene de la potencia que sobra tras vencer la resistencia.
 - id: climb-performance-service-ceiling
-  acsCodes:
-    - PA.I.F.K3
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -427,8 +416,7 @@
     en: The service ceiling is where the best climb rate falls to 100 feet per minute.
     es: El techo de servicio es donde el mejor régimen de ascenso baja a 100 pies por minuto.
 - id: climb-performance-book-numbers
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

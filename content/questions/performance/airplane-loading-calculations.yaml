@@ -1,6 +1,5 @@
 - id: loading-math-table-cg
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -39,8 +38,7 @@
     en: Weight is 2,845 pounds. Moment/100 is 1,554 + 289 + 242 + 70 + 180 = 2,335, and 233,500 ÷ 2,845 is 82.1.
     es: El peso es 2,845 libras. El momento/100 es 1,554 + 289 + 242 + 70 + 180 = 2,335, y 233,500 ÷ 2,845 es 82.1.
 - id: loading-math-moment-limits
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -79,8 +77,7 @@
     en: At 2,800 pounds the minimum is 2,254. A smaller moment means that the CG is too far forward.
     es: Con 2,800 libras el mínimo es 2,254. Un momento menor indica un CG demasiado adelantado.
 - id: loading-math-envelope-category
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -120,8 +117,7 @@
     en: The point is right of the dashed utility boundary but inside the solid envelope.
     es: El punto queda a la derecha del límite utilitario discontinuo, pero dentro de la envolvente continua.
 - id: loading-math-graph-fuel
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -160,8 +156,7 @@
     en: Without fuel the total is 2,120 pounds. The 180 pounds left under 2,300 are 30 gallons.
     es: Sin combustible el total es 2,120 libras. Las 180 que faltan para 2,300 son 30 galones.
 - id: loading-math-compute-cg
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -202,8 +197,7 @@
     en: The moments total 79,120 pound-inches, and the weight is 2,000 pounds.
     es: Los momentos suman 79,120 libras-pulgada y el peso es 2,000 libras.
 - id: loading-math-shift-result
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -237,8 +231,7 @@
     en: 60 × 40 ÷ 2,400 is a shift of 1 inch forward.
     es: 60 × 40 ÷ 2,400 es un desplazamiento de 1 pulgada hacia adelante.
 - id: loading-math-shift-needed
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -272,8 +265,7 @@
     en: 2,500 × 0.8 ÷ 50 inches is 40 pounds.
     es: 2,500 × 0.8 ÷ 50 pulgadas son 40 libras.
 - id: loading-math-add-bag
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -308,8 +300,7 @@
     en: The new moment of 83,000 divided by 2,000 pounds is 41.5 inches.
     es: El nuevo momento de 83,000 dividido por 2,000 libras da 41.5 pulgadas.
 - id: loading-math-fuel-burn
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -343,8 +334,7 @@
     en: '120 pounds leave from 10 inches ahead of the CG: 120 × 10 ÷ 2,400 is 0.5 inch aft.'
     es: 'Salen 120 libras desde 10 pulgadas delante del CG: 120 × 10 ÷ 2,400 es 0.5 pulgada hacia atrás.'
 - id: loading-math-plotted-heavy
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -394,8 +384,7 @@
     en: The point is above the envelope, so the airplane is overweight.
     es: El punto está sobre la envolvente, así que el avión tiene sobrepeso.
 - id: loading-math-plotted-aft
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -445,8 +434,7 @@
     en: The CG is behind the aft limit, so weight must move forward.
     es: El CG está detrás del límite trasero, así que hay que mover peso hacia adelante.
 - id: loading-math-zero-fuel
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

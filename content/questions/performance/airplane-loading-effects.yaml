@@ -1,6 +1,5 @@
 - id: loading-effects-utility-weight
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -39,8 +38,7 @@
     en: The utility envelope ends at 2,000 pounds. The moment must fall inside it too.
     es: La envolvente utilitaria termina en 2,000 libras. El momento también debe quedar dentro.
 - id: loading-effects-range-narrows
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -79,8 +77,7 @@
     en: At 2,950 pounds the CG must lie between 82.1 and 84.7 inches.
     es: Con 2,950 libras el CG debe estar entre 82.1 y 84.7 pulgadas.
 - id: loading-effects-which-tank
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -119,8 +116,7 @@
     en: The main tanks, at arm 75, are ahead of the CG, so emptying them moves it aft.
     es: Los tanques principales, en el brazo 75, están delante del CG; al vaciarlos, este se atrasa.
 - id: loading-effects-aft-danger
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -170,8 +166,7 @@
     en: The CG is behind the aft limit, which reduces stability and the ability to recover from stalls and spins.
     es: El CG está detrás del límite trasero, lo que reduce la estabilidad y la capacidad de recuperar pérdidas y barrenas.
 - id: loading-effects-forward-danger
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -221,8 +216,7 @@
     en: The CG is ahead of the limit for this weight, so the elevator may run out of authority.
     es: El CG está delante del límite para este peso, así que el elevador puede quedarse sin autoridad.
 - id: loading-effects-aft-cruise
-  acsCodes:
-    - PA.I.F.K3
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -256,8 +250,7 @@
     en: Less tail download lets the wing fly at a lower angle of attack.
     es: Con menos fuerza descendente en la cola, el ala vuela con menor ángulo de ataque.
 - id: loading-effects-forward-stall
-  acsCodes:
-    - PA.I.F.K3
+  acsCodes: [PA.I.F.K3, AI.II.F.K5]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -291,8 +284,7 @@
     en: The added load brings the wing to its stalling angle at a higher speed.
     es: La carga añadida lleva el ala a su ángulo de pérdida a mayor velocidad.
 - id: loading-effects-light-controls
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -326,8 +318,7 @@
     en: With light control forces, a small pull can produce a large load.
     es: Con fuerzas de mando livianas, un pequeño tirón puede producir una gran carga.
 - id: loading-effects-overweight
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -361,8 +352,7 @@
     en: Excess weight worsens almost every measure of performance.
     es: El exceso de peso empeora casi todos los aspectos del rendimiento.
 - id: loading-effects-legal-not-safe
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -396,8 +386,7 @@
     en: Maximum weight is not safe in all conditions, so check the performance charts too.
     es: El peso máximo no es seguro en toda condición; revisa también las tablas de rendimiento.
 - id: loading-effects-lateral
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -431,8 +420,7 @@
     en: Uneven fuel use unbalances the wings, and holding the heavy one up adds drag.
     es: El consumo desigual desequilibra las alas, y sostener la más pesada añade resistencia.
 - id: loading-effects-flat-spin
-  acsCodes:
-    - PA.I.F.K2e
+  acsCodes: [PA.I.F.K2e, AI.II.F.K3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

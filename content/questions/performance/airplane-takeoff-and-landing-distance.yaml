@@ -1,6 +1,5 @@
 - id: runway-performance-takeoff-obstacle
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -39,8 +38,7 @@
     en: The first panel gives about 1,450 feet. Weight and wind change nothing, and the obstacle lines raise it to about 2,400.
     es: El primer panel da unos 1,450 pies. El peso y el viento no cambian nada, y las líneas de obstáculo lo llevan a unos 2,400.
 - id: runway-performance-takeoff-roll-light
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -79,8 +77,7 @@
     en: Start near 2,000 feet at the reference line, then follow the weight curves down to about 1,200.
     es: Parte de unos 2,000 pies en la línea de referencia y baja por las curvas de peso hasta unos 1,200.
 - id: runway-performance-landing-headwind
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-CT-8080-2H
@@ -119,8 +116,7 @@
     en: Note 1 takes 10 percent off the listed 1,135 feet.
     es: La nota 1 resta 10 por ciento a los 1,135 pies indicados.
 - id: runway-performance-landing-grass
-  acsCodes:
-    - PA.I.F.K2d
+  acsCodes: [PA.I.F.K2d, AI.II.F.K2d]
   difficulty: 3
   source:
     doc: FAA-CT-8080-2H
@@ -159,8 +155,7 @@
     en: Note 3 adds 20 percent of 1,195, or 239 feet, to the 495-foot roll.
     es: La nota 3 suma el 20 por ciento de 1,195, o 239 pies, a la carrera de 495.
 - id: runway-performance-interpolate-roll
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -201,8 +196,7 @@
     en: At 25°C the rows give 1,020 and 1,230 feet. Halfway between is 1,125.
     es: A 25°C las filas dan 1,020 y 1,230 pies. El punto medio es 1,125.
 - id: runway-performance-tailwind
-  acsCodes:
-    - PA.I.F.K2a
+  acsCodes: [PA.I.F.K2a, AI.II.F.K2a]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -237,8 +231,7 @@
     en: A tailwind of 10 percent of liftoff speed adds about 21 percent.
     es: Un viento de cola del 10 por ciento de la velocidad de despegue añade cerca de 21 por ciento.
 - id: runway-performance-fast-landing
-  acsCodes:
-    - PA.I.F.K2b
+  acsCodes: [PA.I.F.K2b, AI.II.F.K2b]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -272,8 +265,7 @@
     en: Ten percent extra speed adds at least 21 percent to the landing distance.
     es: Un diez por ciento más de velocidad añade al menos 21 por ciento a la distancia de aterrizaje.
 - id: runway-performance-indicated-speed
-  acsCodes:
-    - PA.VI.A.K5d
+  acsCodes: [PA.VI.A.K5d, AI.II.I.K5a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -307,8 +299,7 @@
     en: The wing needs the same dynamic pressure, which takes more actual speed in thin air.
     es: El ala necesita la misma presión dinámica, que exige más velocidad real en aire poco denso.
 - id: runway-performance-slope
-  acsCodes:
-    - PA.I.F.K2d
+  acsCodes: [PA.I.F.K2d, AI.II.F.K2d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -342,8 +333,7 @@
     en: Downhill helps you accelerate, and uphill helps you stop.
     es: La bajada te ayuda a acelerar y la subida te ayuda a detenerte.
 - id: runway-performance-hydroplane
-  acsCodes:
-    - PA.I.F.K2d
+  acsCodes: [PA.I.F.K2d, AI.II.F.K2d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -377,8 +367,7 @@
     en: 'Multiply the square root of tire pressure by 9: 5 × 9 is 45 knots.'
     es: 'Multiplica la raíz cuadrada de la presión por 9: 5 × 9 son 45 nudos.'
 - id: runway-performance-heavier-takeoff
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -412,8 +401,7 @@
     en: Weight raises the liftoff speed while it reduces acceleration.
     es: El peso aumenta la velocidad de despegue y a la vez reduce la aceleración.
 - id: runway-performance-chart-surface
-  acsCodes:
-    - PA.I.F.K2d
+  acsCodes: [PA.I.F.K2d, AI.II.F.K2d]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

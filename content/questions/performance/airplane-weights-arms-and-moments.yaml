@@ -1,6 +1,5 @@
 - id: loading-terms-balance-beam
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -39,8 +38,7 @@
     en: The left moments total 40 × 50 + 80 × 25 = 4,000. Dividing by 100 inches gives 40 pounds.
     es: Los momentos de la izquierda suman 40 × 50 + 80 × 25 = 4,000. Al dividir por 100 pulgadas dan 40 libras.
 - id: loading-terms-plank-moment
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -80,8 +78,7 @@
     en: Left is 500 × 15 = 7,500. Right is 250 × 20 + 200 × 15 = 8,000.
     es: La izquierda es 500 × 15 = 7,500. La derecha es 250 × 20 + 200 × 15 = 8,000.
 - id: loading-terms-graph-moment
-  acsCodes:
-    - PA.I.F.K1
+  acsCodes: [PA.I.F.K1, AI.II.F.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -120,8 +117,7 @@
     en: Go across from 300 pounds to the rear passenger line, then down to about 22.
     es: Avanza desde 300 libras hasta la línea de pasajeros traseros y baja hasta cerca de 22.
 - id: loading-terms-table-baggage
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -160,8 +156,7 @@
     en: 2,015 + 380 + 230 + 264 is 2,889 pounds, which is 61 below 2,950.
     es: 2,015 + 380 + 230 + 264 son 2,889 libras, 61 menos que 2,950.
 - id: loading-terms-drain-fuel
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -196,8 +191,7 @@
     en: Avgas weighs 6 pounds per gallon, and 75 ÷ 6 is 12.5.
     es: La gasolina de aviación pesa 6 libras por galón, y 75 ÷ 6 es 12.5.
 - id: loading-terms-payload
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -238,8 +232,7 @@
     en: Useful load is 880 pounds, and the fuel takes 240 of it.
     es: La carga útil es 880 libras, y el combustible ocupa 240.
 - id: loading-terms-empty-weight
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -274,8 +267,7 @@
     en: It includes full oil, hydraulic fluid and the fuel that the engine cannot draw.
     es: Incluye todo el aceite, el líquido hidráulico y el combustible que el motor no puede usar.
 - id: loading-terms-negative-arm
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -309,8 +301,7 @@
     en: A positive weight times a negative arm gives a negative moment.
     es: Un peso positivo por un brazo negativo da un momento negativo.
 - id: loading-terms-datum
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -345,8 +336,7 @@
     en: Stations are arms, measured from a datum that the manufacturer chooses.
     es: Las estaciones son brazos, medidos desde un datum que elige el fabricante.
 - id: loading-terms-ramp-weight
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -380,8 +370,7 @@
     en: The difference is burned on the ground, so that you take off within the limit.
     es: La diferencia se consume en tierra, de modo que despegas dentro del límite.
 - id: loading-terms-moment-index
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -420,8 +409,7 @@
     en: The full moment is 84,000 pound-inches. Divide by 2,000 pounds to get 42 inches.
     es: El momento completo es 84,000 libras-pulgada. Divide por 2,000 libras y obtienes 42 pulgadas.
 - id: loading-terms-new-radios
-  acsCodes:
-    - PA.I.F.K2f
+  acsCodes: [PA.I.F.K2f, AI.II.F.K2e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

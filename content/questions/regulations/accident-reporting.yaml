@@ -1,7 +1,5 @@
 - id: accident-notification-timing
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -35,9 +33,7 @@
     en: Substantial damage makes it an accident, which calls for notice by the fastest means.
     es: El daño sustancial lo hace un accidente, que exige avisar por el medio más rápido.
 - id: accident-report-deadline
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -71,9 +67,7 @@
     en: The accident report is due within 10 days.
     es: El reporte de accidente vence a los 10 días.
 - id: incident-written-report
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -107,9 +101,7 @@
     en: Incidents need a written report only on request.
     es: Los incidentes solo requieren reporte escrito si lo piden.
 - id: listed-incident-flight-controls
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 1
   source:
     doc: 49 CFR 830
@@ -143,9 +135,7 @@
     en: Flight control problems are on the list of serious incidents.
     es: Los problemas de mandos están en la lista de incidentes graves.
 - id: in-flight-fire-notification
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -179,9 +169,7 @@
     en: Any in-flight fire is a listed serious incident.
     es: Todo fuego en vuelo es un incidente grave listado.
 - id: property-damage-threshold
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 3
   source:
     doc: 49 CFR 830
@@ -221,9 +209,7 @@
     en: Damage to other property above $25,000 must be reported at once.
     es: El daño a otros bienes superior a $25,000 se avisa de inmediato.
 - id: serious-injury-fracture
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -257,9 +243,7 @@
     en: Any fracture is serious, except a simple one of the fingers, toes or nose.
     es: Toda fractura es grave, salvo las simples de dedos o nariz.
 - id: serious-injury-hospital-stay
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 3
   source:
     doc: 49 CFR 830
@@ -299,9 +283,7 @@
     en: A 72-hour stay that began within 7 days is a serious injury.
     es: Una estancia de 72 horas iniciada dentro de 7 días es lesión grave.
 - id: substantial-damage-exclusions
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -335,9 +317,7 @@
     en: It must harm strength, performance or handling and normally need major repair or replacement.
     es: Debe afectar la resistencia, el rendimiento o el vuelo y requerir normalmente reparación mayor o reemplazo.
 - id: moving-wreckage
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 2
   source:
     doc: 49 CFR 830
@@ -371,9 +351,7 @@
     en: Move it only to free people, protect the wreckage or protect the public.
     es: Muévelos solo para liberar personas, proteger los restos o proteger al público.
 - id: who-notifies-ntsb
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 1
   source:
     doc: 49 CFR 830
@@ -407,9 +385,7 @@
     en: The operator must contact the nearest NTSB office.
     es: El operador debe contactar la oficina de la NTSB más cercana.
 - id: missing-aircraft-report
-  acsCodes:
-  - PA.III.A.K8
-  - PH.III.B.K8
+  acsCodes: [PA.III.A.K8, PH.III.B.K8, AI.II.J.K2, HI.II.K.K2]
   difficulty: 1
   source:
     doc: 49 CFR 830

@@ -1,7 +1,5 @@
 - id: documents-missing-from-pouch
-  acsCodes:
-  - PA.I.B.K1a
-  - PH.I.B.K1a
+  acsCodes: [PA.I.B.K1a, PH.I.B.K1a, CA.I.B.K1a, CH.I.B.K1a, AI.III.B.K1a, HI.III.B.K1a]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -41,9 +39,7 @@
     en: An effective registration must be in the aircraft on every flight.
     es: La matrícula vigente debe ir a bordo en todo vuelo.
 - id: airworthiness-certificate-display
-  acsCodes:
-  - PA.I.B.K1a
-  - PH.I.B.K1a
+  acsCodes: [PA.I.B.K1a, PH.I.B.K1a, CA.I.B.K1a, CH.I.B.K1a, AI.III.B.K1a, HI.III.B.K1a]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -77,9 +73,7 @@
     en: It goes at the entrance to the cabin or cockpit.
     es: Va en la entrada de la cabina de pasajeros o de mando.
 - id: airworthiness-certificate-duration
-  acsCodes:
-  - PA.I.B.K1a
-  - PH.I.B.K1a
+  acsCodes: [PA.I.B.K1a, PH.I.B.K1a, CA.I.B.K1a, CH.I.B.K1a, AI.III.B.K1a, HI.III.B.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -113,9 +107,7 @@
     en: It lasts while the aircraft gets its required maintenance and stays registered in the U.S.
     es: Dura mientras la aeronave reciba el mantenimiento exigido y siga matriculada en EE. UU.
 - id: registration-after-sale
-  acsCodes:
-  - PA.I.B.K1a
-  - PH.I.B.K1a
+  acsCodes: [PA.I.B.K1a, PH.I.B.K1a, CA.I.B.K1a, CH.I.B.K1a, AI.III.B.K1a, HI.III.B.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -149,9 +141,7 @@
     en: A registration certificate cannot be used once ownership changes.
     es: El certificado de matrícula no puede usarse tras un cambio de dueño.
 - id: who-maintains-airworthiness
-  acsCodes:
-  - PA.I.B.K1e
-  - PH.I.B.K1e
+  acsCodes: [PA.I.B.K1e, PH.I.B.K1e, CA.I.B.K1, CH.I.B.K1, AI.III.B.K1, HI.III.B.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -185,9 +175,7 @@
     en: The owner or operator must keep it maintained, including airworthiness directives.
     es: El dueño u operador debe mantenerla, incluidas las directivas de aeronavegabilidad.
 - id: renter-determines-condition
-  acsCodes:
-  - PA.I.B.K1e
-  - PH.I.B.K1e
+  acsCodes: [PA.I.B.K1e, PH.I.B.K1e, CA.I.B.K1, CH.I.B.K1, AI.III.B.K1, HI.III.B.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -221,9 +209,7 @@
     en: The pilot in command makes that determination before every flight.
     es: El piloto al mando lo determina antes de cada vuelo.
 - id: unairworthy-in-flight
-  acsCodes:
-  - PA.I.B.K1e
-  - PH.I.B.K1e
+  acsCodes: [PA.I.B.K1e, PH.I.B.K1e, CA.I.B.K1, CH.I.B.K1, AI.III.B.K1, HI.III.B.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -257,9 +243,7 @@
     en: Unairworthy mechanical, electrical or structural conditions end the flight.
     es: Una condición mecánica, eléctrica o estructural no aeronavegable pone fin al vuelo.
 - id: operating-limitations-location
-  acsCodes:
-  - PA.I.B.K1
-  - PH.I.B.K1
+  acsCodes: [PA.I.B.K1, PH.I.B.K1, CA.I.B.K1, CH.I.B.K1, AI.III.B.K1, HI.III.B.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -293,9 +277,7 @@
     en: You must comply with all three, and the manual must be current and approved.
     es: Debes cumplir los tres, y el manual debe estar vigente y aprobado.
 - id: experimental-passenger-notice
-  acsCodes:
-  - PA.I.B.K4
-  - PH.I.B.K4
+  acsCodes: [PA.I.B.K4, PH.I.B.K4, CA.I.B.K4, CH.I.B.K4, AI.III.B.K4, HI.III.B.K4]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -333,9 +315,7 @@
     en: Everyone carried must be told that the aircraft is experimental.
     es: Debes avisar a toda persona a bordo que la aeronave es experimental.
 - id: restricted-category-limits
-  acsCodes:
-  - PA.I.B.K4
-  - PH.I.B.K4
+  acsCodes: [PA.I.B.K4, PH.I.B.K4, CA.I.B.K4, CH.I.B.K4, AI.III.B.K4, HI.III.B.K4]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -369,9 +349,7 @@
     en: It must also avoid congested airways and busy passenger airports.
     es: También debe evitar aerovías congestionadas y aeropuertos de pasajeros concurridos.
 - id: special-flight-permit-purpose
-  acsCodes:
-  - PA.I.B.K1d
-  - PH.I.B.K1d
+  acsCodes: [PA.I.B.K1d, PH.I.B.K1d, CA.I.B.K1d, CH.I.B.K1d, AI.III.B.K1d, HI.III.B.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -405,9 +383,7 @@
     en: The permit authorizes a specific flight, such as one to a place of repair.
     es: El permiso autoriza un vuelo concreto, como ir a un lugar de reparación.
 - id: special-flight-permit-source
-  acsCodes:
-  - PA.I.B.K1d
-  - PH.I.B.K1d
+  acsCodes: [PA.I.B.K1d, PH.I.B.K1d, CA.I.B.K1d, CH.I.B.K1d, AI.III.B.K1d, HI.III.B.K1d]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

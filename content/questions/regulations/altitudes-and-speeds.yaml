@@ -1,7 +1,5 @@
 - id: minimum-altitude-anywhere
-  acsCodes:
-  - PA.I.D.K2
-  - PH.I.D.K2
+  acsCodes: [PA.I.D.K2, PH.I.D.K2, AI.II.I.K2, HI.II.J.K2]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -35,8 +33,7 @@
     en: If the engine fails, you must be able to land without undue risk to people or property below.
     es: Si falla el motor, debes poder aterrizar sin riesgo indebido para personas o bienes.
 - id: congested-area-obstacle
-  acsCodes:
-  - PA.I.D.K2
+  acsCodes: [PA.I.D.K2, AI.II.I.K2]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -76,8 +73,7 @@
     en: The tower is within 2,000 feet, so fly 1,000 feet above its 1,340-foot top.
     es: La torre está a menos de 2,000 pies; vuela 1,000 pies sobre su tope de 1,340.
 - id: open-water-vessel-distance
-  acsCodes:
-  - PA.I.D.K2
+  acsCodes: [PA.I.D.K2, AI.II.I.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -111,8 +107,7 @@
     en: Over open water or sparse areas, keep 500 feet from any person, vessel, vehicle or structure.
     es: Sobre mar abierto o zonas despobladas, mantén 500 pies de personas, barcos, vehículos o estructuras.
 - id: helicopter-below-minimums
-  acsCodes:
-  - PH.I.D.K2
+  acsCodes: [PH.I.D.K2, HI.II.J.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -146,9 +141,7 @@
     en: Helicopters may fly lower if people and property are safe and any prescribed routes or altitudes are followed.
     es: Pueden volar más bajo si no arriesgan personas ni bienes y respetan las rutas o altitudes prescritas.
 - id: cruising-altitude-course-not-heading
-  acsCodes:
-  - PA.I.D.K2
-  - PH.I.D.K2
+  acsCodes: [PA.I.D.K2, PH.I.D.K2, AI.II.I.K2, HI.II.J.K2]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -185,9 +178,7 @@
     en: A course of 175° takes an odd thousand plus 500 feet.
     es: Un curso de 175° usa miles impares más 500 pies.
 - id: cruising-rule-floor
-  acsCodes:
-  - PA.I.D.K2
-  - PH.I.D.K2
+  acsCodes: [PA.I.D.K2, PH.I.D.K2, AI.II.I.K2, HI.II.J.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -225,9 +216,7 @@
     en: At 5,500 feet MSL you are 2,000 feet AGL, below where the rule begins.
     es: A 5,500 pies MSL estás a 2,000 AGL, por debajo de donde empieza la regla.
 - id: speed-below-ten-thousand
-  acsCodes:
-  - PA.I.E.K1
-  - PH.I.E.K1
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -261,9 +250,7 @@
     en: Unless the FAA authorizes more, stay at or below 250 knots indicated.
     es: Salvo autorización de la FAA, no superes 250 nudos indicados.
 - id: speed-under-class-b
-  acsCodes:
-  - PA.I.E.K1
-  - PH.I.E.K1
+  acsCodes: [PA.I.E.K1, PH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -303,8 +290,7 @@
     en: Beneath Class B, or in a VFR corridor through it, the limit is 200 knots indicated.
     es: Bajo la clase B, o en un corredor VFR que la cruce, el límite es 200 nudos indicados.
 - id: airplane-night-fuel-gallons
-  acsCodes:
-  - PA.I.D.K3c
+  acsCodes: [PA.I.D.K3c, AI.II.I.K5c]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -338,8 +324,7 @@
     en: The trip takes 16 gallons, and 45 minutes of reserve takes 6.
     es: El viaje consume 16 galones y los 45 minutos de reserva, 6.
 - id: helicopter-night-fuel-gallons
-  acsCodes:
-  - PH.I.D.K3c
+  acsCodes: [PH.I.D.K3c, HI.II.J.K5c]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -373,9 +358,7 @@
     en: The trip takes 18 gallons, and the 20-minute rotorcraft reserve takes 4.
     es: El viaje consume 18 galones y la reserva de 20 minutos, 4.
 - id: en-route-altimeter-source
-  acsCodes:
-  - PA.I.D.K2
-  - PH.I.D.K2
+  acsCodes: [PA.I.D.K2, PH.I.D.K2, AI.II.I.K2, HI.II.J.K2]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -409,9 +392,7 @@
     en: Below 18,000 feet, use a current setting from a nearby station along your route.
     es: Bajo 18,000 pies, usa el ajuste actual de una estación cercana en tu ruta.
 - id: crew-oxygen-thirty-minutes
-  acsCodes:
-  - PA.I.H.K1a
-  - PH.I.H.K1a
+  acsCodes: [PA.I.H.K1a, PH.I.H.K1a, AI.II.A.K1a, HI.II.A.K1a]
   difficulty: 2
   source:
     doc: 14 CFR 91

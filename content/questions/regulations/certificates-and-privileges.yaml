@@ -1,7 +1,5 @@
 - id: pilot-documents-to-carry
-  acsCodes:
-  - PA.I.A.K4
-  - PH.I.A.K4
+  acsCodes: [PA.I.A.K4, PH.I.A.K4, AI.III.A.K4, HI.III.A.K4]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -35,9 +33,7 @@
     en: All three must be on you or within easy reach in the aircraft.
     es: Los tres deben estar contigo o a fácil alcance en la aeronave.
 - id: who-may-inspect-certificate
-  acsCodes:
-  - PA.I.A.K4
-  - PH.I.A.K4
+  acsCodes: [PA.I.A.K4, PH.I.A.K4, AI.III.A.K4, HI.III.A.K4]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -71,9 +67,7 @@
     en: Federal, state and local officers may inspect your certificates and identification.
     es: Los agentes federales, estatales y locales pueden revisar tus certificados e identificación.
 - id: pro-rata-share-amount
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -113,9 +107,7 @@
     en: 'All three costs may be shared: $480 ÷ 4 people = $120.'
     es: 'Los tres costos pueden compartirse: $480 ÷ 4 personas = $120.'
 - id: shareable-flight-expenses
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -149,9 +141,7 @@
     en: Only fuel, oil, airport charges and rental fees qualify.
     es: Solo califican combustible, aceite, tasas de aeropuerto y alquiler.
 - id: incidental-business-flight
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -185,9 +175,7 @@
     en: The flight must be incidental to the job and carry no people or property for hire.
     es: El vuelo debe ser incidental al empleo y no llevar personas ni carga por remuneración.
 - id: airman-category-example
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 1
@@ -221,9 +209,7 @@
     en: For pilots, a category is a broad kind of aircraft, such as airplane, rotorcraft or glider.
     es: Para pilotos, la categoría es un tipo amplio de aeronave, como avión, giroavión o planeador.
 - id: address-change-deadline
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -257,9 +243,7 @@
     en: After 30 days, you may not use your certificate until you notify the FAA.
     es: Pasados 30 días no puedes usar tu certificado hasta avisar a la FAA.
 - id: pilot-certificate-expiry
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -293,9 +277,7 @@
     en: It stays valid unless surrendered, suspended or revoked.
     es: Sigue válido salvo renuncia, suspensión o revocación.
 - id: private-minimum-age
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -329,8 +311,7 @@
     en: The minimum is 17, except for glider and balloon ratings.
     es: El mínimo es 17, salvo para planeador y globo.
 - id: high-performance-endorsement
-  acsCodes:
-  - PA.I.A.K2
+  acsCodes: [PA.I.A.K2, AI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -364,8 +345,7 @@
     en: An engine of more than 200 horsepower calls for training and a one-time endorsement.
     es: Un motor de más de 200 caballos exige instrucción y un endoso único.
 - id: helicopter-night-cross-country
-  acsCodes:
-  - PH.I.A.K1
+  acsCodes: [PH.I.A.K1, HI.III.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -399,9 +379,7 @@
     en: The 3 night hours include a flight of over 50 NM and 10 full-stop landings.
     es: Las 3 horas nocturnas incluyen un vuelo de más de 50 NM y 10 aterrizajes con parada completa.
 - id: student-solo-passenger
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 61

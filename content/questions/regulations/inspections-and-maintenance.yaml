@@ -1,7 +1,5 @@
 - id: annual-due-date
-  acsCodes:
-  - PA.I.B.K1b
-  - PH.I.B.K1b
+  acsCodes: [PA.I.B.K1b, PH.I.B.K1b, CA.I.B.K1b, CH.I.B.K1b, AI.III.B.K1b, HI.III.B.K1b]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -40,9 +38,7 @@
     en: An annual lasts through the end of the 12th month after it.
     es: La anual vale hasta el final del duodécimo mes siguiente.
 - id: hundred-hour-next-due
-  acsCodes:
-  - PA.I.B.K1b
-  - PH.I.B.K1b
+  acsCodes: [PA.I.B.K1b, PH.I.B.K1b, CA.I.B.K1b, CH.I.B.K1b, AI.III.B.K1b, HI.III.B.K1b]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -81,9 +77,7 @@
     en: Overflown time comes out of the next 100 hours.
     es: El tiempo excedido se descuenta de las siguientes 100 horas.
 - id: hundred-hour-applicability
-  acsCodes:
-  - PA.I.B.K1b
-  - PH.I.B.K1b
+  acsCodes: [PA.I.B.K1b, PH.I.B.K1b, CA.I.B.K1b, CH.I.B.K1b, AI.III.B.K1b, HI.III.B.K1b]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -117,9 +111,7 @@
     en: The rule covers carrying people for hire and paid instruction in an aircraft that the instructor provides.
     es: La regla cubre llevar personas por remuneración e instruir por pago en una aeronave que aporta el instructor.
 - id: annual-replaces-hundred-hour
-  acsCodes:
-  - PA.I.B.K1b
-  - PH.I.B.K1b
+  acsCodes: [PA.I.B.K1b, PH.I.B.K1b, CA.I.B.K1b, CH.I.B.K1b, AI.III.B.K1b, HI.III.B.K1b]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -153,9 +145,7 @@
     en: The 100-hour rule accepts either inspection, but the annual rule does not.
     es: La regla de 100 horas acepta cualquiera de las dos; la de la anual, no.
 - id: transponder-test-due
-  acsCodes:
-  - PA.I.B.K1b
-  - PH.I.B.K1b
+  acsCodes: [PA.I.B.K1b, PH.I.B.K1b, CA.I.B.K1b, CH.I.B.K1b, AI.III.B.K1b, HI.III.B.K1b]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -194,9 +184,7 @@
     en: A transponder needs a test every 24 calendar months.
     es: El transpondedor requiere una prueba cada 24 meses calendario.
 - id: recurring-ad-overfly
-  acsCodes:
-  - PA.I.B.K1c
-  - PH.I.B.K1c
+  acsCodes: [PA.I.B.K1c, PH.I.B.K1c, CA.I.B.K1c, CH.I.B.K1c, AI.III.B.K1c, HI.III.B.K1c]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -236,9 +224,7 @@
     en: It is due at 960.0, and an AD may not be overflown unless it says so.
     es: Vence a las 960.0, y una AD no puede excederse salvo que lo indique.
 - id: saib-not-mandatory
-  acsCodes:
-  - PA.I.B.K1c
-  - PH.I.B.K1c
+  acsCodes: [PA.I.B.K1c, PH.I.B.K1c, CA.I.B.K1c, CH.I.B.K1c, AI.III.B.K1c, HI.III.B.K1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -272,9 +258,7 @@
     en: An SAIB is safety information that the FAA urges you to read and consider.
     es: Un SAIB es información de seguridad que la FAA recomienda leer y considerar.
 - id: ad-status-records
-  acsCodes:
-  - PA.I.B.K1c
-  - PH.I.B.K1c
+  acsCodes: [PA.I.B.K1c, PH.I.B.K1c, CA.I.B.K1c, CH.I.B.K1c, AI.III.B.K1c, HI.III.B.K1c]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -308,9 +292,7 @@
     en: The owner must record each AD's status, method of compliance and next due time.
     es: El dueño debe registrar el estado de cada AD, el método de cumplimiento y el próximo vencimiento.
 - id: preventive-maintenance-example
-  acsCodes:
-  - PA.I.B.K2
-  - PH.I.B.K2
+  acsCodes: [PA.I.B.K2, PH.I.B.K2, CA.I.B.K2, CH.I.B.K2, AI.III.B.K2, HI.III.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -344,9 +326,7 @@
     en: Simple listed jobs without complex assembly are preventive maintenance.
     es: Los trabajos sencillos listados, sin ensamblaje complejo, son mantenimiento preventivo.
 - id: preventive-entry-missing
-  acsCodes:
-  - PA.I.B.K2
-  - PH.I.B.K2
+  acsCodes: [PA.I.B.K2, PH.I.B.K2, CA.I.B.K2, CH.I.B.K2, AI.III.B.K2, HI.III.B.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -385,9 +365,7 @@
     en: The entry needs the work, date, name, signature, and certificate type and number.
     es: La anotación requiere trabajo, fecha, nombre, firma, y tipo y número de certificado.
 - id: preventive-return-to-service
-  acsCodes:
-  - PA.I.B.K2
-  - PH.I.B.K2
+  acsCodes: [PA.I.B.K2, PH.I.B.K2, CA.I.B.K2, CH.I.B.K2, AI.III.B.K2, HI.III.B.K2]
   difficulty: 1
   source:
     doc: 14 CFR 43
@@ -421,9 +399,7 @@
     en: A private pilot may approve the return after his or her own preventive maintenance.
     es: Un piloto privado puede aprobarlo tras su propio mantenimiento preventivo.
 - id: flight-check-after-alteration
-  acsCodes:
-  - PA.I.B.K1b
-  - PH.I.B.K1b
+  acsCodes: [PA.I.B.K1b, PH.I.B.K1b, CA.I.B.K1b, CH.I.B.K1b, AI.III.B.K1b, HI.III.B.K1b]
   difficulty: 2
   source:
     doc: 14 CFR 91

@@ -1,7 +1,5 @@
 - id: medical-class-private
-  acsCodes:
-  - PA.I.A.K3
-  - PH.I.A.K3
+  acsCodes: [PA.I.A.K3, PH.I.A.K3, AI.III.A.K3, HI.III.A.K3]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -35,9 +33,7 @@
     en: Student, recreational and private pilots need at least a third-class medical.
     es: Los pilotos alumnos, recreativos y privados necesitan al menos tercera clase.
 - id: medical-expiry-age-39
-  acsCodes:
-  - PA.I.A.K3
-  - PH.I.A.K3
+  acsCodes: [PA.I.A.K3, PH.I.A.K3, AI.III.A.K3, HI.III.A.K3]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -77,9 +73,7 @@
     en: Under 40 at the exam, you get 60 months after the exam month.
     es: Con menos de 40 en el examen, tienes 60 meses tras el mes del examen.
 - id: medical-expiry-age-46
-  acsCodes:
-  - PA.I.A.K3
-  - PH.I.A.K3
+  acsCodes: [PA.I.A.K3, PH.I.A.K3, AI.III.A.K3, HI.III.A.K3]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -119,9 +113,7 @@
     en: At 40 or older, the medical lasts 24 months after the exam month.
     es: Con 40 o más, el certificado médico dura 24 meses tras el mes del examen.
 - id: first-class-private-privileges
-  acsCodes:
-  - PA.I.A.K3
-  - PH.I.A.K3
+  acsCodes: [PA.I.A.K3, PH.I.A.K3, AI.III.A.K3, HI.III.A.K3]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -156,9 +148,7 @@
     en: Duration depends on the privileges that you use, not only on the class issued.
     es: La duración depende de los privilegios que ejerces, no solo de la clase emitida.
 - id: medical-deficiency-grounding
-  acsCodes:
-  - PA.I.A.K3
-  - PH.I.A.K3
+  acsCodes: [PA.I.A.K3, PH.I.A.K3, AI.III.A.K3, HI.III.A.K3]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -192,9 +182,7 @@
     en: A known disqualifying condition grounds you, whatever the certificate's date.
     es: Una afección descalificante conocida te impide volar, sin importar la fecha del certificado.
 - id: basicmed-intervals
-  acsCodes:
-  - PA.I.A.K5
-  - PH.I.A.K5
+  acsCodes: [PA.I.A.K5, PH.I.A.K5, AI.III.A.K3, HI.III.A.K3]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -228,9 +216,7 @@
     en: Both are calendar months, counted back from the flight.
     es: Ambos son meses calendario, contados hacia atrás desde el vuelo.
 - id: basicmed-records-check
-  acsCodes:
-  - PA.I.A.K5
-  - PH.I.A.K5
+  acsCodes: [PA.I.A.K5, PH.I.A.K5, AI.III.A.K3, HI.III.A.K3]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -269,9 +255,7 @@
     en: The course lapsed after September 2026; the exam is within 48 calendar months.
     es: El curso venció tras septiembre de 2026; el examen está dentro de los 48 meses.
 - id: basicmed-prior-medical
-  acsCodes:
-  - PA.I.A.K5
-  - PH.I.A.K5
+  acsCodes: [PA.I.A.K5, PH.I.A.K5, AI.III.A.K3, HI.III.A.K3]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -305,9 +289,7 @@
     en: You must have held a medical at some point after July 14, 2006.
     es: Debes haber tenido un certificado médico en algún momento después del 14 de julio de 2006.
 - id: basicmed-passenger-limit
-  acsCodes:
-  - PA.I.A.K5
-  - PH.I.A.K5
+  acsCodes: [PA.I.A.K5, PH.I.A.K5, AI.III.A.K3, HI.III.A.K3]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -341,9 +323,7 @@
     en: The aircraft may be authorized for up to 7 occupants and weigh up to 12,500 pounds.
     es: La aeronave puede estar autorizada para 7 ocupantes y pesar hasta 12,500 libras.
 - id: basicmed-operating-limits
-  acsCodes:
-  - PA.I.A.K5
-  - PH.I.A.K5
+  acsCodes: [PA.I.A.K5, PH.I.A.K5, AI.III.A.K3, HI.III.A.K3]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -378,9 +358,7 @@
     en: BasicMed flights may not go above 18,000 feet MSL or 250 knots indicated.
     es: Con BasicMed no puedes superar 18,000 pies MSL ni 250 nudos indicados.
 - id: basicmed-examiner
-  acsCodes:
-  - PA.I.A.K5
-  - PH.I.A.K5
+  acsCodes: [PA.I.A.K5, PH.I.A.K5, AI.III.A.K3, HI.III.A.K3]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -414,9 +392,7 @@
     en: Any state-licensed physician may do it, following part 68.
     es: Puede hacerlo cualquier médico con licencia estatal, conforme a la parte 68.
 - id: motor-vehicle-action-report
-  acsCodes:
-  - PA.I.H.K2
-  - PH.I.H.K2
+  acsCodes: [PA.I.H.K2, PH.I.H.K2, AI.II.A.K2, HI.II.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 61

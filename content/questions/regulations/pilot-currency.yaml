@@ -1,7 +1,5 @@
 - id: flight-review-due-date
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -40,9 +38,7 @@
     en: A flight review lasts through the 24th calendar month after it.
     es: La revisión vale hasta el final del mes calendario número 24.
 - id: flight-review-minimum-content
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -76,9 +72,7 @@
     en: It covers part 91 rules and the maneuvers that the instructor chooses.
     es: Cubre las reglas de la parte 91 y las maniobras que elija el instructor.
 - id: checkride-resets-review
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -117,9 +111,7 @@
     en: Passing a practical test for a rating takes the place of a review.
     es: Aprobar un examen práctico para una habilitación sustituye la revisión.
 - id: lapsed-review-solo
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -153,9 +145,7 @@
     en: Without a current review you cannot be in command, even solo.
     es: Sin revisión vigente no puedes estar al mando, ni siquiera solo.
 - id: passenger-currency-count
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -196,9 +186,7 @@
     en: Two fall within 90 days, and you need three.
     es: Dos caen dentro de los 90 días y necesitas tres.
 - id: night-currency-cutoff
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 3
   source:
     doc: 14 CFR 61
@@ -232,9 +220,7 @@
     en: The night passenger rule begins 1 hour after sunset.
     es: La regla nocturna para pasajeros empieza 1 hora tras la puesta del sol.
 - id: night-currency-full-stop
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -268,9 +254,7 @@
     en: Night currency takes three full-stop landings within 90 days.
     es: La vigencia nocturna exige tres aterrizajes con parada completa en 90 días.
 - id: currency-same-category-class
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -304,8 +288,7 @@
     en: Category and class must match, and type too if a type rating is required.
     es: Deben coincidir categoría y clase, y el tipo si se exige habilitación de tipo.
 - id: tailwheel-currency
-  acsCodes:
-  - PA.I.A.K1
+  acsCodes: [PA.I.A.K1, AI.III.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 61
@@ -339,9 +322,7 @@
     en: Even by day, they must be full stops in an airplane with a tailwheel.
     es: Aun de día, deben ser con parada completa en un avión con rueda de cola.
 - id: required-logbook-time
-  acsCodes:
-  - PA.I.A.K1
-  - PH.I.A.K1
+  acsCodes: [PA.I.A.K1, PH.I.A.K1, AI.III.A.K1, HI.III.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 61
@@ -375,9 +356,7 @@
     en: You must record what proves your qualifications and recent experience.
     es: Debes registrar lo que demuestra tus calificaciones y experiencia reciente.
 - id: legal-but-not-proficient
-  acsCodes:
-  - PA.I.A.R1
-  - PH.I.A.R1
+  acsCodes: [PA.I.A.R1, PH.I.A.R1, AI.III.A.R1, HI.III.A.R1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -411,9 +390,7 @@
     en: Your experience is your limit until training extends it.
     es: Tu experiencia es tu límite hasta que la instrucción lo amplíe.
 - id: unfamiliar-aircraft-first-flight
-  acsCodes:
-  - PA.I.A.R2
-  - PH.I.A.R2
+  acsCodes: [PA.I.A.R2, PH.I.A.R2, AI.III.A.R2, HI.III.A.R2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

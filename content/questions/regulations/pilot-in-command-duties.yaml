@@ -1,7 +1,5 @@
 - id: final-authority-aboard
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -35,9 +33,7 @@
     en: The pilot in command is directly responsible and has the last word.
     es: El piloto al mando es el responsable directo y tiene la última palabra.
 - id: emergency-deviation-report
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -71,9 +67,7 @@
     en: No report is due unless the Administrator requests it.
     es: No hay que reportar salvo que el Administrador lo solicite.
 - id: atc-priority-report
-  acsCodes:
-  - PA.III.A.K2
-  - PH.III.B.K2
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -107,9 +101,7 @@
     en: On request, the report goes to that facility's manager within 48 hours.
     es: Si lo piden, el reporte va al jefe de esa dependencia en 48 horas.
 - id: clearance-deviation-notify
-  acsCodes:
-  - PA.III.A.K2
-  - PH.III.B.K2
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -143,9 +135,7 @@
     en: Handle the emergency, then notify ATC promptly of the deviation.
     es: Atiende la emergencia y avisa pronto al ATC de la desviación.
 - id: unclear-clearance-action
-  acsCodes:
-  - PA.III.A.K2
-  - PH.III.B.K2
+  acsCodes: [PA.III.A.K2, PH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -179,9 +169,7 @@
     en: An uncertain pilot must ask ATC immediately.
     es: El piloto con dudas debe preguntar al ATC de inmediato.
 - id: preflight-action-any-flight
-  acsCodes:
-  - PA.II.A.K4
-  - PH.II.A.K4
+  acsCodes: [PA.II.A.K4, PH.II.A.K4, AI.V.A.K4, HI.V.A.K4]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -215,9 +203,7 @@
     en: Runway and performance information is required for any flight.
     es: Los datos de pista y rendimiento se exigen en todo vuelo.
 - id: preflight-action-cross-country
-  acsCodes:
-  - PA.I.D.K1
-  - PH.I.D.K1
+  acsCodes: [PA.I.D.K1, PH.I.D.K1, AI.II.I.K1, HI.II.J.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -251,9 +237,7 @@
     en: Away from the airport, you must know your options if the plan fails.
     es: Lejos del aeropuerto, debes conocer tus opciones si el plan falla.
 - id: passenger-belt-briefing
-  acsCodes:
-  - PA.II.B.K1
-  - PH.II.B.K1
+  acsCodes: [PA.II.B.K1, PH.II.B.K1, AI.V.B.K1, HI.V.B.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -287,9 +271,7 @@
     en: The briefing covers safety belts and any installed shoulder harness.
     es: La instrucción cubre cinturones y, si los hay, arneses de hombro.
 - id: passenger-belt-phases
-  acsCodes:
-  - PA.II.B.K1
-  - PH.II.B.K1
+  acsCodes: [PA.II.B.K1, PH.II.B.K1, AI.V.B.K1, HI.V.B.K1]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -323,9 +305,7 @@
     en: Belts and installed harnesses are required in those three phases.
     es: Los cinturones y arneses instalados se exigen en esas tres fases.
 - id: pilot-belt-in-cruise
-  acsCodes:
-  - PA.II.B.K1
-  - PH.II.B.K1
+  acsCodes: [PA.II.B.K1, PH.II.B.K1, AI.V.B.K1, HI.V.B.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -359,9 +339,7 @@
     en: Crew keep the belt on whenever they are at their station.
     es: La tripulación lleva el cinturón siempre que está en su puesto.
 - id: lap-child-age
-  acsCodes:
-  - PA.II.B.K1
-  - PH.II.B.K1
+  acsCodes: [PA.II.B.K1, PH.II.B.K1, AI.V.B.K1, HI.V.B.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -395,9 +373,7 @@
     en: Only a child under 2 may be held by a seated adult.
     es: Solo un menor de 2 años puede ir en brazos de un adulto sentado.
 - id: dropping-objects
-  acsCodes:
-  - PA.I.A.K2
-  - PH.I.A.K2
+  acsCodes: [PA.I.A.K2, PH.I.A.K2, AI.III.A.K2, HI.III.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91

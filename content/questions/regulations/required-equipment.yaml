@@ -1,7 +1,5 @@
 - id: day-vfr-required-instrument
-  acsCodes:
-  - PA.I.B.K3
-  - PH.I.B.K3
+  acsCodes: [PA.I.B.K3, PH.I.B.K3, CA.I.B.K3, CH.I.B.K3, AI.III.B.K3, HI.III.B.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -35,9 +33,7 @@
     en: The three required flight instruments are airspeed, altimeter and magnetic direction.
     es: Los tres instrumentos de vuelo exigidos son velocímetro, altímetro y dirección magnética.
 - id: fuel-gauge-inoperative
-  acsCodes:
-  - PA.I.B.R1
-  - PH.I.B.R1
+  acsCodes: [PA.I.B.R1, PH.I.B.R1, CA.I.B.R1, CH.I.B.R1, AI.III.B.R1, HI.III.B.R1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -71,9 +67,7 @@
     en: A fuel gauge for every tank is required equipment.
     es: Un indicador de combustible por tanque es equipo obligatorio.
 - id: landing-light-for-hire
-  acsCodes:
-  - PA.I.B.K3
-  - PH.I.B.K3
+  acsCodes: [PA.I.B.K3, PH.I.B.K3, CA.I.B.K3, CH.I.B.K3, AI.III.B.K3, HI.III.B.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -107,9 +101,7 @@
     en: Position and anticollision lights are always needed at night; the landing light only for hire.
     es: De noche siempre se exigen luces de posición y anticolisión; la de aterrizaje, solo por remuneración.
 - id: optional-item-placard
-  acsCodes:
-  - PA.I.B.K3d
-  - PH.I.B.K3d
+  acsCodes: [PA.I.B.K3d, PH.I.B.K3d, CA.I.B.K3d, CH.I.B.K3d, AI.III.B.K3d, HI.III.B.K3d]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -143,9 +135,7 @@
     en: You must also determine that its loss is no hazard.
     es: También debes determinar que su falta no es un peligro.
 - id: koel-night-item
-  acsCodes:
-  - PA.I.B.K3c
-  - PH.I.B.K3c
+  acsCodes: [PA.I.B.K3c, PH.I.B.K3c, CA.I.B.K3c, CH.I.B.K3c, AI.III.B.K3c, HI.III.B.K3c]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -185,9 +175,7 @@
     en: An item may be inoperative only for operations in which the KOEL does not require it.
     es: Un elemento solo puede estar inoperativo en operaciones para las que la KOEL no lo exige.
 - id: mel-letter-aboard
-  acsCodes:
-  - PA.I.B.K3b
-  - PH.I.B.K3b
+  acsCodes: [PA.I.B.K3b, PH.I.B.K3b, CA.I.B.K3b, CH.I.B.K3b, AI.III.B.K3b, HI.III.B.K3b]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -221,9 +209,7 @@
     en: Together, the MEL and its letter act as a supplemental type certificate.
     es: Juntas, la MEL y su carta actúan como certificado de tipo suplementario.
 - id: mel-conditions-binding
-  acsCodes:
-  - PA.I.B.K3b
-  - PH.I.B.K3b
+  acsCodes: [PA.I.B.K3b, PH.I.B.K3b, CA.I.B.K3b, CH.I.B.K3b, AI.III.B.K3b, HI.III.B.K3b]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -263,9 +249,7 @@
     en: Follow every MEL condition, and have the inoperative item entered in the aircraft records.
     es: Cumple cada condición de la MEL y haz anotar el elemento inoperativo en los registros.
 - id: ad-required-equipment
-  acsCodes:
-  - PA.I.B.K3a
-  - PH.I.B.K3a
+  acsCodes: [PA.I.B.K3a, PH.I.B.K3a, CA.I.B.K3a, CH.I.B.K3a, AI.III.B.K3a, HI.III.B.K3a]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -299,9 +283,7 @@
     en: Anything that an AD requires to operate cannot be deferred.
     es: Lo que una AD exige operativo no puede diferirse.
 - id: deferred-item-next-inspection
-  acsCodes:
-  - PA.I.B.K3d
-  - PH.I.B.K3d
+  acsCodes: [PA.I.B.K3d, PH.I.B.K3d, CA.I.B.K3d, CH.I.B.K3d, AI.III.B.K3d, HI.III.B.K3d]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -335,8 +317,7 @@
     en: Each required inspection must address deferred items.
     es: Cada inspección obligatoria debe atender los elementos diferidos.
 - id: elt-battery-replacement
-  acsCodes:
-  - PA.I.B.K3
+  acsCodes: [PA.I.B.K3, CA.I.B.K3, AI.III.B.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -375,8 +356,7 @@
     en: The limits are more than 1 hour of total use, or half the battery's useful life.
     es: Los límites son más de 1 hora de uso total o la mitad de la vida útil.
 - id: elt-inspection-interval
-  acsCodes:
-  - PA.I.B.K1b
+  acsCodes: [PA.I.B.K1b, CA.I.B.K1b, AI.III.B.K1b]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -410,8 +390,7 @@
     en: The check covers installation, corrosion, controls, crash sensor and signal.
     es: La revisión cubre instalación, corrosión, controles, sensor de impacto y señal.
 - id: rotorcraft-shoulder-harness
-  acsCodes:
-  - PH.I.B.K3
+  acsCodes: [PH.I.B.K3, CH.I.B.K3, HI.III.B.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91

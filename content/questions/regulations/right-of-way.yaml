@@ -1,7 +1,5 @@
 - id: distress-right-of-way
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -35,9 +33,7 @@
     en: Distress outranks every other right-of-way rule.
     es: El peligro supera cualquier otra regla de paso.
 - id: converging-traffic-on-right
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -74,9 +70,7 @@
     en: Heading north, traffic from the east is on your right and has the right-of-way.
     es: Con rumbo norte, el tráfico del este está a tu derecha y tiene el paso.
 - id: converging-traffic-on-left
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -113,9 +107,7 @@
     en: Heading west, south is on your left, so the other pilot must yield.
     es: Con rumbo oeste, el sur está a tu izquierda, así que el otro debe ceder.
 - id: head-on-with-glider
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -149,9 +141,7 @@
     en: Head-on, each aircraft alters course to the right, whatever its category.
     es: De frente, cada aeronave gira a la derecha, sea cual sea su categoría.
 - id: overtaking-side
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -185,9 +175,7 @@
     en: The overtaking pilot alters course to the right.
     es: El piloto que adelanta se desvía a la derecha.
 - id: glider-converging-left
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -221,9 +209,7 @@
     en: A converging glider has priority over powered aircraft from either side.
     es: Un planeador que converge tiene prioridad sobre aeronaves con motor por cualquier lado.
 - id: balloon-glider-airship
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -257,9 +243,7 @@
     en: A balloon has priority over every other category.
     es: El globo tiene prioridad sobre cualquier otra categoría.
 - id: towing-versus-airship
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -293,9 +277,7 @@
     en: Towing or refueling aircraft outrank all other powered aircraft.
     es: Las que remolcan o reabastecen superan a todas las demás con motor.
 - id: lower-aircraft-cutting-in
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -333,9 +315,7 @@
     en: From base leg, being lower does not entitle you to cut off traffic on final.
     es: Desde el tramo base, estar más bajo no te permite cortar al tráfico en final.
 - id: departure-yields-to-final
-  acsCodes:
-  - PA.III.B.K3
-  - PH.III.C.K3
+  acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -373,9 +353,7 @@
     en: An aircraft on final has priority over those on the surface.
     es: La aeronave en final tiene prioridad sobre las que están en superficie.
 - id: formation-flight-arrangement
-  acsCodes:
-  - PA.III.B.R1
-  - PH.III.C.R1
+  acsCodes: [PA.III.B.R1, PH.III.C.R1, AI.VI.B.R1, HI.VI.C.R1]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -409,9 +387,7 @@
     en: Every pilot in command must agree, and no passengers may be carried for hire.
     es: Todos los pilotos al mando deben acordarlo, y no se pueden llevar pasajeros por remuneración.
 - id: see-and-avoid-duty
-  acsCodes:
-  - PA.III.B.R1
-  - PH.III.C.R1
+  acsCodes: [PA.III.B.R1, PH.III.C.R1, AI.VI.B.R1, HI.VI.C.R1]
   difficulty: 1
   source:
     doc: 14 CFR 91

@@ -1,5 +1,5 @@
 - id: ammeter-negative-in-cruise
-  acsCodes: [PA.I.G.K1f, PA.I.G.K2]
+  acsCodes: [PA.I.G.K1f, PA.I.G.K2, CA.I.G.K1f, CA.I.G.K2, AI.II.E.K1f, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -36,7 +36,7 @@
     es: Una lectura negativa indica que el alternador no cubre la demanda.
 
 - id: ammeter-full-positive
-  acsCodes: [PA.I.G.K1f, PA.I.G.K2]
+  acsCodes: [PA.I.G.K1f, PA.I.G.K2, CA.I.G.K1f, CA.I.G.K2, AI.II.E.K1f, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -70,7 +70,7 @@
     es: El regulador controla la carga, y aquí está sobrecargando.
 
 - id: electrical-failure-equipment-lost
-  acsCodes: [PA.I.G.K1f, PA.I.G.K1g]
+  acsCodes: [PA.I.G.K1f, PA.I.G.K1g, CA.I.G.K1f, CA.I.G.K1g, AI.II.E.K1f, AI.II.E.K1g]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -104,7 +104,7 @@
     es: Radios, luces e indicadores de combustible dependen del sistema eléctrico.
 
 - id: circuit-breaker-purpose
-  acsCodes: [PA.I.G.K1f]
+  acsCodes: [PA.I.G.K1f, CA.I.G.K1f, AI.II.E.K1f]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -138,7 +138,7 @@
     es: Abre el circuito como un fusible, pero puede restablecerse.
 
 - id: autopilot-single-axis
-  acsCodes: [PA.I.G.K1g, PA.I.G.R3]
+  acsCodes: [PA.I.G.K1g, PA.I.G.R3, CA.I.G.K1g, CA.I.G.R3, AI.II.E.K1g, AI.II.E.R3]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -172,7 +172,7 @@
     es: Solo controla el alabeo; tú debes mantener la altitud.
 
 - id: vacuum-low-suction
-  acsCodes: [PA.I.G.K1h, PA.I.G.K2]
+  acsCodes: [PA.I.G.K1h, PA.I.G.K2, CA.I.G.K1h, CA.I.G.K2, AI.II.E.K1h, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -206,7 +206,7 @@
     es: El vacío hace girar esos dos giróscopos, que fallan al perder velocidad.
 
 - id: cabin-heat-exhaust-defect
-  acsCodes: [PA.I.G.K1i]
+  acsCodes: [PA.I.G.K1i, CA.I.G.K1i, AI.II.E.K1i]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -240,7 +240,7 @@
     es: El escape calienta el aire de cabina, y una fuga mete sus gases.
 
 - id: pressurization-outflow-valve
-  acsCodes: [PA.I.G.K1i]
+  acsCodes: [PA.I.G.K1i, CA.I.G.K1i, AI.II.E.K1i]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -274,7 +274,7 @@
     es: El aire entra sin cesar, y el ritmo de salida fija la presión de cabina.
 
 - id: deice-boots-when-to-cycle
-  acsCodes: [PA.I.G.K1j]
+  acsCodes: [PA.I.G.K1j, CA.I.G.K1j, AI.II.E.K1j]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -308,7 +308,7 @@
     es: El hielo no forma puente sobre las botas modernas; no hay razón para esperar.
 
 - id: weeping-wing-identify
-  acsCodes: [PA.I.G.K1j]
+  acsCodes: [PA.I.G.K1j, CA.I.G.K1j, AI.II.E.K1j]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -342,7 +342,7 @@
     es: Por los orificios sale un líquido que evita y quita el hielo.
 
 - id: oxygen-pressure-cold-soak
-  acsCodes: [PA.I.G.K1l]
+  acsCodes: [PA.I.G.K1l, CA.I.G.K1l, AI.II.E.K1l]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -376,7 +376,7 @@
     es: En un volumen fijo, la presión baja con la temperatura.
 
 - id: oxygen-petroleum-hazard
-  acsCodes: [PA.I.G.K1l]
+  acsCodes: [PA.I.G.K1l, CA.I.G.K1l, AI.II.E.K1l]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

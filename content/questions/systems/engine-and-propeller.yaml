@@ -1,5 +1,5 @@
 - id: magneto-electrical-failure
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -33,7 +33,7 @@
     es: Los magnetos generan su propia corriente.
 
 - id: magneto-check-excess-drop
-  acsCodes: [PA.I.G.K2, PA.II.F.K1b]
+  acsCodes: [PA.I.G.K2, PA.II.F.K1b, CA.I.G.K2, CA.II.F.K1b, AI.II.E.K2, AI.V.F.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -70,7 +70,7 @@
     es: El magneto derecho cae 275 rpm, muy por encima del límite.
 
 - id: ignition-off-engine-runs
-  acsCodes: [PA.I.G.K2]
+  acsCodes: [PA.I.G.K2, CA.I.G.K2, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -104,7 +104,7 @@
     es: Un magneto sin tierra sigue activo. Apaga el motor con la mezcla y hazlo revisar.
 
 - id: detonation-cause-lean-high-power
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -138,7 +138,7 @@
     es: Poco combustible a potencia alta eleva la temperatura hasta que la mezcla explota.
 
 - id: preignition-hot-spot
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -172,7 +172,7 @@
     es: El preencendido es la combustión que empieza antes de la chispa normal.
 
 - id: hot-cylinders-in-climb
-  acsCodes: [PA.I.G.K2]
+  acsCodes: [PA.I.G.K2, CA.I.G.K2, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -206,7 +206,7 @@
     es: Más flujo de aire, más combustible y menos potencia enfrían el motor.
 
 - id: high-oil-temperature-cause
-  acsCodes: [PA.I.G.K1e, PA.I.G.K2]
+  acsCodes: [PA.I.G.K1e, PA.I.G.K2, CA.I.G.K1e, CA.I.G.K2, AI.II.E.K1e, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -240,7 +240,7 @@
     es: El aceite disipa calor; si hay poco, se calienta.
 
 - id: oil-pressure-after-start
-  acsCodes: [PA.I.G.K1e, PA.II.C.K4]
+  acsCodes: [PA.I.G.K1e, PA.II.C.K4, CA.I.G.K1e, CA.II.C.K1, AI.II.E.K1e, AI.V.C.K1]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -274,7 +274,7 @@
     es: La presión de aceite debe aparecer durante el arranque.
 
 - id: constant-speed-controls
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -308,7 +308,7 @@
     es: El acelerador fija la presión de admisión, y el control de hélice, las rpm.
 
 - id: constant-speed-power-increase
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -345,7 +345,7 @@
     es: Subir primero las rpm evita una presión de admisión alta con rpm bajas.
 
 - id: governor-holds-rpm
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -379,7 +379,7 @@
     es: Un gobernador cambia el paso de las palas para mantener las rpm.
 
 - id: turbocharger-power-source
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

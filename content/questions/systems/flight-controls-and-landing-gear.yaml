@@ -1,5 +1,5 @@
 - id: aileron-movement-right-roll
-  acsCodes: [PA.I.G.K1a]
+  acsCodes: [PA.I.G.K1a, CA.I.G.K1a, AI.II.E.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -37,7 +37,7 @@
     es: Es una inclinación a la derecha. El alerón derecho sube y hace bajar esa ala.
 
 - id: adverse-yaw-cause
-  acsCodes: [PA.I.G.K1a]
+  acsCodes: [PA.I.G.K1a, CA.I.G.K1a, AI.II.E.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -71,7 +71,7 @@
     es: El ala que sustenta más también tiene más resistencia, y eso causa la guiñada adversa.
 
 - id: adverse-yaw-worst-speed
-  acsCodes: [PA.I.G.K1a]
+  acsCodes: [PA.I.G.K1a, CA.I.G.K1a, AI.II.E.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -105,7 +105,7 @@
     es: La guiñada adversa crece al bajar la velocidad.
 
 - id: rudder-purpose-in-roll
-  acsCodes: [PA.I.G.K1a]
+  acsCodes: [PA.I.G.K1a, CA.I.G.K1a, AI.II.E.K1a]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -139,7 +139,7 @@
     es: El timón compensa la guiñada que crean los alerones.
 
 - id: elevator-movement-aft-yoke
-  acsCodes: [PA.I.G.K1a]
+  acsCodes: [PA.I.G.K1a, CA.I.G.K1a, AI.II.E.K1a]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -173,7 +173,7 @@
     es: El elevador arriba empuja la cola hacia abajo y sube la nariz.
 
 - id: flaps-lift-and-drag
-  acsCodes: [PA.I.G.K1b]
+  acsCodes: [PA.I.G.K1b, CA.I.G.K1b, AI.II.E.K1b]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -207,7 +207,7 @@
     es: Los flaps son dispositivos hipersustentadores, y su sustentación trae resistencia.
 
 - id: trim-tab-nose-up-position
-  acsCodes: [PA.I.G.K1b]
+  acsCodes: [PA.I.G.K1b, CA.I.G.K1b, AI.II.E.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -241,7 +241,7 @@
     es: El aire que golpea la aleta bajada empuja el elevador hacia arriba y sube la nariz.
 
 - id: trim-order-level-off
-  acsCodes: [PA.I.G.K1b]
+  acsCodes: [PA.I.G.K1b, CA.I.G.K1b, AI.II.E.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -275,7 +275,7 @@
     es: Fija primero potencia, actitud y configuración; luego elimina la presión con el compensador.
 
 - id: antiservo-tab-direction
-  acsCodes: [PA.I.G.K1b]
+  acsCodes: [PA.I.G.K1b, CA.I.G.K1b, AI.II.E.K1b]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -309,7 +309,7 @@
     es: La aleta se mueve en el mismo sentido que el borde de salida y resta sensibilidad al mando.
 
 - id: spoilers-effect
-  acsCodes: [PA.I.G.K1b]
+  acsCodes: [PA.I.G.K1b, CA.I.G.K1b, AI.II.E.K1b]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -343,7 +343,7 @@
     es: Los spoilers quitan sustentación y añaden resistencia.
 
 - id: tailwheel-ground-loop-reason
-  acsCodes: [PA.I.G.K1d]
+  acsCodes: [PA.I.G.K1d, CA.I.G.K1d, AI.II.E.K1d]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -377,7 +377,7 @@
     es: En un desvío, el centro de gravedad intenta adelantarse al tren principal.
 
 - id: hydraulic-leak-wheel-brakes
-  acsCodes: [PA.I.G.K1e, PA.I.G.K2]
+  acsCodes: [PA.I.G.K1e, PA.I.G.K2, CA.I.G.K1e, CA.I.G.K2, AI.II.E.K1e, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,5 +1,5 @@
 - id: carburetor-ice-likely-day
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -40,7 +40,7 @@
     es: El riesgo es máximo bajo 70 °F con humedad relativa mayor del 80 por ciento.
 
 - id: carburetor-ice-first-sign-fixed-pitch
-  acsCodes: [PA.I.G.K2]
+  acsCodes: [PA.I.G.K2, CA.I.G.K2, AI.II.E.K2]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -74,7 +74,7 @@
     es: El hielo restringe el aire y las rpm bajan sin mover el acelerador.
 
 - id: carburetor-heat-rpm-pattern
-  acsCodes: [PA.I.G.K2]
+  acsCodes: [PA.I.G.K2, CA.I.G.K2, AI.II.E.K2]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -115,7 +115,7 @@
     es: El aire caliente baja las rpm de inmediato; la subida lenta indica que el hielo se despeja.
 
 - id: carburetor-heat-roughness
-  acsCodes: [PA.I.G.K2]
+  acsCodes: [PA.I.G.K2, CA.I.G.K2, AI.II.E.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -149,7 +149,7 @@
     es: El hielo derretido pasa por el motor. Mantén la calefacción hasta recuperar la potencia normal.
 
 - id: carburetor-heat-mixture-effect
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -183,7 +183,7 @@
     es: El aire caliente es menos denso y el motor recibe menos.
 
 - id: mixture-descent-without-enriching
-  acsCodes: [PA.I.G.K1c]
+  acsCodes: [PA.I.G.K1c, CA.I.G.K1c, AI.II.E.K1c]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -217,7 +217,7 @@
     es: Aire más denso con el mismo combustible empobrece la mezcla; enriquécela al descender.
 
 - id: fuel-injection-disadvantage
-  acsCodes: [PA.I.G.K1c, PA.II.C.K1]
+  acsCodes: [PA.I.G.K1c, PA.II.C.K1, CA.I.G.K1c, CA.II.C.K1, AI.II.E.K1c, AI.V.C.K1]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -251,7 +251,7 @@
     es: El arranque en caliente y el bloqueo por vapor son los puntos débiles de la inyección.
 
 - id: fuel-grade-substitute
-  acsCodes: [PA.I.G.K1e]
+  acsCodes: [PA.I.G.K1e, CA.I.G.K1e, AI.II.E.K1e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -285,7 +285,7 @@
     es: Puedes subir de grado, nunca bajar.
 
 - id: fuel-sample-straw-color
-  acsCodes: [PA.I.G.K1e]
+  acsCodes: [PA.I.G.K1e, CA.I.G.K1e, AI.II.E.K1e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -319,7 +319,7 @@
     es: El Jet A es incoloro o pajizo, mientras que el avgas lleva tinte.
 
 - id: fuel-tanks-filled-overnight
-  acsCodes: [PA.I.G.K1e]
+  acsCodes: [PA.I.G.K1e, CA.I.G.K1e, AI.II.E.K1e]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -353,7 +353,7 @@
     es: Un tanque lleno deja poco espacio al aire húmedo.
 
 - id: auxiliary-fuel-pump-use
-  acsCodes: [PA.I.G.K1e]
+  acsCodes: [PA.I.G.K1e, CA.I.G.K1e, AI.II.E.K1e]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -387,7 +387,7 @@
     es: Suministra combustible al arrancar y si falla la bomba mecánica.
 
 - id: fuel-tank-run-dry
-  acsCodes: [PA.I.G.K1e]
+  acsCodes: [PA.I.G.K1e, CA.I.G.K1e, AI.II.E.K1e]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

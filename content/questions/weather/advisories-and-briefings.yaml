@@ -1,10 +1,5 @@
 - id: briefing-standard
-  acsCodes:
-  - PA.I.C.K1
-  - PH.I.C.K1
-  - IR.I.B.K1
-  - IH.I.B.K1
-  - UA.III.A.K1
+  acsCodes: [PA.I.C.K1, PH.I.C.K1, IR.I.B.K1, IH.I.B.K1, UA.III.A.K1, CA.I.C.K1, CH.I.C.K1, AI.III.C.K1, HI.III.C.K1, AA.I.C.K1, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: A standard briefing is the complete one, starting with adverse conditions.
     es: El informe estándar es el completo y empieza por las condiciones adversas.
 - id: briefing-outlook
-  acsCodes:
-  - PA.I.C.K1
-  - PH.I.C.K1
-  - IR.I.B.K1
-  - IH.I.B.K1
-  - UA.III.A.K1
+  acsCodes: [PA.I.C.K1, PH.I.C.K1, IR.I.B.K1, IH.I.B.K1, UA.III.A.K1, CA.I.C.K1, CH.I.C.K1, AI.III.C.K1, HI.III.C.K1, AA.I.C.K1, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -77,12 +67,7 @@
     en: Ask for an outlook when departure is at least 6 hours off, then follow up before you fly.
     es: Pide el de perspectiva si faltan al menos 6 horas y actualízalo antes de volar.
 - id: briefing-abbreviated
-  acsCodes:
-  - PA.I.C.K1
-  - PH.I.C.K1
-  - IR.I.B.K1
-  - IH.I.B.K1
-  - UA.III.A.K1
+  acsCodes: [PA.I.C.K1, PH.I.C.K1, IR.I.B.K1, IH.I.B.K1, UA.III.A.K1, CA.I.C.K1, CH.I.C.K1, AI.III.C.K1, HI.III.C.K1, AA.I.C.K1, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -116,12 +101,7 @@
     en: Give the time and source of your last briefing so that nothing is missed.
     es: Indica la hora y fuente de tu último informe para que no se omita nada.
 - id: airmet-tango-content
-  acsCodes:
-  - PA.I.C.K2g
-  - PH.I.C.K2g
-  - IR.I.B.K2g
-  - IH.I.B.K2g
-  - UA.III.A.K1
+  acsCodes: [PA.I.C.K2g, PH.I.C.K2g, IR.I.B.K2g, IH.I.B.K2g, UA.III.A.K1, CA.I.C.K2g, CH.I.C.K2g, AI.III.C.K2g, HI.III.C.K2g, AA.I.C.K2g, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -156,11 +136,7 @@
     en: Tango covers turbulence, strong surface wind and low-level shear.
     es: Tango cubre turbulencia, viento fuerte en superficie y cizalladura baja.
 - id: sigmet-severe-icing
-  acsCodes:
-  - PA.I.C.K2g
-  - PH.I.C.K2g
-  - IR.I.B.K2g
-  - IH.I.B.K2g
+  acsCodes: [PA.I.C.K2g, PH.I.C.K2g, IR.I.B.K2g, IH.I.B.K2g, CA.I.C.K2g, CH.I.C.K2g, AI.III.C.K2g, HI.III.C.K2g, AA.I.C.K2g, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -194,12 +170,7 @@
     en: SIGMETs warn all aircraft of severe, non-convective weather.
     es: Los SIGMET advierten a toda aeronave de tiempo severo no convectivo.
 - id: convective-sigmet-implied
-  acsCodes:
-  - PA.I.C.K2g
-  - PH.I.C.K2g
-  - IR.I.B.K2g
-  - IH.I.B.K2g
-  - UA.III.A.K1
+  acsCodes: [PA.I.C.K2g, PH.I.C.K2g, IR.I.B.K2g, IH.I.B.K2g, UA.III.A.K1, CA.I.C.K2g, CH.I.C.K2g, AI.III.C.K2g, HI.III.C.K2g, AA.I.C.K2g, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -241,12 +212,7 @@
     en: Every Convective SIGMET carries those three hazards, with the shear at low level.
     es: Todo SIGMET convectivo conlleva esos tres peligros, con la cizalladura a baja altura.
 - id: convective-outlook-purpose
-  acsCodes:
-  - PA.I.C.K2f
-  - PH.I.C.K2f
-  - IR.I.B.K2f
-  - IH.I.B.K2f
-  - UA.III.A.K4
+  acsCodes: [PA.I.C.K2f, PH.I.C.K2f, IR.I.B.K2f, IH.I.B.K2f, UA.III.A.K4, CA.I.C.K2f, CH.I.C.K2f, AI.III.C.K2f, HI.III.C.K2f, AA.I.C.K2f, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-28B
@@ -280,12 +246,7 @@
     en: The outlook rates areas from marginal to high risk and looks up to eight days ahead.
     es: La perspectiva clasifica zonas de riesgo marginal a alto y abarca hasta ocho días.
 - id: surface-analysis-content
-  acsCodes:
-  - PA.I.C.K2b
-  - PH.I.C.K2b
-  - IR.I.B.K2b
-  - IH.I.B.K2b
-  - UA.III.A.K4
+  acsCodes: [PA.I.C.K2b, PH.I.C.K2b, IR.I.B.K2b, IH.I.B.K2b, UA.III.A.K4, CA.I.C.K2b, CH.I.C.K2b, AI.III.C.K2b, HI.III.C.K2b, AA.I.C.K2b, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -319,12 +280,7 @@
     en: It is an analysis of current surface weather, issued every 3 hours.
     es: Es un análisis del tiempo actual en superficie, emitido cada 3 horas.
 - id: station-model-pressure
-  acsCodes:
-  - PA.I.C.K2b
-  - PH.I.C.K2b
-  - IR.I.B.K2b
-  - IH.I.B.K2b
-  - UA.III.A.K4
+  acsCodes: [PA.I.C.K2b, PH.I.C.K2b, IR.I.B.K2b, IH.I.B.K2b, UA.III.A.K4, CA.I.C.K2b, CH.I.C.K2b, AI.III.C.K2b, HI.III.C.K2b, AA.I.C.K2b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -358,12 +314,7 @@
     en: Put 10 before the digits and read the last one as tenths.
     es: Antepón 10 a los dígitos y lee el último como décimas.
 - id: station-model-wind-barbs
-  acsCodes:
-  - PA.I.C.K2b
-  - PH.I.C.K2b
-  - IR.I.B.K2b
-  - IH.I.B.K2b
-  - UA.III.A.K4
+  acsCodes: [PA.I.C.K2b, PH.I.C.K2b, IR.I.B.K2b, IH.I.B.K2b, UA.III.A.K4, CA.I.C.K2b, CH.I.C.K2b, AI.III.C.K2b, HI.III.C.K2b, AA.I.C.K2b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -398,9 +349,7 @@
     en: Long barbs are 10 knots each and a short barb is 5.
     es: Cada barba larga vale 10 nudos y la corta, 5.
 - id: vfr-not-recommended
-  acsCodes:
-  - PA.I.C.R1
-  - PH.I.C.R1
+  acsCodes: [PA.I.C.R1, PH.I.C.R1, CA.I.C.R1, CH.I.C.R1, AI.III.C.R1, HI.III.C.R1, AA.I.C.R1, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -434,11 +383,7 @@
     en: The briefer doubts that the flight can stay in VFR conditions. Weigh that carefully.
     es: El especialista duda de que el vuelo pueda mantenerse en VFR. Sopésalo con cuidado.
 - id: fisb-role
-  acsCodes:
-  - PA.I.C.R2c
-  - PH.I.C.R2c
-  - IR.I.B.R2c
-  - IH.I.B.R2c
+  acsCodes: [PA.I.C.R2c, PH.I.C.R2c, IR.I.B.R2c, IH.I.B.R2c, CA.I.C.R2c, CH.I.C.R2c, AI.III.C.R2c, HI.III.C.R2c, AA.I.C.R2c, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM

@@ -1,10 +1,5 @@
 - id: funnel-cloud-versus-tornado
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
-  - UA.III.B.K1f
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, UA.III.B.K1f, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -39,12 +34,7 @@
     en: A funnel that reaches land is a tornado, and its wind can exceed 200 knots.
     es: Un embudo que llega a tierra es un tornado, y su viento puede superar 200 nudos.
 - id: continental-polar-air
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -78,12 +68,7 @@
     en: Polar describes the temperature, and continental describes the low moisture.
     es: Polar describe la temperatura y continental, la poca humedad.
 - id: cold-front-symbol-weather
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -120,12 +105,7 @@
     en: The symbol is a cold front, which lifts warm air abruptly and replaces it with colder air.
     es: El símbolo es un frente frío, que eleva bruscamente el aire cálido y lo sustituye por aire más frío.
 - id: warm-front-symbol-weather
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -163,12 +143,7 @@
     en: The symbol is a warm front, preceded by layered cloud and light to moderate precipitation.
     es: El símbolo es un frente cálido, precedido por nubes en capas y precipitación ligera a moderada.
 - id: stationary-front-symbol
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -205,12 +180,7 @@
     en: In a stationary front neither air mass wins, so warm and cold front weather lingers.
     es: En un frente estacionario ninguna masa se impone y persiste el tiempo de frente cálido y frío.
 - id: occluded-front-symbol
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -247,12 +217,7 @@
     en: 'This is an occluded front: the faster cold front has caught the warm front.'
     es: 'Es un frente ocluido: el frente frío, más rápido, alcanzó al cálido.'
 - id: identify-front-from-reports
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -292,12 +257,7 @@
     en: The wind turned northwest, temperature and dew point fell, and pressure rose.
     es: El viento giró al noroeste, bajaron la temperatura y el punto de rocío, y subió la presión.
 - id: frontal-wind-shift
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -331,12 +291,7 @@
     en: Wind differs on the two sides of a front, most sharply at a cold front.
     es: El viento difiere a cada lado de un frente, sobre todo en uno frío.
 - id: cold-front-pressure-trend
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -370,12 +325,7 @@
     en: Pressure is lowest at the front and climbs in the cold air behind it.
     es: La presión es mínima en el frente y sube en el aire frío que lo sigue.
 - id: cold-versus-warm-front
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -410,12 +360,7 @@
     en: A steep, fast cold front can change the weather completely in hours.
     es: Un frente frío, empinado y rápido, puede cambiar el tiempo por completo en horas.
 - id: behind-fast-cold-front
-  acsCodes:
-  - PA.I.C.K3g
-  - PH.I.C.K3g
-  - IR.I.B.K3g
-  - IH.I.B.K3g
-  - UA.III.B.K1d
+  acsCodes: [PA.I.C.K3g, PH.I.C.K3g, IR.I.B.K3g, IH.I.B.K3g, UA.III.B.K1d, CA.I.C.K3g, CH.I.C.K3g, AI.III.C.K3g, HI.III.C.K3g, AA.I.C.K3g, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -449,11 +394,7 @@
     en: Skies clear quickly behind the front, but the cold air stays rough.
     es: El cielo se despeja pronto tras el frente, pero el aire frío sigue turbulento.
 - id: warm-occlusion-hazard
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,9 +1,5 @@
 - id: structural-icing-conditions
-  acsCodes:
-  - PA.I.C.K3i
-  - PH.I.C.K3i
-  - IR.I.B.K3i
-  - IH.I.B.K3i
+  acsCodes: [PA.I.C.K3i, PH.I.C.K3i, IR.I.B.K3i, IH.I.B.K3i, CA.I.C.K3i, CH.I.C.K3i, AI.III.C.K3i, HI.III.C.K3i, AA.I.C.K3i, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -37,11 +33,7 @@
     en: Airframe ice takes visible moisture and a temperature near or below freezing.
     es: El hielo estructural requiere humedad visible y temperatura cercana o inferior a cero.
 - id: rime-ice-recognition
-  acsCodes:
-  - PA.I.C.K3i
-  - PH.I.C.K3i
-  - IR.I.B.K3i
-  - IH.I.B.K3i
+  acsCodes: [PA.I.C.K3i, PH.I.C.K3i, IR.I.B.K3i, IH.I.B.K3i, CA.I.C.K3i, CH.I.C.K3i, AI.III.C.K3i, HI.III.C.K3i, AA.I.C.K3i, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B
@@ -76,11 +68,7 @@
     en: Instant freezing traps air, which makes rime opaque and brittle.
     es: La congelación instantánea atrapa aire y vuelve el rime opaco y quebradizo.
 - id: freezing-rain-layer-above
-  acsCodes:
-  - PA.I.C.K3i
-  - PH.I.C.K3i
-  - IR.I.B.K3i
-  - IH.I.B.K3i
+  acsCodes: [PA.I.C.K3i, PH.I.C.K3i, IR.I.B.K3i, IH.I.B.K3i, CA.I.C.K3i, CH.I.C.K3i, AI.III.C.K3i, HI.III.C.K3i, AA.I.C.K3i, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-28B
@@ -120,11 +108,7 @@
     en: Rain falls from warm air into a subfreezing layer, where it can cause severe clear ice.
     es: La lluvia cae de aire cálido a una capa bajo cero, donde puede causar hielo claro severo.
 - id: icing-first-action
-  acsCodes:
-  - PA.I.C.R1c
-  - PH.I.C.R1c
-  - IR.I.B.R1c
-  - IH.I.B.R1c
+  acsCodes: [PA.I.C.R1c, PH.I.C.R1c, IR.I.B.R1c, IH.I.B.R1c, CA.I.C.R1c, CH.I.C.R1c, AI.III.C.R1c, HI.III.C.R1c, AA.I.C.R1b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B
@@ -158,11 +142,7 @@
     en: Climb, descend or turn to leave the cloud or precipitation, whatever equipment you have.
     es: Sube, baja o vira para salir de la nube o precipitación, tengas el equipo que tengas.
 - id: ice-main-effect
-  acsCodes:
-  - PA.I.C.K3i
-  - PH.I.C.K3i
-  - IR.I.B.K3i
-  - IH.I.B.K3i
+  acsCodes: [PA.I.C.K3i, PH.I.C.K3i, IR.I.B.K3i, IH.I.B.K3i, CA.I.C.K3i, CH.I.C.K3i, AI.III.C.K3i, HI.III.C.K3i, AA.I.C.K3i, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-28B
@@ -196,11 +176,7 @@
     en: Ice ruins the smooth flow, so lift falls and drag rises.
     es: 'El hielo arruina el flujo suave: baja la sustentación y sube la resistencia.'
 - id: frost-before-flight
-  acsCodes:
-  - PA.I.C.K3k
-  - PH.I.C.K3k
-  - IR.I.B.K3k
-  - IH.I.B.K3k
+  acsCodes: [PA.I.C.K3k, PH.I.C.K3k, IR.I.B.K3k, IH.I.B.K3k, CA.I.C.K3k, CH.I.C.K3k, AI.III.C.K3k, HI.III.C.K3k, AA.I.C.K3k, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -234,11 +210,7 @@
     en: Frost disturbs airflow and can cut lift drastically.
     es: La escarcha altera el flujo y puede reducir drásticamente la sustentación.
 - id: frost-formation-night
-  acsCodes:
-  - PA.I.C.K3k
-  - PH.I.C.K3k
-  - IR.I.B.K3k
-  - IH.I.B.K3k
+  acsCodes: [PA.I.C.K3k, PH.I.C.K3k, IR.I.B.K3k, IH.I.B.K3k, CA.I.C.K3k, CH.I.C.K3k, AI.III.C.K3k, HI.III.C.K3k, AA.I.C.K3k, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -278,11 +250,7 @@
     en: The skin falls below the −2 °C dew point, which is itself below freezing.
     es: La superficie baja del punto de rocío de −2 °C, que ya está bajo cero.
 - id: radiation-fog-setting
-  acsCodes:
-  - PA.I.C.K3j
-  - PH.I.C.K3j
-  - IR.I.B.K3j
-  - IH.I.B.K3j
+  acsCodes: [PA.I.C.K3j, PH.I.C.K3j, IR.I.B.K3j, IH.I.B.K3j, CA.I.C.K3j, CH.I.C.K3j, AI.III.C.K3j, HI.III.C.K3j, AA.I.C.K3j, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -321,11 +289,7 @@
     en: Clear sky, calm air and a small spread let the ground chill the air to saturation.
     es: Con cielo claro, calma y poca diferencia térmica, el suelo enfría el aire hasta saturarlo.
 - id: advection-fog-coast
-  acsCodes:
-  - PA.I.C.K3j
-  - PH.I.C.K3j
-  - IR.I.B.K3j
-  - IH.I.B.K3j
+  acsCodes: [PA.I.C.K3j, PH.I.C.K3j, IR.I.B.K3j, IH.I.B.K3j, CA.I.C.K3j, CH.I.C.K3j, AI.III.C.K3j, HI.III.C.K3j, AA.I.C.K3j, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -359,11 +323,7 @@
     en: The cold surface chills the moving air, and sunshine may not clear the fog.
     es: La superficie fría enfría el aire en movimiento, y el sol puede no disipar la niebla.
 - id: steam-fog-hazards
-  acsCodes:
-  - PA.I.C.K3j
-  - PH.I.C.K3j
-  - IR.I.B.K3j
-  - IH.I.B.K3j
+  acsCodes: [PA.I.C.K3j, PH.I.C.K3j, IR.I.B.K3j, IH.I.B.K3j, CA.I.C.K3j, CH.I.C.K3j, AI.III.C.K3j, HI.III.C.K3j, AA.I.C.K3j, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -397,11 +357,7 @@
     en: Steam fog rises from warm water into cold, dry air.
     es: La niebla de vapor sube del agua cálida hacia aire frío y seco.
 - id: haze-layer-slant-visibility
-  acsCodes:
-  - PA.I.C.K3l
-  - PH.I.C.K3l
-  - IR.I.B.K3l
-  - IH.I.B.K3l
+  acsCodes: [PA.I.C.K3l, PH.I.C.K3l, IR.I.B.K3l, IH.I.B.K3l, CA.I.C.K3l, CH.I.C.K3l, AI.III.C.K3l, HI.III.C.K3l, AA.I.C.K3l, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B
@@ -435,11 +391,7 @@
     en: Visibility is good above haze, but air-to-ground visibility is poor within it.
     es: Sobre la calima hay buena visibilidad, pero dentro de ella la visibilidad aire-tierra es mala.
 - id: volcanic-ash-detection
-  acsCodes:
-  - PA.I.C.K3l
-  - PH.I.C.K3l
-  - IR.I.B.K3l
-  - IH.I.B.K3l
+  acsCodes: [PA.I.C.K3l, PH.I.C.K3l, IR.I.B.K3l, IH.I.B.K3l, CA.I.C.K3l, CH.I.C.K3l, AI.III.C.K3l, HI.III.C.K3l, AA.I.C.K3l, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B

@@ -1,10 +1,5 @@
 - id: dew-point-meaning
-  acsCodes:
-  - PA.I.C.K3d
-  - PH.I.C.K3d
-  - IR.I.B.K3d
-  - IH.I.B.K3d
-  - UA.III.B.K1i
+  acsCodes: [PA.I.C.K3d, PH.I.C.K3d, IR.I.B.K3d, IH.I.B.K3d, UA.III.B.K1i, CA.I.C.K3d, CH.I.C.K3d, AI.III.C.K3d, HI.III.C.K3d, AA.I.C.K3d, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: At the dew point, air can hold no more vapor and condensation begins.
     es: En el punto de rocío el aire no admite más vapor y empieza la condensación.
 - id: cumulus-base-agl
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
-  - UA.III.B.K1j
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, UA.III.B.K1j, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -77,12 +67,7 @@
     en: The spread is 22 °F, and 22 ÷ 4.4 = 5 thousand feet.
     es: La diferencia es 22 °F, y 22 ÷ 4.4 = 5 mil pies.
 - id: cumulus-base-msl
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
-  - UA.III.B.K1j
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, UA.III.B.K1j, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -122,12 +107,7 @@
     en: 11 ÷ 4.4 gives 2,500 feet AGL; add the 2,000-foot elevation.
     es: 11 ÷ 4.4 da 2,500 pies AGL; suma los 2,000 de elevación.
 - id: closing-spread-trend
-  acsCodes:
-  - PA.I.C.K3j
-  - PH.I.C.K3j
-  - IR.I.B.K3j
-  - IH.I.B.K3j
-  - UA.III.B.K1i
+  acsCodes: [PA.I.C.K3j, PH.I.C.K3j, IR.I.B.K3j, IH.I.B.K3j, UA.III.B.K1i, CA.I.C.K3j, CH.I.C.K3j, AI.III.C.K3j, HI.III.C.K3j, AA.I.C.K3j, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -167,11 +147,7 @@
     en: The spread has closed from 5 °C to 1 °C, so saturation is near.
     es: La diferencia bajó de 5 °C a 1 °C, así que la saturación está cerca.
 - id: processes-adding-vapor
-  acsCodes:
-  - PA.I.C.K3d
-  - PH.I.C.K3d
-  - IR.I.B.K3d
-  - IH.I.B.K3d
+  acsCodes: [PA.I.C.K3d, PH.I.C.K3d, IR.I.B.K3d, IH.I.B.K3d, CA.I.C.K3d, CH.I.C.K3d, AI.III.C.K3d, HI.III.C.K3d, AA.I.C.K3d, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -205,12 +181,7 @@
     en: Liquid water evaporates, and ice sublimates directly into vapor.
     es: El agua líquida se evapora y el hielo se sublima directamente a vapor.
 - id: hail-formation
-  acsCodes:
-  - PA.I.C.K3d
-  - PH.I.C.K3d
-  - IR.I.B.K3d
-  - IH.I.B.K3d
-  - UA.III.B.K1h
+  acsCodes: [PA.I.C.K3d, PH.I.C.K3d, IR.I.B.K3d, IH.I.B.K3d, UA.III.B.K1h, CA.I.C.K3d, CH.I.C.K3d, AI.III.C.K3d, HI.III.C.K3d, AA.I.C.K3d, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -244,12 +215,7 @@
     en: The stones collect more water until the updrafts can no longer hold them.
     es: Las piedras acumulan más agua hasta que las ascendentes ya no las sostienen.
 - id: most-turbulent-cloud
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
-  - UA.III.B.K1e
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, UA.III.B.K1e, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -284,12 +250,7 @@
     en: Cumulonimbus drafts can exceed 3,000 feet per minute.
     es: Las corrientes de un cumulonimbo pueden superar 3,000 pies por minuto.
 - id: towering-cumulus-meaning
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, UA.III.B.K1c, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -323,11 +284,7 @@
     en: Vertical growth reveals instability, and these clouds often become thunderstorms.
     es: El crecimiento vertical revela inestabilidad, y estas nubes suelen volverse tormentas.
 - id: high-clouds-little-icing
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -361,12 +318,7 @@
     en: High clouds consist of ice crystals rather than supercooled droplets.
     es: Las nubes altas son de cristales de hielo, no de gotas subenfriadas.
 - id: ice-pellets-meaning
-  acsCodes:
-  - PA.I.C.K3d
-  - PH.I.C.K3d
-  - IR.I.B.K3d
-  - IH.I.B.K3d
-  - UA.III.B.K1g
+  acsCodes: [PA.I.C.K3d, PH.I.C.K3d, IR.I.B.K3d, IH.I.B.K3d, UA.III.B.K1g, CA.I.C.K3d, CH.I.C.K3d, AI.III.C.K3d, HI.III.C.K3d, AA.I.C.K3d, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -405,12 +357,7 @@
     en: Rain from a warm layer freezes as it falls through cold air, so freezing rain lies higher up.
     es: La lluvia de una capa cálida se congela al caer por aire frío, así que más arriba hay lluvia engelante.
 - id: frequent-lightning-meaning
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
-  - UA.III.B.K1k
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, UA.III.B.K1k, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -444,12 +391,7 @@
     en: Frequent lightning points to a severe storm, which you should avoid by at least 20 miles.
     es: Los relámpagos frecuentes indican una tormenta severa, que debes evitar por al menos 20 millas.
 - id: ceiling-definition-layers
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
-  - UA.III.B.K1j
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, UA.III.B.K1j, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

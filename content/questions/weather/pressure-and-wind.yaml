@@ -1,10 +1,5 @@
 - id: circulation-uneven-heating
-  acsCodes:
-  - PA.I.C.K3c
-  - PH.I.C.K3c
-  - IR.I.B.K3c
-  - IH.I.B.K3c
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3c, PH.I.C.K3c, IR.I.B.K3c, IH.I.B.K3c, UA.III.B.K1c, CA.I.C.K3c, CH.I.C.K3c, AI.III.C.K3c, HI.III.C.K3c, AA.I.C.K3c, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: Uneven solar heating changes air density and pressure, and air moves to restore the balance.
     es: El calentamiento solar desigual cambia la densidad y la presión, y el aire se mueve para recuperar el equilibrio.
 - id: standard-sea-level-values
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1c, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -77,12 +67,7 @@
     en: The standard is 15 °C (59 °F) and 29.92 inHg (1,013.2 mb).
     es: El estándar es 15 °C (59 °F) y 29.92 inHg (1,013.2 mb).
 - id: station-pressure-to-sea-level
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1c, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -116,12 +101,7 @@
     en: 'Add 1 inch per 1,000 feet of elevation: 27.05 + 3 = 30.05.'
     es: 'Suma 1 pulgada por cada 1,000 pies de elevación: 27.05 + 3 = 30.05.'
 - id: falling-pressure-density-altitude
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1a
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1a, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -155,12 +135,7 @@
     en: Lower pressure thins the air, so the aircraft performs as if it were higher.
     es: Con menos presión el aire es menos denso y la aeronave rinde como si estuviera más alto.
 - id: coriolis-deflection
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
-  - UA.III.B.K1b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, UA.III.B.K1b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -194,12 +169,7 @@
     en: The Earth's rotation deflects air to the right, more so at high latitudes and high speeds.
     es: La rotación terrestre desvía el aire a la derecha, más aún en latitudes y velocidades altas.
 - id: high-pressure-circulation
-  acsCodes:
-  - PA.I.C.K3e
-  - PH.I.C.K3e
-  - IR.I.B.K3e
-  - IH.I.B.K3e
-  - UA.III.B.K1b
+  acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1b, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -234,11 +204,7 @@
     en: Dry air sinks and circles clockwise in a high, which favors fair weather.
     es: En una alta el aire seco desciende y gira en sentido horario, lo que favorece el buen tiempo.
 - id: eastbound-tailwind-side
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -272,12 +238,7 @@
     en: Counterclockwise flow runs west to east on the south side of a low.
     es: El flujo antihorario va de oeste a este en el lado sur de una baja.
 - id: close-isobars-wind
-  acsCodes:
-  - PA.I.C.K2b
-  - PH.I.C.K2b
-  - IR.I.B.K2b
-  - IH.I.B.K2b
-  - UA.III.B.K1b
+  acsCodes: [PA.I.C.K2b, PH.I.C.K2b, IR.I.B.K2b, IH.I.B.K2b, UA.III.B.K1b, CA.I.C.K2b, CH.I.C.K2b, AI.III.C.K2b, HI.III.C.K2b, AA.I.C.K2b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -311,11 +272,7 @@
     en: Close isobars mean that pressure changes quickly with distance, which drives strong wind.
     es: Las isobaras juntas indican que la presión cambia rápido con la distancia, lo que genera viento fuerte.
 - id: wind-above-friction-layer
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -354,12 +311,7 @@
     en: Above surface friction, wind is stronger and shifts 20° to 40° to the right.
     es: Sobre la fricción superficial, el viento es más fuerte y gira de 20° a 40° a la derecha.
 - id: afternoon-sea-breeze
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
-  - UA.III.B.K1b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, UA.III.B.K1b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -393,12 +345,7 @@
     en: Air rises over the warmer land, and denser sea air flows in to replace it.
     es: El aire sube sobre la tierra más cálida y el aire marino, más denso, entra a reemplazarlo.
 - id: updraft-over-pavement
-  acsCodes:
-  - PA.I.C.K3g
-  - PH.I.C.K3g
-  - IR.I.B.K3g
-  - IH.I.B.K3g
-  - UA.III.B.K1b
+  acsCodes: [PA.I.C.K3g, PH.I.C.K3g, IR.I.B.K3g, IH.I.B.K3g, UA.III.B.K1b, CA.I.C.K3g, CH.I.C.K3g, AI.III.C.K3g, HI.III.C.K3g, AA.I.C.K3g, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -433,12 +380,7 @@
     en: Pavement and bare ground heat quickly and warm the air above them.
     es: El pavimento y el suelo desnudo se calientan rápido y calientan el aire sobre ellos.
 - id: wind-around-buildings
-  acsCodes:
-  - PA.I.C.K3g
-  - PH.I.C.K3g
-  - IR.I.B.K3g
-  - IH.I.B.K3g
-  - UA.III.B.K1b
+  acsCodes: [PA.I.C.K3g, PH.I.C.K3g, IR.I.B.K3g, IH.I.B.K3g, UA.III.B.K1b, CA.I.C.K3g, CH.I.C.K3g, AI.III.C.K3g, HI.III.C.K3g, AA.I.C.K3g, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C

@@ -1,10 +1,5 @@
 - id: stable-air-definition
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1c, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: In stable air, small vertical disturbances die out.
     es: En aire estable, las pequeñas perturbaciones verticales se extinguen.
 - id: moist-unstable-air-weather
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1c, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -77,12 +67,7 @@
     en: Rising currents build cumulus clouds, showers and turbulence.
     es: Las corrientes ascendentes generan cúmulos, chubascos y turbulencia.
 - id: air-cooled-from-below
-  acsCodes:
-  - PA.I.C.K3l
-  - PH.I.C.K3l
-  - IR.I.B.K3l
-  - IH.I.B.K3l
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3l, PH.I.C.K3l, IR.I.B.K3l, IH.I.B.K3l, UA.III.B.K1c, CA.I.C.K3l, CH.I.C.K3l, AI.III.C.K3l, HI.III.C.K3l, AA.I.C.K3l, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -116,12 +101,7 @@
     en: Without convection, smoke and dust cannot rise away from the surface.
     es: Sin convección, el humo y el polvo no pueden alejarse de la superficie.
 - id: what-decreases-stability
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1c, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -155,12 +135,7 @@
     en: A warm surface starts convective currents that carry air upward.
     es: Una superficie cálida inicia corrientes convectivas que elevan el aire.
 - id: average-lapse-rate-temperature
-  acsCodes:
-  - PA.I.C.K3c
-  - PH.I.C.K3c
-  - IR.I.B.K3c
-  - IH.I.B.K3c
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3c, PH.I.C.K3c, IR.I.B.K3c, IH.I.B.K3c, UA.III.B.K1c, CA.I.C.K3c, CH.I.C.K3c, AI.III.C.K3c, HI.III.C.K3c, AA.I.C.K3c, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -194,11 +169,7 @@
     en: At 2 °C per 1,000 feet, 5,000 feet removes 10 °C.
     es: A 2 °C cada 1,000 pies, 5,000 pies restan 10 °C.
 - id: estimate-freezing-level
-  acsCodes:
-  - PA.I.C.K3i
-  - PH.I.C.K3i
-  - IR.I.B.K3i
-  - IH.I.B.K3i
+  acsCodes: [PA.I.C.K3i, PH.I.C.K3i, IR.I.B.K3i, IH.I.B.K3i, CA.I.C.K3i, CH.I.C.K3i, AI.III.C.K3i, HI.III.C.K3i, AA.I.C.K3i, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -237,12 +208,7 @@
     en: Losing 8 °C takes 4,000 feet; add the 1,300-foot elevation.
     es: Perder 8 °C requiere 4,000 pies; suma los 1,300 de elevación.
 - id: locate-inversion-layer
-  acsCodes:
-  - PA.I.C.K3c
-  - PH.I.C.K3c
-  - IR.I.B.K3c
-  - IH.I.B.K3c
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3c, PH.I.C.K3c, IR.I.B.K3c, IH.I.B.K3c, UA.III.B.K1c, CA.I.C.K3c, CH.I.C.K3c, AI.III.C.K3c, HI.III.C.K3c, AA.I.C.K3c, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -284,12 +250,7 @@
     en: Only the lowest layer warms with height, from 6 °C to 11 °C.
     es: Solo la capa inferior se calienta con la altura, de 6 °C a 11 °C.
 - id: humid-inversion-conditions
-  acsCodes:
-  - PA.I.C.K3l
-  - PH.I.C.K3l
-  - IR.I.B.K3l
-  - IH.I.B.K3l
-  - UA.III.B.K1j
+  acsCodes: [PA.I.C.K3l, PH.I.C.K3l, IR.I.B.K3l, IH.I.B.K3l, UA.III.B.K1j, CA.I.C.K3l, CH.I.C.K3l, AI.III.C.K3l, HI.III.C.K3l, AA.I.C.K3l, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -323,12 +284,7 @@
     en: The stable layer works like a lid, holding moisture and smoke near the ground.
     es: La capa estable actúa como tapa y retiene humedad y humo cerca del suelo.
 - id: surface-inversion-cause
-  acsCodes:
-  - PA.I.C.K3c
-  - PH.I.C.K3c
-  - IR.I.B.K3c
-  - IH.I.B.K3c
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3c, PH.I.C.K3c, IR.I.B.K3c, IH.I.B.K3c, UA.III.B.K1c, CA.I.C.K3c, CH.I.C.K3c, AI.III.C.K3c, HI.III.C.K3c, AA.I.C.K3c, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -362,12 +318,7 @@
     en: The ground cools at night and chills the air just above it.
     es: El suelo se enfría de noche y enfría el aire justo encima.
 - id: most-unstable-air-sample
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, UA.III.B.K1c, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -408,12 +359,7 @@
     en: Air that is both warm and moist is the least stable.
     es: El aire cálido y húmedo a la vez es el menos estable.
 - id: rising-air-cools
-  acsCodes:
-  - PA.I.C.K3c
-  - PH.I.C.K3c
-  - IR.I.B.K3c
-  - IH.I.B.K3c
-  - UA.III.B.K1c
+  acsCodes: [PA.I.C.K3c, PH.I.C.K3c, IR.I.B.K3c, IH.I.B.K3c, UA.III.B.K1c, CA.I.C.K3c, CH.I.C.K3c, AI.III.C.K3c, HI.III.C.K3c, AA.I.C.K3c, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -447,11 +393,7 @@
     en: Lower pressure aloft lets the parcel expand, which cools it.
     es: La menor presión en altura deja que se expanda, y eso la enfría.
 - id: tropopause-significance
-  acsCodes:
-  - PA.I.C.K3a
-  - PH.I.C.K3a
-  - IR.I.B.K3a
-  - IH.I.B.K3a
+  acsCodes: [PA.I.C.K3a, PH.I.C.K3a, IR.I.B.K3a, IH.I.B.K3a, CA.I.C.K3a, CH.I.C.K3a, AI.III.C.K3a, HI.III.C.K3a, AA.I.C.K3a, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C

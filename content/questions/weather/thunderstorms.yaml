@@ -1,9 +1,5 @@
 - id: thunderstorm-ingredients
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -37,11 +33,7 @@
     en: Lift starts moist air upward, and instability keeps it rising.
     es: Un impulso eleva el aire húmedo y la inestabilidad lo mantiene subiendo.
 - id: thunderstorm-rain-begins
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -75,11 +67,7 @@
     en: In the mature stage, rain drags air down beside strong updrafts.
     es: En la madurez, la lluvia arrastra aire hacia abajo junto a fuertes ascendentes.
 - id: thunderstorm-downdraft-stage
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -113,11 +101,7 @@
     en: Spreading downdrafts cut off the updrafts that feed the storm.
     es: Las descendentes se extienden y cortan las ascendentes que la alimentan.
 - id: squall-line-location
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -154,11 +138,7 @@
     en: A squall line is a narrow band of storms that often forms on or before a cold front.
     es: Es una franja estrecha de tormentas que suele formarse en un frente frío o delante de él.
 - id: severe-storm-clearance
-  acsCodes:
-  - PA.I.C.R1c
-  - PH.I.C.R1c
-  - IR.I.B.R1c
-  - IH.I.B.R1c
+  acsCodes: [PA.I.C.R1c, PH.I.C.R1c, IR.I.B.R1c, IH.I.B.R1c, CA.I.C.R1c, CH.I.C.R1c, AI.III.C.R1c, HI.III.C.R1c, AA.I.C.R1b, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -192,11 +172,7 @@
     en: Stay at least 20 miles from severe or intense cells, above all under the anvil.
     es: Mantente al menos a 20 millas de celdas severas o intensas, sobre todo bajo el yunque.
 - id: hail-under-anvil
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -230,11 +206,7 @@
     en: Expect hail with any thunderstorm, especially below the anvil.
     es: Espera granizo en cualquier tormenta, sobre todo bajo el yunque.
 - id: nexrad-image-age
-  acsCodes:
-  - PA.I.C.K4
-  - PH.I.C.K4
-  - IR.I.B.K4
-  - IH.I.B.K4
+  acsCodes: [PA.I.C.K4, PH.I.C.K4, IR.I.B.K4, IH.I.B.K4, CA.I.C.K4, CH.I.C.K4, AI.III.C.K4, HI.III.C.K4, AA.I.C.K4, ATH.I.B]
   difficulty: 3
   source:
     doc: AIM
@@ -273,11 +245,7 @@
     en: The weather can be 15 to 20 minutes older than the label says.
     es: El tiempo puede ser de 15 a 20 minutos más antiguo que lo indicado.
 - id: nexrad-proper-use
-  acsCodes:
-  - PA.I.C.R2a
-  - PH.I.C.R2a
-  - IR.I.B.R2a
-  - IH.I.B.R2a
+  acsCodes: [PA.I.C.R2a, PH.I.C.R2a, IR.I.B.R2a, IH.I.B.R2a, CA.I.C.R2a, CH.I.C.R2a, AI.III.C.R2a, HI.III.C.R2a, AA.I.C.R2a, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -311,11 +279,7 @@
     en: The mosaic shows where storms were, so it suits only wide avoidance.
     es: El mosaico muestra dónde estaban las tormentas; solo sirve para evitarlas con amplitud.
 - id: storm-penetration-attitude
-  acsCodes:
-  - PA.I.C.K3g
-  - PH.I.C.K3g
-  - IR.I.B.K3g
-  - IH.I.B.K3g
+  acsCodes: [PA.I.C.K3g, PH.I.C.K3g, IR.I.B.K3g, IH.I.B.K3g, CA.I.C.K3g, CH.I.C.K3g, AI.III.C.K3g, HI.III.C.K3g, AA.I.C.K3g, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -349,11 +313,7 @@
     en: Set power for turbulence speed, keep the attitude and let altitude and airspeed vary.
     es: Ajusta la potencia para turbulencia, mantén la actitud y deja variar altitud y velocidad.
 - id: gust-front-before-takeoff
-  acsCodes:
-  - PA.I.C.R1
-  - PH.I.C.R1
-  - IR.I.B.R1
-  - IH.I.B.R1
+  acsCodes: [PA.I.C.R1, PH.I.C.R1, IR.I.B.R1, IH.I.B.R1, CA.I.C.R1, CH.I.C.R1, AI.III.C.R1, HI.III.C.R1, AA.I.C.R1, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -387,11 +347,7 @@
     en: A sudden gust front can cause loss of control near the ground.
     es: Un frente de ráfagas repentino puede causar pérdida de control cerca del suelo.
 - id: embedded-storms-meaning
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -425,11 +381,7 @@
     en: You cannot count on seeing and avoiding a storm that sits within other cloud.
     es: No puedes confiar en ver y evitar una tormenta metida entre otras nubes.
 - id: storm-coverage-divert
-  acsCodes:
-  - PA.I.C.R1a
-  - PH.I.C.R1a
-  - IR.I.B.R1a
-  - IH.I.B.R1a
+  acsCodes: [PA.I.C.R1a, PH.I.C.R1a, IR.I.B.R1a, IH.I.B.R1a, CA.I.C.R1a, CH.I.C.R1a, AI.III.C.R1a, HI.III.C.R1a, AA.I.C.R1a, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM

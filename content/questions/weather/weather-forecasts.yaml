@@ -1,10 +1,5 @@
 - id: taf-coverage-radius
-  acsCodes:
-  - PA.I.C.R2b
-  - PH.I.C.R2b
-  - IR.I.B.R2b
-  - IH.I.B.R2b
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.R2b, PH.I.C.R2b, IR.I.B.R2b, IH.I.B.R2b, UA.III.A.K3, CA.I.C.R2b, CH.I.C.R2b, AI.III.C.R2b, HI.III.C.R2b, AA.I.C.R2b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -38,12 +33,7 @@
     en: A TAF applies within 5 statute miles, so use area products for other places.
     es: Un TAF aplica dentro de 5 millas terrestres; usa productos de área para otros lugares.
 - id: taf-valid-period
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -82,12 +72,7 @@
     en: 1418/1518 runs from 1800Z on the 14th to 1800Z on the 15th.
     es: 1418/1518 va de las 1800Z del día 14 a las 1800Z del 15.
 - id: taf-wind-at-time
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -128,12 +113,7 @@
     en: The FM081700 line applies until the next FM line begins.
     es: La línea FM081700 rige hasta que empieza la siguiente línea FM.
 - id: taf-tempo-meaning
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -173,12 +153,7 @@
     en: Each temporary spell is expected to last less than an hour.
     es: Se espera que cada lapso temporal dure menos de una hora.
 - id: taf-p6sm
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -212,12 +187,7 @@
     en: Any forecast visibility above 6 statute miles is coded P6SM.
     es: Toda visibilidad pronosticada mayor de 6 millas terrestres se codifica P6SM.
 - id: taf-prob30-meaning
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -257,12 +227,7 @@
     en: PROB30 gives the chance of the listed weather during the stated hours.
     es: PROB30 da la probabilidad del tiempo indicado durante esas horas.
 - id: taf-only-cloud-type
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -296,12 +261,7 @@
     en: CB is the only cloud type that a TAF forecasts.
     es: CB es el único tipo de nube que pronostica un TAF.
 - id: gfa-between-airports
-  acsCodes:
-  - PA.I.C.K2d
-  - PH.I.C.K2d
-  - IR.I.B.K2d
-  - IH.I.B.K2d
-  - UA.III.A.K1
+  acsCodes: [PA.I.C.K2d, PH.I.C.K2d, IR.I.B.K2d, IH.I.B.K2d, UA.III.A.K1, CA.I.C.K2d, CH.I.C.K2d, AI.III.C.K2d, HI.III.C.K2d, AA.I.C.K2d, ATH.I.B]
   difficulty: 2
   source:
     doc: AIM
@@ -336,12 +296,7 @@
     en: The GFA maps forecast weather across the continental United States, hour by hour.
     es: El GFA muestra el pronóstico en todo el territorio continental de Estados Unidos, hora por hora.
 - id: figure-15-okc-after-16z
-  acsCodes:
-  - PA.I.C.K2c
-  - PH.I.C.K2c
-  - IR.I.B.K2c
-  - IH.I.B.K2c
-  - UA.III.A.K3
+  acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -380,11 +335,7 @@
     en: 'The FM051600 group applies: 18010KT P6SM SKC.'
     es: 'Rige el grupo FM051600: 18010KT P6SM SKC.'
 - id: figure-17-mkc-12000
-  acsCodes:
-  - PA.I.C.K2e
-  - PH.I.C.K2e
-  - IR.I.B.K2e
-  - IH.I.B.K2e
+  acsCodes: [PA.I.C.K2e, PH.I.C.K2e, IR.I.B.K2e, IH.I.B.K2e, CA.I.C.K2e, CH.I.C.K2e, AI.III.C.K2e, HI.III.C.K2e, AA.I.C.K2e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -423,11 +374,7 @@
     en: 2322-06 gives direction in tens of degrees, speed and temperature.
     es: 2322-06 da dirección en decenas de grados, velocidad y temperatura.
 - id: winds-aloft-9900
-  acsCodes:
-  - PA.I.C.K2e
-  - PH.I.C.K2e
-  - IR.I.B.K2e
-  - IH.I.B.K2e
+  acsCodes: [PA.I.C.K2e, PH.I.C.K2e, IR.I.B.K2e, IH.I.B.K2e, CA.I.C.K2e, CH.I.C.K2e, AI.III.C.K2e, HI.III.C.K2e, AA.I.C.K2e, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -466,11 +413,7 @@
     en: 9900 stands for wind under 5 knots.
     es: 9900 representa viento de menos de 5 nudos.
 - id: winds-aloft-over-100
-  acsCodes:
-  - PA.I.C.K2e
-  - PH.I.C.K2e
-  - IR.I.B.K2e
-  - IH.I.B.K2e
+  acsCodes: [PA.I.C.K2e, PH.I.C.K2e, IR.I.B.K2e, IH.I.B.K2e, CA.I.C.K2e, CH.I.C.K2e, AI.III.C.K2e, HI.III.C.K2e, AA.I.C.K2e, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C

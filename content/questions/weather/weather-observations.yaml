@@ -1,10 +1,5 @@
 - id: metar-wind-group
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -44,12 +39,7 @@
     en: The first three digits give the true direction, then come the speed and the peak gust.
     es: Los tres primeros dígitos dan la dirección verdadera; siguen la velocidad y la ráfaga máxima.
 - id: metar-observation-time
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -88,12 +78,7 @@
     en: The group gives the day of the month and then the UTC time.
     es: El grupo da el día del mes y luego la hora UTC.
 - id: metar-broken-layer-msl
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -132,12 +117,7 @@
     en: BKN021 is 2,100 feet AGL; add 1,200 feet.
     es: BKN021 es 2,100 pies AGL; suma 1,200 pies.
 - id: metar-weather-codes
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -177,12 +157,7 @@
     en: -RA is light rain and BR is mist.
     es: -RA es lluvia ligera y BR es neblina.
 - id: metar-temperature-spread
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -221,12 +196,7 @@
     en: The temperature is 3 °C and the dew point is −5 °C.
     es: La temperatura es 3 °C y el punto de rocío, −5 °C.
 - id: metar-vertical-visibility
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -265,12 +235,7 @@
     en: The sky is obscured, and vertical visibility is 200 feet.
     es: El cielo está oscurecido y la visibilidad vertical es de 200 pies.
 - id: metar-automated-station
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K5
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K5, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -310,12 +275,7 @@
     en: AO2 marks an automated station with a precipitation discriminator.
     es: AO2 indica una estación automática con discriminador de precipitación.
 - id: asos-update-rate
-  acsCodes:
-  - PA.I.C.K1
-  - PH.I.C.K1
-  - IR.I.B.K1
-  - IH.I.B.K1
-  - UA.III.A.K5
+  acsCodes: [PA.I.C.K1, PH.I.C.K1, IR.I.B.K1, IH.I.B.K1, UA.III.A.K5, CA.I.C.K1, CH.I.C.K1, AI.III.C.K1, HI.III.C.K1, AA.I.C.K1, ATH.I.B]
   difficulty: 1
   source:
     doc: AIM
@@ -349,12 +309,7 @@
     en: ASOS observes continuously and can transmit by VHF radio or over a navaid.
     es: El ASOS observa continuamente y puede transmitir por VHF o por una radioayuda.
 - id: figure-12-midway-visibility
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -393,12 +348,7 @@
     en: SPECI is an unscheduled report, and 1 1/2SM is a single visibility value.
     es: SPECI es un reporte no programado, y 1 1/2SM es un solo valor de visibilidad.
 - id: figure-12-no-ceiling
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
-  - UA.III.A.K2
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, UA.III.A.K2, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -436,11 +386,7 @@
     en: KLAX has only scattered layers. A ceiling takes a broken or overcast layer, or an obscuration.
     es: KLAX solo tiene capas SCT. Un techo requiere una capa BKN u OVC, o cielo oscurecido.
 - id: figure-14-icing-layer
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -479,11 +425,7 @@
     en: The /IC group reports light to moderate rime from 072 to 089, in hundreds of feet.
     es: El grupo /IC reporta rime ligero a moderado de 072 a 089, en cientos de pies.
 - id: pirep-urgent-location
-  acsCodes:
-  - PA.I.C.K2a
-  - PH.I.C.K2a
-  - IR.I.B.K2a
-  - IH.I.B.K2a
+  acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C

@@ -1,9 +1,5 @@
 - id: wind-shear-where
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -37,11 +33,7 @@
     en: Wind can change abruptly in speed or direction at any level.
     es: El viento puede cambiar bruscamente de velocidad o dirección a cualquier nivel.
 - id: shear-headwind-to-tailwind
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -75,11 +67,7 @@
     en: Losing the headwind takes airspeed away at once, so be ready to react.
     es: Perder el viento de frente quita velocidad al instante; prepárate para reaccionar.
 - id: microburst-first-sign
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -113,11 +101,7 @@
     en: The early gain gives way to two losses that can force you into the ground.
     es: La ganancia inicial da paso a dos pérdidas que pueden llevarte al suelo.
 - id: microburst-downdraft-strength
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -151,11 +135,7 @@
     en: Downdrafts reach 6,000 feet per minute, so avoidance is the defense.
     es: Las descendentes llegan a 6,000 pies por minuto; la defensa es evitarlas.
 - id: microburst-dust-ring
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -189,11 +169,7 @@
     en: These may be the only visible clues to a microburst.
     es: Pueden ser las únicas señales visibles de una microrráfaga.
 - id: microburst-duration
-  acsCodes:
-  - PA.I.C.K3h
-  - PH.I.C.K3h
-  - IR.I.B.K3h
-  - IH.I.B.K3h
+  acsCodes: [PA.I.C.K3h, PH.I.C.K3h, IR.I.B.K3h, IH.I.B.K3h, CA.I.C.K3h, CH.I.C.K3h, AI.III.C.K3h, HI.III.C.K3h, AA.I.C.K3h, ATH.I.B]
   difficulty: 1
   source:
     doc: FAA-H-8083-25C
@@ -227,11 +203,7 @@
     en: A microburst is brief and small, typically 1 to 2 miles across.
     es: Una microrráfaga es breve y pequeña, normalmente de 1 a 2 millas de ancho.
 - id: inversion-shear-profile
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 3
   source:
     doc: FAA-H-8083-25C
@@ -272,11 +244,7 @@
     en: Calm air lies under an inversion, with wind above 25 knots just over it.
     es: Hay calma bajo una inversión y viento de más de 25 nudos justo encima.
 - id: ridge-lee-downdraft
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -314,11 +282,7 @@
     en: A west wind makes the east slope the lee side, where turbulent air descends.
     es: Con viento del oeste, la ladera este es sotavento, donde baja aire turbulento.
 - id: mountain-wave-conditions
-  acsCodes:
-  - PA.I.C.K3b
-  - PH.I.C.K3b
-  - IR.I.B.K3b
-  - IH.I.B.K3b
+  acsCodes: [PA.I.C.K3b, PH.I.C.K3b, IR.I.B.K3b, IH.I.B.K3b, CA.I.C.K3b, CH.I.C.K3b, AI.III.C.K3b, HI.III.C.K3b, AA.I.C.K3b, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B
@@ -352,11 +316,7 @@
     en: Stable air that is pushed over a ridge oscillates downwind.
     es: El aire estable empujado sobre una cresta oscila a sotavento.
 - id: lenticular-cloud-clue
-  acsCodes:
-  - PA.I.C.K3f
-  - PH.I.C.K3f
-  - IR.I.B.K3f
-  - IH.I.B.K3f
+  acsCodes: [PA.I.C.K3f, PH.I.C.K3f, IR.I.B.K3f, IH.I.B.K3f, CA.I.C.K3f, CH.I.C.K3f, AI.III.C.K3f, HI.III.C.K3f, AA.I.C.K3f, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
@@ -390,11 +350,7 @@
     en: Lenticular clouds mark strong flow across mountains.
     es: Las nubes lenticulares señalan un flujo fuerte sobre las montañas.
 - id: turbulence-intensity-report
-  acsCodes:
-  - PA.I.C.K3g
-  - PH.I.C.K3g
-  - IR.I.B.K3g
-  - IH.I.B.K3g
+  acsCodes: [PA.I.C.K3g, PH.I.C.K3g, IR.I.B.K3g, IH.I.B.K3g, CA.I.C.K3g, CH.I.C.K3g, AI.III.C.K3g, HI.III.C.K3g, AA.I.C.K3g, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B
@@ -428,11 +384,7 @@
     en: A momentary loss of control marks severe turbulence.
     es: Una pérdida momentánea de control distingue la turbulencia severa.
 - id: smooth-air-above-cumulus
-  acsCodes:
-  - PA.I.C.K3g
-  - PH.I.C.K3g
-  - IR.I.B.K3g
-  - IH.I.B.K3g
+  acsCodes: [PA.I.C.K3g, PH.I.C.K3g, IR.I.B.K3g, IH.I.B.K3g, CA.I.C.K3g, CH.I.C.K3g, AI.III.C.K3g, HI.III.C.K3g, AA.I.C.K3g, ATH.I.B]
   difficulty: 2
   source:
     doc: FAA-H-8083-28B
