@@ -51,6 +51,9 @@ test('lesson', async ({ app }) => {
   await app.capture('lesson-complete');
   await app.getButton('Review 1 miss').click();
   await app.capture('lesson-review');
+  await app.getButton('Done').click();
+  await app.getButton('Continue').click();
+  await app.capture('path-after-lesson');
 });
 
 test('question in Spanish', async ({ app }) => {

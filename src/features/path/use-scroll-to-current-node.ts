@@ -12,13 +12,16 @@ interface ListProps {
   onLoad: () => void;
 }
 
-/** Scrolls once for each new current node. Spread the result on the FlashList of `rows`. */
-export function useScrollToCurrentNode(rows: readonly PathRow[]): ListProps {
+/**
+ * Scrolls when the current node changes, or when a card that loads late changes `headerHeight`.
+ * Spread the result on the FlashList of `rows`.
+ */
+export function useScrollToCurrentNode(rows: readonly PathRow[], headerHeight: number): ListProps {
   const ref = useRef<FlashListRef<PathRow>>(null);
   const scrolledKey = useRef<string>(undefined);
   const [isLoaded, setIsLoaded] = useState(false);
   const index = rows.findIndex((row) => row.type === 'node' && row.isCurrent);
-  const key = rows[index]?.key;
+  const key = rows[index] && `${rows[index].key}:${headerHeight}`;
 
   useFocusEffect(
     useCallback(() => {

@@ -34,18 +34,30 @@ export function buildSearchEntries(course: Course, language: Language): SearchEn
       );
       return {
         question,
-        searchText: normalizeText(`${question.acsCode} ${translations.join(' ')}`),
+        searchText: normalizeText(`${translations.join(' ')} ${question.acsCode}`),
       };
     });
 }
 
-/** An ACS code finds the questions within it. Otherwise each word must occur, in any order. */
+/**
+ * An ACS code finds the questions within it. Otherwise each word must occur, in any order, and
+ * the questions that hold the whole phrase come first.
+ */
 export function searchQuestions(entries: readonly SearchEntry[], query: string): CourseQuestion[] {
-  const trimmedQuery = query.trim();
-  if (trimmedQuery === '') return [];
-  const words = normalizeText(trimmedQuery).split(/\s+/);
-  const matches = ACS_CODE_PATTERN.test(trimmedQuery)
-    ? entries.filter(({ question }) => isWithinCode(question.acsCode, trimmedQuery))
-    : entries.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
-  return matches.map(({ question }) => question);
+  const phrase = normalizeText(query.trim());
+  if (phrase === '') return [];
+  if (ACS_CODE_PATTERN.test(phrase)) {
+    return entries
+      .map(({ question }) => question)
+      .filter(({ acsCode }) => isWithinCode(acsCode, phrase));
+  }
+
+  const words = phrase.split(/\s+/);
+  // The stem starts `searchText`, so an early match is the most relevant.
+  const rankEntry = ({ searchText }: SearchEntry): number =>
+    searchText.includes(phrase) ? searchText.indexOf(phrase) : Number.MAX_SAFE_INTEGER;
+  return entries
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .sort((first, second) => rankEntry(first) - rankEntry(second))
+    .map(({ question }) => question);
 }

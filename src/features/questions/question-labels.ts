@@ -5,7 +5,7 @@ export const QUESTION_LABELS = {
   continue: { en: 'Continue', es: 'Continuar' },
   gotIt: { en: 'Got it', es: 'Entendido' },
   correct: { en: 'Correct!', es: '¡Correcto!' },
-  incorrect: { en: 'Not quite', es: 'No exactamente' },
+  incorrect: { en: 'Not quite', es: 'Incorrecto' },
   correctAnswer: { en: 'Correct answer', es: 'Respuesta correcta' },
   whyWrong: { en: 'Why yours is wrong', es: 'Por qué la tuya es incorrecta' },
   secondTry: { en: 'Second try', es: 'Segundo intento' },

@@ -32,13 +32,14 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
   const { sync } = useAccount();
   const [showsEarlierUnits, setShowsEarlierUnits] = useState(false);
   const [guideUnit, setGuideUnit] = useState<CourseUnit>();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const path = useMemo(() => buildCoursePath(course, progress), [course, progress]);
   const earlierUnitCount = countEarlierUnits(path);
   const firstUnitIndex = showsEarlierUnits ? 0 : earlierUnitCount;
   const rows = useMemo(() => buildPathRows(path, firstUnitIndex), [path, firstUnitIndex]);
-  const listProps = useScrollToCurrentNode(rows);
+  const listProps = useScrollToCurrentNode(rows, headerHeight);
 
   async function refreshPath(): Promise<void> {
     setIsRefreshing(true);
@@ -59,7 +60,12 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
         refreshing={isRefreshing}
         onRefresh={() => void refreshPath()}
         ListHeaderComponent={
-          <View className="gap-3 pt-1">
+          <View
+            className="gap-3 pt-1"
+            onLayout={({ nativeEvent }) =>
+              setHeaderHeight(nativeEvent.layout.height || headerHeight)
+            }
+          >
             <GoalBanner course={course} />
             <RunningTestCard />
             {cards}

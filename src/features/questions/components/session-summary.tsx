@@ -19,7 +19,7 @@ import { AnswerReviewPager } from './answer-review-pager';
 
 /** The height that the text, tiles, streak card and buttons need below the illustration. */
 const CONTENT_HEIGHT = 530;
-const MIN_ILLUSTRATION_HEIGHT = 140;
+const MIN_ILLUSTRATION_HEIGHT = 180;
 const MAX_ILLUSTRATION_HEIGHT = 300;
 
 interface SessionSummaryProps {

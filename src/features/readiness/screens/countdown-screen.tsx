@@ -18,7 +18,6 @@ import { useDailyGoal } from '@/features/path';
 import { useProfile, useUpdateProfile } from '@/features/profile';
 import { CourseLoader } from '@/features/questions';
 import { type CalendarDate, countDaysBetween, formatCalendarDate } from '@/utils/calendar-date';
-import { formatCount } from '@/utils/format';
 import { useToday } from '@/utils/use-today';
 
 import { ReadinessCard } from '../components/readiness-card';
@@ -59,7 +58,12 @@ function CountdownBanner({
       illustration={<Mascot pose={dayCount === 0 ? 'celebrate' : 'wave'} size={MASCOT_SIZE} />}
     >
       <Text variant="score" onFill="primary">
-        {dayCount === 0 ? 'Today' : formatCount(dayCount, 'day')}
+        {dayCount === 0 ? 'Today' : dayCount}
+        {dayCount > 0 && (
+          <Text variant="title" onFill="primary">
+            {dayCount === 1 ? ' day' : ' days'}
+          </Text>
+        )}
       </Text>
       <Text variant="caption" weight="bold" onFill="primary">
         {formatCalendarDate(date, 'EEEE, MMMM d')}
