@@ -4,7 +4,7 @@ import { createAttempt } from '@/testing/fixtures';
 import { renderApp } from '@/testing/render-app';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
-const HOUR_MS = 3_600_000;
+const REMAINING_MS = 10_000;
 
 function createLessonDaysAgo(dayCount: number) {
   return createAttempt({ localDate: addCalendarDays(toCalendarDate(new Date()), -dayCount) });
@@ -13,15 +13,15 @@ function createLessonDaysAgo(dayCount: number) {
 afterEach(() => jest.useRealTimers());
 
 it('expires a cached plan on time while offline', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
-  const expiresAt = new Date(Date.now() + HOUR_MS).toISOString();
+  jest.useFakeTimers();
+  const expiresAt = new Date(Date.now() + REMAINING_MS).toISOString();
   await renderApp({
     route: 'Subscription',
     records: { entitlement: { me: { tier: 'pro', trial: false, expiresAt } } },
   });
   await screen.findByText('Pro monthly');
 
-  await act(async () => jest.advanceTimersByTime(HOUR_MS + 1000));
+  await act(async () => jest.advanceTimersByTime(REMAINING_MS));
 
   expect(screen.getByRole('button', { name: 'Renew Pro' })).toBeOnTheScreen();
 });

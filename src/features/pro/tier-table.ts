@@ -28,7 +28,7 @@ export const TIER_TABLE = {
   everyAirport: {
     icon: 'airplane-arrival',
     label: 'Approaches',
-    free: `Within ${FREE_AIRPORT_RADIUS_SM} mi`,
+    free: `Within ${FREE_AIRPORT_RADIUS_SM}\u00a0mi`,
     pro: 'Every airport',
     headline: 'Approaches at every airport',
     description: `Free covers airports within ${FREE_AIRPORT_RADIUS_SM} miles of home. Pro opens the whole country.`,

@@ -12,19 +12,29 @@ const FREE_ENTITLEMENT: Entitlement = { tier: 'free', trial: false };
 
 const entitlements = defineCollection<Entitlement>('entitlement');
 
+/** Calls `onChange` at `deadlineMs` and on each return to the app. Returns the stop function. */
+function subscribeToDeadline(deadlineMs: number, onChange: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function checkDeadline(): void {
+    clearTimeout(timer);
+    onChange();
+    const remainingMs = deadlineMs - Date.now();
+    if (remainingMs > 0)
+      timer = setTimeout(checkDeadline, Math.min(remainingMs, MAXIMUM_TIMEOUT_MS));
+  }
+  checkDeadline();
+  // Timers stand still while the app is suspended.
+  const subscription = AppState.addEventListener('change', checkDeadline);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
 function useHasPassed(instant: string | undefined): boolean {
   const subscribe = useCallback(
-    (onChange: () => void) => {
-      if (!instant) return () => undefined;
-      const delayMs = Math.min(Date.parse(instant) - Date.now() + 1, MAXIMUM_TIMEOUT_MS);
-      const timer = setTimeout(onChange, delayMs);
-      // Timers stand still while the app is suspended.
-      const subscription = AppState.addEventListener('change', onChange);
-      return () => {
-        clearTimeout(timer);
-        subscription.remove();
-      };
-    },
+    (onChange: () => void) =>
+      instant ? subscribeToDeadline(Date.parse(instant), onChange) : () => undefined,
     [instant],
   );
   return useSyncExternalStore(subscribe, () => !!instant && Date.parse(instant) <= Date.now());

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/create-test-services';
 import { renderApp } from '@/testing/render-app';
 
 const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+  userEvent.press(await screen.findByRole('button', { name }));
 
 async function enableDailyReminder() {
   fireEvent.press(await screen.findByRole('switch', { name: 'Daily reminder' }));

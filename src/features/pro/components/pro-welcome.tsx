@@ -13,7 +13,7 @@ import { RenewalNotice } from './renewal-notice';
 
 export function ProWelcome({ onContinue }: { onContinue: () => void }): ReactElement {
   const { entitlement, hasExpired } = useEntitlement();
-  const { title, detail } = describePlan(entitlement, hasExpired);
+  const { detail } = describePlan(entitlement, hasExpired);
   return (
     <Screen
       header="none"
@@ -28,7 +28,7 @@ export function ProWelcome({ onContinue }: { onContinue: () => void }): ReactEle
         Welcome to Pro!
       </Text>
       <Text tone="muted" className="text-center">
-        {title}. {detail}
+        {detail}
       </Text>
       {entitlement.tier === 'lifetime' && (
         <RenewalNotice message="Your monthly plan still renews. Cancel it so that you do not pay twice." />
