@@ -21,7 +21,8 @@ function useAreTabsVisible(): boolean {
     (onChange: () => void) => navigation.addListener('state', onChange),
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation.getState()?.routes.length === 1);
+  // After a launch without a link, the root has no state until the first navigation.
+  return useSyncExternalStore(subscribe, () => (navigation.getState()?.routes.length ?? 1) === 1);
 }
 
 /** Asks once about a single missed day. Closing it without an answer asks again at the next launch. */
