@@ -7,7 +7,7 @@ import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 import type { AppDriver } from './support/app-driver';
 import { expect } from './support/fixtures';
 
-export function readCourse(courseId: string): Course {
+function readCourse(courseId: string): Course {
   return JSON.parse(readFileSync(`generated/app/data/courses/${courseId}.data`, 'utf8'));
 }
 
@@ -59,7 +59,7 @@ export async function findShownQuestion(app: AppDriver) {
   );
 }
 
-export function getChoice(app: AppDriver, text: string) {
+function getChoice(app: AppDriver, text: string) {
   return app.page.getByRole('radio').filter({ has: app.page.getByText(text, { exact: true }) });
 }
 

@@ -6,7 +6,7 @@ import { type CalendarDate, countDaysBetween } from '@/utils/calendar-date';
 type Attempt = Schemas['Attempt'];
 
 /** Days are numbered from 1970-01-01, which keeps a bank-sized snapshot small and quick to scan. */
-export interface QuestionMemory {
+interface QuestionMemory {
   isLastCorrect: boolean;
   stability: number;
   difficulty: number;

@@ -3,7 +3,7 @@ import type { CoursePath, PathNode, PathUnit } from './course-path';
 /** The centre of each node of a unit, as a percentage of the path's width. */
 const NODE_X_PERCENTS = [24, 42, 24, 60, 78, 60, 30];
 
-export interface UnitRow {
+interface UnitRow {
   type: 'unit';
   key: string;
   unit: PathUnit;

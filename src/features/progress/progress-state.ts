@@ -5,18 +5,18 @@ import type { CalendarDate } from '@/utils/calendar-date';
 
 import type { SavedAttempt } from './create-attempt';
 
-export interface DayActivity {
+interface DayActivity {
   xp: number;
   /** Lessons and unit checkrides. One or more make the date a streak day. */
   lessonCount: number;
 }
 
-export interface LessonResult {
+interface LessonResult {
   bestScore: Score;
   firstFinishedDate: CalendarDate;
 }
 
-export interface UnitCheckrideResult {
+interface UnitCheckrideResult {
   bestScore: Score;
   passed: boolean;
 }

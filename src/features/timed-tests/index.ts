@@ -1,4 +1,4 @@
 export { KnowledgeTestRow } from './components/knowledge-test-row';
 export { RunningTestCard } from './components/running-test-card';
 export { type TimedTestsParamList, timedTestsScreens } from './routes';
-export { planKnowledgeTest, type TestPlan } from './test-plan';
+export { planKnowledgeTest } from './test-plan';

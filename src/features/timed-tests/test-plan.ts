@@ -13,7 +13,7 @@ const MAX_STAGE_QUESTION_COUNT = 60;
 const CHECKRIDE_QUESTIONS_PER_AREA = 5;
 
 /** An ACS area or a unit. It gives a share of the test in proportion to `weight`. */
-export interface QuestionPool {
+interface QuestionPool {
   id: string;
   weight: number;
   questions: CourseQuestion[];
