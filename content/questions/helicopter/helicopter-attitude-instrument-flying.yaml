@@ -222,8 +222,8 @@
         en: 3,450 to 3,500 feet
         es: 3,450 a 3,500 pies
       distractorRationale:
-        en: That leads by a whole minute of descent.
-        es: Eso anticipa un minuto entero de descenso.
+        en: That is about three times the lead needed.
+        es: Eso es cerca del triple de la anticipación necesaria.
     - key: C
       text:
         en: 3,100 to 3,150 feet

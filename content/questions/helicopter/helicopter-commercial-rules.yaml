@@ -33,8 +33,8 @@
         es: En helicóptero se exigen 150 horas, no 250.
     - key: C
       text:
-        en: Total helicopter time
-        es: El tiempo total en helicóptero
+        en: Total flight time logged in helicopters
+        es: El tiempo total de vuelo registrado en helicóptero
       distractorRationale:
         en: Fifty hours is enough.
         es: Bastan cincuenta horas.
@@ -208,8 +208,8 @@
         es: Sin escalas, dentro de 20 SM y de regreso
     - key: B
       text:
-        en: Within 20 SM, with a lunch stop
-        es: Dentro de 20 SM, con escala para comer
+        en: Within 20 SM, with a stop for lunch on the way
+        es: Dentro de 20 SM, con una escala para comer en el camino
       distractorRationale:
         en: It must be nonstop.
         es: Debe ser sin escalas.

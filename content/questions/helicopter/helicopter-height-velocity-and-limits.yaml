@@ -312,10 +312,11 @@
 - id: heli-limit-vne-placard
   acsCodes:
     - PH.I.F.K1
-    - PH.VII.A.K5d
+    - PH.I.F.K2a
     - CH.I.F.K1
-    - CH.VII.A.K5d
+    - CH.I.F.K2a
     - HI.II.G.K1
+    - HI.II.G.K2a
     - ATH.I.B
   difficulty: 3
   source:

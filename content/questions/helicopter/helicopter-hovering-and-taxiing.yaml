@@ -430,17 +430,11 @@
 - id: heli-taxi-taxi-diagram
   acsCodes:
     - PH.IV.D.K6a
-    - PH.IV.D.K1
-    - PH.IV.B.K1
-    - PH.IV.C.K1
+    - PH.IV.B.K6a
     - CH.IV.D.K6a
-    - CH.IV.D.K1
-    - CH.IV.B.K1
-    - CH.IV.C.K1
+    - CH.IV.B.K6a
     - HI.VII.D.K6a
-    - HI.VII.D.K1
-    - HI.VII.B.K1
-    - HI.VII.C.K1
+    - HI.VII.B.K6a
     - ATH.II.C
   difficulty: 2
   source:

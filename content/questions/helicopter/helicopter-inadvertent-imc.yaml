@@ -143,8 +143,8 @@
   choices:
     - key: A
       text:
-        en: The moment you lose the ground
-        es: En cuanto pierdas el suelo
+        en: The moment that you lose sight of the ground
+        es: En cuanto pierdas de vista el suelo
       distractorRationale:
         en: Turning during the transition can disorient you.
         es: Virar durante la transición puede desorientarte.
@@ -180,8 +180,8 @@
   choices:
     - key: A
       text:
-        en: First of all, to get a heading
-        es: Antes que nada, para pedir un rumbo
+        en: Before anything else, to ask for a safe heading
+        es: Antes que nada, para pedir un rumbo seguro
       distractorRationale:
         en: The call distracts you from control.
         es: La llamada te distrae del control.
@@ -369,8 +369,8 @@
   choices:
     - key: A
       text:
-        en: Make faster inputs to get ahead of it
-        es: Mueves más rápido para adelantarte
+        en: Make faster, larger inputs to get ahead of the needle
+        es: Mueves más rápido y más amplio para adelantarte a la aguja
       distractorRationale:
         en: Quick inputs increase its lag.
         es: Los movimientos rápidos aumentan su retraso.
@@ -462,8 +462,8 @@
         es: Usa instrumentos, no la vista.
     - key: C
       text:
-        en: It cannot move the cyclic
-        es: No puede mover el cíclico
+        en: It moves only the pedals and collective, not the cyclic
+        es: Solo mueve los pedales y el colectivo, no el cíclico
       distractorRationale:
         en: Pitch and roll are its basic axes.
         es: Cabeceo y alabeo son sus ejes básicos.

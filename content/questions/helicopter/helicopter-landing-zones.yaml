@@ -210,8 +210,8 @@
   choices:
     - key: A
       text:
-        en: The dust sharply reduces rotor lift
-        es: El polvo reduce mucho la sustentación
+        en: The dust sharply reduces the lift of the main rotor
+        es: El polvo reduce mucho la sustentación del rotor principal
       distractorRationale:
         en: The main loss is your sight.
         es: La pérdida principal es la visión.
@@ -247,8 +247,8 @@
   choices:
     - key: A
       text:
-        en: With the tail toward the stairs
-        es: Con la cola hacia la escalera
+        en: With the tail toward the stairs, for easy loading
+        es: Con la cola hacia la escalera, para cargar más fácil
       distractorRationale:
         en: People would walk into the tail rotor.
         es: La gente caminaría hacia el rotor de cola.
@@ -410,8 +410,8 @@
         es: Una ráfaga o un colectivo que sube solo podrían volcarlo
     - key: C
       text:
-        en: The hydraulics need constant inputs
-        es: El sistema hidráulico necesita movimientos constantes
+        en: The hydraulic system loses pressure without constant inputs
+        es: El sistema hidráulico pierde presión sin movimientos constantes
       distractorRationale:
         en: The pump runs regardless.
         es: La bomba funciona de todos modos.
@@ -441,8 +441,8 @@
         es: Erguido, con la espalda contra el respaldo
     - key: B
       text:
-        en: Twisted toward the exit
-        es: Girado hacia la salida
+        en: Twisted toward the exit, with a hand on the door
+        es: Girado hacia la salida, con una mano en la puerta
       distractorRationale:
         en: A twisted spine takes the load badly.
         es: Una columna torcida soporta mal la carga.

@@ -281,37 +281,37 @@
     - ATH.VIII.A
   difficulty: 2
   source:
-    doc: FAA-H-8083-3C
-    locator: '18-1'
+    doc: FAA-H-8083-15B
+    locator: '8-16'
     keyTerms:
-      - burning insulation
-      - master switch
+      - electrical fire
+      - turn off all nonessential equipment and land immediately
   stem:
-    en: In a helicopter in day VFR, you smell burning insulation and cannot find the circuit. What removes the likely source?
-    es: En un helicóptero en VFR diurno hueles aislante quemado y no encuentras el circuito. ¿Qué elimina la causa probable?
+    en: Smoke from an electrical fire enters your helicopter's cabin. What should you do?
+    es: El humo de un incendio eléctrico entra en la cabina de tu helicóptero. ¿Qué debes hacer?
   correctKey: A
   choices:
     - key: A
       text:
-        en: Battery and generator switches off
-        es: Apagar batería y generador
+        en: Turn off nonessential equipment and land immediately
+        es: Apagar el equipo no esencial y aterrizar de inmediato
     - key: B
       text:
-        en: Resetting any tripped circuit breakers
-        es: Reconectar los disyuntores saltados
+        en: Reset the tripped breakers and watch the ammeter
+        es: Reconectar los disyuntores y vigilar el amperímetro
       distractorRationale:
         en: That feeds the fault again.
         es: Eso vuelve a alimentar la falla.
     - key: C
       text:
-        en: Cabin heat off
-        es: Apagar la calefacción
+        en: Open the vents and continue to the next airport
+        es: Abrir la ventilación y seguir al próximo aeropuerto
       distractorRationale:
-        en: That smell points to wiring.
-        es: Ese olor apunta al cableado.
+        en: Clearing the smoke does not stop the fire.
+        es: Sacar el humo no detiene el fuego.
   explanation:
-    en: The smell signals an electrical fire. Material already alight may keep burning, so follow the flight manual.
-    es: El olor indica un incendio eléctrico. Lo ya encendido puede seguir ardiendo; sigue el manual de vuelo.
+    en: Remove the power that feeds the fire and get on the ground. The flight manual gives the exact steps.
+    es: Quita la energía que alimenta el fuego y aterriza. El manual de vuelo da los pasos exactos.
 - id: heli-malfunction-lost-low-fuel
   acsCodes:
     - PH.VII.D.K3

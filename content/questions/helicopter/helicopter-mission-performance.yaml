@@ -288,8 +288,8 @@
   choices:
     - key: A
       text:
-        en: Fuel burn will carry it past the aft limit
-        es: El consumo lo llevará más allá del límite trasero
+        en: Fuel burn will carry the CG back past the aft limit
+        es: El consumo llevará el CG más allá del límite trasero
       distractorRationale:
         en: Losing aft weight moves it forward.
         es: Perder peso trasero lo mueve adelante.
@@ -460,8 +460,8 @@
         es: El margen es menor del que suele exigir el despegue
     - key: C
       text:
-        en: The margin will grow during the climb
-        es: El margen crecerá al ascender
+        en: The margin will grow as you climb out of ground effect
+        es: El margen crecerá al salir del efecto suelo
       distractorRationale:
         en: It shrinks as ground effect fades.
         es: Se reduce al perderse el efecto suelo.

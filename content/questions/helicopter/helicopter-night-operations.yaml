@@ -22,8 +22,8 @@
         es: La luz de color oculta fugas de aceite e hidráulico
     - key: B
       text:
-        en: White light preserves night vision
-        es: La luz blanca conserva la visión nocturna
+        en: White light does more to preserve night vision
+        es: La luz blanca conserva mejor la visión nocturna
       distractorRationale:
         en: It harms dark adaptation.
         es: Perjudica la adaptación a la oscuridad.
@@ -104,8 +104,8 @@
         es: La luz de aterrizaje alumbra poco a los lados
     - key: C
       text:
-        en: The lights take power from the rotor
-        es: Las luces le quitan potencia al rotor
+        en: The landing light takes power from the rotor
+        es: La luz de aterrizaje le quita potencia al rotor
       distractorRationale:
         en: Their load is negligible.
         es: Su consumo es insignificante.
@@ -131,8 +131,8 @@
   choices:
     - key: A
       text:
-        en: It is flatter, putting speed first
-        es: 'Es más tendido: primero velocidad'
+        en: It is flatter, putting airspeed before height
+        es: 'Es más tendido: primero velocidad, luego altura'
       distractorRationale:
         en: That keeps you among unseen obstacles.
         es: Eso te deja entre obstáculos que no ves.
@@ -406,8 +406,8 @@
   choices:
     - key: A
       text:
-        en: The direct one over dark country
-        es: La directa sobre terreno oscuro
+        en: The direct one over dark country, to cut flight time
+        es: La directa sobre terreno oscuro, para acortar el vuelo
       distractorRationale:
         en: It leaves you no visible landing sites.
         es: No deja sitios de aterrizaje visibles.

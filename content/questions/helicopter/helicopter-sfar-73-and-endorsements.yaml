@@ -15,8 +15,8 @@
   choices:
     - key: A
       text:
-        en: Nothing, with an instructor aboard
-        es: Nada, si va un instructor
+        en: Nothing, as long as a flight instructor is aboard
+        es: Nada, siempre que vaya un instructor a bordo
       distractorRationale:
         en: The rule covers anyone who handles the controls.
         es: La regla abarca a cualquiera que maneje los mandos.
@@ -172,8 +172,8 @@
         es: El intervalo de 24 meses exige 200 horas.
     - key: B
       text:
-        en: Nothing, having over 50 hours in it
-        es: Nada, pues supera 50 horas en él
+        en: Nothing, having logged over 50 hours in the model
+        es: Nada, pues supera las 50 horas en el modelo
       distractorRationale:
         en: Both thresholds must be met.
         es: Deben cumplirse ambos umbrales.
@@ -200,8 +200,8 @@
   choices:
     - key: A
       text:
-        en: Yes, one review covers both
-        es: Sí, un repaso cubre ambos
+        en: Yes, one review covers both Robinson models
+        es: Sí, un repaso cubre ambos modelos Robinson
       distractorRationale:
         en: Only the ground training covers both.
         es: Solo la instrucción en tierra cubre ambos.
@@ -272,8 +272,8 @@
   choices:
     - key: A
       text:
-        en: Low-G pushovers
-        es: Picados con baja G
+        en: Low-G pushovers and their recovery
+        es: Picados con baja G y su recuperación
       distractorRationale:
         en: Low G is a ground subject only.
         es: La baja G es solo un tema de tierra.

@@ -98,8 +98,8 @@
         es: Eso baja más las rpm.
     - key: B
       text:
-        en: Raising the collective again
-        es: Subir otra vez el colectivo
+        en: Raising the collective again as the bank came out
+        es: Subir otra vez el colectivo al quitar el alabeo
       distractorRationale:
         en: More pitch slows the rotor.
         es: Más paso frena el rotor.
@@ -126,8 +126,8 @@
   choices:
     - key: A
       text:
-        en: A rotor overspeed
-        es: Una sobrevelocidad del rotor
+        en: A rotor overspeed just before the touchdown
+        es: Una sobrevelocidad del rotor justo antes de tocar
       distractorRationale:
         en: The rpm is falling.
         es: Las rpm están cayendo.
@@ -352,8 +352,8 @@
         es: Menos ruido del motor, guiñada y más vibración
     - key: B
       text:
-        en: A weightless feeling and a roll
-        es: Sensación de ingravidez y alabeo
+        en: A weightless feeling and an uncommanded right roll
+        es: Sensación de ingravidez y alabeo involuntario a la derecha
       distractorRationale:
         en: Those signal low G.
         es: Esas indican baja G.
@@ -418,8 +418,8 @@
   choices:
     - key: A
       text:
-        en: Hold the input until the VSI reads zero
-        es: Mantener el mando hasta que el variómetro marque cero
+        en: Hold the full input until the vertical speed reads zero
+        es: Mantener todo el mando hasta que el variómetro marque cero
       distractorRationale:
         en: That instrument lags.
         es: Ese instrumento va con retraso.

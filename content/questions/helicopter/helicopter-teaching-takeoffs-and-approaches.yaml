@@ -14,8 +14,8 @@
   choices:
     - key: A
       text:
-        en: Lowering the nose too far
-        es: Bajar demasiado la nariz
+        en: Lowering the nose too far at the start of the run
+        es: Bajar demasiado la nariz al inicio de la carrera
       distractorRationale:
         en: That gives speed and a sink.
         es: Eso da velocidad y hundimiento.
@@ -49,8 +49,8 @@
   choices:
     - key: A
       text:
-        en: Holding 40 knots instead
-        es: Mantener 40 nudos
+        en: Holding a constant 40 knots all the way down instead
+        es: Mantener 40 nudos constantes durante todo el descenso
       distractorRationale:
         en: Any fixed speed has the same flaw.
         es: Cualquier velocidad fija tiene el mismo defecto.
@@ -191,8 +191,8 @@
   choices:
     - key: A
       text:
-        en: They stayed in ground effect
-        es: Se quedó en efecto suelo
+        en: They stayed in ground effect after lifting off
+        es: Se quedó en efecto suelo después de elevarse
       distractorRationale:
         en: Ground effect helps.
         es: El efecto suelo ayuda.
@@ -230,8 +230,8 @@
         es: Pedal acorde con la subida del colectivo
     - key: B
       text:
-        en: Aft cyclic at touchdown
-        es: Cíclico atrás al tocar
+        en: Aft cyclic at touchdown to slow the slide
+        es: Cíclico atrás al tocar para frenar el deslizamiento
       distractorRationale:
         en: That endangers the tail.
         es: Eso pone en peligro la cola.
@@ -267,8 +267,8 @@
         es: Acelerador y pedal junto con el colectivo
     - key: B
       text:
-        en: Aft cyclic before the collective
-        es: Cíclico atrás antes del colectivo
+        en: Aft cyclic before raising the collective
+        es: Cíclico atrás antes de subir el colectivo
       distractorRationale:
         en: Power comes first.
         es: La potencia va primero.
@@ -299,8 +299,8 @@
   choices:
     - key: A
       text:
-        en: Ground effect is strongest there
-        es: Ahí el efecto suelo es máximo
+        en: Ground effect is strongest there and cushions the stop
+        es: Ahí el efecto suelo es máximo y amortigua la parada
       distractorRationale:
         en: It is strongest near the surface.
         es: Es máximo cerca de la superficie.
@@ -378,8 +378,8 @@
         es: Indica descenso, no acercamiento.
     - key: B
       text:
-        en: The ground directly beneath
-        es: El suelo justo debajo
+        en: How fast the ground directly beneath moves past
+        es: La rapidez con que pasa el suelo justo debajo
       distractorRationale:
         en: It is too far away to show speed.
         es: Está muy lejos para indicar la velocidad.

@@ -51,8 +51,8 @@
   choices:
     - key: A
       text:
-        en: Hold the input until the attitude is reached
-        es: Mantener el mando hasta llegar a la actitud
+        en: Hold the cyclic input until the attitude has been reached
+        es: Mantener el cíclico desplazado hasta llegar a la actitud
       distractorRationale:
         en: That is what causes the overshoot.
         es: Eso es lo que causa el exceso.
@@ -101,8 +101,8 @@
         es: La bola indica coordinación, no rpm.
     - key: C
       text:
-        en: Crabbing for a crosswind
-        es: Corregir la deriva con el rumbo
+        en: Crabbing into a crosswind to hold the track
+        es: Corregir la deriva con el rumbo para mantener la trayectoria
       distractorRationale:
         en: A proper crab keeps the ball centered.
         es: Una corrección bien hecha mantiene la bola centrada.
@@ -241,8 +241,8 @@
   choices:
     - key: A
       text:
-        en: How much pedal is added
-        es: Cuánto pedal se añade
+        en: How much pedal is added in the direction of turn
+        es: Cuánto pedal se añade hacia el viraje
       distractorRationale:
         en: Pedal only keeps trim.
         es: El pedal solo mantiene la coordinación.
@@ -324,8 +324,8 @@
         es: Reducir la potencia antes de fijar la actitud
     - key: C
       text:
-        en: Leading the altitude by 10 percent
-        es: Anticipar la altitud un 10 por ciento
+        en: Leading the altitude by 10 percent of the climb rate
+        es: Anticipar la altitud un 10 por ciento del régimen de ascenso
       distractorRationale:
         en: That is correct technique.
         es: Esa es la técnica correcta.
@@ -351,8 +351,8 @@
   choices:
     - key: A
       text:
-        en: The nose must rise about 15°
-        es: La nariz debe subir unos 15°
+        en: The nose must rise about 15°, because the cyclic makes the climb
+        es: La nariz debe subir unos 15°, porque el ascenso lo da el cíclico
       distractorRationale:
         en: That would slow the helicopter.
         es: Eso frenaría el helicóptero.

@@ -87,8 +87,8 @@
   choices:
     - key: A
       text:
-        en: Hovering too low
-        es: Un estacionario demasiado bajo
+        en: Hovering too close to the ground
+        es: Un estacionario demasiado cerca del suelo
       distractorRationale:
         en: That causes touchdowns, not rpm swings.
         es: Eso causa contactos, no cambios de rpm.
@@ -199,8 +199,8 @@
         es: Mantener alineados dos puntos lejanos
     - key: B
       text:
-        en: Aiming at a single point
-        es: Apuntar a un solo punto
+        en: Aiming at a single point straight ahead
+        es: Apuntar a un solo punto justo al frente
       distractorRationale:
         en: One point does not reveal drift.
         es: Un solo punto no revela la deriva.
@@ -234,8 +234,8 @@
   choices:
     - key: A
       text:
-        en: The height is above the air taxi limit
-        es: La altura supera el límite de air taxi
+        en: The height is above the limit allowed for an air taxi
+        es: La altura supera el límite permitido para un air taxi
       distractorRationale:
         en: The limit is 100 feet.
         es: El límite es 100 pies.
@@ -273,8 +273,8 @@
         es: Menos colectivo y los frenos
     - key: B
       text:
-        en: Less rotor rpm
-        es: Menos rpm del rotor
+        en: Less rotor rpm, using the throttle
+        es: Menos rpm del rotor, con el acelerador
       distractorRationale:
         en: Rpm stays at the hover setting.
         es: Las rpm se mantienen como en estacionario.
@@ -311,8 +311,8 @@
         es: Eso requiere contacto con el suelo.
     - key: B
       text:
-        en: The nose will hit the ground
-        es: La nariz golpeará el suelo
+        en: The nose and front of the skids will hit the ground
+        es: La nariz y la punta de los patines golpearán el suelo
       distractorRationale:
         en: The nose is turning toward lower ground.
         es: La nariz gira hacia terreno más bajo.
@@ -340,8 +340,8 @@
   choices:
     - key: A
       text:
-        en: Pull collective to get clear
-        es: Subir el colectivo para despegar
+        en: Pull more collective quickly to get clear of the slope
+        es: Subir rápido el colectivo para alejarte de la ladera
       distractorRationale:
         en: That rolls you over the low skid.
         es: Eso te vuelca sobre el patín de abajo.
@@ -383,8 +383,8 @@
         es: No puede ocurrir en el suelo.
     - key: B
       text:
-        en: None, since faster is better
-        es: 'Ninguno: cuanto más rápido, mejor'
+        en: None, since the fastest reduction is the safest
+        es: 'Ninguno: la reducción más rápida es la más segura'
       distractorRationale:
         en: A blade can also strike the fuselage.
         es: Además, una pala puede golpear el fuselaje.

@@ -71,8 +71,8 @@
         es: El rotor de cola está en su propio anillo de vórtice
     - key: C
       text:
-        en: The main rotor has lost ETL
-        es: El rotor principal perdió ETL
+        en: The main rotor has lost effective translational lift
+        es: El rotor principal perdió la sustentación traslacional efectiva
       distractorRationale:
         en: Crosswind still gives translational lift.
         es: El viento cruzado también da sustentación traslacional.
@@ -148,8 +148,8 @@
         es: El empuje de cola baja con las rpm.
     - key: C
       text:
-        en: Making right turns quickly
-        es: Hacer rápido los virajes a la derecha
+        en: Making right turns quickly to get them over with
+        es: Hacer rápido los virajes a la derecha para terminarlos pronto
       distractorRationale:
         en: Yaw inertia loads the tail rotor.
         es: La inercia de guiñada carga el rotor de cola.
@@ -256,8 +256,8 @@
         es: Más potencia, cíclico lateral y pedal antitorque
     - key: B
       text:
-        en: Less collective and forward cyclic
-        es: Menos colectivo y cíclico adelante
+        en: Less collective, forward cyclic and neutral pedals
+        es: Menos colectivo, cíclico adelante y pedales neutros
       distractorRationale:
         en: That is the traditional recovery.
         es: Esa es la recuperación tradicional.
@@ -463,8 +463,8 @@
         es: Controlar a mano las rpm con el acelerador
     - key: B
       text:
-        en: Lower the collective fully
-        es: Bajar todo el colectivo
+        en: Lower the collective fully to unload the engine
+        es: Bajar todo el colectivo para descargar el motor
       distractorRationale:
         en: Unloading the rotor raises rpm further.
         es: Descargar el rotor sube más las rpm.
