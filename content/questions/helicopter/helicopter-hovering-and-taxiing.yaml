@@ -181,6 +181,7 @@
     - HI.VII.B.K6c
     - HI.VII.C.K6c
     - HI.VII.D.K6c
+    - HI.II.C.K4
     - ATH.II.C
   difficulty: 2
   source:
