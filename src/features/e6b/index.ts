@@ -1,2 +1,4 @@
+export { E6bButton } from './components/e6b-button';
+export { WorkingCard } from './components/working-card';
 export { type E6bParamList, e6bScreens } from './routes';
-export const E6bButton = (): null => null;
+export type { WorkingStep } from './tool';

@@ -1,5 +1,11 @@
 import type { ScreenMap } from '@/utils/navigation-types';
 
-export type E6bParamList = { E6b: undefined };
+import { E6bScreen } from './screens/e6b-screen';
+import { ToolScreen } from './screens/tool-screen';
 
-export const e6bScreens: ScreenMap<E6bParamList> = {};
+export type E6bParamList = { E6b: undefined; E6bTool: { toolId: string } };
+
+export const e6bScreens: ScreenMap<E6bParamList> = {
+  E6b: () => E6bScreen,
+  E6bTool: () => ToolScreen,
+};
