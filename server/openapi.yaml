@@ -404,6 +404,96 @@ paths:
           description: The connection was upgraded.
         default:
           $ref: '#/components/responses/Error'
+  /weather/reports:
+    get:
+      tags:
+        - weather
+      operationId: listWeatherReports
+      summary: Read the latest METAR and TAF of the stations nearest to a position
+      parameters:
+        - name: lat
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Latitude'
+        - name: lon
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Longitude'
+      responses:
+        '200':
+          description: Up to 20 stations within 100 NM, nearest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeatherReports'
+        default:
+          $ref: '#/components/responses/Error'
+  /weather/winds:
+    get:
+      tags:
+        - weather
+      operationId: getWindsAloft
+      summary: Read the winds-aloft grid inside a box
+      parameters:
+        - name: south
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Latitude'
+        - name: north
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Latitude'
+        - name: west
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Longitude'
+        - name: east
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Longitude'
+        - name: time
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+      responses:
+        '200':
+          description: The forecast nearest to `time`. It has no levels when none is within 3 hours.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WindsAloft'
+        default:
+          $ref: '#/components/responses/Error'
+  /weather/charts/{chartId}:
+    get:
+      tags:
+        - weather
+      operationId: getWeatherChart
+      summary: Read a weather chart image
+      description: Needs Pro. The status is 404 until the chart's feed has delivered an image.
+      parameters:
+        - name: chartId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/WeatherChartId'
+      responses:
+        '200':
+          description: The latest image.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeatherChart'
+        default:
+          $ref: '#/components/responses/Error'
 components:
   securitySchemes:
     bearerAuth:
@@ -872,6 +962,186 @@ components:
           $ref: '#/components/schemas/LocalDate'
         remotePilotDate:
           $ref: '#/components/schemas/LocalDate'
+    Waypoint:
+      type: object
+      required:
+        - ident
+        - name
+        - kind
+        - lat
+        - lon
+      properties:
+        ident:
+          type: string
+          minLength: 1
+          maxLength: 8
+        name:
+          type: string
+          maxLength: 120
+        kind:
+          type: string
+          enum:
+            - airport
+            - navaid
+            - fix
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+        lon:
+          type: number
+          minimum: -180
+          maximum: 180
+        elevationFt:
+          type: integer
+          description: Airports only.
+    TypedWind:
+      type: object
+      description: A wind that replaces the forecast on the leg between two waypoints.
+      required:
+        - fromIdent
+        - toIdent
+        - windDirectionDeg
+        - windSpeedKt
+      properties:
+        fromIdent:
+          type: string
+          maxLength: 8
+        toIdent:
+          type: string
+          maxLength: 8
+        windDirectionDeg:
+          type: number
+          minimum: 0
+          maximum: 360
+        windSpeedKt:
+          type: number
+          minimum: 0
+          maximum: 250
+    FlightPlan:
+      type: object
+      description: Fields of a record in the client-writable collection `flightPlans`.
+      required:
+        - rules
+        - aircraftId
+        - altitudeFt
+        - waypoints
+        - updatedAt
+      properties:
+        rules:
+          type: string
+          enum:
+            - VFR
+            - IFR
+        aircraftId:
+          $ref: '#/components/schemas/Identifier'
+        altitudeFt:
+          type: integer
+          minimum: 100
+          maximum: 17999
+        waypoints:
+          type: array
+          minItems: 2
+          maxItems: 30
+          items:
+            $ref: '#/components/schemas/Waypoint'
+        alternate:
+          $ref: '#/components/schemas/Waypoint'
+        departureAt:
+          type: string
+          format: date-time
+          description: Absent for a departure now.
+        trueAirspeedKt:
+          type: number
+          minimum: 20
+          maximum: 500
+          description: Replaces the handbook's figure.
+        fuelFlowGph:
+          type: number
+          minimum: 0.5
+          maximum: 200
+          description: Replaces the handbook's figure.
+        usableFuelGal:
+          type: number
+          minimum: 1
+          maximum: 1000
+          description: Absent for full standard tanks.
+        typedWinds:
+          type: array
+          maxItems: 30
+          items:
+            $ref: '#/components/schemas/TypedWind'
+        legs:
+          type: array
+          description: The nav log as last computed. Empty when a leg cannot be flown.
+          maxItems: 29
+          items:
+            type: object
+            required:
+              - tc
+              - wca
+              - gs
+              - minutes
+              - fuelGal
+            properties:
+              tc:
+                type: number
+              wca:
+                type: number
+              gs:
+                type: number
+              minutes:
+                type: number
+              fuelGal:
+                type: number
+        minimumsResult:
+          type: array
+          description: The personal minimums as last checked.
+          maxItems: 8
+          items:
+            type: object
+            required:
+              - item
+              - status
+            properties:
+              item:
+                type: string
+                maxLength: 40
+              status:
+                type: string
+                enum:
+                  - pass
+                  - warn
+                  - fail
+                  - unknown
+        updatedAt:
+          type: string
+          format: date-time
+    PersonalMinimums:
+      type: object
+      description: Fields of the record `me` in the client-writable collection `personalMinimums`.
+      required:
+        - ceilingFt
+        - visibilitySm
+        - windKt
+        - crosswindKt
+      properties:
+        ceilingFt:
+          type: integer
+          minimum: 0
+          maximum: 12000
+        visibilitySm:
+          type: number
+          minimum: 0
+          maximum: 10
+        windKt:
+          type: integer
+          minimum: 0
+          maximum: 60
+        crosswindKt:
+          type: integer
+          minimum: 0
+          maximum: 40
     QuestionBookmark:
       type: object
       description: Fields of a record in the client-writable collection `questionBookmarks`. Its ID is the
@@ -1243,3 +1513,129 @@ components:
           $ref: '#/components/schemas/LocalDate'
         timeZone:
           $ref: '#/components/schemas/TimeZone'
+    Latitude:
+      type: number
+      format: double
+      minimum: -90
+      maximum: 90
+    Longitude:
+      type: number
+      format: double
+      minimum: -180
+      maximum: 180
+    RawReport:
+      type: object
+      required:
+        - text
+        - issuedAt
+      properties:
+        text:
+          type: string
+        issuedAt:
+          type: string
+          format: date-time
+    StationReports:
+      type: object
+      required:
+        - station
+        - distanceNm
+      properties:
+        station:
+          type: string
+        distanceNm:
+          type: number
+          format: double
+        metar:
+          $ref: '#/components/schemas/RawReport'
+        taf:
+          $ref: '#/components/schemas/RawReport'
+    WeatherReports:
+      type: object
+      required:
+        - isSample
+        - stations
+      properties:
+        isSample:
+          type: boolean
+          description: True when the data is generated for development.
+        stations:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationReports'
+    WindPoint:
+      type: object
+      required:
+        - lat
+        - lon
+        - windDirectionDeg
+        - windSpeedKt
+      properties:
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lon:
+          $ref: '#/components/schemas/Longitude'
+        windDirectionDeg:
+          type: number
+          format: double
+          description: Relative to true north.
+        windSpeedKt:
+          type: number
+          format: double
+    WindLevel:
+      type: object
+      required:
+        - altitudeFt
+        - fetchedAt
+        - points
+      properties:
+        altitudeFt:
+          type: integer
+        fetchedAt:
+          type: string
+          format: date-time
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/WindPoint'
+    WindsAloft:
+      type: object
+      required:
+        - isSample
+        - levels
+      properties:
+        isSample:
+          type: boolean
+        levels:
+          type: array
+          items:
+            $ref: '#/components/schemas/WindLevel'
+    WeatherChartId:
+      type: string
+      enum:
+        - surface
+        - prog12
+        - prog24
+        - clouds
+        - sierra
+        - tango
+        - zulu
+        - sigmet
+        - radar
+    WeatherChart:
+      type: object
+      required:
+        - isSample
+        - contentType
+        - image
+        - fetchedAt
+      properties:
+        isSample:
+          type: boolean
+        contentType:
+          type: string
+        image:
+          type: string
+          format: byte
+        fetchedAt:
+          type: string
+          format: date-time

@@ -1,9 +1,5 @@
 package main
 
-import (
-	"context"
+import "runup/server/internal/planning"
 
-	"runup/server/internal/app"
-)
-
-var planningFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
+var planningFeature = feature{register: planning.Register}
