@@ -1,2 +1,2 @@
 export { type PlanningParamList, planningScreens } from './routes';
-export const FlyScreen = (_props: { approaches: React.ReactElement }): null => null;
+export { FlyScreen } from './screens/fly-screen';

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { useFieldBinding } from '@/components/form/form-context';
+import { ListRow } from '@/components/list-row';
+import { OptionCard } from '@/components/option-card';
+import { Sheet } from '@/components/sheet';
+import { AIRCRAFT, findAircraft } from '@/features/aircraft';
+
+import type { Waypoint } from '../plan';
+import { WaypointSheet } from './waypoint-sheet';
+
+/** The form field for an aircraft ID. */
+export function AircraftField(): ReactElement {
+  const { value, onChange } = useFieldBinding<string>();
+  const [isOpen, setIsOpen] = useState(false);
+  const aircraft = findAircraft(value);
+  return (
+    <>
+      <ListRow
+        title={aircraft?.name ?? 'Choose an aircraft'}
+        subtitle={aircraft?.variant}
+        leading={aircraft && <aircraft.Drawing width={88} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title="Aircraft" onClose={() => setIsOpen(false)}>
+        {AIRCRAFT.map(({ id, name, variant, Drawing }) => (
+          <OptionCard
+            key={id}
+            title={name}
+            subtitle={variant}
+            leading={<Drawing width={72} />}
+            selected={id === value}
+            onPress={() => {
+              if (id !== value) onChange(id);
+              setIsOpen(false);
+            }}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+/** The form field for an optional alternate airport. */
+export function AlternateField({
+  destination,
+}: {
+  destination: Waypoint | undefined;
+}): ReactElement {
+  const { value, onChange } = useFieldBinding<Waypoint | undefined>();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={value ? `Alternate ${value.ident}` : 'Add an alternate'}
+        subtitle={value?.name ?? 'Its fuel is added to the total'}
+        icon="airplane-arrival"
+        tone="violet"
+        onPress={() => setIsOpen(true)}
+      />
+      {value && (
+        <Button
+          label="Remove alternate"
+          variant="ghost"
+          size="small"
+          onPress={() => onChange(undefined)}
+        />
+      )}
+      <WaypointSheet
+        visible={isOpen}
+        title="Choose an alternate"
+        isAirportOnly
+        origin={destination}
+        onClose={() => setIsOpen(false)}
+        onSelect={(waypoint) => {
+          onChange(waypoint);
+          setIsOpen(false);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { computeDistanceNm } from '@/aviation';
+import type { Airport, AirportIndex } from '@/content/airport-schema';
+import { findAirport, searchAirports } from '@/content/airport-search';
+import type { Fix, WaypointIndex } from '@/content/navdata-schema';
+import { searchWaypoints } from '@/content/navdata-search';
+
+import type { Waypoint } from '../plan';
+
+const RESULT_LIMIT = 12;
+const DIRECT_WORDS = ['DCT', 'DIRECT'];
+/** A navaid is usually within this distance of the airport that shares its identifier. */
+const NAVAID_PREFERENCE_NM = 25;
+
+export interface WaypointSources {
+  airports: AirportIndex;
+  /** Undefined without FAA data. */
+  fixes: WaypointIndex | undefined;
+}
+
+export function convertAirport({ ident, name, lat, lon, elevationFt }: Airport): Waypoint {
+  return { ident, name, kind: 'airport', lat, lon, elevationFt };
+}
+
+function convertFix({ ident, name, kind, lat, lon }: Fix): Waypoint {
+  if (kind === 'fix') return { ident, name: 'Fix', kind, lat, lon };
+  return { ident, name: `${name ?? ident} ${kind.toUpperCase()}`, kind: 'navaid', lat, lon };
+}
+
+/** Exact identifiers first, then airports, then navaids and fixes. */
+export function searchRoutePoints(
+  { airports, fixes }: WaypointSources,
+  query: string,
+): { waypoint: Waypoint; locality?: string }[] {
+  const ident = query.trim().toUpperCase();
+  const airportMatches = searchAirports(airports, query, RESULT_LIMIT).map((airport) => ({
+    waypoint: convertAirport(airport),
+    locality: `${airport.city}, ${airport.state}`,
+    isExact: airport.ident === ident || airport.faaId === ident,
+  }));
+  const fixMatches = (fixes ? searchWaypoints(fixes, query, RESULT_LIMIT) : []).map((fix) => ({
+    waypoint: convertFix(fix),
+    isExact: fix.ident === ident,
+  }));
+  return [...airportMatches, ...fixMatches].sort((a, b) => Number(b.isExact) - Number(a.isExact));
+}
+
+/** Identifiers repeat, so the one nearest to `previous` is taken. */
+function findEnroutePoint(
+  { airports, fixes }: WaypointSources,
+  ident: string,
+  previous: Waypoint,
+): Waypoint | undefined {
+  const airport = findAirport(airports, ident);
+  const matchingFixes = fixes
+    ? searchWaypoints(fixes, ident).filter((fix) => fix.ident === ident)
+    : [];
+  const computeCost = (waypoint: Waypoint): number =>
+    computeDistanceNm(previous, waypoint) +
+    (waypoint.kind === 'airport' ? NAVAID_PREFERENCE_NM : 0);
+  return [...matchingFixes.map(convertFix), ...(airport ? [convertAirport(airport)] : [])].sort(
+    (a, b) => computeCost(a) - computeCost(b),
+  )[0];
+}
+
+/** Reads identifiers separated by anything but letters and digits. The first and last are airports. */
+export function parseRoute(
+  sources: WaypointSources,
+  text: string,
+): { waypoints: Waypoint[] } | { problem: string } {
+  const idents = text
+    .toUpperCase()
+    .split(/[^A-Z0-9]+/)
+    .filter((word) => word !== '' && !DIRECT_WORDS.includes(word));
+  if (idents.length < 2) return { problem: 'Enter at least a departure and a destination.' };
+  const waypoints: Waypoint[] = [];
+  for (const [index, ident] of idents.entries()) {
+    const previous = waypoints.at(-1);
+    const isEnroute = previous !== undefined && index < idents.length - 1;
+    const airport = findAirport(sources.airports, ident);
+    const waypoint = isEnroute
+      ? findEnroutePoint(sources, ident, previous)
+      : airport && convertAirport(airport);
+    if (!waypoint)
+      return {
+        problem: isEnroute
+          ? `${ident} was not found. Airways and procedures are not supported.`
+          : `${ident} is not a US airport.`,
+      };
+    waypoints.push(waypoint);
+  }
+  return { waypoints };
+}

@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { useAirportIndex } from '@/content/airports';
+import { useBundledData } from '@/content/bundled-data';
+import { hasOverlap, projectToWorld } from '@/content/chart-projection';
+import type { ChartData } from '@/content/chart-schema';
+
+import type { Waypoint } from '../plan';
+import { computeVisibleBounds, isSectionalScale, type Camera, type Size } from './camera';
+import { RouteLayer } from './route-layer';
+import { SectionalLayer } from './sectional-layer';
+import { VectorLayer } from './vector-layer';
+
+interface ViewProps {
+  camera: Camera;
+  size: Size;
+}
+
+export function ChartLayers({
+  waypoints,
+  ...view
+}: ViewProps & { waypoints: readonly Waypoint[] }): ReactElement {
+  const chart = useBundledData<ChartData>('chart').data;
+  const airports = useAirportIndex().data;
+  const routePoints = useMemo(() => waypoints.map(projectToWorld), [waypoints]);
+  return (
+    <>
+      {chart && (
+        <VectorLayer
+          {...view}
+          shapes={chart.shapes}
+          airports={airports}
+          routePoints={routePoints}
+        />
+      )}
+      <SectionalLayer {...view} />
+      <RouteLayer {...view} waypoints={waypoints} />
+    </>
+  );
+}
+
+/** Names the edition of the oldest sectional in view. */
+export function ChartCaption({ camera, size }: ViewProps): ReactElement {
+  const sheets = useBundledData<ChartData>('chart').data?.sheets ?? [];
+  const [sheet] = sheets
+    .filter(
+      ({ bounds }) =>
+        isSectionalScale(camera) && hasOverlap(bounds, computeVisibleBounds(camera, size)),
+    )
+    .sort((a, b) => a.editionDate.localeCompare(b.editionDate));
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute bottom-0 right-0 rounded-tl-lg bg-card px-2 py-0.5"
+    >
+      <Text variant="small" weight="bold" tone="muted">
+        {sheet
+          ? `Sectional of ${format(parseISO(sheet.editionDate), 'MMM d, yyyy')}`
+          : 'Vector chart, no airspace'}
+      </Text>
+    </View>
+  );
+}

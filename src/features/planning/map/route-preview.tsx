@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { projectToWorld } from '@/content/chart-projection';
+
+import type { Waypoint } from '../plan';
+import { fitCamera } from './camera';
+import { ChartCaption, ChartLayers } from './chart-layers';
+import { MapFrame } from './map-frame';
+
+/** A still map of at least one waypoint, for the top of a card. */
+export const RoutePreview = memo(function RoutePreview({
+  waypoints,
+}: {
+  waypoints: readonly Waypoint[];
+}): ReactElement {
+  return (
+    <View
+      aria-hidden
+      pointerEvents="none"
+      className="h-52 overflow-hidden"
+      style={{ borderTopLeftRadius: 16, borderTopRightRadius: 16 }}
+    >
+      <MapFrame
+        renderMap={(size) => {
+          const camera = fitCamera(waypoints.map(projectToWorld), size);
+          return (
+            <>
+              <ChartLayers camera={camera} size={size} waypoints={waypoints} />
+              <ChartCaption camera={camera} size={size} />
+            </>
+          );
+        }}
+      />
+    </View>
+  );
+});

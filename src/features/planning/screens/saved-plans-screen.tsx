@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatDecimal, formatMinutes } from '@/aviation';
+import { Button } from '@/components/button';
+import { Dialog } from '@/components/dialog';
+import { IconButton } from '@/components/icon-button';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { EmptyView, LoadingView } from '@/components/state-views';
+import { showToast } from '@/components/toast';
+import { findAircraft } from '@/features/aircraft';
+import { useRecordWriter } from '@/sync';
+import type { ScreenProps } from '@/utils/navigation-types';
+
+import { formatRoute, type SavedPlan } from '../plan';
+import { flightPlans, MAX_PLAN_COUNT, usePlans } from '../queries';
+import { SAVE_FAILURE_MESSAGE } from '../use-save-plan';
+
+function describePlan({ rules, altitudeFt, legs = [] }: SavedPlan): string {
+  const timeMin = legs.reduce((sum, { minutes }) => sum + minutes, 0);
+  return [rules, `${formatDecimal(altitudeFt)} ft`, timeMin > 0 && formatMinutes(timeMin)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function PlanRow({
+  plan,
+  isActive,
+  onOpen,
+  onDelete,
+}: {
+  plan: SavedPlan;
+  isActive: boolean;
+  onOpen: () => void;
+  onDelete: () => void;
+}): ReactElement {
+  const Drawing = findAircraft(plan.aircraftId)?.Drawing;
+  const title = formatRoute(plan.waypoints);
+  return (
+    <View className="flex-row items-center gap-1 pb-3">
+      <View className="flex-1">
+        <ListRow
+          title={title}
+          subtitle={describePlan(plan)}
+          leading={Drawing && <Drawing width={64} />}
+          cardTone={isActive ? 'primary' : undefined}
+          onPress={onOpen}
+        />
+      </View>
+      <IconButton icon={Trash} label={`Delete ${title}`} onPress={onDelete} />
+    </View>
+  );
+}
+
+export function SavedPlansScreen({ navigation }: ScreenProps<'SavedPlans'>): ReactElement {
+  const { plans, activePlan, selectPlan } = usePlans();
+  const writer = useRecordWriter(flightPlans);
+  const [planToDelete, setPlanToDelete] = useState<SavedPlan>();
+
+  function deletePlan(): void {
+    if (planToDelete)
+      writer
+        .remove(planToDelete.id)
+        .catch(() => showToast({ message: SAVE_FAILURE_MESSAGE, tone: 'danger' }));
+    setPlanToDelete(undefined);
+  }
+
+  const footer =
+    (plans?.length ?? 0) >= MAX_PLAN_COUNT ? (
+      <Notice
+        tone="warning"
+        message={`You have ${MAX_PLAN_COUNT} plans. Delete one to add another.`}
+      />
+    ) : (
+      <Button label="New plan" icon={Plus} onPress={() => navigation.replace('PlanEditor')} />
+    );
+  return (
+    <Screen title="Saved plans" scroll={false} padded={false} footer={footer}>
+      <FlashList
+        data={plans}
+        extraData={activePlan}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={{ paddingLeft: 16, paddingRight: 8, paddingTop: 4 }}
+        ListEmptyComponent={
+          plans ? (
+            <EmptyView title="No saved plans" message="Each flight that you plan is kept here." />
+          ) : (
+            <LoadingView />
+          )
+        }
+        renderItem={({ item: plan }) => (
+          <PlanRow
+            plan={plan}
+            isActive={plan.id === activePlan?.id}
+            onDelete={() => setPlanToDelete(plan)}
+            onOpen={() => {
+              selectPlan(plan.id);
+              navigation.goBack();
+            }}
+          />
+        )}
+      />
+      <Dialog
+        visible={planToDelete !== undefined}
+        title="Delete this plan?"
+        message="It is removed from all your devices."
+        confirmLabel="Delete"
+        tone="danger"
+        onConfirm={deletePlan}
+        onCancel={() => setPlanToDelete(undefined)}
+      />
+    </Screen>
+  );
+}
