@@ -1,1 +1,3 @@
+export { AircraftDrawing } from './drawing/aircraft-drawing';
+export { Barn, Cloud, createPinePath, WaterTower } from './drawing/scenery-parts';
 export { type ManeuversParamList, maneuversScreens } from './routes';

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { showToast } from '@/components/toast';
+import type { SpinDrillQuestion } from '@/content/maneuver-schema';
+import { type Answer, toPercent, useSaveAttempt } from '@/features/progress';
+import { useServices } from '@/services/services-context';
+import { createId } from '@/utils/create-id';
+import { createSeededRandom, shuffleItems } from '@/utils/random';
+
+const CHOICE_KEYS = ['A', 'B', 'C'] as const;
+
+interface SpinDrill {
+  /** Undefined when the drill is finished. */
+  question: SpinDrillQuestion | undefined;
+  choices: string[];
+  chosenText: string | undefined;
+  answers: Answer[];
+  selectChoice: (text: string) => void;
+  showNextQuestion: () => void;
+}
+
+export function useSpinDrill(questions: SpinDrillQuestion[]): SpinDrill {
+  const { haptics } = useServices();
+  const saveAttempt = useSaveAttempt();
+  const [attempt] = useState(() => ({ id: createId(), startedAt: new Date() }));
+  const [answers, setAnswers] = useState<Answer[]>([]);
+  const [chosenText, setChosenText] = useState<string>();
+  const question = questions[answers.length];
+  const texts = question ? [question.answer, ...question.distractors] : [];
+
+  function saveDrill(finalAnswers: Answer[]): void {
+    const correctCount = finalAnswers.filter(({ correct }) => correct).length;
+    saveAttempt({
+      ...attempt,
+      kind: 'trainer',
+      subjectId: 'spin-recovery',
+      answers: finalAnswers,
+      passed: correctCount === questions.length,
+      scorePercent: toPercent({ correctCount, questionCount: questions.length }),
+      details: { title: 'Spin recovery drill' },
+    }).catch(() => showToast({ message: 'Your result was not saved. Free up some storage.', tone: 'danger' }));
+  }
+
+  return {
+    question,
+    choices: shuffleItems(createSeededRandom(`${attempt.id}-${answers.length}`), texts),
+    chosenText,
+    answers,
+    selectChoice: (text) => {
+      haptics.play(text === question?.answer ? 'success' : 'error');
+      setChosenText(text);
+    },
+    showNextQuestion: () => {
+      if (!question || chosenText === undefined) return;
+      const nextAnswers = [
+        ...answers,
+        { questionId: `spin-${question.id}`, chosenKey: CHOICE_KEYS[texts.indexOf(chosenText)] ?? null, correct: chosenText === question.answer },
+      ];
+      setAnswers(nextAnswers);
+      setChosenText(undefined);
+      if (nextAnswers.length === questions.length) saveDrill(nextAnswers);
+    },
+  };
+}
