@@ -10,7 +10,11 @@ import {
 } from '@/content/maneuver-schema';
 
 import type { ContentContext, ContentFile, ContentStep } from '../context';
-import { compileFlight, downsampleAnimation, getKeyframeProgress } from '../maneuvers/compile-flight';
+import {
+  compileFlight,
+  downsampleAnimation,
+  getKeyframeProgress,
+} from '../maneuvers/compile-flight';
 import { verifyAcsCodes } from '../sources/acs-validation';
 import { resolveCitation } from '../sources/citations';
 

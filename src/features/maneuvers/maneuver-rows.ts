@@ -27,7 +27,10 @@ function getCategory({ animation }: ManeuverSummary): ManeuverCategory {
   return animation.aircraft === 'helicopter' ? 'helicopter' : 'airplane';
 }
 
-export function listManeuverRows(maneuvers: ManeuverSummary[], category: ManeuverCategory): ManeuverRow[] {
+export function listManeuverRows(
+  maneuvers: ManeuverSummary[],
+  category: ManeuverCategory,
+): ManeuverRow[] {
   const shownManeuvers = maneuvers.filter((maneuver) => getCategory(maneuver) === category);
   return [...groupBy(shownManeuvers, ({ group }) => group)].flatMap(([group, members]) =>
     Array.from({ length: Math.ceil(members.length / COLUMN_COUNT) }, (_, rowIndex) => ({

@@ -1,5 +1,11 @@
 import type { ScreenMap } from '@/utils/navigation-types';
 
-export type ScenariosParamList = { Scenarios: undefined };
+import { ScenarioScreen } from './screens/scenario-screen';
+import { ScenariosScreen } from './screens/scenarios-screen';
 
-export const scenariosScreens: ScreenMap<ScenariosParamList> = {};
+export type ScenariosParamList = { Scenarios: undefined; Scenario: { scenarioId: string } };
+
+export const scenariosScreens: ScreenMap<ScenariosParamList> = {
+  Scenarios: () => ScenariosScreen,
+  Scenario: () => ScenarioScreen,
+};

@@ -22,7 +22,9 @@ export function CitedList({ items, kind }: CitedListProps): ReactElement {
           <View key={text} className="flex-row gap-3">
             {kind === 'steps' ? (
               <View className="min-h-7 min-w-7 items-center justify-center self-start rounded-full bg-primary">
-                <Text variant="caption" weight="extrabold" onFill="primary">{index + 1}</Text>
+                <Text variant="caption" weight="extrabold" onFill="primary">
+                  {index + 1}
+                </Text>
               </View>
             ) : (
               <View className="h-7 w-7 items-center justify-center rounded-full bg-danger-tint">

@@ -18,12 +18,19 @@ export function ManeuverTile({ maneuver, isLocked }: ManeuverTileProps): ReactEl
   const navigation = useNavigation();
   const { id, title, animation } = maneuver;
   return (
-    <PressableCard label={isLocked ? `${title}, Pro` : title} padding="none" className="grow" onPress={() => navigation.navigate('Maneuver', { maneuverId: id })}>
+    <PressableCard
+      label={isLocked ? `${title}, Pro` : title}
+      padding="none"
+      className="grow"
+      onPress={() => navigation.navigate('Maneuver', { maneuverId: id })}
+    >
       <FlightThumbnail animation={animation} seed={id} />
       <View className="grow justify-center px-3 py-2">
         <Text variant="strong">{title}</Text>
       </View>
-      {isLocked && <Pill label="Pro" icon="crown" tone="warning" className="absolute right-2 top-2" />}
+      {isLocked && (
+        <Pill label="Pro" icon="crown" tone="warning" className="absolute right-2 top-2" />
+      )}
     </PressableCard>
   );
 }

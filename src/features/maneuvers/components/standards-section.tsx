@@ -17,14 +17,20 @@ export function StandardsSection({ standards }: { standards: ManeuverStandard[] 
   const [certificate, setCertificate] = useState<ManeuverStandard['certificate']>(
     COMMERCIAL_LEVEL_CERTIFICATES.includes(profile.certificate) ? 'commercial' : 'private',
   );
-  const selected = standards.find((standard) => standard.certificate === certificate) ?? standards[0];
+  const selected =
+    standards.find((standard) => standard.certificate === certificate) ?? standards[0];
   const tolerances = selected?.tolerances ?? [];
 
   return (
     <>
       <View className="flex-row gap-2">
         {standards.map((standard) => (
-          <Chip key={standard.certificate} label={CERTIFICATE_LABELS[standard.certificate]} selected={standard === selected} onPress={() => setCertificate(standard.certificate)} />
+          <Chip
+            key={standard.certificate}
+            label={CERTIFICATE_LABELS[standard.certificate]}
+            selected={standard === selected}
+            onPress={() => setCertificate(standard.certificate)}
+          />
         ))}
       </View>
       <ListGroup>
@@ -32,10 +38,14 @@ export function StandardsSection({ standards }: { standards: ManeuverStandard[] 
           <View key={label} accessible className="flex-row items-center gap-3 p-3">
             <View className="flex-1">
               <Text variant="strong">{label}</Text>
-              <Text variant="small" tone="muted">{acsCode} · page {source.locator}</Text>
+              <Text variant="small" tone="muted">
+                {acsCode} · page {source.locator}
+              </Text>
             </View>
             <View className="max-w-[50%] rounded-xl bg-success-tint px-3 py-1.5">
-              <Text variant="caption" weight="extrabold" tone="success" className="text-center">{limit}</Text>
+              <Text variant="caption" weight="extrabold" tone="success" className="text-center">
+                {limit}
+              </Text>
             </View>
           </View>
         ))}

@@ -28,7 +28,10 @@ export function listAircraftLayers(model: AircraftModel): LayerStyle<AircraftLay
     { layer: 'far-accent', pathProps: { ...outline, fill: model.accentColor } },
     // The fill is drawn over the stroke, which hides the joints between the body's solids.
     { layer: 'body', pathProps: { ...outline, strokeWidth: 2.2 } },
-    { layer: 'body', pathProps: { ...outline, strokeWidth: 0.4, stroke: model.bodyColor, fill: model.bodyColor } },
+    {
+      layer: 'body',
+      pathProps: { ...outline, strokeWidth: 0.4, stroke: model.bodyColor, fill: model.bodyColor },
+    },
     { layer: 'stripe', pathProps: { fill: model.stripeColor } },
     { layer: 'glass', pathProps: { fill: paint.puffinBody } },
     { layer: 'near-metal', pathProps: { ...outline, fill: paint.asphalt } },

@@ -5,8 +5,20 @@ import { illustrationColors as paint } from '@/theme/illustration-colors';
 
 import { AIRCRAFT_MODELS, type LayerStyle, listAircraftLayers } from './aircraft-layers';
 import type { AircraftModel } from './model-parts';
-import { type AircraftLayer, createLayerPaths, formatPolyline, type Polygon, projectAircraft } from './project-aircraft';
-import { createSceneLayout, GROUND_Y, locatePoint, SCENE_WIDTH, type SceneLayout } from './scene-layout';
+import {
+  type AircraftLayer,
+  createLayerPaths,
+  formatPolyline,
+  type Polygon,
+  projectAircraft,
+} from './project-aircraft';
+import {
+  createSceneLayout,
+  GROUND_Y,
+  locatePoint,
+  SCENE_WIDTH,
+  type SceneLayout,
+} from './scene-layout';
 
 const ROTOR_TURN_COUNT = 61.3;
 const TRAIL_FRAME_STEP = 2;
@@ -41,7 +53,12 @@ export function createStage(animation: FlightAnimation): Stage {
   const model = AIRCRAFT_MODELS[animation.aircraft];
   const gearHeight = scene.view === 'side' ? model.gearHeightFt * layout.aircraftScale : 0;
   const track = frames.xFt.map((xFt, index) => {
-    const { x, y } = locatePoint(layout, xFt, frames.yFt[index] ?? 0, frames.altitudeFt[index] ?? 0);
+    const { x, y } = locatePoint(
+      layout,
+      xFt,
+      frames.yFt[index] ?? 0,
+      frames.altitudeFt[index] ?? 0,
+    );
     return { x, y: y - gearHeight };
   });
   const sideCamera = scene.widthFt ? CAMERAS.hover : CAMERAS.side;
@@ -66,7 +83,12 @@ export function sampleFrames(values: number[], progress: number): number {
   return interpolateLinear(value, values[Math.ceil(position)] ?? value, position % 1);
 }
 
-function drawShadow({ layout }: Stage, polygons: Polygon[], center: Point, altitudeFt: number): string {
+function drawShadow(
+  { layout }: Stage,
+  polygons: Polygon[],
+  center: Point,
+  altitudeFt: number,
+): string {
   'worklet';
   if (layout.scene.view === 'aloft') return '';
   if (layout.scene.view === 'side') {
@@ -96,7 +118,10 @@ export function drawFrame(stage: Stage, progress: number): Frame {
     x: interpolateLinear(previous.x, next.x, framePosition % 1),
     y: interpolateLinear(previous.y, next.y, framePosition % 1),
   };
-  const cameraX = Math.min(layout.width - SCENE_WIDTH, Math.max(0, position.x - SCENE_WIDTH * 0.45));
+  const cameraX = Math.min(
+    layout.width - SCENE_WIDTH,
+    Math.max(0, position.x - SCENE_WIDTH * 0.45),
+  );
   const center = { x: position.x - cameraX, y: position.y };
 
   const polygons = projectAircraft(model, {
@@ -107,7 +132,9 @@ export function drawFrame(stage: Stage, progress: number): Frame {
     cameraElevationDeg: camera.elevationDeg,
     scale: layout.aircraftScale,
   });
-  const trail = track.filter((_, index) => index <= framePosition && index % TRAIL_FRAME_STEP === 0);
+  const trail = track.filter(
+    (_, index) => index <= framePosition && index % TRAIL_FRAME_STEP === 0,
+  );
   return {
     cameraX,
     paths: {

@@ -18,15 +18,23 @@ interface FlightThumbnailProps {
 }
 
 /** One frame of a flight, with the whole track on one screen. */
-export const FlightThumbnail = memo(function FlightThumbnail({ animation, seed }: FlightThumbnailProps): ReactElement {
+export const FlightThumbnail = memo(function FlightThumbnail({
+  animation,
+  seed,
+}: FlightThumbnailProps): ReactElement {
   const { scene, previewProgress } = animation;
   const stage = createStage({ ...animation, scene: { ...scene, screenCount: 1 } });
   const aircraftScale = Math.max(stage.layout.aircraftScale, MIN_AIRCRAFT_SCALE[scene.view]);
-  const { paths } = drawFrame({ ...stage, layout: { ...stage.layout, aircraftScale } }, previewProgress);
+  const { paths } = drawFrame(
+    { ...stage, layout: { ...stage.layout, aircraftScale } },
+    previewProgress,
+  );
   return (
     <View aria-hidden style={{ aspectRatio: SCENE_WIDTH / SCENE_HEIGHT }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
-        {scene.view !== 'top' && <SideBackdrop layout={stage.layout} seed={seed} width={SCENE_WIDTH} />}
+        {scene.view !== 'top' && (
+          <SideBackdrop layout={stage.layout} seed={seed} width={SCENE_WIDTH} />
+        )}
         <Scenery stage={stage} seed={seed} />
         {listFrameLayers(stage.model).map(({ layer, pathProps }, index) =>
           paths[layer] ? <Path key={index} d={paths[layer]} {...pathProps} /> : null,

@@ -87,9 +87,21 @@ export function mirrorParts(parts: ModelPart[]): ModelPart[] {
 }
 
 export function createPropeller(center: Vector, radiusFt: number): Rotor {
-  return { center, radii: [[0, radiusFt, 0], [0, 0, radiusFt]] };
+  return {
+    center,
+    radii: [
+      [0, radiusFt, 0],
+      [0, 0, radiusFt],
+    ],
+  };
 }
 
 export function createLiftRotor(center: Vector, radiusFt: number): Rotor {
-  return { center, radii: [[radiusFt, 0, 0], [0, -radiusFt, 0]] };
+  return {
+    center,
+    radii: [
+      [radiusFt, 0, 0],
+      [0, -radiusFt, 0],
+    ],
+  };
 }

@@ -40,7 +40,10 @@ function createTopLayout({ frames }: FlightAnimation, scene: Scene): SceneLayout
   const y = computeExtent(frames.yFt);
   const scale = scene.widthFt
     ? SCENE_WIDTH / scene.widthFt
-    : Math.min((width - 2 * TOP_VIEW_MARGIN) / x.range, (SCENE_HEIGHT - 2 * TOP_VIEW_MARGIN) / y.range);
+    : Math.min(
+        (width - 2 * TOP_VIEW_MARGIN) / x.range,
+        (SCENE_HEIGHT - 2 * TOP_VIEW_MARGIN) / y.range,
+      );
   const fittedAircraftScale = scene.screenCount > 1 ? 2.7 : 1.7;
   return {
     scene,
@@ -94,10 +97,17 @@ function createSideLayout({ frames }: FlightAnimation, scene: Scene): SceneLayou
 export function createSceneLayout(animation: FlightAnimation): SceneLayout {
   const { scene } = animation;
   if (scene.view === 'top') return createTopLayout(animation, scene);
-  return scene.widthFt ? createHoverLayout(scene, scene.widthFt) : createSideLayout(animation, scene);
+  return scene.widthFt
+    ? createHoverLayout(scene, scene.widthFt)
+    : createSideLayout(animation, scene);
 }
 
-export function locatePoint(layout: SceneLayout, xFt: number, yFt: number, altitudeFt: number): Point {
+export function locatePoint(
+  layout: SceneLayout,
+  xFt: number,
+  yFt: number,
+  altitudeFt: number,
+): Point {
   'worklet';
   return {
     x: layout.origin.x + xFt * layout.xScale,

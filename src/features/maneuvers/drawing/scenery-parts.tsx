@@ -15,7 +15,16 @@ export function createCirclePath({ x, y }: Point, radius: number): string {
 /** A pine whose trunk stands at `base`. */
 export function createPinePath({ x, y }: Point, height: number): string {
   const unit = height / 10;
-  const edge = [[0.5, 0], [0.5, 1.2], [3, 1.2], [1.3, 4], [2.4, 4], [0.9, 6.8], [1.6, 6.8], [0, 10]] as const;
+  const edge = [
+    [0.5, 0],
+    [0.5, 1.2],
+    [3, 1.2],
+    [1.3, 4],
+    [2.4, 4],
+    [0.9, 6.8],
+    [1.6, 6.8],
+    [0, 10],
+  ] as const;
   const outline = [
     ...edge.map(([right, up]) => `${x + right * unit} ${y - up * unit}`),
     ...edge.map(([right, up]) => `${x - right * unit} ${y - up * unit}`).reverse(),
@@ -32,7 +41,13 @@ interface CloudProps extends PlacementProps {
   opacity?: number;
 }
 
-export function Cloud({ x, y, scale = 1, color = paint.white, opacity = 0.9 }: CloudProps): ReactElement {
+export function Cloud({
+  x,
+  y,
+  scale = 1,
+  color = paint.white,
+  opacity = 0.9,
+}: CloudProps): ReactElement {
   return (
     <Path
       d="M-26 8a9 9 0 0 1 1-18a14 14 0 0 1 25-7a11 11 0 0 1 18 7a9 9 0 0 1 4 18Z"
@@ -60,7 +75,12 @@ export function Barn({ x, y, scale = 1 }: PlacementProps): ReactElement {
     <G transform={`translate(${x} ${y}) scale(${scale})`}>
       <Path d="M10 0v-15a3.5 3.5 0 0 1 7 0V0Z" fill={paint.metalLight} />
       <Path d="M-10 0v-9l4-6 6-3 6 3 4 6v9Z" fill={paint.signRed} />
-      <Path d="M-3.5 0v-7h7v7M-11-8l5-7 6-3 6 3 5 7" stroke={paint.white} strokeWidth={1.2} fill="none" />
+      <Path
+        d="M-3.5 0v-7h7v7M-11-8l5-7 6-3 6 3 5 7"
+        stroke={paint.white}
+        strokeWidth={1.2}
+        fill="none"
+      />
     </G>
   );
 }

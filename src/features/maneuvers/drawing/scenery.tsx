@@ -14,7 +14,14 @@ export function Scenery({ stage, seed }: { stage: Stage; seed: string }): ReactE
   return (
     <G>
       <Ground layout={stage.layout} seed={seed} />
-      <Path d={createLinePath(stage.track)} stroke={paint.white} strokeWidth={2.4} strokeDasharray={[5, 6]} strokeLinecap="round" fill="none" />
+      <Path
+        d={createLinePath(stage.track)}
+        stroke={paint.white}
+        strokeWidth={2.4}
+        strokeDasharray={[5, 6]}
+        strokeLinecap="round"
+        fill="none"
+      />
     </G>
   );
 }

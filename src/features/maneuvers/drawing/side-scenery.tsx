@@ -21,7 +21,11 @@ function getHorizonY({ scene }: SceneLayout): number {
 }
 
 /** The sky and the mountains, which scroll more slowly than the ground. */
-export function SideBackdrop({ layout, seed, width }: SceneryProps & { width: number }): ReactElement {
+export function SideBackdrop({
+  layout,
+  seed,
+  width,
+}: SceneryProps & { width: number }): ReactElement {
   const gradientId = useId();
   const random = createSeededRandom(`${seed}-backdrop`);
   const horizonY = getHorizonY(layout);
@@ -41,16 +45,32 @@ export function SideBackdrop({ layout, seed, width }: SceneryProps & { width: nu
       </Defs>
       <Rect width={width} height={SCENE_HEIGHT} fill={`url(#${gradientId})`} />
       {createRange(30, width, 135).map((x) => (
-        <Cloud key={x} x={x + pickInteger(random, 0, 60)} y={pickInteger(random, 34, horizonY - 85)} scale={0.6 + random() * 0.6} opacity={0.6} />
+        <Cloud
+          key={x}
+          x={x + pickInteger(random, 0, 60)}
+          y={pickInteger(random, 34, horizonY - 85)}
+          scale={0.6 + random() * 0.6}
+          opacity={0.6}
+        />
       ))}
-      <Path d={`M-30 ${SCENE_HEIGHT}${peaks.join('')}V${SCENE_HEIGHT}Z`} fill={paint.mountain} opacity={0.8} />
+      <Path
+        d={`M-30 ${SCENE_HEIGHT}${peaks.join('')}V${SCENE_HEIGHT}Z`}
+        fill={paint.mountain}
+        opacity={0.8}
+      />
       <Path d={`${hills}V${SCENE_HEIGHT}H-40Z`} fill={paint.grassLight} />
     </G>
   );
 }
 
 /** Stands on the origin. */
-function LandmarkShape({ landmark, layout }: { landmark: Landmark; layout: SceneLayout }): ReactElement {
+function LandmarkShape({
+  landmark,
+  layout,
+}: {
+  landmark: Landmark;
+  layout: SceneLayout;
+}): ReactElement {
   const length = landmark.lengthFt * layout.xScale;
   const strip = `M${8 - length / 2}-13H${length / 2 - 8}l8 28H${-length / 2}Z`;
   const treeHeight = landmark.heightFt * layout.altitudeScale;
@@ -60,8 +80,17 @@ function LandmarkShape({ landmark, layout }: { landmark: Landmark; layout: Scene
       return (
         <G>
           <Path d={strip} fill={paint.asphalt} />
-          <Path d={[-9, -3, 4, 11].map((y) => `M${9 - y / 3.5 - length / 2} ${y}h18`).join('')} stroke={paint.white} strokeWidth={2.5} />
-          <Path d={`M${44 - length / 2} 1H${length / 2 - 14}`} stroke={paint.white} strokeWidth={1.6} strokeDasharray={[18, 14]} />
+          <Path
+            d={[-9, -3, 4, 11].map((y) => `M${9 - y / 3.5 - length / 2} ${y}h18`).join('')}
+            stroke={paint.white}
+            strokeWidth={2.5}
+          />
+          <Path
+            d={`M${44 - length / 2} 1H${length / 2 - 14}`}
+            stroke={paint.white}
+            strokeWidth={1.6}
+            strokeDasharray={[18, 14]}
+          />
         </G>
       );
     case 'turf':
@@ -69,20 +98,36 @@ function LandmarkShape({ landmark, layout }: { landmark: Landmark; layout: Scene
       return (
         <G>
           <Path d={strip} fill={paint.grassLight} />
-          <Path d={createRange(12 - length / 2, length / 2 - 8, 44).map((x) => `M${x}-12l3-7 3 7ZM${x - 6} 17l4-9 4 9Z`).join('')} fill={paint.orange} />
+          <Path
+            d={createRange(12 - length / 2, length / 2 - 8, 44)
+              .map((x) => `M${x}-12l3-7 3 7ZM${x - 6} 17l4-9 4 9Z`)
+              .join('')}
+            fill={paint.orange}
+          />
         </G>
       );
     case 'helipad':
       return (
         <G>
-          <Ellipse rx={length / 2} ry={13} fill={paint.metal} stroke={paint.taxiwayYellow} strokeWidth={2} />
+          <Ellipse
+            rx={length / 2}
+            ry={13}
+            fill={paint.metal}
+            stroke={paint.taxiwayYellow}
+            strokeWidth={2}
+          />
           <Path d="M-10-5l-3 11M10-5l3 11M-11 0h22" stroke={paint.white} strokeWidth={2.5} />
         </G>
       );
     case 'trees':
       return (
         <G>
-          <Path d={[-0.3, 0.3].map((x) => createPinePath({ x: x * treeHeight, y: -3 }, treeHeight * 0.75)).join('')} fill={paint.grassDark} />
+          <Path
+            d={[-0.3, 0.3]
+              .map((x) => createPinePath({ x: x * treeHeight, y: -3 }, treeHeight * 0.75))
+              .join('')}
+            fill={paint.grassDark}
+          />
           <Path d={createPinePath({ x: 0, y: 4 }, treeHeight + 4)} fill={paint.tree} />
         </G>
       );
@@ -102,7 +147,9 @@ export function SideScenery({ layout, seed }: SceneryProps): ReactElement {
   const distanceScale = isAloft ? 0.5 : 1;
   const pines = createRange(0, width, 15)
     .filter(() => random() < 0.45)
-    .map((x) => createPinePath({ x, y: horizonY + 3 }, pickInteger(random, 12, 22) * distanceScale));
+    .map((x) =>
+      createPinePath({ x, y: horizonY + 3 }, pickInteger(random, 12, 22) * distanceScale),
+    );
   const plots = createRange(-30, width, 120).map((x) => {
     const plotWidth = pickInteger(random, 50, 95);
     return `M${x} ${pickInteger(random, 246, 254)}h${plotWidth}l-16 12h${-plotWidth}Z`;
@@ -117,7 +164,12 @@ export function SideScenery({ layout, seed }: SceneryProps): ReactElement {
       ))}
       {isAloft &&
         createRange(60, width, 250).map((x) => (
-          <Cloud key={x} x={x + pickInteger(random, 0, 40)} y={pickInteger(random, 190, 222)} scale={0.9 + random() * 0.5} />
+          <Cloud
+            key={x}
+            x={x + pickInteger(random, 0, 40)}
+            y={pickInteger(random, 190, 222)}
+            scale={0.9 + random() * 0.5}
+          />
         ))}
       {scene.slopeDeg > 0 && (
         <G transform={`translate(${layout.origin.x} ${GROUND_Y}) rotate(${-scene.slopeDeg})`}>
@@ -128,7 +180,10 @@ export function SideScenery({ layout, seed }: SceneryProps): ReactElement {
         </G>
       )}
       {scene.landmarks.map((landmark, index) => (
-        <G key={index} transform={`translate(${locatePoint(layout, landmark.xFt, 0, 0).x} ${isAloft ? SCENE_HEIGHT - 8 : GROUND_Y})`}>
+        <G
+          key={index}
+          transform={`translate(${locatePoint(layout, landmark.xFt, 0, 0).x} ${isAloft ? SCENE_HEIGHT - 8 : GROUND_Y})`}
+        >
           <LandmarkShape landmark={landmark} layout={layout} />
         </G>
       ))}

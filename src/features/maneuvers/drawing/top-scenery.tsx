@@ -18,11 +18,18 @@ function createFarmland(random: RandomSource, width: number): { crops: string[];
   const crops = CROP_COLORS.map(() => '');
   let furrows = '';
   for (const y of createRange(-20, SCENE_HEIGHT + 20, PLOT_HEIGHT)) {
-    for (let x = -pickInteger(random, 20, 60); x < width + 20; ) {
+    for (let x = -pickInteger(random, 20, 60); x < width + 20;) {
       const plotWidth = pickInteger(random, 48, 104);
-      crops[pickInteger(random, 0, crops.length - 1)] += createRectanglePath(x, y, plotWidth - 3, PLOT_HEIGHT - 3);
+      crops[pickInteger(random, 0, crops.length - 1)] += createRectanglePath(
+        x,
+        y,
+        plotWidth - 3,
+        PLOT_HEIGHT - 3,
+      );
       if (random() < 0.35) {
-        furrows += createRange(y + 7, y + 46, 7.5).map((rowY) => `M${x + 5} ${rowY}h${plotWidth - 13}`).join('');
+        furrows += createRange(y + 7, y + 46, 7.5)
+          .map((rowY) => `M${x + 5} ${rowY}h${plotWidth - 13}`)
+          .join('');
       }
       x += plotWidth;
     }
@@ -37,17 +44,27 @@ function Countryside({ seed, width }: { seed: string; width: number }): ReactEle
   const river = `M-30 ${riverY}q40-26 80 0${'t80 0'.repeat(Math.ceil(width / 80))}`;
   const trees = createRange(0, width, 34).flatMap((x) => {
     const y = pickInteger(random, 0, SCENE_HEIGHT);
-    return createRange(0, pickInteger(random, 1, 3), 1).map((index) => ({ x: x + index * 6, y: y + pickInteger(random, -4, 4) }));
+    return createRange(0, pickInteger(random, 1, 3), 1).map((index) => ({
+      x: x + index * 6,
+      y: y + pickInteger(random, -4, 4),
+    }));
   });
   return (
     <G>
       <Rect width={width} height={SCENE_HEIGHT} fill={paint.grass} />
       <G transform="skewY(-1)" opacity={0.75}>
-        {crops.map((path, index) => path && <Path key={index} d={path} fill={CROP_COLORS[index]} />)}
-        {furrows ? <Path d={furrows} stroke={paint.tree} strokeOpacity={0.18} strokeWidth={2} /> : null}
+        {crops.map(
+          (path, index) => path && <Path key={index} d={path} fill={CROP_COLORS[index]} />,
+        )}
+        {furrows ? (
+          <Path d={furrows} stroke={paint.tree} strokeOpacity={0.18} strokeWidth={2} />
+        ) : null}
       </G>
       <Path d={trees.map((tree) => createCirclePath(tree, 5)).join('')} fill={paint.tree} />
-      <Path d={trees.map(({ x, y }) => createCirclePath({ x: x - 1, y: y - 1 }, 3)).join('')} fill={paint.grassDark} />
+      <Path
+        d={trees.map(({ x, y }) => createCirclePath({ x: x - 1, y: y - 1 }, 3)).join('')}
+        fill={paint.grassDark}
+      />
       <Path d={river} stroke={paint.grassDark} strokeWidth={13} fill="none" />
       <Path d={river} stroke={paint.water} strokeWidth={8} fill="none" />
       <Barn x={26} y={SCENE_HEIGHT - riverY + 8} scale={0.85} />
@@ -56,12 +73,18 @@ function Countryside({ seed, width }: { seed: string; width: number }): ReactEle
 }
 
 function Apron({ width }: { width: number }): ReactElement {
-  const joints = createRange(30, width, 50).map((x) => `M${x} 22V248`).join('');
+  const joints = createRange(30, width, 50)
+    .map((x) => `M${x} 22V248`)
+    .join('');
   return (
     <G>
       <Rect width={width} height={SCENE_HEIGHT} fill={paint.grass} />
       <Rect x={14} y={22} width={width - 28} height={226} rx={14} fill={paint.concrete} />
-      <Path d={`${joints}M14 78H346M14 135H346M14 192H346`} stroke={paint.metal} strokeOpacity={0.2} />
+      <Path
+        d={`${joints}M14 78H346M14 135H346M14 192H346`}
+        stroke={paint.metal}
+        strokeOpacity={0.2}
+      />
     </G>
   );
 }
@@ -69,20 +92,41 @@ function Apron({ width }: { width: number }): ReactElement {
 /** Centred on the origin, and used from west to east. */
 function Runway({ length, width }: { length: number; width: number }): ReactElement {
   const thresholdBars = [-0.36, -0.18, 0.18, 0.36]
-    .map((offset) => `M${3 - length / 2} ${offset * width}h${width * 0.4}M${length / 2 - 3} ${offset * width}h${-width * 0.4}`)
+    .map(
+      (offset) =>
+        `M${3 - length / 2} ${offset * width}h${width * 0.4}M${length / 2 - 3} ${offset * width}h${-width * 0.4}`,
+    )
     .join('');
   return (
     <G>
-      <Rect x={-length / 2 - 10} y={-width / 2 - 10} width={length + 20} height={width + 20} rx={8} fill={paint.grassLight} />
+      <Rect
+        x={-length / 2 - 10}
+        y={-width / 2 - 10}
+        width={length + 20}
+        height={width + 20}
+        rx={8}
+        fill={paint.grassLight}
+      />
       <Rect x={-length / 2} y={-width / 2} width={length} height={width} fill={paint.asphalt} />
       <Path d={thresholdBars} stroke={paint.white} strokeWidth={width / 11} />
-      <Path d={`M${width - length / 2} 0H${length / 2 - width}`} stroke={paint.white} strokeWidth={Math.max(1, width / 26)} strokeDasharray={[width / 2, width / 3]} />
+      <Path
+        d={`M${width - length / 2} 0H${length / 2 - width}`}
+        stroke={paint.white}
+        strokeWidth={Math.max(1, width / 26)}
+        strokeDasharray={[width / 2, width / 3]}
+      />
     </G>
   );
 }
 
 /** Centred on the origin. */
-function LandmarkShape({ landmark, layout }: { landmark: Landmark; layout: SceneLayout }): ReactElement {
+function LandmarkShape({
+  landmark,
+  layout,
+}: {
+  landmark: Landmark;
+  layout: SceneLayout;
+}): ReactElement {
   const length = landmark.lengthFt * layout.xScale;
   const width = landmark.widthFt * layout.yScale;
   const bounds = { x: -length / 2, y: -width / 2, width: length, height: width, rx: 3 };
@@ -125,7 +169,11 @@ function LandmarkShape({ landmark, layout }: { landmark: Landmark; layout: Scene
 export function TopScenery({ layout, seed }: { layout: SceneLayout; seed: string }): ReactElement {
   return (
     <G>
-      {layout.scene.widthFt ? <Apron width={layout.width} /> : <Countryside seed={seed} width={layout.width} />}
+      {layout.scene.widthFt ? (
+        <Apron width={layout.width} />
+      ) : (
+        <Countryside seed={seed} width={layout.width} />
+      )}
       {layout.scene.landmarks.map((landmark, index) => {
         const { x, y } = locatePoint(layout, landmark.xFt, landmark.yFt, 0);
         return (

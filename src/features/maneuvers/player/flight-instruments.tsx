@@ -30,7 +30,11 @@ function Readout({ label, text, children }: ReadoutProps): ReactElement {
   return (
     <View className="flex-1 items-center gap-0.5">
       {children}
-      <LiveText label={label} text={text} style={{ width: '100%', fontSize: 12, textAlign: 'center' }} />
+      <LiveText
+        label={label}
+        text={text}
+        style={{ width: '100%', fontSize: 12, textAlign: 'center' }}
+      />
     </View>
   );
 }
@@ -40,7 +44,10 @@ interface FlightInstrumentsProps {
   progress: SharedValue<number>;
 }
 
-export const FlightInstruments = memo(function FlightInstruments({ animation, progress }: FlightInstrumentsProps): ReactElement {
+export const FlightInstruments = memo(function FlightInstruments({
+  animation,
+  progress,
+}: FlightInstrumentsProps): ReactElement {
   const { frames, aircraft } = animation;
   const airspeedKt = useSampledValue(frames.airspeedKt, progress);
   const pitchDeg = useSampledValue(frames.pitchDeg, progress);
@@ -51,7 +58,9 @@ export const FlightInstruments = memo(function FlightInstruments({ animation, pr
   const isBankShown = frames.bankDeg.some((value) => Math.abs(value) > 3);
   const airspeedText = useDerivedValue(() => `${Math.round(airspeedKt.get())} kt`);
   const attitudeText = useDerivedValue(() =>
-    isBankShown ? `Bank ${Math.abs(Math.round(bankDeg.get()))}°` : `Pitch ${Math.round(pitchDeg.get())}°`,
+    isBankShown
+      ? `Bank ${Math.abs(Math.round(bankDeg.get()))}°`
+      : `Pitch ${Math.round(pitchDeg.get())}°`,
   );
   const altitudeText = useDerivedValue(() => `${Math.round(altitudeFt.get())} AGL`);
   const headingText = useDerivedValue(() => `${formatHeading(headingDeg.get())}°`);
@@ -59,7 +68,11 @@ export const FlightInstruments = memo(function FlightInstruments({ animation, pr
   return (
     <View className="flex-row px-1 pb-1.5 pt-2" style={{ backgroundColor: paint.panel }}>
       <Readout label="Airspeed" text={airspeedText}>
-        <AirspeedIndicator size={INSTRUMENT_SIZE} airspeedKt={airspeedKt} {...(aircraft === 'helicopter' && HELICOPTER_AIRSPEED_SCALE)} />
+        <AirspeedIndicator
+          size={INSTRUMENT_SIZE}
+          airspeedKt={airspeedKt}
+          {...(aircraft === 'helicopter' && HELICOPTER_AIRSPEED_SCALE)}
+        />
       </Readout>
       <Readout label="Attitude" text={attitudeText}>
         <AttitudeIndicator size={INSTRUMENT_SIZE} pitchDeg={pitchDeg} bankDeg={bankDeg} />

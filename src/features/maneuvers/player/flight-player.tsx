@@ -18,13 +18,22 @@ interface FlightPlayerProps {
   renderPanel?: (progress: SharedValue<number>) => ReactNode;
 }
 
-export function FlightPlayer({ title, animation, seed, renderPanel }: FlightPlayerProps): ReactElement {
+export function FlightPlayer({
+  title,
+  animation,
+  seed,
+  renderPanel,
+}: FlightPlayerProps): ReactElement {
   const playback = usePlayback(animation);
   const { progress } = playback;
   return (
     <Card padding="none" className="w-full max-w-[520px] self-center">
       <FlightStage title={title} animation={animation} seed={seed} progress={progress} />
-      {renderPanel ? renderPanel(progress) : <FlightInstruments animation={animation} progress={progress} />}
+      {renderPanel ? (
+        renderPanel(progress)
+      ) : (
+        <FlightInstruments animation={animation} progress={progress} />
+      )}
       <PlaybackControls phases={animation.phases} playback={playback} />
     </Card>
   );

@@ -1,12 +1,24 @@
 import { memo, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type DerivedValue, type SharedValue, useAnimatedProps, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  type SharedValue,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import type { FlightAnimation } from '@/content/flight-schema';
 
 import type { LayerStyle } from '../drawing/aircraft-layers';
-import { createStage, drawFrame, type Frame, type FrameLayer, listFrameLayers } from '../drawing/draw-frame';
+import {
+  createStage,
+  drawFrame,
+  type Frame,
+  type FrameLayer,
+  listFrameLayers,
+} from '../drawing/draw-frame';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../drawing/scene-layout';
 import { Scenery } from '../drawing/scenery';
 import { SideBackdrop } from '../drawing/side-scenery';
@@ -17,7 +29,11 @@ const EMPTY_PATH = 'M0 0';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function FramePath({ frame, layer, pathProps }: LayerStyle<FrameLayer> & { frame: DerivedValue<Frame> }): ReactElement {
+function FramePath({
+  frame,
+  layer,
+  pathProps,
+}: LayerStyle<FrameLayer> & { frame: DerivedValue<Frame> }): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: frame.get().paths[layer] || EMPTY_PATH }));
   return <AnimatedPath {...pathProps} animatedProps={animatedProps} />;
 }
@@ -32,13 +48,23 @@ interface ScrollingLayerProps {
 }
 
 /** Moves with a view transform, so its SVG is drawn only once. */
-function ScrollingLayer({ frame, width, pointsPerUnit, scrollRatio, children }: ScrollingLayerProps): ReactElement {
+function ScrollingLayer({
+  frame,
+  width,
+  pointsPerUnit,
+  scrollRatio,
+  children,
+}: ScrollingLayerProps): ReactElement {
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -frame.get().cameraX * scrollRatio * pointsPerUnit }],
   }));
   return (
     <Animated.View style={[{ position: 'absolute', width: width * pointsPerUnit }, scrollStyle]}>
-      <Svg width={width * pointsPerUnit} height={SCENE_HEIGHT * pointsPerUnit} viewBox={`0 0 ${width} ${SCENE_HEIGHT}`}>
+      <Svg
+        width={width * pointsPerUnit}
+        height={SCENE_HEIGHT * pointsPerUnit}
+        viewBox={`0 0 ${width} ${SCENE_HEIGHT}`}
+      >
         {children}
       </Svg>
     </Animated.View>
@@ -53,7 +79,12 @@ interface FlightStageProps {
 }
 
 /** The aircraft over its scenery. A change of `progress` redraws it without a React render. */
-export const FlightStage = memo(function FlightStage({ title, animation, seed, progress }: FlightStageProps): ReactElement {
+export const FlightStage = memo(function FlightStage({
+  title,
+  animation,
+  seed,
+  progress,
+}: FlightStageProps): ReactElement {
   const [pointsPerUnit, setPointsPerUnit] = useState(1);
   const stage = useMemo(() => createStage(animation), [animation]);
   const frame = useDerivedValue(() => drawFrame(stage, progress.get()));
@@ -69,11 +100,21 @@ export const FlightStage = memo(function FlightStage({ title, animation, seed, p
       style={{ aspectRatio: SCENE_WIDTH / SCENE_HEIGHT, overflow: 'hidden' }}
     >
       {layout.scene.view !== 'top' && (
-        <ScrollingLayer frame={frame} width={backdropWidth} pointsPerUnit={pointsPerUnit} scrollRatio={BACKDROP_SCROLL_RATIO}>
+        <ScrollingLayer
+          frame={frame}
+          width={backdropWidth}
+          pointsPerUnit={pointsPerUnit}
+          scrollRatio={BACKDROP_SCROLL_RATIO}
+        >
           <SideBackdrop layout={layout} seed={seed} width={backdropWidth} />
         </ScrollingLayer>
       )}
-      <ScrollingLayer frame={frame} width={layout.width} pointsPerUnit={pointsPerUnit} scrollRatio={1}>
+      <ScrollingLayer
+        frame={frame}
+        width={layout.width}
+        pointsPerUnit={pointsPerUnit}
+        scrollRatio={1}
+      >
         <Scenery stage={stage} seed={seed} />
       </ScrollingLayer>
       <View style={StyleSheet.absoluteFill}>
@@ -83,7 +124,13 @@ export const FlightStage = memo(function FlightStage({ title, animation, seed, p
           ))}
         </Svg>
       </View>
-      {animation.wind && <WindBadge wind={animation.wind} groundSpeedsKt={animation.frames.groundSpeedKt} progress={progress} />}
+      {animation.wind && (
+        <WindBadge
+          wind={animation.wind}
+          groundSpeedsKt={animation.frames.groundSpeedKt}
+          progress={progress}
+        />
+      )}
     </View>
   );
 });

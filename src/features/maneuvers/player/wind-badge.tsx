@@ -22,7 +22,10 @@ export function WindBadge({ wind, groundSpeedsKt, progress }: WindBadgeProps): R
     () => `GS ${Math.round(sampleFrames(groundSpeedsKt, progress.get()))} kt`,
   );
   return (
-    <View className="absolute right-1.5 top-1.5 flex-row items-center gap-1 rounded-full py-0.5 pl-1.5" style={{ backgroundColor: paint.panel }}>
+    <View
+      className="absolute right-1.5 top-1.5 flex-row items-center gap-1 rounded-full py-0.5 pl-1.5"
+      style={{ backgroundColor: paint.panel }}
+    >
       {/* A wind from the north, at 0 degrees, blows down the screen. */}
       <View style={{ transform: [{ rotate: `${wind.windDirectionDeg}deg` }] }}>
         <Icon icon={ArrowDown} size={18} color={paint.highlight} />
@@ -30,7 +33,11 @@ export function WindBadge({ wind, groundSpeedsKt, progress }: WindBadgeProps): R
       <Text variant="small" weight="extrabold" style={{ color: paint.highlight }}>
         Wind {wind.windSpeedKt} kt
       </Text>
-      <LiveText label="Groundspeed" text={groundSpeedText} style={{ width: 72, fontSize: 12, textAlign: 'center' }} />
+      <LiveText
+        label="Groundspeed"
+        text={groundSpeedText}
+        style={{ width: 72, fontSize: 12, textAlign: 'center' }}
+      />
     </View>
   );
 }

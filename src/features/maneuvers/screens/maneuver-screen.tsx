@@ -33,7 +33,11 @@ function ManeuverContent({ maneuver }: { maneuver: Maneuver }): ReactElement {
       <LockedView
         title="Fly the commercial maneuvers"
         message="Pro adds the animation, standards, steps and common errors of all six."
-        preview={<Card padding="none"><FlightThumbnail animation={animation} seed={id} /></Card>}
+        preview={
+          <Card padding="none">
+            <FlightThumbnail animation={animation} seed={id} />
+          </Card>
+        }
         onUnlock={() => requirePro()}
       />
     );
@@ -41,10 +45,20 @@ function ManeuverContent({ maneuver }: { maneuver: Maneuver }): ReactElement {
   return (
     <>
       <FlightPlayer title={title} animation={animation} seed={id} />
-      <SegmentedControl label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
-      {section === 'standards' ? <StandardsSection standards={maneuver.standards} /> : <CitedList kind={section} items={maneuver[section]} />}
+      <SegmentedControl
+        label="Section"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={setSection}
+      />
+      {section === 'standards' ? (
+        <StandardsSection standards={maneuver.standards} />
+      ) : (
+        <CitedList kind={section} items={maneuver[section]} />
+      )}
       <Text variant="small" tone="muted" className="text-center">
-        The animation is not to scale, and its speeds are examples. Fly the numbers in your own aircraft’s handbook.
+        The animation is not to scale, and its speeds are examples. Fly the numbers in your own
+        aircraft’s handbook.
       </Text>
     </>
   );
@@ -55,7 +69,9 @@ export function ManeuverScreen({ route }: ScreenProps<'Maneuver'>): ReactElement
   return (
     <Screen title={maneuver?.title ?? 'Maneuver'}>
       {isPending && <LoadingView />}
-      {isError && <ErrorView message="This maneuver did not load." onRetry={() => void refetch()} />}
+      {isError && (
+        <ErrorView message="This maneuver did not load." onRetry={() => void refetch()} />
+      )}
       {maneuver && <ManeuverContent key={maneuver.id} maneuver={maneuver} />}
     </Screen>
   );

@@ -25,15 +25,24 @@ export function ManeuversScreen({ navigation }: ScreenProps<'Maneuvers'>): React
   const profile = useProfile();
   const { isUnlocked } = useProAccess('allManeuvers');
   const { data: maneuvers, isPending, isError, refetch } = useManeuverSummaries();
-  const [category, setCategory] = useState<ManeuverCategory>(profile.category === 'helicopter' ? 'helicopter' : 'airplane');
+  const [category, setCategory] = useState<ManeuverCategory>(
+    profile.category === 'helicopter' ? 'helicopter' : 'airplane',
+  );
 
   return (
     <Screen title="Maneuvers" scroll={false} padded={false}>
       <View className="px-4 pb-2">
-        <SegmentedControl label="Aircraft" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
+        <SegmentedControl
+          label="Aircraft"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
       </View>
       {isPending && <LoadingView />}
-      {isError && <ErrorView message="The maneuvers did not load." onRetry={() => void refetch()} />}
+      {isError && (
+        <ErrorView message="The maneuvers did not load." onRetry={() => void refetch()} />
+      )}
       {maneuvers && (
         <FlashList
           key={category}
@@ -45,14 +54,24 @@ export function ManeuversScreen({ navigation }: ScreenProps<'Maneuvers'>): React
               {item.heading ? <SectionLabel title={item.heading} /> : null}
               <TileGrid columnCount={COLUMN_COUNT}>
                 {item.maneuvers.map((maneuver, columnIndex) => (
-                  <ManeuverTile key={columnIndex} maneuver={maneuver} isLocked={!maneuver.isFree && !isUnlocked} />
+                  <ManeuverTile
+                    key={columnIndex}
+                    maneuver={maneuver}
+                    isLocked={!maneuver.isFree && !isUnlocked}
+                  />
                 ))}
               </TileGrid>
             </View>
           )}
           ListFooterComponent={
             category === 'airplane' ? (
-              <ListRow title="Spin awareness" subtitle="How a spin starts, and how to stop it" icon="cyclone" tone="violet" onPress={() => navigation.navigate('SpinAwareness')} />
+              <ListRow
+                title="Spin awareness"
+                subtitle="How a spin starts, and how to stop it"
+                icon="cyclone"
+                tone="violet"
+                onPress={() => navigation.navigate('SpinAwareness')}
+              />
             ) : null
           }
         />

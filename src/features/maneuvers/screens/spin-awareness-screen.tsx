@@ -16,21 +16,40 @@ import { SpinPanel } from '../spin/spin-panel';
 export function SpinAwarenessScreen({ navigation }: ScreenProps<'SpinAwareness'>): ReactElement {
   const { data: spin, isPending, isError, refetch } = useSpinAwareness();
   return (
-    <Screen title="Spin awareness" footer={spin && <Button label="Recovery drill" onPress={() => navigation.navigate('SpinDrill')} />}>
+    <Screen
+      title="Spin awareness"
+      footer={
+        spin && <Button label="Recovery drill" onPress={() => navigation.navigate('SpinDrill')} />
+      }
+    >
       {isPending && <LoadingView />}
-      {isError && <ErrorView message="The animation did not load." onRetry={() => void refetch()} />}
+      {isError && (
+        <ErrorView message="The animation did not load." onRetry={() => void refetch()} />
+      )}
       {spin && (
         <>
           <FlightPlayer
             title="a spin to the left"
             animation={spin.animation}
             seed="spin"
-            renderPanel={(progress) => <SpinPanel keyframes={spin.keyframes} criticalAngleOfAttackDeg={spin.criticalAngleOfAttackDeg} progress={progress} />}
+            renderPanel={(progress) => (
+              <SpinPanel
+                keyframes={spin.keyframes}
+                criticalAngleOfAttackDeg={spin.criticalAngleOfAttackDeg}
+                progress={progress}
+              />
+            )}
           />
           <SectionLabel title="Recovery" />
-          <Notice tone="warning" title="Your handbook comes first" message="Use these steps only when the manufacturer gives none. Never spin an airplane that is not approved for it." />
+          <Notice
+            tone="warning"
+            title="Your handbook comes first"
+            message="Use these steps only when the manufacturer gives none. Never spin an airplane that is not approved for it."
+          />
           <CitedList kind="steps" items={spin.recoverySteps} />
-          <Text variant="small" tone="muted" className="text-center">The angles in the animation are examples. They differ between airplanes.</Text>
+          <Text variant="small" tone="muted" className="text-center">
+            The angles in the animation are examples. They differ between airplanes.
+          </Text>
         </>
       )}
     </Screen>

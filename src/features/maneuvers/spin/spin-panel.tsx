@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { type DerivedValue, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { LiveText } from '@/components/live-text';
 import { Text } from '@/components/text';
@@ -21,24 +25,38 @@ interface ControlPositionProps {
 }
 
 function ControlPosition({ label, deflection, positionNames }: ControlPositionProps): ReactElement {
-  const knobStyle = useAnimatedStyle(() => ({ transform: [{ translateX: deflection.get() * KNOB_TRAVEL }] }));
+  const knobStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: deflection.get() * KNOB_TRAVEL }],
+  }));
   const text = useDerivedValue(() => {
     if (Math.abs(deflection.get()) < NEUTRAL_DEFLECTION) return positionNames[1];
     return positionNames[deflection.get() < 0 ? 0 : 2];
   });
   return (
     <View className="flex-1 items-center gap-0.5">
-      <Text variant="small" weight="bold" style={{ color: paint.panelLabel }}>{label}</Text>
-      <View className="w-16 items-center rounded-full py-0.5" style={{ backgroundColor: paint.panelEdge }}>
+      <Text variant="small" weight="bold" style={{ color: paint.panelLabel }}>
+        {label}
+      </Text>
+      <View
+        className="w-16 items-center rounded-full py-0.5"
+        style={{ backgroundColor: paint.panelEdge }}
+      >
         <Animated.View style={[KNOB_STYLE, knobStyle]} />
       </View>
-      <LiveText label={label} text={text} style={{ width: '100%', fontSize: 12, textAlign: 'center' }} />
+      <LiveText
+        label={label}
+        text={text}
+        style={{ width: '100%', fontSize: 12, textAlign: 'center' }}
+      />
     </View>
   );
 }
 
 /** Each wing's angle of attack, and the position of each control. */
-export function SpinPanel({ criticalAngleOfAttackDeg, ...timeline }: SpinTimeline & { criticalAngleOfAttackDeg: number }): ReactElement {
+export function SpinPanel({
+  criticalAngleOfAttackDeg,
+  ...timeline
+}: SpinTimeline & { criticalAngleOfAttackDeg: number }): ReactElement {
   const leftAngleDeg = useSpinValue(timeline, 'leftAngleOfAttackDeg');
   const rightAngleDeg = useSpinValue(timeline, 'rightAngleOfAttackDeg');
   const throttle = useSpinValue(timeline, 'throttle');
@@ -48,14 +66,38 @@ export function SpinPanel({ criticalAngleOfAttackDeg, ...timeline }: SpinTimelin
   return (
     <View className="gap-2 p-2" style={{ backgroundColor: paint.panel }}>
       <View className="flex-row gap-2">
-        <WingSection label="Left wing" angleOfAttackDeg={leftAngleDeg} criticalAngleOfAttackDeg={criticalAngleOfAttackDeg} />
-        <WingSection label="Right wing" angleOfAttackDeg={rightAngleDeg} criticalAngleOfAttackDeg={criticalAngleOfAttackDeg} />
+        <WingSection
+          label="Left wing"
+          angleOfAttackDeg={leftAngleDeg}
+          criticalAngleOfAttackDeg={criticalAngleOfAttackDeg}
+        />
+        <WingSection
+          label="Right wing"
+          angleOfAttackDeg={rightAngleDeg}
+          criticalAngleOfAttackDeg={criticalAngleOfAttackDeg}
+        />
       </View>
       <View className="flex-row">
-        <ControlPosition label="Power" deflection={throttle} positionNames={['Idle', 'Part', 'Full']} />
-        <ControlPosition label="Ailerons" deflection={aileron} positionNames={['Left', 'Neutral', 'Right']} />
-        <ControlPosition label="Rudder" deflection={rudder} positionNames={['Left', 'Neutral', 'Right']} />
-        <ControlPosition label="Elevator" deflection={elevator} positionNames={['Forward', 'Neutral', 'Back']} />
+        <ControlPosition
+          label="Power"
+          deflection={throttle}
+          positionNames={['Idle', 'Part', 'Full']}
+        />
+        <ControlPosition
+          label="Ailerons"
+          deflection={aileron}
+          positionNames={['Left', 'Neutral', 'Right']}
+        />
+        <ControlPosition
+          label="Rudder"
+          deflection={rudder}
+          positionNames={['Left', 'Neutral', 'Right']}
+        />
+        <ControlPosition
+          label="Elevator"
+          deflection={elevator}
+          positionNames={['Forward', 'Neutral', 'Back']}
+        />
       </View>
     </View>
   );

@@ -38,7 +38,9 @@ export function useSpinDrill(questions: SpinDrillQuestion[]): SpinDrill {
       passed: correctCount === questions.length,
       scorePercent: toPercent({ correctCount, questionCount: questions.length }),
       details: { title: 'Spin recovery drill' },
-    }).catch(() => showToast({ message: 'Your result was not saved. Free up some storage.', tone: 'danger' }));
+    }).catch(() =>
+      showToast({ message: 'Your result was not saved. Free up some storage.', tone: 'danger' }),
+    );
   }
 
   return {
@@ -54,7 +56,11 @@ export function useSpinDrill(questions: SpinDrillQuestion[]): SpinDrill {
       if (!question || chosenText === undefined) return;
       const nextAnswers = [
         ...answers,
-        { questionId: `spin-${question.id}`, chosenKey: CHOICE_KEYS[texts.indexOf(chosenText)] ?? null, correct: chosenText === question.answer },
+        {
+          questionId: `spin-${question.id}`,
+          chosenKey: CHOICE_KEYS[texts.indexOf(chosenText)] ?? null,
+          correct: chosenText === question.answer,
+        },
       ];
       setAnswers(nextAnswers);
       setChosenText(undefined);

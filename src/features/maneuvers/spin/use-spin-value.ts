@@ -1,4 +1,9 @@
-import { type DerivedValue, interpolate, type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import {
+  type DerivedValue,
+  interpolate,
+  type SharedValue,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import type { SpinKeyframe } from '@/content/maneuver-schema';
 
@@ -7,7 +12,10 @@ export interface SpinTimeline {
   progress: SharedValue<number>;
 }
 
-export function useSpinValue({ keyframes, progress }: SpinTimeline, name: Exclude<keyof SpinKeyframe, 'id' | 'progress'>): DerivedValue<number> {
+export function useSpinValue(
+  { keyframes, progress }: SpinTimeline,
+  name: Exclude<keyof SpinKeyframe, 'id' | 'progress'>,
+): DerivedValue<number> {
   const stops = keyframes.map((keyframe) => keyframe.progress);
   const values = keyframes.map((keyframe) => keyframe[name]);
   return useDerivedValue(() => interpolate(progress.get(), stops, values, 'clamp'));

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type DerivedValue, interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { LiveText } from '@/components/live-text';
@@ -17,10 +22,21 @@ interface WingSectionProps {
 }
 
 /** An airfoil in the relative wind. Past the critical angle it turns red and sheds eddies. */
-export function WingSection({ label, angleOfAttackDeg, criticalAngleOfAttackDeg }: WingSectionProps): ReactElement {
-  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleOfAttackDeg.get()}deg` }] }));
+export function WingSection({
+  label,
+  angleOfAttackDeg,
+  criticalAngleOfAttackDeg,
+}: WingSectionProps): ReactElement {
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${angleOfAttackDeg.get()}deg` }],
+  }));
   const stallStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(angleOfAttackDeg.get() - criticalAngleOfAttackDeg, [-1, 0], [0, 1], 'clamp'),
+    opacity: interpolate(
+      angleOfAttackDeg.get() - criticalAngleOfAttackDeg,
+      [-1, 0],
+      [0, 1],
+      'clamp',
+    ),
   }));
   const text = useDerivedValue(() => {
     const state = angleOfAttackDeg.get() >= criticalAngleOfAttackDeg ? 'stalled' : 'flying';
@@ -28,10 +44,18 @@ export function WingSection({ label, angleOfAttackDeg, criticalAngleOfAttackDeg 
   });
 
   return (
-    <View className="flex-1 items-center rounded-xl pb-1" style={{ backgroundColor: paint.panelInset }}>
+    <View
+      className="flex-1 items-center rounded-xl pb-1"
+      style={{ backgroundColor: paint.panelInset }}
+    >
       <View>
         <Svg {...SVG_PROPS}>
-          <Path d="M-58-14h14m-4-3 4 3-4 3M-58 0h14m-4-3 4 3-4 3M-58 14h14m-4-3 4 3-4 3" stroke={paint.highlight} strokeWidth={1.5} fill="none" />
+          <Path
+            d="M-58-14h14m-4-3 4 3-4 3M-58 0h14m-4-3 4 3-4 3M-58 14h14m-4-3 4 3-4 3"
+            stroke={paint.highlight}
+            strokeWidth={1.5}
+            fill="none"
+          />
           <Path d="M-40 0H58" stroke={paint.metal} strokeDasharray={[3, 3]} />
         </Svg>
         <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
@@ -41,12 +65,22 @@ export function WingSection({ label, angleOfAttackDeg, criticalAngleOfAttackDeg 
           <Animated.View style={[StyleSheet.absoluteFill, stallStyle]}>
             <Svg {...SVG_PROPS}>
               <Path d={AIRFOIL_PATH} fill={paint.red} stroke={paint.red} />
-              <Path d={EDDIES_PATH} stroke={paint.white} strokeWidth={1.5} strokeLinecap="round" fill="none" />
+              <Path
+                d={EDDIES_PATH}
+                stroke={paint.white}
+                strokeWidth={1.5}
+                strokeLinecap="round"
+                fill="none"
+              />
             </Svg>
           </Animated.View>
         </Animated.View>
       </View>
-      <LiveText label={`${label} angle of attack`} text={text} style={{ width: '100%', fontSize: 12, textAlign: 'center' }} />
+      <LiveText
+        label={`${label} angle of attack`}
+        text={text}
+        style={{ width: '100%', fontSize: 12, textAlign: 'center' }}
+      />
     </View>
   );
 }

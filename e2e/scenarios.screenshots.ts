@@ -1,0 +1,20 @@
+import { test } from './support/fixtures';
+
+test('scenarios', async ({ app, page }) => {
+  await app.signIn();
+  await app.open('Scenarios');
+  await app.getButton(/The lowering ceiling/).waitFor();
+  await app.capture('scenarios');
+  for (const track of ['Helicopter', 'IFR', 'Drone']) {
+    await app.getText(new RegExp(`^${track}$`)).click();
+    await app.capture(`scenarios-${track.toLowerCase()}`);
+  }
+
+  await app.open('Scenario', { scenarioId: 'summer-storms' });
+  for (const choice of ['Go direct', 'Dash through', 'Ride it out', 'Full power']) {
+    await page.getByRole('radio', { name: choice }).click();
+    if (choice === 'Ride it out') await app.capture('scenario-decision');
+    await app.getButton('Decide').click();
+  }
+  await app.capture('scenario-debrief');
+});

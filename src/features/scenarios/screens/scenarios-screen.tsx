@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { Screen } from '@/components/screen';
+import { ErrorView, LoadingView } from '@/components/state-views';
+import type { Scenario } from '@/content/scenario-schema';
+import { useProfile } from '@/features/profile';
+
+import { ScenarioCard } from '../components/scenario-card';
+import { useReachedEndingIds, useScenarios } from '../queries';
+
+const TRACKS: { track: Scenario['track']; label: string }[] = [
+  { track: 'airplane', label: 'Airplane' },
+  { track: 'helicopter', label: 'Helicopter' },
+  { track: 'instrument', label: 'IFR' },
+  { track: 'drone', label: 'Drone' },
+];
+
+export function ScenariosScreen(): ReactElement {
+  const { certificate, category } = useProfile();
+  const { data: scenarios, isPending, isError, refetch } = useScenarios();
+  const reachedEndingIds = useReachedEndingIds();
+  const [selectedTrack, setSelectedTrack] = useState<Scenario['track']>(
+    certificate === 'instrument' ? 'instrument' : category,
+  );
+
+  return (
+    <Screen title="Decision scenarios" scroll={false} padded={false}>
+      <View className="flex-row flex-wrap gap-1.5 px-4 pb-3">
+        {TRACKS.map(({ track, label }) => (
+          <Chip
+            key={track}
+            label={label}
+            selected={track === selectedTrack}
+            onPress={() => setSelectedTrack(track)}
+          />
+        ))}
+      </View>
+      {isPending && <LoadingView />}
+      {isError && (
+        <ErrorView message="The scenarios did not load." onRetry={() => void refetch()} />
+      )}
+      {scenarios && (
+        <FlashList
+          key={selectedTrack}
+          data={scenarios.filter(({ track }) => track === selectedTrack)}
+          extraData={reachedEndingIds}
+          keyExtractor={({ id }) => id}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
+          renderItem={({ item }) => (
+            <ScenarioCard scenario={item} reachedEndingIds={reachedEndingIds?.[item.id] ?? []} />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

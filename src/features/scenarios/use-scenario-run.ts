@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { showToast } from '@/components/toast';
+import type { Scenario } from '@/content/scenario-schema';
+import { computeScore, toPercent, useSaveAttempt } from '@/features/progress';
+import { defineLocalValue, useLocalValue } from '@/sync';
+import { createId } from '@/utils/create-id';
+
+import { replayChoices, type ScenarioRun } from './scenario-run';
+
+const CHOICE_KEYS = ['A', 'B', 'C'] as const;
+
+const unfinishedRuns = defineLocalValue({
+  name: 'scenarioRuns',
+  schema: z.record(
+    z.string(),
+    z.object({ id: z.string(), startedAt: z.string(), choiceIndexes: z.array(z.number()) }),
+  ),
+});
+
+interface ScenarioSession {
+  /** Undefined while the stored run loads. */
+  run: ScenarioRun | undefined;
+  makeChoice: (choiceIndex: number) => Promise<void>;
+  restart: () => void;
+}
+
+/** An unfinished run survives a kill. A finished one becomes an attempt. */
+export function useScenarioRun(scenario: Scenario): ScenarioSession {
+  const saveAttempt = useSaveAttempt();
+  const [storedRuns, setStoredRuns] = useLocalValue(unfinishedRuns);
+  const [finishedRun, setFinishedRun] = useState<ScenarioRun>();
+  const { [scenario.id]: storedRun, ...otherRuns } = storedRuns ?? {};
+  const run = finishedRun ?? replayChoices(scenario, storedRun?.choiceIndexes ?? []);
+
+  async function makeChoice(choiceIndex: number): Promise<void> {
+    const { id, startedAt } = storedRun ?? { id: createId(), startedAt: new Date().toISOString() };
+    const earlierIndexes = run.steps.map(({ decision, choice }) =>
+      decision.choices.indexOf(choice),
+    );
+    const choiceIndexes = [...earlierIndexes, choiceIndex];
+    const nextRun = replayChoices(scenario, choiceIndexes);
+    if (!nextRun.ending) {
+      setStoredRuns({ ...otherRuns, [scenario.id]: { id, startedAt, choiceIndexes } });
+      return;
+    }
+
+    const answers = nextRun.steps.map(({ decision, choice }) => ({
+      questionId: `scenario-${scenario.id}-${decision.id}`,
+      chosenKey: CHOICE_KEYS[decision.choices.indexOf(choice)] ?? null,
+      correct: !choice.attitude,
+    }));
+    try {
+      await saveAttempt({
+        id,
+        startedAt,
+        answers,
+        kind: 'scenario',
+        subjectId: scenario.id,
+        passed: nextRun.ending.outcome === 'safe',
+        scorePercent: toPercent(computeScore(answers)),
+        details: { title: scenario.title, endingId: nextRun.ending.id },
+      });
+    } catch {
+      showToast({ message: 'Could not save. Free up some storage and try again.', tone: 'danger' });
+      return;
+    }
+    setFinishedRun(nextRun);
+    setStoredRuns(otherRuns);
+  }
+
+  return {
+    run: storedRuns === undefined ? undefined : run,
+    makeChoice,
+    restart: () => {
+      setFinishedRun(undefined);
+      setStoredRuns(otherRuns);
+    },
+  };
+}
