@@ -46,12 +46,10 @@ test('frames of every animation', async ({ app, page }, { project }) => {
     for (const [index, progress] of FRAME_PROGRESSES.entries()) {
       await seekToProgress(page, progress);
       await expect(app.getButton('Play')).toBeVisible();
-      await page
-        .getByRole('img', { name: /^Animation of/ })
-        .screenshot({
-          path: `output/screenshots/maneuver-frames/${maneuverId}-${index}.png`,
-          scale: 'css',
-        });
+      await page.getByRole('img', { name: /^Animation of/ }).screenshot({
+        path: `output/screenshots/maneuver-frames/${maneuverId}-${index}.png`,
+        scale: 'css',
+      });
     }
   }
 });

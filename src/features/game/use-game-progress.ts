@@ -2,14 +2,15 @@ import { z } from 'zod';
 
 import { showToast } from '@/components/toast';
 import { type GameCategory, gameCategorySchema } from '@/content/game-schema';
-import { computeScore, toPercent, useSaveAttempt } from '@/features/progress';
+import { choiceKeySchema } from '@/content/study-schema';
+import { useSaveAttempt } from '@/features/progress';
+import { computeScore, toPercent } from '@/study/scores';
 import { defineLocalValue, useLocalValue } from '@/sync';
 import type { CalendarDate } from '@/utils/calendar-date';
 import { createId } from '@/utils/create-id';
 
 import type { GameRound } from './daily-rounds';
 
-const CHOICE_KEYS = ['A', 'B', 'C'] as const;
 const PASSING_CORRECT_COUNT = 4;
 
 const progressSchema = z.object({
@@ -47,7 +48,7 @@ export function useGameProgress({ date, category, rounds }: DailyGame): GameProg
   }: z.infer<typeof progressSchema>): Promise<void> {
     const answers = rounds.map(({ item, correctIndex }, index) => ({
       questionId: `game-${item.id}`,
-      chosenKey: CHOICE_KEYS[chosenIndexes[index] ?? -1] ?? null,
+      chosenKey: choiceKeySchema.options[chosenIndexes[index] ?? -1] ?? null,
       correct: chosenIndexes[index] === correctIndex,
     }));
     const score = computeScore(answers);

@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import { showToast } from '@/components/toast';
 import type { Scenario } from '@/content/scenario-schema';
-import { computeScore, toPercent, useSaveAttempt } from '@/features/progress';
+import { choiceKeySchema } from '@/content/study-schema';
+import { useSaveAttempt } from '@/features/progress';
+import { computeScore, toPercent } from '@/study/scores';
 import { defineLocalValue, useLocalValue } from '@/sync';
 import { createId } from '@/utils/create-id';
 
 import { replayChoices, type ScenarioRun } from './scenario-run';
-
-const CHOICE_KEYS = ['A', 'B', 'C'] as const;
 
 const unfinishedRuns = defineLocalValue({
   name: 'scenarioRuns',
@@ -48,7 +48,7 @@ export function useScenarioRun(scenario: Scenario): ScenarioSession {
 
     const answers = nextRun.steps.map(({ decision, choice }) => ({
       questionId: `scenario-${scenario.id}-${decision.id}`,
-      chosenKey: CHOICE_KEYS[decision.choices.indexOf(choice)] ?? null,
+      chosenKey: choiceKeySchema.options[decision.choices.indexOf(choice)] ?? null,
       correct: !choice.attitude,
     }));
     try {

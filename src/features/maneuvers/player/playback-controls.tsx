@@ -84,8 +84,8 @@ export function PlaybackControls({ phases, playback }: PlaybackControlsProps): R
           </Pressable>
         ))}
       </View>
-      {/* Tall enough for any caption, so that the page does not jump between phases. */}
-      <View aria-live="polite" className="min-h-[86px]">
+      {/* Tall enough for most captions, so that the page does not jump between phases. */}
+      <View aria-live="polite" className="min-h-[66px]">
         <Text variant="subheading">{phase?.title}</Text>
         <Text variant="caption" tone="muted">
           {phase?.caption}

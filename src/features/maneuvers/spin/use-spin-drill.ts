@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { showToast } from '@/components/toast';
 import type { SpinDrillQuestion } from '@/content/maneuver-schema';
-import { type Answer, toPercent, useSaveAttempt } from '@/features/progress';
+import { choiceKeySchema } from '@/content/study-schema';
+import { type Answer, useSaveAttempt } from '@/features/progress';
 import { useServices } from '@/services/services-context';
+import { computeScore, toPercent } from '@/study/scores';
 import { createId } from '@/utils/create-id';
 import { createSeededRandom, shuffleItems } from '@/utils/random';
-
-const CHOICE_KEYS = ['A', 'B', 'C'] as const;
 
 interface SpinDrill {
   /** Undefined when the drill is finished. */
@@ -29,14 +29,14 @@ export function useSpinDrill(questions: SpinDrillQuestion[]): SpinDrill {
   const texts = question ? [question.answer, ...question.distractors] : [];
 
   function saveDrill(finalAnswers: Answer[]): void {
-    const correctCount = finalAnswers.filter(({ correct }) => correct).length;
+    const score = computeScore(finalAnswers);
     saveAttempt({
       ...attempt,
       kind: 'trainer',
       subjectId: 'spin-recovery',
       answers: finalAnswers,
-      passed: correctCount === questions.length,
-      scorePercent: toPercent({ correctCount, questionCount: questions.length }),
+      passed: score.correctCount === questions.length,
+      scorePercent: toPercent(score),
       details: { title: 'Spin recovery drill' },
     }).catch(() =>
       showToast({ message: 'Your result was not saved. Free up some storage.', tone: 'danger' }),
@@ -58,7 +58,7 @@ export function useSpinDrill(questions: SpinDrillQuestion[]): SpinDrill {
         ...answers,
         {
           questionId: `spin-${question.id}`,
-          chosenKey: CHOICE_KEYS[texts.indexOf(chosenText)] ?? null,
+          chosenKey: choiceKeySchema.options[texts.indexOf(chosenText)] ?? null,
           correct: chosenText === question.answer,
         },
       ];

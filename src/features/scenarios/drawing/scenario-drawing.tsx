@@ -125,7 +125,7 @@ export const ScenarioDrawing = memo(function ScenarioDrawing({
           pitchDeg={scenario.aircraft === 'single' ? 3 : -3}
         />
       </Svg>
-      <View className="absolute bottom-2 left-2 rounded-full bg-card p-2">
+      <View className="absolute left-2 top-2 rounded-full bg-card p-2">
         <ColorIcon name={parseColorIconName(scenario.icon)} size={32} />
       </View>
     </View>
