@@ -2,6 +2,9 @@
 import { convertToDegrees, convertToRadians, normalizeDegrees } from './angles';
 import { computeDistanceNm, computeTrueCourseDeg, type Position } from './geodesy';
 
+const ECCENTRICITY_SQUARED = 0.00669438;
+const NM_PER_EQUATORIAL_MINUTE = 1.001795;
+
 export interface LocalPoint {
   eastNm: number;
   northNm: number;
@@ -18,10 +21,14 @@ export function movePoint(from: LocalPoint, directionDeg: number, distanceNm: nu
   };
 }
 
-/** Azimuthal equidistant: distances and bearings from `origin` are exact. */
+/** Azimuthal equidistant, scaled to the WGS 84 ellipsoid on which plates measure distances. */
 export function projectPosition(origin: Position, position: Position): LocalPoint {
   const courseDeg = computeTrueCourseDeg(origin, position);
-  return movePoint(LOCAL_ORIGIN, courseDeg, computeDistanceNm(origin, position));
+  const point = movePoint(LOCAL_ORIGIN, courseDeg, computeDistanceNm(origin, position));
+  const curvatureTerm = 1 - ECCENTRICITY_SQUARED * Math.sin(convertToRadians(origin.lat)) ** 2;
+  const eastScale = NM_PER_EQUATORIAL_MINUTE / Math.sqrt(curvatureTerm);
+  const northScale = (eastScale * (1 - ECCENTRICITY_SQUARED)) / curvatureTerm;
+  return { eastNm: point.eastNm * eastScale, northNm: point.northNm * northScale };
 }
 
 export function computeRangeNm(from: LocalPoint, to: LocalPoint): number {

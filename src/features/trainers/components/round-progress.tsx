@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ProgressBar } from '@/components/progress-bar';
+import { Text } from '@/components/text';
+
+import type { Round } from '../use-round';
+
+export function RoundProgress({ round }: { round: Round }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <ProgressBar
+          label="Round progress"
+          value={round.checks.length / round.problemCount}
+          tone="success"
+        />
+      </View>
+      <Text variant="caption" weight="extrabold" tone="muted" tabular>
+        {`${round.problemIndex + 1} of ${round.problemCount}`}
+      </Text>
+    </View>
+  );
+}
+
+export function ContinueButton({ round }: { round: Round }): ReactElement {
+  const isLast = round.problemIndex === round.problemCount - 1;
+  return <Button label={isLast ? 'See your score' : 'Continue'} onPress={round.advance} />;
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { TrainingBanner } from '@/components/training-banner';
+import type { ScreenProps } from '@/utils/navigation-types';
+
+import { TRAINERS } from '../catalog';
+import { ProTrainerGate } from '../components/pro-trainer-gate';
+import { useTrainerSession } from '../use-trainer-session';
+import { RadialRound } from '../vor/radial-round';
+import { TrackingSession } from '../vor/tracking-session';
+import { VorExplorer } from '../vor/vor-explorer';
+
+export function VorScreen({ navigation }: ScreenProps<'VorTrainer'>): ReactElement {
+  return (
+    <ProTrainerGate trainerId="vor">
+      <Screen
+        title={TRAINERS.vor.title}
+        footer={
+          <View className="flex-row gap-2">
+            <Button
+              label="Identify"
+              size="small"
+              className="flex-1"
+              onPress={() => navigation.navigate('VorRadials')}
+            />
+            <Button
+              label="Intercept"
+              size="small"
+              tone="teal"
+              className="flex-1"
+              onPress={() => navigation.navigate('VorTracking')}
+            />
+          </View>
+        }
+      >
+        <TrainingBanner />
+        <VorExplorer />
+      </Screen>
+    </ProTrainerGate>
+  );
+}
+
+export function VorRadialsScreen(): ReactElement {
+  const session = useTrainerSession();
+  return (
+    <ProTrainerGate trainerId="vor">
+      <RadialRound key={session.id} session={session} />
+    </ProTrainerGate>
+  );
+}
+
+export function VorTrackingScreen(): ReactElement {
+  const session = useTrainerSession();
+  return (
+    <ProTrainerGate trainerId="vor">
+      <TrackingSession key={session.id} session={session} />
+    </ProTrainerGate>
+  );
+}

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+import { createId } from '@/utils/create-id';
+
+export interface TrainerSession {
+  /** Seeds the problems, keys the session's component and becomes the attempt's ID. */
+  id: string;
+  startedAt: Date;
+  restart(): void;
+}
+
+function createSession(): Omit<TrainerSession, 'restart'> {
+  return { id: createId(), startedAt: new Date() };
+}
+
+export function useTrainerSession(): TrainerSession {
+  const [session, setSession] = useState(createSession);
+  return { ...session, restart: () => setSession(createSession()) };
+}
