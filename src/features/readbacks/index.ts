@@ -1,0 +1,2 @@
+export type { ReadbackAirport } from './call-values';
+export { ReadbackPractice } from './components/readback-practice';
