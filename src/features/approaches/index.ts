@@ -1,2 +1,2 @@
+export { ApproachesView } from './components/approaches-view';
 export { type ApproachesParamList, approachesScreens } from './routes';
-export const ApproachesView = (): null => null;

@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SearchField } from '@/components/search-field';
+import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
+import { useAirportIndex } from '@/content/airports';
+import { useNavdataIndex } from '@/content/navdata';
+
+import { listAirports } from '../airport-list';
+import { useHomeAirport } from '../queries';
+import { AirportRow } from './airport-row';
+import { DataSourceNote } from './data-source-note';
+import { HomeSection } from './home-section';
+
+const MAX_QUERY_LENGTH = 60;
+
+function AirportList({ query }: { query: string }): ReactElement {
+  const indexQuery = useAirportIndex();
+  const navdataQuery = useNavdataIndex();
+  const home = useHomeAirport();
+  const { data: index } = indexQuery;
+  const { data: navdata } = navdataQuery;
+  const results = useMemo(
+    () => index && listAirports({ index, navdata, home, query }),
+    [index, navdata, home, query],
+  );
+  const isSearching = query.trim() !== '';
+
+  const failedQuery = [indexQuery, navdataQuery].find(({ isError }) => isError);
+  if (failedQuery) {
+    return (
+      <ErrorView
+        message="The airport list could not be read."
+        onRetry={() => void failedQuery.refetch()}
+      />
+    );
+  }
+  if (!results || navdataQuery.isLoading) return <LoadingView />;
+  if (isSearching && results.length === 0) {
+    return (
+      <EmptyView
+        pose="thinking"
+        title="No airport found"
+        message="Try its identifier, such as KSFO, or its city."
+      />
+    );
+  }
+  return (
+    <FlashList
+      // A new query starts at the top, rather than following the rows that were visible.
+      key={query}
+      data={results}
+      keyExtractor={({ airport }) => airport.ident}
+      renderItem={({ item }) => (
+        <View className="pb-2">
+          <AirportRow {...item} />
+        </View>
+      )}
+      ListHeaderComponent={isSearching ? null : <HomeSection home={home} />}
+      ListFooterComponent={DataSourceNote}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+/** Fills its parent, which supplies the header and the training banner but no gutter. */
+export function ApproachesView(): ReactElement {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  return (
+    <View className="flex-1 gap-3">
+      <View className="px-4">
+        <SearchField
+          label="Airport identifier, name or city"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+        />
+      </View>
+      <AirportList query={deferredQuery} />
+    </View>
+  );
+}
