@@ -1,6 +1,6 @@
 import { createAttempt } from '@/testing/fixtures';
 
-import { createCockpitDriver, ENGINE_FAILURE, POWER_FAILURE } from './checklists-cockpit';
+import { createCockpitDriver, ENGINE_FAILURE, POWER_FAILURE } from './support/cockpit';
 import { expect, test } from './support/fixtures';
 
 test('picker, hub, knowledge and locked checklist', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { createCockpitDriver, ENGINE_FAILURE } from './checklists-cockpit';
+import { createCockpitDriver, ENGINE_FAILURE } from './support/cockpit';
 import { expect, test } from './support/fixtures';
 
 /** The Cessna 152's free drills. */

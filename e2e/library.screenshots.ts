@@ -1,4 +1,4 @@
-import { hasFaaData } from './library-support';
+import { hasFaaData } from './support/library';
 import { expect, test } from './support/fixtures';
 
 test('library shelves and documents', async ({ app }) => {

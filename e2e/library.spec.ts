@@ -1,4 +1,4 @@
-import { hasFaaData } from './library-support';
+import { hasFaaData } from './support/library';
 import { expect, test } from './support/fixtures';
 
 test('a deep link opens a page, and its bookmark reaches a second phone', async ({

@@ -8,7 +8,7 @@ import {
   firstLessonParams,
   firstLessonQuestionCount,
   getDate,
-} from './study-actions';
+} from './support/study';
 import { test } from './support/fixtures';
 
 test('path', async ({ app }) => {

@@ -6,7 +6,7 @@ import {
   firstLessonParams,
   firstLessonQuestionCount,
   playLesson,
-} from './study-actions';
+} from './support/study';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 01: a first lesson starts the streak and earns XP', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { createAttempt } from '@/testing/fixtures';
 
-import { chooseAnswer, course, createAnswers, createPathAttempts, getDate } from './study-actions';
+import { chooseAnswer, course, createAnswers, createPathAttempts, getDate } from './support/study';
 import { test } from './support/fixtures';
 
 function createTestAttempts() {

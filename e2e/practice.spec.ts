@@ -1,4 +1,4 @@
-import { answerQuestions, checkAnswer, chooseAnswer, findShownQuestion } from './study-actions';
+import { answerQuestions, checkAnswer, chooseAnswer, findShownQuestion } from './support/study';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 03: a timed test is in English only', async ({ app }) => {

@@ -16,6 +16,7 @@ export function createBrowserServices(): Partial<Services> {
   return {
     assets: browserAssetReader,
     backgroundSync: { register: async () => undefined },
+    cachedFiles: { deletePersonalFiles: async () => undefined },
     connectivity: browserConnectivity,
     crashReporter: { reportError: (error) => console.error(error) },
     documentFiles: browserDocumentFiles,

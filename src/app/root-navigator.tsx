@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
 
+import { E6bButton } from '@/features/e6b';
+import { QuestionToolsContext } from '@/features/questions';
 import { useThemeColors } from '@/theme/theme-provider';
 
 import { AccountMonitors } from './account-monitors';
@@ -12,6 +14,7 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 
+const QUESTION_TOOLS = <E6bButton />;
 const PLACEMENT_STATE = { routes: [{ name: 'Tabs' }, { name: 'Placement' }] };
 
 // `ScreenMap` has checked each screen against its own route; `Object.entries` loses that pairing.
@@ -39,12 +42,12 @@ export function RootNavigator({ opensPlacement }: { opensPlacement: boolean }): 
       initialState={opensPlacement ? PLACEMENT_STATE : undefined}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+<QuestionToolsContext value={QUESTION_TOOLS}><Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screenEntries.map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
-      </Stack.Navigator>
+      </Stack.Navigator></QuestionToolsContext>
       {isReady && <AccountMonitors />}
     </NavigationContainer>
   );

@@ -5,8 +5,12 @@ const PERSONAL_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipul
 /** expo-asset unpacks the app's own content into the cache, and keeps using it until a restart. */
 const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
 
-/** Deletes the cached copies of files that the user picked or exported. */
-export async function deleteCachedPersonalFiles(): Promise<void> {
+export interface CachedFiles {
+  /** Deletes the cached copies of files that the user picked or exported. */
+  deletePersonalFiles(): Promise<void>;
+}
+
+async function deletePersonalFiles(): Promise<void> {
   for (const entry of Paths.cache.list()) {
     const isPersonal =
       entry instanceof File
@@ -15,3 +19,5 @@ export async function deleteCachedPersonalFiles(): Promise<void> {
     if (isPersonal) entry.delete();
   }
 }
+
+export const deviceCachedFiles: CachedFiles = { deletePersonalFiles };

@@ -1,6 +1,7 @@
 import { deviceAssetReader } from './asset-reader';
 import { deviceBackgroundSync } from './background-sync';
 import { createStoreBilling } from './billing';
+import { deviceCachedFiles } from './cached-files';
 import { deviceConnectivity } from './connectivity';
 import { createSentryReporter } from './crash-reporter';
 import { DeviceDateTimePicker } from './device-date-time-picker';
@@ -27,6 +28,7 @@ export function createDeviceServices(
     createWebSocket: (url) => new WebSocket(url),
     assets: deviceAssetReader,
     backgroundSync: deviceBackgroundSync,
+    cachedFiles: deviceCachedFiles,
     createBilling: createStoreBilling,
     connectivity: deviceConnectivity,
     crashReporter: createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),

@@ -1,6 +1,7 @@
 import type { AssetReader } from './asset-reader';
 import type { BackgroundSync } from './background-sync';
 import type { Billing } from './billing';
+import type { CachedFiles } from './cached-files';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerComponent } from './date-time-picker';
@@ -26,6 +27,7 @@ export interface Services {
   createWebSocket(url: string): WebSocket;
   assets: AssetReader;
   backgroundSync: BackgroundSync;
+  cachedFiles: CachedFiles;
   createBilling(account: { api: ApiClient; userId: string }): Billing;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

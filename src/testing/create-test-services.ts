@@ -26,6 +26,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     createWebSocket: () => ({ send: jest.fn(), close: jest.fn() }),
     assets: { readJson: async (filePath) => JSON.parse(readFileSync(filePath, 'utf8')) },
     backgroundSync: { register: createAsyncMock() },
+    cachedFiles: { deletePersonalFiles: createAsyncMock() },
     createBilling: createFakeBilling,
     connectivity: createConnectivity(false),
     crashReporter: { reportError: jest.fn() },

@@ -1,4 +1,5 @@
 import type { Progress } from '@/features/progress';
+import { computeStreak } from '@/study/streak';
 import { addCalendarDays, type CalendarDate } from '@/utils/calendar-date';
 
 import type { Entitlement } from './use-entitlement';
@@ -22,17 +23,12 @@ export function countSavers({ monthlyStatus, purchasedCount }: SaverBalance): nu
   return purchasedCount + (monthlyStatus === 'available' ? 1 : 0);
 }
 
-/** The length of the streak that ended the day before yesterday. */
+/** The streak that a saver for yesterday would keep. */
 export function computeStreakAtRisk({
   activeDates,
   saverDates,
   today,
 }: Pick<Progress, 'activeDates' | 'saverDates' | 'today'>): number {
-  let streak = 0;
-  let date = addCalendarDays(today, -2);
-  while (activeDates.has(date) || saverDates.has(date)) {
-    if (activeDates.has(date)) streak += 1;
-    date = addCalendarDays(date, -1);
-  }
-  return streak;
+  const yesterday = addCalendarDays(today, -1);
+  return computeStreak({ activeDates, saverDates: new Set([...saverDates, yesterday]) }, today);
 }

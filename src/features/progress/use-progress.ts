@@ -12,7 +12,7 @@ import {
   listActiveDates,
   type ProgressState,
 } from './progress-state';
-import { computeStreak, findSavableDate, type StreakHistory } from './streak';
+import { computeStreak, findSavableDate, type StreakHistory } from '@/study/streak';
 
 const progressProjection = defineProjection({
   name: 'progress',

@@ -5,7 +5,6 @@ import { getErrorMessage, isTransientError } from '@/api/errors';
 import { useSession } from '@/api/session';
 import { useIsOnline } from '@/api/use-is-online';
 import { showToast } from '@/components/toast';
-import { deleteCachedPersonalFiles } from '@/services/cached-files';
 import { useServices } from '@/services/services-context';
 import { useAccount } from '@/sync';
 import { toCalendarDate } from '@/utils/calendar-date';
@@ -51,7 +50,8 @@ export function useExportData(): AccountMutation {
 
 /** Ending the session also cancels the reminders. */
 export function useDeleteAccount(): AccountMutation {
-  const { reportError } = useServices().crashReporter;
+  const { cachedFiles, crashReporter } = useServices();
+  const { reportError } = crashReporter;
   const account = useAccount();
   const { end } = useSession();
   return useMutation({
@@ -59,7 +59,7 @@ export function useDeleteAccount(): AccountMutation {
       await account.api.DELETE('/account');
       // The account is gone, so one failed step must not stop the others.
       await account.erase().catch(reportError);
-      await deleteCachedPersonalFiles().catch(reportError);
+      await cachedFiles.deletePersonalFiles().catch(reportError);
       await end('signedOut').catch(reportError);
       showToast({ message: 'Your account is deleted.' });
     },

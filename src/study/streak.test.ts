@@ -1,4 +1,4 @@
-import vectors from '../../../server/testdata/streak.json';
+import vectors from '../../server/testdata/streak.json';
 import { computeStreak, findSavableDate } from './streak';
 
 function createHistory(activeDates: string[], saverDates: string[] = []) {

@@ -4,8 +4,8 @@ import type { Course, CourseQuestion } from '@/content/course-schema';
 import { createAttempt } from '@/testing/fixtures';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
-import type { AppDriver } from './support/app-driver';
-import { expect } from './support/fixtures';
+import type { AppDriver } from './app-driver';
+import { expect } from './fixtures';
 
 function readCourse(courseId: string): Course {
   return JSON.parse(readFileSync(`generated/app/data/courses/${courseId}.data`, 'utf8'));
