@@ -3,7 +3,10 @@ import { signInByEmail } from './support/onboarding';
 import { createPathAttempts, firstLessonQuestionCount, playLesson } from './support/study';
 import { TestAccount } from './support/test-account';
 
-test('a lesson finished offline survives a kill, arrives once and reaches a second phone', async ({ app, secondApp }) => {
+test('a lesson finished offline survives a kill, arrives once and reaches a second phone', async ({
+  app,
+  secondApp,
+}) => {
   const account = await app.signIn();
   await secondApp.signIn(account);
   await Promise.all([app.open(), secondApp.open()]);

@@ -42,12 +42,14 @@ export function RootNavigator({ opensPlacement }: { opensPlacement: boolean }): 
       initialState={opensPlacement ? PLACEMENT_STATE : undefined}
       onReady={() => setIsReady(true)}
     >
-<QuestionToolsContext value={QUESTION_TOOLS}><Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {screenEntries.map(([name, getComponent]) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
-      </Stack.Navigator></QuestionToolsContext>
+      <QuestionToolsContext value={QUESTION_TOOLS}>
+        <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {screenEntries.map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Stack.Navigator>
+      </QuestionToolsContext>
       {isReady && <AccountMonitors />}
     </NavigationContainer>
   );

@@ -5,9 +5,11 @@ import (
 	"runup/server/internal/billing"
 	"runup/server/internal/library"
 	"runup/server/internal/logbook"
+	"runup/server/internal/planning"
 	"runup/server/internal/practice"
 	"runup/server/internal/reports"
 	"runup/server/internal/settings"
+	"runup/server/internal/weather"
 )
 
 // features lists the packages that the server registers, in order.
@@ -18,4 +20,6 @@ var features = []app.Feature{
 	reports.Register,
 	library.Register,
 	logbook.Register,
+	planning.Register,
+	app.FromEnv(weather.RegisterFromConfig),
 }

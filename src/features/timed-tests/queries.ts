@@ -25,3 +25,22 @@ export function useTestHistory(courseId: string): TestSummary[] | undefined {
   const history = useProjection(testHistoryProjection);
   return history && (history[courseId] ?? []);
 }
+
+/** With the test being drawn, five knowledge tests in a row share no question. */
+const RECENT_TEST_COUNT = 4;
+
+const recentKnowledgeTestsProjection = defineProjection<string[][]>({
+  name: 'recentKnowledgeTests',
+  version: 1,
+  createState: () => [],
+  applyAttempt(tests, { kind, answers }) {
+    if (kind !== 'knowledge') return;
+    tests.push(answers.map((answer) => answer.questionId));
+    if (tests.length > RECENT_TEST_COUNT) tests.shift();
+  },
+});
+
+/** The question IDs of each of the last knowledge tests. */
+export function useRecentKnowledgeTests(): string[][] | undefined {
+  return useProjection(recentKnowledgeTestsProjection);
+}

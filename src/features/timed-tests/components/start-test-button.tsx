@@ -7,7 +7,7 @@ import type { LoadedCourse } from '@/features/questions';
 import { createId } from '@/utils/create-id';
 
 import { drawTestQuestions } from '../draw-test';
-import { useRunningTest } from '../queries';
+import { useRecentKnowledgeTests, useRunningTest } from '../queries';
 import { createRunningTest } from '../running-test';
 import type { TestPlan } from '../test-plan';
 
@@ -18,11 +18,13 @@ export function StartTestButton({
 }: LoadedCourse & { plan: TestPlan }): ReactElement {
   const navigation = useNavigation();
   const [runningTest, setRunningTest] = useRunningTest();
+  const recentTests = useRecentKnowledgeTests();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsavedTest = Boolean(runningTest) && runningTest?.savedDate === undefined;
 
   function startTest(): void {
-    const questions = drawTestQuestions(plan, history, Math.random);
+    const recentQuestionIds = new Set(plan.kind === 'knowledge' ? recentTests?.flat() : []);
+    const questions = drawTestQuestions(plan, history, Math.random, recentQuestionIds);
     setIsConfirming(false);
     setRunningTest(
       createRunningTest({
