@@ -89,3 +89,29 @@ test('E6B', async ({ app }) => {
     await app.getButton('Back').click();
   }
 });
+
+test('helicopter planning outside the sectionals', async ({ app }) => {
+  await app.signIn({ profile: { homeAirport: 'KORD' } });
+  await app.open('Fly');
+  await app.getButton('Plan a flight').click();
+  await app.getButton('Add destination').click();
+  await app.page.getByLabel('Identifier or name').fill('KMKG');
+  await app.getButton(/^KMKG/).click();
+  await app.getButton(/^Cessna 172S/).click();
+  await app.page.getByRole('radio', { name: /^Robinson R22/ }).click();
+  await app.page.getByRole('switch', { name: /^Leave now/ }).click();
+  await app.getButton('Save plan').click();
+  await app.page.getByLabel('True airspeed').fill('85');
+  await app.page.getByLabel('Fuel flow').scrollIntoViewIfNeeded();
+  await app.capture('fly-own-figures');
+  await app.page.getByLabel('Fuel flow').fill('9');
+  await app.getButton('Save plan').click();
+  await app.getButton('Edit plan').waitFor();
+  await app.capture('fly-helicopter');
+  await app.getButton(/^Performance/).click();
+  await app.capture('fly-hover');
+  await app.getButton('Back').click();
+  await app.setOffline(true);
+  await app.getButton(/^Minimums not checked/).click();
+  await app.capture('fly-minimums-offline');
+});

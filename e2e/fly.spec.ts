@@ -10,7 +10,10 @@ test('acceptance 11: offline, drills and the E6B work and Fly weather needs a co
   await app.setOffline(true);
 
   await app.open('Practice');
-  await app.getButton(/^Weather/).click();
+  await app
+    .getButton(/ mastered$/)
+    .first()
+    .click();
   await expect(app.getButton('Check')).toBeVisible();
 
   await app.open('Fly');

@@ -25,7 +25,7 @@ func hashSampleKey(key string) int {
 
 // createSampleConditions returns the same conditions for an airport and periodIndex on every call.
 func createSampleConditions(airport weatherAirport, periodIndex int) (groups string, spreadC int) {
-	seed := hashSampleKey(fmt.Sprint(airport.Ident, periodIndex))
+	seed := hashSampleKey(fmt.Sprintf("%s-%d", airport.Ident, periodIndex))
 	speedKt := 4 + seed/1000%12
 	gust := ""
 	if speedKt > 12 {

@@ -1,5 +1,7 @@
 /** Sectional tiles are Web Mercator XYZ tiles of this size in pixels. */
 export const TILE_SIZE = 512;
+/** The FAA revises each sectional at this interval. */
+export const EDITION_DAY_COUNT = 56;
 
 /** Web Mercator, with the world from 0 to 1 on both axes and y growing southwards. */
 export interface WorldPoint {

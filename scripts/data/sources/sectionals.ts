@@ -1,10 +1,12 @@
 import { unzipSync } from 'fflate';
 
+import { EDITION_DAY_COUNT } from '@/content/chart-schema';
+
 import { cutTiles, type Neatline } from '../cut-tiles';
 import type { DataJob, DataSource, JobContext } from '../job';
 
 const KNOWN_EDITION_MS = Date.parse('2026-10-29');
-const EDITION_INTERVAL_MS = 56 * 24 * 60 * 60 * 1000;
+const EDITION_INTERVAL_MS = EDITION_DAY_COUNT * 24 * 60 * 60 * 1000;
 
 /** The edition in effect on `today`, as the MM-DD-YYYY of the FAA's URLs. */
 function formatEditionDate(today: string): string {

@@ -22,7 +22,7 @@ func (h handler) ListWeatherReports(c *gin.Context, params ListWeatherReportsPar
 		httpapi.Fail(c, err)
 		return
 	}
-	reports, err := h.provider.ListReports(c.Request.Context(), Position{Lat: params.Lat, Lon: params.Lon})
+	reports, err := h.provider.ListReports(c.Request.Context(), Position(params))
 	httpapi.Respond(c, reports, err)
 }
 

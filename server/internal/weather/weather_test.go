@@ -1,6 +1,7 @@
 package weather_test
 
 import (
+	"context"
 	"fmt"
 	"io"
 	"net/http"
@@ -13,7 +14,6 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"context"
 	"runup/server/internal/app"
 	"runup/server/internal/apptest"
 	"runup/server/internal/billing"

@@ -29,7 +29,7 @@ function summarizeBriefing({ log, departure, destination }: Briefing): Partial<F
       solution
         ? [
             {
-              tc: Math.round(trueCourseDeg),
+              tc: trueCourseDeg,
               wca: Number(solution.windCorrectionDeg.toFixed(0)),
               gs: Math.round(solution.groundSpeedKt),
               minutes: roundToTenth(solution.timeMin),

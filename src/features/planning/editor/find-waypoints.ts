@@ -6,7 +6,10 @@ import { searchWaypoints } from '@/content/navdata-search';
 
 import type { Waypoint } from '../plan';
 
-const RESULT_LIMIT = 12;
+const RESULT_LIMIT = 15;
+/** The matches of each kind that are ranked. */
+const CANDIDATE_LIMIT = 100;
+const NEARBY_DISTANCE_NM = 200;
 const DIRECT_WORDS = ['DCT', 'DIRECT'];
 /** A navaid is usually within this distance of the airport that shares its identifier. */
 const NAVAID_PREFERENCE_NM = 25;
@@ -26,22 +29,32 @@ function convertFix({ ident, name, kind, lat, lon }: Fix): Waypoint {
   return { ident, name: `${name ?? ident} ${kind.toUpperCase()}`, kind: 'navaid', lat, lon };
 }
 
-/** Exact identifiers first, then airports, then navaids and fixes. */
+/** Exact identifiers first, then points near `origin`; otherwise airports before navaids and fixes. */
 export function searchRoutePoints(
   { airports, fixes }: WaypointSources,
   query: string,
+  origin?: Waypoint,
 ): { waypoint: Waypoint; locality?: string }[] {
   const ident = query.trim().toUpperCase();
-  const airportMatches = searchAirports(airports, query, RESULT_LIMIT).map((airport) => ({
+  const airportMatches = searchAirports(airports, query, CANDIDATE_LIMIT).map((airport) => ({
     waypoint: convertAirport(airport),
     locality: `${airport.city}, ${airport.state}`,
     isExact: airport.ident === ident || airport.faaId === ident,
   }));
-  const fixMatches = (fixes ? searchWaypoints(fixes, query, RESULT_LIMIT) : []).map((fix) => ({
+  const fixMatches = (fixes ? searchWaypoints(fixes, query, CANDIDATE_LIMIT) : []).map((fix) => ({
     waypoint: convertFix(fix),
     isExact: fix.ident === ident,
   }));
-  return [...airportMatches, ...fixMatches].sort((a, b) => Number(b.isExact) - Number(a.isExact));
+  return [...airportMatches, ...fixMatches]
+    .map((match) => ({
+      ...match,
+      isNearby:
+        origin !== undefined && computeDistanceNm(origin, match.waypoint) < NEARBY_DISTANCE_NM,
+    }))
+    .sort(
+      (a, b) => Number(b.isExact) - Number(a.isExact) || Number(b.isNearby) - Number(a.isNearby),
+    )
+    .slice(0, RESULT_LIMIT);
 }
 
 /** Identifiers repeat, so the one nearest to `previous` is taken. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Dialog } from '@/components/dialog';
+import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -19,7 +19,6 @@ import { SAVE_FAILURE_MESSAGE } from '../use-save-plan';
 import { AircraftField, AlternateField } from './choice-fields';
 import { convertToFormValues, convertToPlanFields, validatePlanForm } from './plan-form';
 import { RouteBuilder } from './route-builder';
-import { useDiscardGuard } from './use-discard-guard';
 
 const RULES_OPTIONS = [
   { value: 'VFR', label: 'VFR' },
@@ -42,7 +41,8 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
   const writer = useRecordWriter(flightPlans);
   const { selectPlan } = usePlans();
   const [defaultValues] = useState(() => convertToFormValues(initialPlan, new Date()));
-  const [saveStatus, setSaveStatus] = useState<'unsaved' | 'failed' | 'saved'>('unsaved');
+  const [hasFailed, setHasFailed] = useState(false);
+  const savedRef = useRef(false);
   const form = useAppForm({
     defaultValues,
     validators: { onChange: ({ value }) => validatePlanForm(value) },
@@ -50,9 +50,10 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
       try {
         await writer.save(planId, convertToPlanFields(value, new Date()));
         selectPlan(planId);
-        setSaveStatus('saved');
+        savedRef.current = true;
+        navigation.goBack();
       } catch {
-        setSaveStatus('failed');
+        setHasFailed(true);
       }
     },
   });
@@ -62,18 +63,13 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
     form.store,
     (state) => state.submissionAttempts > 0 && !state.isValid,
   );
-  const discardPrompt = useDiscardGuard(isDirty && saveStatus !== 'saved');
-  // Leaving waits for the render that lifts the discard guard.
-  useEffect(() => {
-    if (saveStatus === 'saved') navigation.goBack();
-  }, [navigation, saveStatus]);
 
   const handbook = findHandbookFigures(values.aircraftId, values.altitudeFt);
   const cruise = findPerformance(values.aircraftId)?.cruise;
   const footer = (
     <form.AppForm>
       {hasVisibleErrors && <Notice tone="danger" message="Fix the marked fields to save." />}
-      {saveStatus === 'failed' && <Notice tone="danger" message={SAVE_FAILURE_MESSAGE} />}
+      {hasFailed && <Notice tone="danger" message={SAVE_FAILURE_MESSAGE} />}
       <form.SubmitButton label="Save plan" />
     </form.AppForm>
   );
@@ -147,13 +143,7 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
           ? `A blank field uses the table at ${cruise.defaultSetting} ${cruise.settingUnit} and full standard tanks. Type over it to use your own figure.`
           : 'Runup has no cruise figure for this aircraft at this altitude. Enter the figures from your own handbook.'}
       </Text>
-      <Dialog
-        {...discardPrompt}
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        tone="danger"
-      />
+      <DiscardChangesGuard hasChanges={isDirty} savedRef={savedRef} />
     </Screen>
   );
 }

@@ -39,6 +39,7 @@ function WaypointSearch({ isAirportOnly, origin, onSelect }: WaypointSearchProps
       return searchRoutePoints(
         isAirportOnly ? { ...sources, fixes: undefined } : sources,
         searchText,
+        origin,
       );
     const nearbyAirports = origin
       ? findNearestAirports(sources.airports, origin, { limit: NEARBY_COUNT })
@@ -72,8 +73,7 @@ function WaypointSearch({ isAirportOnly, origin, onSelect }: WaypointSearchProps
             title={`${waypoint.ident} · ${waypoint.name}`}
             subtitle={[
               locality,
-              origin &&
-                `${formatDecimal(computeDistanceNm(origin, waypoint))} NM from ${origin.ident}`,
+              origin && `${formatDecimal(computeDistanceNm(origin, waypoint))} NM away`,
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -11,7 +11,6 @@ import {
   formatNumber,
   formatSignedDegrees,
   formatTerm,
-  roundHeading,
   type Wind,
 } from '@/aviation';
 
@@ -60,9 +59,9 @@ export function createGivens(leg: Leg, { trueAirspeedKt, fuelFlowGph }: CruiseFi
     ...leg.wind,
     trueAirspeedKt,
     fuelFlowGph,
-    trueCourseDeg: roundHeading(leg.trueCourseDeg),
-    distanceNm: Number(leg.distanceNm.toFixed(0)),
-    variationDeg: Number(leg.variationDeg.toFixed(0)),
+    trueCourseDeg: leg.trueCourseDeg,
+    distanceNm: Math.round(leg.distanceNm),
+    variationDeg: leg.variationDeg,
   };
 }
 

@@ -8,8 +8,10 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { NumberField } from '@/components/number-field';
+import { Screen } from '@/components/screen';
 import { Stat } from '@/components/stat';
 import { Text } from '@/components/text';
+import { E6bButton } from '@/features/e6b';
 import { useServices } from '@/services/services-context';
 
 import { RoutePreview } from '../map/route-preview';
@@ -25,6 +27,9 @@ import { formatWind } from './leg-cells';
 import type { Leg } from './nav-log';
 
 interface LegWorksheetProps {
+  title: string;
+  /** Shown above the leg. */
+  legPicker: ReactElement;
   leg: Leg;
   givens: Givens;
   initialEntries: CellEntries;
@@ -32,7 +37,14 @@ interface LegWorksheetProps {
   nextAction: { label: string; onPress: () => void };
 }
 
+function describeError(entry: number | undefined): string {
+  return entry === undefined ? 'Fill this in' : 'Check this one';
+}
+
+/** A whole screen, so that the verdict and its button stay pinned below the cells. */
 export function LegWorksheet({
+  title,
+  legPicker,
   leg,
   initialEntries,
   onChange,
@@ -55,15 +67,39 @@ export function LegWorksheet({
   }
 
   const givenTexts = {
-    'True course': `${formatHeading(givens.trueCourseDeg)}°`,
+    Course: `${formatHeading(givens.trueCourseDeg)}° true`,
     Distance: `${givens.distanceNm} NM`,
     Variation: formatVariation(givens.variationDeg),
     Wind: formatWind(givens).replace('° at ', '°/').replace(' kt', ''),
     TAS: `${givens.trueAirspeedKt} kt`,
     'Fuel flow': `${givens.fuelFlowGph} GPH`,
   };
-  return (
+  const footer = (
     <>
+      {firstMistake && (
+        <Notice
+          tone="danger"
+          title={`First mistake: ${CELLS[firstMistake.key].label.toLowerCase()}`}
+          message={firstMistake.explanation}
+        />
+      )}
+      {isSolved && (
+        <Notice
+          tone="success"
+          title="Every cell is right"
+          message="This leg is ready for the kneeboard."
+        />
+      )}
+      {isSolved ? (
+        <Button tone="success" {...nextAction} />
+      ) : (
+        <Button label="Check" onPress={checkEntries} />
+      )}
+    </>
+  );
+  return (
+    <Screen title={title} headerRight={<E6bButton />} footer={footer}>
+      {legPicker}
       <Card padding="none">
         <RoutePreview waypoints={waypoints} />
         <View className="flex-row flex-wrap gap-y-2 px-4 py-3">
@@ -84,7 +120,7 @@ export function LegWorksheet({
               signed={key === 'correction'}
               maxLength={6}
               value={entries[key]}
-              error={grade?.isCorrect === false ? 'Check this one' : undefined}
+              error={grade?.isCorrect === false ? describeError(entries[key]) : undefined}
               trailing={grade?.isCorrect && <Icon icon={CircleCheck} tone="success" size={20} />}
               className="grow basis-2/5"
               onChange={(value) => {
@@ -96,28 +132,9 @@ export function LegWorksheet({
           );
         })}
       </View>
-      {firstMistake && (
-        <Notice
-          tone="danger"
-          title={`First mistake: ${CELLS[firstMistake.key].label.toLowerCase()}`}
-          message={firstMistake.explanation}
-        />
-      )}
-      {isSolved && (
-        <Notice
-          tone="success"
-          title="Every cell is right"
-          message="This leg is ready for the kneeboard."
-        />
-      )}
-      {isSolved ? (
-        <Button tone="success" {...nextAction} />
-      ) : (
-        <Button label="Check" onPress={checkEntries} />
-      )}
       <Text variant="caption" tone="muted">
         Each cell is graded from your own earlier cells, so one slip counts once.
       </Text>
-    </>
+    </Screen>
   );
 }

@@ -12,6 +12,7 @@ import {
   convertTrueToMagnetic,
   getFuelReserveMin,
   interpolateWindAloft,
+  roundHeading,
   type Wind,
   type WindLevel,
   type WindTriangle,
@@ -78,13 +79,13 @@ function computeLeg(
 ): Leg {
   const midpoint = computeMidpoint(from, to);
   const distanceNm = computeDistanceNm(from, to);
-  const trueCourseDeg = computeTrueCourseDeg(from, to);
-  const variationDeg = computeVariationDeg(midpoint, departureAt);
+  // Whole degrees and knots, so that each column of the log follows from the ones that it shows.
+  const trueCourseDeg = roundHeading(computeTrueCourseDeg(from, to));
+  const variationDeg = Math.round(computeVariationDeg(midpoint, departureAt));
   const typedWind = plan.typedWinds?.find(
     ({ fromIdent, toIdent }) => fromIdent === from.ident && toIdent === to.ident,
   );
   const knownWind = typedWind ?? interpolateWindAloft(windLevels, midpoint, plan.altitudeFt);
-  // Whole degrees and knots, so that the log can be reproduced from the wind that it shows.
   const wind = knownWind
     ? {
         windDirectionDeg: Math.round(knownWind.windDirectionDeg),

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, type ReactElement } from 'react';
@@ -7,7 +8,8 @@ import { Text } from '@/components/text';
 import { useAirportIndex } from '@/content/airports';
 import { useBundledData } from '@/content/bundled-data';
 import { hasOverlap, projectToWorld } from '@/content/chart-projection';
-import type { ChartData } from '@/content/chart-schema';
+import { EDITION_DAY_COUNT, type ChartData } from '@/content/chart-schema';
+import { useToday } from '@/utils/use-today';
 
 import type { Waypoint } from '../plan';
 import { computeVisibleBounds, isSectionalScale, type Camera, type Size } from './camera';
@@ -43,8 +45,14 @@ export function ChartLayers({
   );
 }
 
+function describeEdition(editionDate: Date, today: Date): string {
+  const isExpired = differenceInCalendarDays(today, editionDate) >= EDITION_DAY_COUNT;
+  return `Sectional of ${format(editionDate, 'MMM d, yyyy')}${isExpired ? ', expired' : ''}`;
+}
+
 /** Names the edition of the oldest sectional in view. */
 export function ChartCaption({ camera, size }: ViewProps): ReactElement {
+  const today = useToday();
   const sheets = useBundledData<ChartData>('chart').data?.sheets ?? [];
   const [sheet] = sheets
     .filter(
@@ -59,7 +67,7 @@ export function ChartCaption({ camera, size }: ViewProps): ReactElement {
     >
       <Text variant="small" weight="bold" tone="muted">
         {sheet
-          ? `Sectional of ${format(parseISO(sheet.editionDate), 'MMM d, yyyy')}`
+          ? describeEdition(parseISO(sheet.editionDate), parseISO(today))
           : 'Vector chart, no airspace'}
       </Text>
     </View>

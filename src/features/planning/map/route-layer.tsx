@@ -12,6 +12,7 @@ import { createLinePath, createRange, type Point } from '@/components/svg-geomet
 import { SvgLabel } from '@/components/svg-label';
 import { projectToWorld } from '@/content/chart-projection';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
+import { useThemeColors } from '@/theme/theme-provider';
 
 import type { Waypoint } from '../plan';
 import { projectToScreen, type Camera, type Size } from './camera';
@@ -57,6 +58,7 @@ export function RouteLayer({
   size: Size;
   waypoints: readonly Waypoint[];
 }): ReactElement {
+  const routeColor = useThemeColors().magenta.fill;
   const project = (position: Position): Point =>
     projectToScreen(camera, size, projectToWorld(position));
   const path = createLinePath(listRoutePositions(waypoints).map(project));
@@ -64,7 +66,7 @@ export function RouteLayer({
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <Path d={path} fill="none" stroke={paint.white} strokeWidth={9} strokeLinejoin="round" />
-      <Path d={path} fill="none" stroke={paint.magenta} strokeWidth={5} strokeLinejoin="round" />
+      <Path d={path} fill="none" stroke={routeColor} strokeWidth={5} strokeLinejoin="round" />
       {markers.map(({ x, y }, index) => (
         <Circle
           key={index}
@@ -72,7 +74,7 @@ export function RouteLayer({
           cy={y}
           r={6.5}
           fill={paint.white}
-          stroke={paint.magenta}
+          stroke={routeColor}
           strokeWidth={4}
         />
       ))}

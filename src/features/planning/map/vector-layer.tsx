@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { createTickPath } from '@/components/svg-geometry';
 import { SvgLabel } from '@/components/svg-label';
 import { convertRowToAirport, type Airport, type AirportIndex } from '@/content/airport-schema';
 import { isPublicLandAirport } from '@/content/airport-search';
@@ -16,7 +15,6 @@ import { computeVisibleBounds, projectToScreen, type Camera, type Size } from '.
 const MAX_AIRPORT_COUNT = 60;
 const MIN_AIRPORT_SPACING = 52;
 const CLIP_MARGIN = 4;
-const SYMBOL_TICKS = createTickPath([0, 90, 180, 270], 5, 8.5);
 
 interface VectorLayerProps {
   camera: Camera;
@@ -91,8 +89,7 @@ export const VectorLayer = memo(function VectorLayer(props: VectorLayerProps): R
         const color = hasTower ? paint.chartBlue : paint.chartMagenta;
         return (
           <G key={ident} transform={`translate(${x} ${y})`}>
-            <Circle r={6} fill={color} />
-            <Path d={SYMBOL_TICKS} stroke={color} strokeWidth={3} />
+            <Circle r={7} fill={color} />
             <Path d="M-2.5 3.5L2.5-3.5" stroke={paint.white} strokeWidth={2} />
             <SvgLabel y={18} size={12} color={color}>
               {faaId}

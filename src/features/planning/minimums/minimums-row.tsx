@@ -46,7 +46,7 @@ function summarizeMinimums({ departure, destination, status }: Briefing): {
     subtitle:
       worstStatus === 'unknown'
         ? `${check.ident}: ${check.value.toLowerCase()}`
-        : `${check.ident} ${check.item} ${check.value}, your limit ${check.limit}`,
+        : `${check.ident} ${check.item} ${check.value}, limit ${check.limit}`,
     icon: ITEM_STYLES[check.item].icon,
     cardTone: worstStatus === 'unknown' ? 'warning' : STATUS_STYLES[worstStatus].tone,
   };

@@ -50,7 +50,7 @@ function PlanSection(): ReactElement {
       {activePlan ? <PlanOverview key={activePlan.id} plan={activePlan} /> : <FirstPlanPrompt />}
       <ListRow
         title="E6B"
-        subtitle="Flight computer that shows the math"
+        subtitle="Tools that show the math"
         icon="abacus"
         tone="teal"
         onPress={() => navigation.navigate('E6b')}

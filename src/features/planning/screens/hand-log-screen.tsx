@@ -7,7 +7,6 @@ import { computeWindTriangle } from '@/aviation';
 import { Chip } from '@/components/chip';
 import { Screen } from '@/components/screen';
 import { EmptyView, LoadingView } from '@/components/state-views';
-import { E6bButton } from '@/features/e6b';
 import { defineLocalValue, useLocalValue } from '@/sync';
 
 import { ActivePlanScreen } from '../components/active-plan-screen';
@@ -35,7 +34,12 @@ function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
   const navigation = useNavigation();
   const { log, status } = useBriefing(plan);
   const [storedWork, setWork] = useLocalValue(handLog);
-  if (storedWork === undefined || status === 'loading') return <LoadingView />;
+  if (storedWork === undefined || status === 'loading')
+    return (
+      <Screen title={TITLE}>
+        <LoadingView />
+      </Screen>
+    );
 
   const planVersion = `${plan.id}/${plan.updatedAt}`;
   const work =
@@ -52,62 +56,59 @@ function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
     navigation.goBack();
   }
 
-  return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ flexGrow: 0, marginHorizontal: -16 }}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
-      >
-        {legs.map(({ from, to }, index) => (
-          <Chip
-            key={index}
-            label={formatRoute([from, to])}
-            tone="magenta"
-            selected={index === legIndex}
-            onPress={() => setWork({ ...work, legIndex: index })}
-          />
-        ))}
-      </ScrollView>
-      {leg && givens && computeWindTriangle(givens) ? (
-        <LegWorksheet
-          key={legIndex}
-          leg={leg}
-          givens={givens}
-          initialEntries={work.entriesByLegIndex[legIndex] ?? {}}
-          onChange={(entries) =>
-            setWork({
-              ...work,
-              entriesByLegIndex: { ...work.entriesByLegIndex, [legIndex]: entries },
-            })
-          }
-          nextAction={
-            legIndex < legs.length - 1
-              ? { label: 'Next leg', onPress: () => setWork({ ...work, legIndex: legIndex + 1 }) }
-              : { label: 'Done', onPress: finishLog }
-          }
+  const legPicker = (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, marginHorizontal: -16 }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
+    >
+      {legs.map(({ from, to }, index) => (
+        <Chip
+          key={index}
+          label={formatRoute([from, to])}
+          tone="magenta"
+          selected={index === legIndex}
+          onPress={() => setWork({ ...work, legIndex: index })}
         />
-      ) : (
+      ))}
+    </ScrollView>
+  );
+  if (!leg || !givens || !computeWindTriangle(givens)) {
+    return (
+      <Screen title={TITLE}>
+        {legPicker}
         <EmptyView
           pose="thinking"
           title="This leg cannot be flown"
           message="Change the wind or the airspeed in the plan, then try again."
         />
-      )}
-    </>
+      </Screen>
+    );
+  }
+  return (
+    <LegWorksheet
+      key={legIndex}
+      title={TITLE}
+      legPicker={legPicker}
+      leg={leg}
+      givens={givens}
+      initialEntries={work.entriesByLegIndex[legIndex] ?? {}}
+      onChange={(entries) =>
+        setWork({
+          ...work,
+          entriesByLegIndex: { ...work.entriesByLegIndex, [legIndex]: entries },
+        })
+      }
+      nextAction={
+        legIndex < legs.length - 1
+          ? { label: 'Next leg', onPress: () => setWork({ ...work, legIndex: legIndex + 1 }) }
+          : { label: 'Done', onPress: finishLog }
+      }
+    />
   );
 }
 
 export function HandLogScreen(): ReactElement {
-  return (
-    <ActivePlanScreen
-      title={TITLE}
-      renderScreen={(plan) => (
-        <Screen title={TITLE} headerRight={<E6bButton />}>
-          <HandLog plan={plan} />
-        </Screen>
-      )}
-    />
-  );
+  return <ActivePlanScreen title={TITLE} renderScreen={(plan) => <HandLog plan={plan} />} />;
 }
