@@ -1,7 +1,6 @@
-// The ICAO standard atmosphere (Doc 7488/3). The formulas hold up to the tropopause.
+// The ICAO standard atmosphere (Doc 7488/3). The formulas hold up to the tropopause, at 36,089 ft.
 import { convertCelsiusToKelvin, HPA_PER_INHG } from './units';
 
-export const TROPOPAUSE_ALTITUDE_FT = 36_089;
 const SEA_LEVEL_TEMPERATURE_C = 15;
 const SEA_LEVEL_TEMPERATURE_K = 288.15;
 const SEA_LEVEL_PRESSURE_HPA = 1013.25;

@@ -1,5 +1,5 @@
 // Coordinated level turns, with the constants of FAA-H-8083-25C, chapter 5.
-import { convertToDegrees, convertToRadians } from './angles';
+import { convertToRadians } from './angles';
 
 export const TURN_RATE_CONSTANT = 1091;
 export const TURN_RADIUS_CONSTANT = 11.26;
@@ -20,13 +20,6 @@ export function computeTurnRateDegPerSec({ trueAirspeedKt, bankDeg }: Turn): num
 export function computeTurnRadiusFt({ trueAirspeedKt, bankDeg }: Turn): number {
   'worklet';
   return trueAirspeedKt ** 2 / (TURN_RADIUS_CONSTANT * Math.tan(convertToRadians(bankDeg)));
-}
-
-export function computeStandardRateBankDeg(trueAirspeedKt: number): number {
-  'worklet';
-  return convertToDegrees(
-    Math.atan((STANDARD_TURN_RATE_DEG_PER_SEC * trueAirspeedKt) / TURN_RATE_CONSTANT),
-  );
 }
 
 export function computeLoadFactor(bankDeg: number): number {

@@ -11,7 +11,7 @@ export const PALO_ALTO: Waypoint = {
   lon: -122.11505,
   elevationFt: 7,
 };
-export const SUNOL: Waypoint = {
+const SUNOL: Waypoint = {
   ident: 'SUNOL',
   name: 'Fix',
   kind: 'fix',

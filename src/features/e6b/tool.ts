@@ -20,13 +20,13 @@ export interface WorkingStep {
   working: string;
 }
 
-export interface ToolResult {
+interface ToolResult {
   label: string;
   value: string;
   tone?: Tone;
 }
 
-export interface AltitudeLevel {
+interface AltitudeLevel {
   label: string;
   altitudeFt: number;
   symbol?: 'aircraft' | 'cloud';

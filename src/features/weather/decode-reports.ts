@@ -18,7 +18,7 @@ const MAX_METAR_AGE_MIN = 90;
 /** Routine TAFs are issued every 6 hours, and military ones every 8. */
 const MAX_TAF_AGE_MIN = 9 * 60;
 
-export interface Report {
+interface Report {
   text: string;
   issuedAt: Date;
 }

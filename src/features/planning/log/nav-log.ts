@@ -25,7 +25,7 @@ import { getRouteEnds, type FlightPlan, type Waypoint } from '../plan';
 const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
 const CALM: Wind = { windDirectionDeg: 0, windSpeedKt: 0 };
 
-export interface LegSolution extends WindTriangle {
+interface LegSolution extends WindTriangle {
   magneticHeadingDeg: number;
   timeMin: number;
   fuelGal: number;

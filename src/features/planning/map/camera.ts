@@ -19,7 +19,7 @@ const MAX_FITTED_SCALE = 2 ** 17.5;
 const FIT_PADDING = { x: 44, y: 46 };
 const TILE_ZOOMS = { min: 7, max: 10 };
 /** Below this scale a sectional is illegible, and the vector chart shows instead. */
-const MIN_SECTIONAL_SCALE = 2 ** 14.5;
+const MIN_SECTIONAL_SCALE = 2 ** 13.75;
 
 export function fitCamera(points: readonly WorldPoint[], { width, height }: Size): Camera {
   const { left, top, right, bottom } = computeBounds(points);

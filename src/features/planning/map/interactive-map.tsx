@@ -23,6 +23,8 @@ import { ChartCaption, ChartLayers } from './chart-layers';
 
 /** The chart is drawn this far beyond each edge, so that a drag reveals it. */
 const OVERSCAN = 140;
+/** Keeps the fitted route above the zoom buttons. */
+const CONTROLS_INSET = 44;
 
 /**
  * A gesture moves `liveCamera` on the UI thread, and the chart is redrawn for `drawnCamera` when it
@@ -36,7 +38,9 @@ export function InteractiveMap({
   size: Size;
   waypoints: readonly Waypoint[];
 }): ReactElement {
-  const [homeCamera] = useState(() => fitCamera(waypoints.map(projectToWorld), size));
+  const [homeCamera] = useState(() =>
+    fitCamera(waypoints.map(projectToWorld), { ...size, height: size.height - 2 * CONTROLS_INSET }),
+  );
   const [drawnCamera, setDrawnCamera] = useState(homeCamera);
   const liveCamera = useSharedValue(homeCamera);
   const layerSize = useMemo(
@@ -108,7 +112,7 @@ export function InteractiveMap({
         </View>
       </GestureDetector>
       <ChartCaption camera={drawnCamera} size={size} />
-      <View className="absolute bottom-9 right-3 gap-2">
+      <View className="absolute bottom-7 right-3 flex-row gap-2">
         <IconButton icon={Plus} label="Zoom in" variant="outline" onPress={() => zoomCamera(2)} />
         <IconButton
           icon={Minus}
