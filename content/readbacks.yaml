@@ -20,7 +20,7 @@ elements:
   intersection: { say: 'at {taxiway}', accept: ['{taxiway}'] }
   runwayHeading: { say: 'runway heading', accept: ['heading', 'straight'] }
   closedTraffic: { say: '{turn} closed traffic', accept: ['{turn} closed', '{turn} traffic'] }
-  clearanceLimit: { say: 'cleared to {destination}', accept: ['cleared'] }
+  clearanceLimit: { say: 'cleared to {destination} airport', accept: ['{destination}'] }
   asFiled: { say: 'as filed', accept: ['filed'] }
   radarVectors: { say: 'radar vectors', accept: ['vectors'] }
   maintainVfr: { say: 'maintain VFR', accept: ['VFR'] }
@@ -126,23 +126,23 @@ patterns:
     readback: [cancelTakeoff]
   - category: clearance
     facility: clearance
-    call: 'cleared to {destination} as filed, maintain {altitude}, squawk {squawk}'
+    call: 'cleared to {destination} airport as filed, maintain {altitude}, squawk {squawk}'
     readback: [clearanceLimit, asFiled, altitude, squawk]
   - category: clearance
     facility: clearance
-    call: 'cleared to {destination} as filed, maintain {altitude}, expect {higherAltitude} one zero minutes after departure, departure frequency {departureFrequency}, squawk {squawk}'
+    call: 'cleared to {destination} airport as filed, maintain {altitude}, expect {higherAltitude} one zero minutes after departure, departure frequency {departureFrequency}, squawk {squawk}'
     readback: [clearanceLimit, asFiled, altitude, expectAltitude, departureFrequency, squawk]
   - category: clearance
     facility: clearance
-    call: 'cleared to {destination} via radar vectors, fly heading {heading}, maintain {altitude}, departure frequency {departureFrequency}, squawk {squawk}'
+    call: 'cleared to {destination} airport via radar vectors, fly heading {heading}, maintain {altitude}, departure frequency {departureFrequency}, squawk {squawk}'
     readback: [clearanceLimit, radarVectors, heading, altitude, departureFrequency, squawk]
   - category: clearance
     facility: clearance
-    call: 'cleared to {destination} via direct {fix}, then as filed, maintain {altitude}, squawk {squawk}'
+    call: 'cleared to {destination} airport via direct {fix}, then as filed, maintain {altitude}, squawk {squawk}'
     readback: [clearanceLimit, direct, asFiled, altitude, squawk]
   - category: clearance
     facility: clearance
-    call: 'cleared to {destination} as filed, maintain {altitude}, squawk {squawk}, hold for release'
+    call: 'cleared to {destination} airport as filed, maintain {altitude}, squawk {squawk}, hold for release'
     readback: [clearanceLimit, asFiled, altitude, squawk, holdForRelease]
   - category: clearance
     facility: clearance

@@ -19,7 +19,7 @@ export interface ReadbackAirport {
   details: AirportDetails;
   /** Published ones only. */
   approaches: Approach[];
-  /** The clearance limit of an IFR clearance. */
+  /** The city whose airport is the limit of an IFR clearance. */
   destinationName: string | undefined;
 }
 

@@ -54,7 +54,7 @@ export function fillPattern(
       say: fillTemplate(element.say),
       accept: element.accept.map(fillTemplate),
     })),
-    vocabulary: [make, 'niner', 'squawk', 'RNAV', 'ILS', values.fix].filter(
+    vocabulary: [make, 'niner', 'squawk', 'RNAV', 'ILS', values.fix, values.destination].filter(
       (word) => word !== undefined,
     ),
   };

@@ -7,7 +7,7 @@ import { fillPattern, listUsablePatterns } from './create-calls';
 import { gradeReadback } from './grade-readback';
 
 const patterns = readCompiledData('readbacks');
-const site = { ...createAirportData(), destinationName: 'Denver airport' };
+const site = { ...createAirportData(), destinationName: 'Denver' };
 const values = {
   runway: '9L',
   otherRunway: '36',

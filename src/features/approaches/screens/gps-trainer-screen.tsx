@@ -56,7 +56,7 @@ function GpsTrainer({ data, approaches, initialApproach }: GpsTrainerProps): Rea
   if (status === 'active') {
     return (
       <GpsCockpit
-        title={approach.name}
+        title={TITLE}
         data={data}
         plan={plan}
         session={{ ...session, restart: () => setStatus('selected') }}

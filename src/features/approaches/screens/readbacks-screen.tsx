@@ -28,7 +28,7 @@ function createReadbackAirport(
   return {
     ...data,
     approaches: data.approaches.filter((approach) => !isPracticeApproach(approach)),
-    destinationName: destination && `${destination.city} airport`,
+    destinationName: destination?.city,
   };
 }
 
