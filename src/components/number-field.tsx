@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { parseNumber } from '@/utils/parse-number';
+
 import { TextField, type TextFieldProps } from './text-field';
 
 export interface NumberFieldProps extends Omit<
@@ -13,12 +15,6 @@ export interface NumberFieldProps extends Omit<
   integer?: boolean;
   /** Uses a keyboard that has a minus sign. */
   signed?: boolean;
-}
-
-function parseNumber(text: string): number | undefined {
-  if (text.trim() === '') return undefined;
-  // A comma before exactly three digits groups thousands; any other is a decimal keypad's separator.
-  return Number(text.replace(/,(?=\d{3}(\D|$))/g, '').replace(',', '.'));
 }
 
 export function NumberField({

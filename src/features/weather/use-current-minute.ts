@@ -1,12 +1,7 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo, useSyncExternalStore } from 'react';
 
-const CLOCK_CHECK_INTERVAL_MS = 10_000;
-
-function subscribeToClock(onChange: () => void): () => void {
-  const timer = setInterval(onChange, CLOCK_CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+import { subscribeToClock } from '@/utils/subscribe-to-clock';
 
 /** The current time, which changes once a minute so that ages and staleness stay true. */
 export function useCurrentMinute(): Date {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import { LiveText } from '@/components/live-text';
 import type { Handbook } from '@/content/aircraft-schema';
 import { illustrationColors } from '@/theme/illustration-colors';
 import { useThemeColors } from '@/theme/theme-provider';
 
 import { formatUnitSuffix } from '../format-band';
-import { LiveText } from './live-text';
 import type { Flight } from './use-flight';
 
 const AIRSPEED_LABELS = { low: 'too slow', inside: 'in the band', high: 'too fast' };

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { LiveText } from '@/components/live-text';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
-import { LiveText } from './live-text';
 import type { Flight } from './use-flight';
 
 const MAX_SHORT_TITLE_LENGTH = 24;
