@@ -11,6 +11,10 @@ test('scrubbing a free maneuver moves its caption and instruments', async ({ app
   await expect(page.getByLabel('Airspeed', { exact: true })).toHaveValue('74 kt');
   await expect(app.getButton('Play')).toBeVisible();
 
+  await seekToProgress(page, 1);
+  await app.getButton('Play').click();
+  await expect(app.getText('Open the throttle smoothly')).toBeVisible();
+
   await expect(app.getText('+10/-5 knots')).toBeVisible();
   await app.getText(/^Commercial$/).click();
   await expect(app.getText('±5 knots')).toBeVisible();

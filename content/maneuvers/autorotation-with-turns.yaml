@@ -65,7 +65,7 @@ flight:
       - {kind: runway, xFt: 100, lengthFt: 1100}
       - {kind: marker, xFt: 0}
   previewProgress: 0.33
-  start: {xFt: 300, yFt: 800, courseDeg: 270, airspeedKt: 70, altitudeFt: 750, pitchDeg: -2}
+  start: {xFt: 300, yFt: 800, courseDeg: 270, airspeedKt: 70, altitudeFt: 980, pitchDeg: -2}
   phases:
     - title: Enter on downwind
       caption: Abeam the spot, lower the collective and split the needles.

@@ -57,7 +57,7 @@ flight:
     - title: Spiral down
       caption: Lose the extra height close to the field.
       keyframes:
-        - {turnDeg: 360, radiusFt: 900, altitudeFt: 1220, pitchDeg: -3}
+        - {turnDeg: -360, radiusFt: 900, altitudeFt: 1220, pitchDeg: -3}
     - title: Key position
       caption: Abeam the touchdown point near pattern altitude, fly a normal power-off approach.
       keyframes:

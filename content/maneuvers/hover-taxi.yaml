@@ -70,7 +70,7 @@ flight:
   aircraft: helicopter
   scene:
     view: top
-    widthFt: 150
+    widthFt: 122
     landmarks:
       - {kind: helipad, xFt: -36, yFt: -18, lengthFt: 30}
       - {kind: helipad, xFt: 36, yFt: -18, lengthFt: 30}

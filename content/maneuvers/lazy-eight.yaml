@@ -52,7 +52,6 @@ flight:
   aircraft: single
   scene:
     view: aloft
-    screenCount: 1.3
   previewProgress: 0.26
   start: {xFt: 0, yFt: 0, courseDeg: 0, airspeedKt: 105, altitudeFt: 3000, pitchDeg: 1, bankDeg: 0}
   phases:
@@ -64,11 +63,13 @@ flight:
     - title: To 90°
       caption: About 30° of bank and the lowest speed, as the nose slices through the horizon.
       keyframes:
-        - {id: top, turnDeg: 45, airspeedKt: 60, altitudeFt: 3400, pitchDeg: 0, bankDeg: 30}
+        - {turnDeg: 25, airspeedKt: 67, altitudeFt: 3370, pitchDeg: 7, bankDeg: 23}
+        - {id: top, turnDeg: 20, airspeedKt: 60, altitudeFt: 3400, pitchDeg: 0, bankDeg: 30}
     - title: To 180°
       caption: Lowest pitch at 135°, then back to level at the entry altitude and speed.
       keyframes:
-        - {turnDeg: 45, airspeedKt: 80, altitudeFt: 3260, pitchDeg: -10, bankDeg: 15}
+        - {turnDeg: 20, airspeedKt: 67, altitudeFt: 3370, pitchDeg: -6, bankDeg: 23}
+        - {turnDeg: 25, airspeedKt: 80, altitudeFt: 3260, pitchDeg: -10, bankDeg: 15}
         - {turnDeg: 43, airspeedKt: 104, altitudeFt: 3005, pitchDeg: -2, bankDeg: 8}
         - {id: reversal, turnDeg: 2, airspeedKt: 105, altitudeFt: 3000, pitchDeg: 1, bankDeg: 0}
     - title: Climb the other way
@@ -76,10 +77,12 @@ flight:
       keyframes:
         - {turnDeg: -2, bankDeg: -8, pitchDeg: 4, altitudeFt: 3005}
         - {turnDeg: -43, airspeedKt: 80, altitudeFt: 3260, pitchDeg: 13, bankDeg: -15}
-        - {turnDeg: -45, airspeedKt: 60, altitudeFt: 3400, pitchDeg: 0, bankDeg: -30}
+        - {turnDeg: -25, airspeedKt: 67, altitudeFt: 3370, pitchDeg: 7, bankDeg: -23}
+        - {turnDeg: -20, airspeedKt: 60, altitudeFt: 3400, pitchDeg: 0, bankDeg: -30}
     - title: Descend to entry
       caption: A mirror of the first half, ending on the entry heading.
       keyframes:
-        - {turnDeg: -45, airspeedKt: 80, altitudeFt: 3260, pitchDeg: -10, bankDeg: -15}
+        - {turnDeg: -20, airspeedKt: 67, altitudeFt: 3370, pitchDeg: -6, bankDeg: -23}
+        - {turnDeg: -25, airspeedKt: 80, altitudeFt: 3260, pitchDeg: -10, bankDeg: -15}
         - {turnDeg: -43, airspeedKt: 104, altitudeFt: 3005, pitchDeg: -2, bankDeg: -8}
         - {turnDeg: -2, airspeedKt: 105, altitudeFt: 3000, pitchDeg: 1, bankDeg: 0}

@@ -9,7 +9,7 @@ standards:
         limit: ±10°
         acsCode: PH.IV.E.S12
         page: '20'
-        check: {quantity: headingDeg, from: start, to: end}
+        check: {quantity: headingDeg, reference: 180, from: start, to: end}
   - certificate: commercial
     doc: FAA-S-ACS-16
     tolerances:
@@ -17,7 +17,7 @@ standards:
         limit: ±5°
         acsCode: CH.IV.E.S12
         page: '20'
-        check: {quantity: headingDeg, from: start, to: end}
+        check: {quantity: headingDeg, reference: 180, from: start, to: end}
 steps:
   - text: Hover across the slope and into the wind. For training, 5° is the usual limit.
     source: {doc: FAA-H-8083-21B, locator: 10-8, keyTerms: [across the slope]}
@@ -42,13 +42,13 @@ flight:
   aircraft: helicopter
   scene:
     view: side
-    widthFt: 27
+    widthFt: 31
     slopeDeg: 5
   previewProgress: 0.5
-  start: {xFt: 0, yFt: 0, courseDeg: 0, airspeedKt: 0, altitudeFt: 3, pitchDeg: 0, bankDeg: 0, headingDeg: 0}
+  start: {xFt: 0, yFt: 0, courseDeg: 180, airspeedKt: 0, altitudeFt: 3, pitchDeg: 0, bankDeg: 0, headingDeg: 180}
   phases:
     - title: Hover across the slope
-      caption: Seen from behind. Stabilize over the spot and keep the tail away from the hill.
+      caption: Seen from the front. Stabilize over the spot and keep the tail away from the hill.
       keyframes:
         - {durationSec: 2}
         - {durationSec: 3, altitudeFt: 0.9}
@@ -60,7 +60,7 @@ flight:
     - title: Downslope skid
       caption: Lower the collective slowly, with more cyclic into the slope. Then center the controls.
       keyframes:
-        - {durationSec: 4, altitudeFt: 0, bankDeg: -5}
+        - {durationSec: 4, altitudeFt: 0, bankDeg: 5}
         - {durationSec: 2}
     - title: Lift to level
       caption: Cyclic toward the slope. Raise the collective until the helicopter is level.

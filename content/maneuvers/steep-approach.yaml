@@ -50,18 +50,22 @@ flight:
     - title: Intercept
       caption: Meet a 13° to 15° path and lower the collective more than usual.
       keyframes:
-        - {distanceFt: 400}
-        - {distanceFt: 200, airspeedKt: 46, altitudeFt: 246, pitchDeg: 5}
+        - {distanceFt: 335}
+        - {distanceFt: 265, airspeedKt: 46, altitudeFt: 237, pitchDeg: 5}
     - title: Slow early
       caption: Aft cyclic comes sooner than on a normal approach.
       keyframes:
-        - {distanceFt: 591, airspeedKt: 25, altitudeFt: 100}
+        - {distanceFt: 291, airspeedKt: 37, altitudeFt: 168}
+        - {distanceFt: 300, airspeedKt: 25, altitudeFt: 98}
     - title: Add power
       caption: Translational lift fades higher up. Keep the sink under 300 feet a minute before you drop below 10 knots.
       keyframes:
-        - {distanceFt: 330, airspeedKt: 10, altitudeFt: 19, pitchDeg: 4}
+        - {distanceFt: 200, airspeedKt: 16, altitudeFt: 50}
+        - {distanceFt: 80, airspeedKt: 12, altitudeFt: 31}
+        - {distanceFt: 60, airspeedKt: 8, altitudeFt: 17, pitchDeg: 4}
     - title: Hover
       caption: Stop at 3 feet over the spot with no groundspeed.
       keyframes:
-        - {distanceFt: 70, airspeedKt: 0, altitudeFt: 3, pitchDeg: 1}
+        - {distanceFt: 40, airspeedKt: 4, altitudeFt: 7, pitchDeg: 3}
+        - {distanceFt: 20, airspeedKt: 0, altitudeFt: 3, pitchDeg: 1}
         - {durationSec: 2, pitchDeg: 0}

@@ -53,7 +53,7 @@ flight:
   scene:
     view: top
     landmarks:
-      - {kind: runway, xFt: 1700, lengthFt: 3800, widthFt: 420}
+      - {kind: runway, xFt: 1700, lengthFt: 3800, widthFt: 620}
   wind: {windDirectionDeg: 90, windSpeedKt: 10}
   previewProgress: 0.5
   start: {xFt: 900, yFt: 0, courseDeg: 90, airspeedKt: 65, altitudeFt: 0, pitchDeg: 8}

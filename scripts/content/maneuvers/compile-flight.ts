@@ -12,6 +12,8 @@ import { createInitialState, type FlightState, simulateLeg } from './simulate-fl
 const FRAME_COUNT = 301;
 /** Odd length, sum of 1. It rounds each keyframe's corner, which also rolls into and out of turns. */
 const SMOOTHING_WEIGHTS = [1, 2, 3, 4, 3, 2, 1].map((weight) => weight / 16);
+/** The aloft view stretches the height, so its corners need more rounding. */
+const ALOFT_ALTITUDE_PASS_COUNT = 8;
 
 function createFrames(getValues: (quantity: FlightQuantity) => number[]): FlightFrames {
   const entries = flightQuantitySchema.options.map((quantity) => [quantity, getValues(quantity)]);
@@ -27,14 +29,16 @@ function sampleStates(states: FlightState[], quantity: FlightQuantity, timeSec: 
   return interpolateLinear(previous[quantity], next[quantity], fraction);
 }
 
-function smoothValues(values: number[]): number[] {
+function smoothValues(values: number[], passCount: number): number[] {
+  if (passCount === 0) return values;
   const radius = (SMOOTHING_WEIGHTS.length - 1) / 2;
-  return values.map((value, index) =>
+  const smoothedValues = values.map((value, index) =>
     SMOOTHING_WEIGHTS.reduce(
       (sum, weight, offset) => sum + weight * (values[index + offset - radius] ?? value),
       0,
     ),
   );
+  return smoothValues(smoothedValues, passCount - 1);
 }
 
 /** Flies the keyframes and samples the result at equal steps of time. */
@@ -64,7 +68,9 @@ export function compileFlight(flight: Flight): FlightAnimation {
       const values = Array.from({ length: FRAME_COUNT }, (_, frameIndex) =>
         sampleStates(states, quantity, (durationSec * frameIndex) / (FRAME_COUNT - 1)),
       );
-      return smoothValues(values).map((value) => Number(value.toFixed(2)));
+      const isAloftAltitude = quantity === 'altitudeFt' && scene.view === 'aloft';
+      const passCount = isAloftAltitude ? ALOFT_ALTITUDE_PASS_COUNT : 1;
+      return smoothValues(values, passCount).map((value) => Number(value.toFixed(2)));
     }),
     phases: timedPhases.map(({ startTimeSec, ...phase }) => ({
       ...phase,

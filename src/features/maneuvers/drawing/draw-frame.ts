@@ -47,19 +47,22 @@ export interface Frame {
   paths: Partial<Record<FrameLayer, string>>;
 }
 
+/** Extra height, up to 14 units, so that a hover shows and the tail clears the ground in a flare. */
+function computeTailClearance(altitudeFt: number): number {
+  return (14 * altitudeFt) / (altitudeFt + 4);
+}
+
 export function createStage(animation: FlightAnimation): Stage {
   const { frames, scene } = animation;
   const layout = createSceneLayout(animation);
   const model = AIRCRAFT_MODELS[animation.aircraft];
   const gearHeight = scene.view === 'side' ? model.gearHeightFt * layout.aircraftScale : 0;
+  const isEnlargedHelicopter =
+    animation.aircraft === 'helicopter' && scene.view === 'side' && !scene.widthFt;
   const track = frames.xFt.map((xFt, index) => {
-    const { x, y } = locatePoint(
-      layout,
-      xFt,
-      frames.yFt[index] ?? 0,
-      frames.altitudeFt[index] ?? 0,
-    );
-    return { x, y: y - gearHeight };
+    const altitudeFt = frames.altitudeFt[index] ?? 0;
+    const { x, y } = locatePoint(layout, xFt, frames.yFt[index] ?? 0, altitudeFt);
+    return { x, y: y - gearHeight - (isEnlargedHelicopter ? computeTailClearance(altitudeFt) : 0) };
   });
   const sideCamera = scene.widthFt ? CAMERAS.hover : CAMERAS.side;
   return { frames, layout, model, track, camera: scene.view === 'top' ? CAMERAS.top : sideCamera };

@@ -8,7 +8,8 @@ export const SCENE_HEIGHT = 270;
 export const GROUND_Y = 226;
 
 const TOP_VIEW_MARGIN = 40;
-const SIDE_VIEW_MARGIN = 72;
+const WIND_BADGE_INSET = 20;
+const SIDE_VIEW_MARGIN = 80;
 const ALTITUDE_BAND_HEIGHT = 156;
 const ALOFT_CENTER_Y = 128;
 /** Keeps a change of 100 feet from filling the sky. */
@@ -34,21 +35,25 @@ function computeExtent(values: number[]): { center: number; range: number } {
   return { center: (minimum + maximum) / 2, range: Math.max(1, maximum - minimum) };
 }
 
-function createTopLayout({ frames }: FlightAnimation, scene: Scene): SceneLayout {
+function createTopLayout({ frames, wind }: FlightAnimation, scene: Scene): SceneLayout {
   const width = SCENE_WIDTH * scene.screenCount;
+  const topInset = wind ? WIND_BADGE_INSET : 0;
   const x = computeExtent(frames.xFt);
   const y = computeExtent(frames.yFt);
   const scale = scene.widthFt
     ? SCENE_WIDTH / scene.widthFt
     : Math.min(
         (width - 2 * TOP_VIEW_MARGIN) / x.range,
-        (SCENE_HEIGHT - 2 * TOP_VIEW_MARGIN) / y.range,
+        (SCENE_HEIGHT - topInset - 2 * TOP_VIEW_MARGIN) / y.range,
       );
   const fittedAircraftScale = scene.screenCount > 1 ? 2.7 : 1.7;
   return {
     scene,
     width,
-    origin: { x: width / 2 - x.center * scale, y: SCENE_HEIGHT / 2 + y.center * scale },
+    origin: {
+      x: width / 2 - x.center * scale,
+      y: (SCENE_HEIGHT + topInset) / 2 + y.center * scale,
+    },
     xScale: scale,
     yScale: scale,
     altitudeScale: 0,

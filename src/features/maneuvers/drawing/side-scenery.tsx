@@ -79,7 +79,7 @@ function LandmarkShape({
     case 'road':
       return (
         <G>
-          <Path d={strip} fill={paint.asphalt} />
+          <Path d={strip} fill={paint.storm} />
           <Path
             d={[-9, -3, 4, 11].map((y) => `M${9 - y / 3.5 - length / 2} ${y}h18`).join('')}
             stroke={paint.white}
@@ -112,7 +112,7 @@ function LandmarkShape({
           <Ellipse
             rx={length / 2}
             ry={13}
-            fill={paint.metal}
+            fill={paint.storm}
             stroke={paint.taxiwayYellow}
             strokeWidth={2}
           />

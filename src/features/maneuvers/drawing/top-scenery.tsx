@@ -148,7 +148,7 @@ function LandmarkShape({
     case 'helipad':
       return (
         <G>
-          <Circle r={length / 2} fill={paint.metal} stroke={paint.taxiwayYellow} strokeWidth={3} />
+          <Circle r={length / 2} fill={paint.storm} stroke={paint.taxiwayYellow} strokeWidth={3} />
           <SvgLabel size={length / 2}>H</SvgLabel>
         </G>
       );

@@ -40,12 +40,14 @@ export function usePlayback({ durationSec, phases }: FlightAnimation): Playback 
 
   useEffect(() => {
     if (!isPlaying || !isFocused) return undefined;
+    const startProgress = progress.get() < 1 ? progress.get() : 0;
     const timing = {
-      duration: (1 - progress.get()) * durationMs,
+      duration: (1 - startProgress) * durationMs,
       easing: Easing.linear,
       // With reduced motion the flight starts paused, and Play must still work.
       reduceMotion: ReduceMotion.Never,
     };
+    progress.set(startProgress);
     progress.set(
       withTiming(1, timing, (isFinished) => {
         if (isFinished) scheduleOnRN(setIsPlaying, false);
@@ -66,10 +68,7 @@ export function usePlayback({ durationSec, phases }: FlightAnimation): Playback 
     phaseIndex,
     isPlaying,
     speed,
-    togglePlaying: () => {
-      if (progress.get() >= 1) progress.set(0);
-      setIsPlaying(!isPlaying);
-    },
+    togglePlaying: () => setIsPlaying(!isPlaying),
     pause: () => setIsPlaying(false),
     cycleSpeed: () => setSpeed(NEXT_SPEEDS[speed]),
     seekToPhase: (index) => {
