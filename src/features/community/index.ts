@@ -1,6 +1,11 @@
+export { ActionDialog } from './components/action-dialog';
+export { CodeCard } from './components/code-card';
+export { CodeSheet } from './components/code-sheet';
+export { InboxAlerts } from './components/inbox-alerts';
+export { InboxButton } from './components/inbox-button';
+export { PilotSummaryCard } from './components/pilot-summary-card';
+export { QueryFallback, QueryState } from './components/query-state';
+export { usePeopleMutation, usePeopleQuery, usePullToRefresh } from './people-queries';
+export { raiseInboxAlerts } from './raise-inbox-alerts';
 export { type CommunityParamList, communityScreens } from './routes';
-export const PilotSummaryCard = (): null => null;
-export const InboxButton = (): null => null;
-export const InboxAlerts = (): null => null;
-export const raiseInboxAlerts = async (_account: unknown, _notifications: unknown): Promise<void> =>
-  undefined;
+export { toggleValue } from './toggle-value';

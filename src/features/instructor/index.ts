@@ -1,2 +1,2 @@
+export { HomeworkCard } from './components/homework-card';
 export { type InstructorParamList, instructorScreens } from './routes';
-export const HomeworkCard = (): null => null;

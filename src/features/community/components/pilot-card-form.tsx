@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from '@tanstack/react-form';
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { getErrorMessage } from '@/api/errors';
+import type { Schemas } from '@/api/schemas';
+import { Chip } from '@/components/chip';
+import { DiscardChangesGuard } from '@/components/discard-changes-guard';
+import { FieldFrame } from '@/components/field-frame';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { AIRCRAFT } from '@/features/aircraft';
+
+import { usePeopleMutation } from '../people-queries';
+import { RATING_LABELS, RATINGS } from '../ratings';
+import { toggleValue } from '../toggle-value';
+
+type CardDraft = Schemas['PilotCardDraft'];
+
+const MAX_BIO_LENGTH = 280;
+const MAX_AIRCRAFT_COUNT = 6;
+
+const draftSchema = z.object({
+  bio: z.string().max(MAX_BIO_LENGTH, `Use at most ${MAX_BIO_LENGTH} characters.`),
+  ratings: z.array(z.enum(RATINGS)),
+  aircraftIds: z
+    .array(z.string())
+    .max(MAX_AIRCRAFT_COUNT, `Choose at most ${MAX_AIRCRAFT_COUNT} aircraft.`),
+  isRanked: z.boolean(),
+});
+
+export function PilotCardForm({ card }: { card: CardDraft }): ReactElement {
+  const navigation = useNavigation();
+  const savedRef = useRef(false);
+  const { mutateAsync: saveCard, error } = usePeopleMutation((api, body: CardDraft) =>
+    api.PUT('/pilot-card', { body }),
+  );
+  const { bio, ratings, aircraftIds, isRanked } = card;
+  const form = useAppForm({
+    defaultValues: { bio, ratings, aircraftIds, isRanked },
+    validators: { onChange: draftSchema },
+    async onSubmit({ value }) {
+      // The mutation's `error` shows a failure.
+      if (!(await saveCard(value).catch(() => undefined))) return;
+      savedRef.current = true;
+      navigation.goBack();
+    },
+  });
+  const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
+
+  return (
+    <Screen
+      title="Edit card"
+      header="close"
+      contentClassName="gap-4"
+      footer={
+        <form.AppForm>
+          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <form.SubmitButton label="Save" />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="bio">
+        {(field) => (
+          <field.TextField
+            label="Bio"
+            multiline
+            maxLength={MAX_BIO_LENGTH}
+            hint={`${field.state.value.length} of ${MAX_BIO_LENGTH}. Every pilot can read it.`}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="isRanked">
+        {(field) => (
+          <field.SwitchField
+            label="Appear in rankings"
+            description="State and friends leaderboards"
+            icon="trophy"
+            tone="warning"
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="ratings">
+        {({ state, handleChange }) => (
+          <FieldFrame label="Certificates and ratings">
+            <View className="flex-row flex-wrap gap-2">
+              {RATINGS.map((rating) => (
+                <Chip
+                  key={rating}
+                  label={RATING_LABELS[rating]}
+                  selected={state.value.includes(rating)}
+                  onPress={() => handleChange(toggleValue(state.value, rating))}
+                />
+              ))}
+            </View>
+          </FieldFrame>
+        )}
+      </form.AppField>
+      <form.AppField name="aircraftIds">
+        {({ state, handleChange }) => (
+          <FieldFrame
+            label={`Aircraft you fly (up to ${MAX_AIRCRAFT_COUNT})`}
+            error={state.meta.errors[0]?.message}
+          >
+            <View className="flex-row flex-wrap gap-2">
+              {AIRCRAFT.map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  label={name}
+                  selected={state.value.includes(id)}
+                  onPress={() => handleChange(toggleValue(state.value, id))}
+                />
+              ))}
+            </View>
+          </FieldFrame>
+        )}
+      </form.AppField>
+      <DiscardChangesGuard hasChanges={hasChanges} savedRef={savedRef} />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/schemas';
+import { Avatar } from '@/components/avatar';
+import { Card } from '@/components/card';
+import { GradientBanner } from '@/components/gradient-banner';
+import { Pill } from '@/components/pill';
+import { SectionLabel } from '@/components/section-label';
+import { StatTile } from '@/components/stat-tile';
+import { Text } from '@/components/text';
+import { AIRCRAFT } from '@/features/aircraft';
+import { formatInteger } from '@/utils/format';
+import { US_STATE_NAMES } from '@/utils/us-states';
+
+import { RATING_LABELS } from '../ratings';
+import { BadgeGrid } from './badge-grid';
+
+interface PilotCardViewProps {
+  card: Schemas['PilotCard'];
+  isOwn: boolean;
+}
+
+export function PilotCardView({ card, isOwn }: PilotCardViewProps): ReactElement {
+  const { displayName, state, stateRank, bio, ratings, badges } = card;
+  const stateName = US_STATE_NAMES[state] ?? state;
+  const aircraft = AIRCRAFT.filter(({ id }) => card.aircraftIds.includes(id));
+  const bioText = bio || (isOwn ? 'Add a bio, your ratings and the aircraft you fly.' : '');
+
+  return (
+    <>
+      <GradientBanner
+        overline={card.isFriend ? 'Friend' : 'Pilot'}
+        title={displayName}
+        subtitle={stateName}
+        illustration={
+          <View className="m-3 rounded-full bg-card p-1">
+            <Avatar name={displayName} size={84} />
+          </View>
+        }
+      >
+        {stateRank !== undefined && (
+          <Pill
+            icon="trophy"
+            tone="warning"
+            className="mt-1 self-start"
+            label={`#${stateRank} in ${stateName}`}
+          />
+        )}
+      </GradientBanner>
+      <View className="flex-row gap-2">
+        <StatTile label="Streak" icon="fire" tone="streak" value={formatInteger(card.streak)} />
+        <StatTile label="XP" icon="high-voltage" tone="warning" value={formatInteger(card.xp)} />
+        <StatTile
+          label="Badges"
+          icon="sports-medal"
+          tone="violet"
+          value={formatInteger(badges.length)}
+        />
+      </View>
+      {(bioText !== '' || ratings.length > 0) && (
+        <Card className="gap-3">
+          {bioText !== '' && <Text tone={bio ? undefined : 'muted'}>{bioText}</Text>}
+          {ratings.length > 0 && (
+            <View className="flex-row flex-wrap gap-2">
+              {ratings.map((rating) => (
+                <Pill key={rating} tone="primary" label={RATING_LABELS[rating]} />
+              ))}
+            </View>
+          )}
+        </Card>
+      )}
+      {aircraft.length > 0 && (
+        <>
+          <SectionLabel title="Aircraft" />
+          <Card padding="compact" className="flex-row flex-wrap justify-center gap-y-3">
+            {aircraft.map(({ id, name, Drawing }) => (
+              <View key={id} className="w-1/2 items-center px-1">
+                <Drawing width={132} />
+                <Text variant="caption" weight="extrabold" className="text-center">
+                  {name}
+                </Text>
+              </View>
+            ))}
+          </Card>
+        </>
+      )}
+      {(isOwn || badges.length > 0) && (
+        <>
+          <SectionLabel title="Badges" />
+          <BadgeGrid earnedIds={badges} showsLocked={isOwn} />
+        </>
+      )}
+    </>
+  );
+}

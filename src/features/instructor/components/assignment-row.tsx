@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '@/api/schemas';
+
+import { summarizeAssignment } from '../summarize-assignment';
+import { HomeworkRow } from './homework-row';
+
+export function AssignmentRow({ assignment }: { assignment: Schemas['Assignment'] }): ReactElement {
+  const navigation = useNavigation();
+  const { id, title, dueDate } = assignment;
+  return (
+    <HomeworkRow
+      title={title}
+      dueDate={dueDate}
+      {...summarizeAssignment(assignment)}
+      onPress={() => navigation.navigate('Assignment', { assignmentId: id })}
+    />
+  );
+}
