@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAttempt } from '@/testing/fixtures';
 
-import { course, firstLesson, getDate } from './study-actions';
+import { course, firstLesson, getDate } from './support/study';
 import { expect, test } from './support/fixtures';
 import { TestAccount } from './support/test-account';
 

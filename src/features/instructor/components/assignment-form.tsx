@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useRef } from 'react';
 import { z } from 'zod';
 
@@ -99,7 +100,7 @@ export function AssignmentForm({
         {() => <ItemsField courseId={studentCourse?.id ?? profile.courseId} />}
       </form.AppField>
       <form.AppField name="dueDate">
-        {(field) => <field.DateField label="Due date" minimumDate={today} />}
+        {(field) => <field.DateField label="Due date" minimumDate={parseISO(today)} />}
       </form.AppField>
       <form.AppField name="note">
         {(field) => (

@@ -39,7 +39,7 @@ export function HomeworkBanner({
       <ProgressBar
         label="Progress"
         tone="warning"
-        onFill={tone}
+        onFill
         value={fractionDone}
         className="mr-4 mt-1"
       />

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
 import { TrendLine } from '@/components/trend-line';
-import { TEST_PASS_PERCENT } from '@/features/progress';
+import { TEST_PASS_PERCENT } from '@/study/scores';
 import type { Tone } from '@/theme/colors';
 import { formatCalendarDate } from '@/utils/calendar-date';
 
