@@ -40,7 +40,7 @@ test('a test that expires while the app is closed is submitted at launch', async
   await app.open();
   await expect(app.getButton('Resume your test, 1 of 60 answered')).toBeVisible();
 
-  await app.page.goto('/blank');
+  await app.page.goto('about:blank');
   await app.page.clock.install({ time: Date.now() + 3 * 3_600_000 });
   await app.open();
 

@@ -104,6 +104,8 @@ export class AppDriver {
         route.fulfill({ contentType: 'text/html', body: '' }),
       );
       await this.page.goto('/blank');
+      // Any route turns off the browser's HTTP and code caches.
+      await this.page.unroute('**/blank');
     }
     await this.page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value });
   }

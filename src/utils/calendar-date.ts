@@ -1,6 +1,4 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,13 +16,17 @@ export function toCalendarDate(instant: Date, timeZone?: string): CalendarDate {
   return formatISO(zonedInstant, { representation: 'date' });
 }
 
+// A `yyyy-MM-dd` string parses as UTC midnight, where every day has the same length. A streak steps
+// through thousands of days, and this is many times faster than parsing each with date-fns.
+const DAY_MS = 86_400_000;
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Negative when `end` is before `start`. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
 export function formatCalendarDate(date: CalendarDate, pattern = 'MMM d, yyyy'): string {

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { defineCollection, defineProjection, useProjection, useRecords } from '@/sync';
 import type { CalendarDate } from '@/utils/calendar-date';
 import { useToday } from '@/utils/use-today';
@@ -33,26 +31,37 @@ export interface Progress extends ProgressState, StreakHistory {
   savableDate: CalendarDate | undefined;
 }
 
+type Savers = readonly { id: CalendarDate }[];
+
+/** Several components read the progress, and deriving it walks years of dates. */
+const progressCache = new WeakMap<ProgressState, { savers: Savers; progress: Progress }>();
+
+function getProgress(state: ProgressState, savers: Savers, today: CalendarDate): Progress {
+  const cached = progressCache.get(state);
+  if (cached?.savers === savers && cached.progress.today === today) return cached.progress;
+
+  const history = {
+    activeDates: new Set(listActiveDates(state)),
+    saverDates: new Set(savers.map(({ id }) => id)),
+  };
+  const progress = {
+    ...state,
+    ...history,
+    today,
+    streak: computeStreak(history, today),
+    savableDate: findSavableDate(history, today),
+  };
+  progressCache.set(state, { savers, progress });
+  return progress;
+}
+
 /** Returns `undefined` while the stored history loads. */
 export function useProgress(): Progress | undefined {
   const state = useProjection(progressProjection);
   const savers = useRecords(saverDays);
   const today = useToday();
 
-  return useMemo(() => {
-    if (!state || !savers) return undefined;
-    const history = {
-      activeDates: new Set(listActiveDates(state)),
-      saverDates: new Set(savers.map(({ id }) => id)),
-    };
-    return {
-      ...state,
-      ...history,
-      today,
-      streak: computeStreak(history, today),
-      savableDate: findSavableDate(history, today),
-    };
-  }, [state, savers, today]);
+  return state && savers && getProgress(state, savers, today);
 }
 
 export function useCourseProgress(courseId: string): CourseProgress | undefined {

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -20,6 +19,12 @@ import { GoalBanner } from './goal-banner';
 import { PathNodeRow } from './path-node-row';
 import { UnitGuideSheet } from './unit-guide-sheet';
 import { UnitHeader } from './unit-header';
+
+/**
+ * A unit's header, six lessons and its checkride, so the current node is in the first render.
+ * FlatList draws them in one pass, where FlashList's measuring passes would delay the launch.
+ */
+const FIRST_UNIT_ROW_COUNT = 8;
 
 interface PathListProps {
   course: Course;
@@ -49,13 +54,14 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
 
   return (
     <>
-      <FlashList
+      <FlatList
         {...listProps}
         data={rows}
         extraData={language}
         keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={FIRST_UNIT_ROW_COUNT}
+        maxToRenderPerBatch={3}
+        windowSize={3}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
         refreshing={isRefreshing}
         onRefresh={() => void refreshPath()}
