@@ -21,7 +21,7 @@ export function pronounceCharacters(text: string): string {
 }
 
 /** `12500` becomes "one two thousand five hundred". For altitudes below 18,000 ft. */
-export function pronounceAltitude(altitudeFt: number): string {
+function pronounceAltitude(altitudeFt: number): string {
   if (altitudeFt % 100 !== 0) return pronounceCharacters(String(altitudeFt));
   const thousands = Math.floor(altitudeFt / 1000);
   const hundreds = (altitudeFt % 1000) / 100;
@@ -39,7 +39,7 @@ export function formatRunway(runwayId: string): string {
 }
 
 /** `01L` becomes "one left". */
-export function pronounceRunway(runwayId: string): string {
+function pronounceRunway(runwayId: string): string {
   return [...formatRunway(runwayId)]
     .map((character) => RUNWAY_SIDES[character] ?? pronounceCharacter(character))
     .join(' ');

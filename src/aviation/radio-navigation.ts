@@ -1,7 +1,7 @@
 import { computeAngleDifferenceDeg } from './angles';
 import { interpolateLinear } from './interpolation';
 
-export const FULL_SCALE_DOTS = 5;
+const FULL_SCALE_DOTS = 5;
 /** The ACS allows three quarters of full scale (IR.V.A.S6). */
 export const MAX_TRACKING_DEFLECTION_DOTS = 0.75 * FULL_SCALE_DOTS;
 const VOR_DEGREES_PER_DOT = 2;

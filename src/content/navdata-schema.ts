@@ -35,7 +35,7 @@ export const PATH_TERMINATORS = [
   ...['CA', 'CD', 'CI', 'CR', 'VA', 'VD', 'VI', 'VM', 'VR'],
 ] as const;
 
-export type PathTerminator = (typeof PATH_TERMINATORS)[number];
+type PathTerminator = (typeof PATH_TERMINATORS)[number];
 export type FixRole = 'IAF' | 'IF' | 'FAF' | 'MAP';
 
 export interface Leg {

@@ -17,7 +17,7 @@ import {
 type ProcedureShard = Record<string, PackedProcedures>;
 
 /** False in a build without the FAA's CIFP. The queries below then stay idle. */
-export const HAS_NAVDATA = hasBundledData(NAVDATA_INDEX_NAME);
+const HAS_NAVDATA = hasBundledData(NAVDATA_INDEX_NAME);
 
 export function useNavdataIndex(): UseQueryResult<NavdataIndex> {
   return useBundledData<NavdataIndex>(HAS_NAVDATA ? NAVDATA_INDEX_NAME : undefined);

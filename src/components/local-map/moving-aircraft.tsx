@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { AircraftSymbol } from '../aircraft-symbol';
 import type { Point } from '../svg-geometry';
 
-export interface AircraftPose extends Point {
+interface AircraftPose extends Point {
   headingDeg: number;
 }
 

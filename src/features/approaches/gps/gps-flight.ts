@@ -39,7 +39,7 @@ export interface GpsFlight {
   maxDeflectionDots: { initial: number; final: number };
 }
 
-export interface GpsGuidance {
+interface GpsGuidance {
   segment: TrackSegment;
   alongTrackNm: number;
   crossTrackNm: number;

@@ -14,7 +14,7 @@ import { PathBuilder } from './path-builder';
 /** Where the descent is drawn to end when the procedure codes no crossing height. */
 const THRESHOLD_HEIGHT_FT = 50;
 
-export type Segment = 'initial' | 'final' | 'missed';
+type Segment = 'initial' | 'final' | 'missed';
 
 export interface RouteLeg {
   leg: Leg;

@@ -6,7 +6,7 @@ export function isHold({ pathTerminator }: Leg): boolean {
 }
 
 /** A leg that ends by intercepting the next leg's course. */
-export function isIntercept({ pathTerminator }: Leg): boolean {
+function isIntercept({ pathTerminator }: Leg): boolean {
   return ['CI', 'VI', 'PI'].includes(pathTerminator);
 }
 

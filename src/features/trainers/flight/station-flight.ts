@@ -15,7 +15,7 @@ export interface StationFlight {
   courseDeg: number;
 }
 
-export interface StationReading extends VorIndication {
+interface StationReading extends VorIndication {
   radialDeg: number;
   distanceNm: number;
 }

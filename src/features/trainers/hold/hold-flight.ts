@@ -32,7 +32,7 @@ const MAX_STEP_SEC = 1;
 type HoldPhase = 'arrival' | 'entryOutbound' | 'outbound' | 'inboundTurn' | 'inbound' | 'finished';
 
 /** An autopilot's flight of the entry and one circuit, around a fix at the origin. */
-export interface HoldFlight {
+interface HoldFlight {
   problem: HoldProblem;
   entry: HoldEntry;
   flight: Flight;

@@ -26,7 +26,7 @@ const MIN_DISTANCE_NM = 1;
 const MAX_DISTANCE_NM = 16;
 const TIMEOUT_SEC = 900;
 
-export interface TrackingProblem {
+interface TrackingProblem {
   radialDeg: number;
   direction: 'inbound' | 'outbound';
 }
