@@ -101,7 +101,7 @@
     es: Cada ocupante necesita flotación aprobada y la aeronave, al menos un dispositivo pirotécnico.
 
 - id: commercial-inspection-before-tour
-  acsCodes: [CA.I.B.K1c, CH.I.B.K1c]
+  acsCodes: [CA.I.B.K1b, CH.I.B.K1b]
   difficulty: 3
   source:
     doc: 14 CFR 91
@@ -138,7 +138,7 @@
     es: La inspección venció a las 2,350.0 horas, así que no puedes llevar pasajeros por remuneración.
 
 - id: commercial-restricted-passenger
-  acsCodes: [CA.I.A.K2, CH.I.A.K2]
+  acsCodes: [CA.I.B.K4, CH.I.B.K4, CA.I.A.K2, CH.I.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
@@ -172,7 +172,7 @@
     es: Solo pueden ir tripulantes, aprendices y personas necesarias para el propósito especial.
 
 - id: commercial-restricted-areas-flown
-  acsCodes: [CA.I.A.K2, CH.I.A.K2]
+  acsCodes: [CA.I.B.K4, CH.I.B.K4, CA.I.A.K2, CH.I.A.K2]
   difficulty: 1
   source:
     doc: 14 CFR 91
@@ -206,7 +206,7 @@
     es: Debe evitar zonas densas, aerovías congestionadas y aeropuertos de pasajeros concurridos.
 
 - id: commercial-experimental-tours
-  acsCodes: [CA.I.A.K2, CH.I.A.K2]
+  acsCodes: [CA.I.B.K4, CH.I.B.K4, CA.I.A.K2, CH.I.A.K2]
   difficulty: 2
   source:
     doc: 14 CFR 91
