@@ -14,7 +14,7 @@ RUN apt-get update \
     && install --directory --owner runup /data
 COPY --from=build /runup-server /usr/local/bin/runup-server
 USER runup
-ENV DATA_DIR=/data CONTENT_DIR=/content
+ENV DATA_DIR=/data CONTENT_DIR=/content UPLOAD_CACHE_DIR=/data/cache
 VOLUME /data
 EXPOSE 8080
 ENTRYPOINT ["runup-server"]

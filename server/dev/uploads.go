@@ -1,9 +1,8 @@
 package main
 
 import (
-	"context"
-
 	"runup/server/internal/app"
+	"runup/server/internal/uploads"
 )
 
-var uploadsFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
+var uploadsFeature = feature{register: app.FromEnv(uploads.Register)}

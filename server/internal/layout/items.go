@@ -1,0 +1,140 @@
+package layout
+
+import (
+	"math"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+)
+
+// unfinishedPattern matches the end of a text that must continue on the next line.
+var unfinishedPattern = regexp.MustCompile(`(?i)([,&/+]|\p{L}-|\b(and|or|for|to|of|the|if|with|at|as|a))$`)
+
+// itemBuilder collects the lines of one item.
+type itemBuilder struct {
+	first, last              line
+	action, response, detail row
+	isUncertain              bool
+}
+
+func newItemBuilder(first line) *itemBuilder {
+	return &itemBuilder{
+		first: first, last: first, action: slices.Clone(first.action), response: slices.Clone(first.response),
+		isUncertain: first.separator == caseSeparator || first.separator == gapSeparator && findGap(first.response) > 0,
+	}
+}
+
+// isContinuedBy reports whether next is a wrapped part of the item or a remark on it.
+func (b *itemBuilder) isContinuedBy(next line) bool {
+	if next.hasMarker || next.column != b.last.column || next.pitch > 1.6*next.column.pitch {
+		return false
+	}
+	text := next.row.text()
+	indentEm := (next.row.left() - b.first.row.left()) / next.column.em
+	startsLowerCase := unicode.IsLower(getFirstRune(text))
+	isUnfinished := hasOpenParenthesis(b.action.text()) || hasOpenParenthesis(b.response.text()) || unfinishedPattern.MatchString(b.last.row.text())
+	switch {
+	case len(b.response) > 0 && next.row.left() > b.response.left()-0.3*next.column.em && indentEm > 2:
+		return true
+	case next.isTabular():
+		isLeaderWrap := len(b.response) == 0 && !b.isCondition() && b.last.wrapsInto(next) && indentEm > 0.3
+		return len(next.action) == 0 || isLeaderWrap || hasOpenParenthesis(b.action.text()) || (startsLowerCase && unicode.IsUpper(getFirstRune(b.action.text())))
+	case startsLowerCase || text[0] == '(' || dashPattern.MatchString(next.row[0].Text):
+		return true
+	case b.isCondition():
+		return false
+	case b.first.separator != noSeparator && len(b.response) == 0:
+		return !next.hasResponse()
+	case b.first.hasMarker:
+		return indentEm > 0.5 && (b.last.wrapsInto(next) || !isBranch(text))
+	case next.hasDash():
+		return false
+	case len(b.response) > 0:
+		isRemark := indentEm > 1.3 || (indentEm > 0.4 && !isBranch(text) && next.separator == noSeparator)
+		isCapitalWrap := isUpperCase(text) && b.last.wrapsInto(next) && !b.first.isTabular()
+		return isRemark || (isUnfinished && next.separator != caseSeparator) || isCapitalWrap || b.isActionWrap(next)
+	default:
+		isSentenceEnd := strings.HasSuffix(b.last.row.text(), ".")
+		isProse := !next.hasResponse() || (next.separator == caseSeparator && !isUpperCase(next.response[:min(2, len(next.response))].text()))
+		return isProse && !isBranch(text) && (isUnfinished || (b.last.wrapsInto(next) && !isSentenceEnd))
+	}
+}
+
+// isActionWrap reports whether next is a few words that fit under the action of a table row.
+func (b *itemBuilder) isActionWrap(next line) bool {
+	return next.column.isRightAligned && next.separator == noSeparator && len(next.row) <= 3 &&
+		next.row.right() < b.response.left() && !isBranch(next.row.text()) && !isUpperCase(next.row.text())
+}
+
+func (b *itemBuilder) appendLine(next line) {
+	defer func() { b.last = next }()
+	isAtAction := math.Abs(next.row.left()-b.first.textLeft()) < 0.4*next.column.em
+	responseIndex := slices.IndexFunc(next.row, func(w Word) bool {
+		return len(b.response) > 0 && math.Abs(w.Left-b.response.left()) < 0.3*next.column.em
+	})
+	switch {
+	case len(b.response) == 0 && b.first.separator != noSeparator:
+		b.response = append(b.response, next.row...)
+	case len(b.response) == 0 && dashPattern.MatchString(next.row[0].Text):
+		b.response = append(b.response, next.row[1:]...)
+	case len(b.response) == 0 && (next.isTabular() || next.hasDash()):
+		b.action, b.response = append(b.action, next.action...), slices.Clone(next.response)
+	case len(b.response) == 0:
+		b.action = append(b.action, next.row...)
+	case next.isTabular() && (isAtAction || len(next.action) == 0):
+		// Both cells of a table row wrapped.
+		b.action, b.response = append(b.action, next.action...), append(b.response, next.response...)
+		b.isUncertain = true
+	case isAtAction && (b.first.isTabular() || b.first.separator == caseSeparator) && next.row.right() < b.response.left():
+		b.action, b.isUncertain = append(b.action, next.row...), true
+	case isAtAction && next.column.isRightAligned && responseIndex > 0:
+		b.action, b.response = append(b.action, next.row[:responseIndex]...), append(b.response, next.row[responseIndex:]...)
+		b.isUncertain = true
+	case len(b.detail) > 0 || b.startsDetail(next):
+		b.detail = append(b.detail, next.row...)
+	default:
+		b.response = append(b.response, next.row...)
+	}
+}
+
+// startsDetail reports whether next is a remark that follows a complete response.
+func (b *itemBuilder) startsDetail(next line) bool {
+	response, text := b.response.text(), next.row.text()
+	isComplete := !hasOpenParenthesis(response) && !unfinishedPattern.MatchString(response)
+	isSentence := unicode.IsUpper(getFirstRune(text)) && !isUpperCase(next.row[0].Text)
+	return isComplete && isUpperCase(response) && (isSentence || text[0] == '(' || notePattern.MatchString(text))
+}
+
+// isCondition reports whether the item only introduces the items after it.
+func (b *itemBuilder) isCondition() bool {
+	text := b.action.text()
+	return len(b.response) == 0 && b.first.separator == noSeparator && !notePattern.MatchString(text) &&
+		(strings.HasSuffix(text, ":") || (conditionPattern.MatchString(text) && b.last.row.isBold()))
+}
+
+func (b *itemBuilder) build() Item {
+	action := b.action.text()
+	if len(b.response) > 0 {
+		action = strings.TrimRight(action, ": ")
+	}
+	// A response without an action, or a separator without a response, has lost some text.
+	isIncomplete := len(b.action) == 0 || (b.first.separator != noSeparator && len(b.response) == 0)
+	isFragment := len(b.response) == 0 && !b.first.hasMarker && len(b.action) < 4
+	return Item{
+		Action: action, Response: b.response.text(), Detail: b.detail.text(), PageNumber: b.first.pageNumber,
+		IsUncertain: b.isUncertain || isIncomplete || isFragment || slices.Concat(b.action, b.response, b.detail).isUncertain(),
+	}
+}
+
+// textLeft returns the x at which the text after the list marker starts.
+func (l line) textLeft() float64 {
+	if len(l.action) == 0 {
+		return l.row.left()
+	}
+	return l.action.left()
+}
+
+func isBranch(text string) bool {
+	return strings.HasSuffix(text, ":") || notePattern.MatchString(text) || conditionPattern.MatchString(text)
+}

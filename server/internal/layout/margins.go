@@ -1,0 +1,91 @@
+package layout
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+const marginGapEm = 1.7
+
+var (
+	digitsPattern = regexp.MustCompile(`\d+`)
+	// metadataPattern matches a page number, a revision or a US registration.
+	metadataPattern = regexp.MustCompile(`(?i)^(page \d+.*|\d+ of \d+|(rev|revision|version)\b.*\d.*|N\d[0-9A-Z]{1,4})$`)
+)
+
+// pageParts separates a page's running headers and footers from its body.
+type pageParts struct {
+	body    []Word
+	margins []string
+}
+
+// splitMargins finds the phrases of each page's first and last rows that are not checklist text.
+func splitMargins(pages []Page) []pageParts {
+	rowsByPage := make([][]row, len(pages))
+	pageCountByKey := map[string]int{}
+	for pageIndex, page := range pages {
+		rows := groupRows(tokenizeWords(page.Words))
+		rowsByPage[pageIndex] = rows
+		keys := map[string]bool{}
+		for rowIndex, r := range rows {
+			if rowIndex == 0 || rowIndex == len(rows)-1 {
+				for _, phrase := range r.splitPhrases() {
+					keys[createRepeatKey(phrase)] = true
+				}
+			}
+		}
+		for key := range keys {
+			pageCountByKey[key]++
+		}
+	}
+
+	parts := make([]pageParts, len(pages))
+	for pageIndex, rows := range rowsByPage {
+		for rowIndex, r := range rows {
+			isFirst, isLast := rowIndex == 0, rowIndex == len(rows)-1
+			if len(rows) < 3 || (!isFirst && !isLast) {
+				parts[pageIndex].body = append(parts[pageIndex].body, r...)
+				continue
+			}
+			gapEm := (rows[1].centerY() - r.centerY()) / r.size()
+			if isLast {
+				gapEm = (r.centerY() - rows[rowIndex-1].centerY()) / r.size()
+			}
+			isDetached := gapEm > max(marginGapEm, 1.3*computeRowPitch(rows)/r.size()) && !looksLikeStep(r)
+			phrases := r.splitPhrases()
+			hasMetadata := slices.ContainsFunc(phrases, func(phrase row) bool { return metadataPattern.MatchString(phrase.text()) })
+			for _, phrase := range phrases {
+				pageCount := pageCountByKey[createRepeatKey(phrase)]
+				isRunning := pageCount >= 3 && pageCount*3 >= len(pages) && len(phrase) > 2 && !looksLikeStep(phrase)
+				if isRunning || metadataPattern.MatchString(phrase.text()) || (isDetached && (pageCount >= 2 || hasMetadata || (isLast && gapEm > 2*marginGapEm))) {
+					parts[pageIndex].margins = append(parts[pageIndex].margins, phrase.text())
+				} else {
+					parts[pageIndex].body = append(parts[pageIndex].body, phrase...)
+				}
+			}
+		}
+	}
+	return parts
+}
+
+func computeRowPitch(rows []row) float64 {
+	pitches := make([]float64, len(rows)-1)
+	for index := range pitches {
+		pitches[index] = rows[index+1].centerY() - rows[index].centerY()
+	}
+	return computeMedian(pitches, func(pitch float64) float64 { return pitch })
+}
+
+func createRepeatKey(phrase row) string {
+	return digitsPattern.ReplaceAllString(strings.ToLower(phrase.text()), "0")
+}
+
+// looksLikeStep keeps a step that happens to start or end several pages out of the margins.
+func looksLikeStep(r row) bool {
+	line := splitRow(r)
+	hasCapitalResponse := slices.ContainsFunc(line.response[:min(1, len(line.response))], func(w Word) bool {
+		return isUpperCase(w.Text) && !digitsPattern.MatchString(w.Text)
+	})
+	return line.hasMarker || line.separator == leaderSeparator || hasCapitalResponse
+}

@@ -1,0 +1,200 @@
+package layout
+
+import (
+	"cmp"
+	"math"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+const maxCoverWordCount = 60
+
+var continuedPattern = regexp.MustCompile(`(?i)\s*[-–(,]?\s*\bcont(inued|'d|’d|\.)\)?$`)
+
+// Item is one step. A step that is a sentence has no Response.
+type Item struct {
+	Action, Response string
+	// Detail is a remark on Response.
+	Detail string
+	// Condition introduces this item and those after it.
+	Condition   string
+	PageNumber  int
+	IsUncertain bool
+}
+
+// Section is the items under one heading, which is empty for items before the first heading.
+type Section struct {
+	Heading  string
+	Category Category
+	Items    []Item
+}
+
+// OtherLine is text that is in no section, such as a cover page or a footer.
+type OtherLine struct {
+	Text       string
+	PageNumber int
+}
+
+// Document holds every word of the pages, either in a section or in OtherLines.
+type Document struct {
+	Sections   []Section
+	OtherLines []OtherLine
+}
+
+// IsChecklist reports whether enough items pair a short action with a response.
+func (d Document) IsChecklist() bool {
+	var items []Item
+	for _, section := range d.Sections {
+		items = append(items, section.Items...)
+	}
+	pairCount := count(items, func(item Item) bool {
+		return item.Response != "" && len(strings.Fields(item.Action)) <= 6 && len(strings.Fields(item.Response)) <= 12
+	})
+	return pairCount >= 3 && pairCount*4 >= len(items) && slices.ContainsFunc(items, hasChecklistVocabulary)
+}
+
+// vocabularyPattern separates checklists from other tables, such as invoices and contents pages.
+var vocabularyPattern = regexp.MustCompile(`(?i)\b(on|off|set|check(ed)?|open|closed?|rich|idle|secured?|complete|required|kias|rpm|both|verify|encendido|apagado|verificar)\b`)
+
+func hasChecklistVocabulary(item Item) bool { return vocabularyPattern.MatchString(item.Response) }
+
+// Parse reads pages in order.
+func Parse(pages []Page) Document {
+	p := parser{category: Normal}
+	for pageIndex, parts := range splitMargins(pages) {
+		p.parsePage(parts, pageIndex+1)
+		for _, text := range pages[pageIndex].UnplacedText {
+			p.addOtherLine(text, pageIndex+1)
+		}
+	}
+	p.finishSection()
+	p.discardHeading()
+	return p.document
+}
+
+type parser struct {
+	document Document
+	// heading has the lines of a heading that has no item yet.
+	heading                 []line
+	headingText, subheading string
+	group, category         Category
+	items                   []*itemBuilder
+}
+
+func (p *parser) parsePage(parts pageParts, pageNumber int) {
+	var lines []line
+	for _, rows := range splitColumns(parts.body) {
+		lines = append(lines, createLines(rows, pageNumber)...)
+	}
+	isCover := pageNumber == 1 && len(parts.body) < maxCoverWordCount &&
+		!slices.ContainsFunc(lines, func(l line) bool { return looksLikeStep(l.row) }) && count(lines, line.hasResponse) < 3
+	if isCover {
+		for _, l := range lines {
+			p.addOtherLine(l.row.text(), pageNumber)
+		}
+		lines = nil
+	}
+
+	p.group = ""
+	for _, text := range parts.margins {
+		p.addOtherLine(text, pageNumber)
+		p.group = cmp.Or(classifyGroup(text), p.group)
+	}
+	var stepWords row
+	for _, l := range filter(lines, line.hasResponse) {
+		stepWords = append(stepWords, l.action...)
+	}
+	if len(stepWords) == 0 {
+		stepWords = parts.body
+	}
+	body := bodyStyle{size: stepWords.size(), isBold: stepWords.isBold() && row(parts.body).isBold()}
+	for index, l := range lines {
+		var next *line
+		if index+1 < len(lines) {
+			next = &lines[index+1]
+		}
+		p.parseLine(l, next, body)
+	}
+}
+
+func (p *parser) parseLine(l line, next *line, body bodyStyle) {
+	switch {
+	case l.isHeading(next, body):
+		p.finishSection()
+		if len(p.heading) > 0 && !isSameHeading(p.heading[len(p.heading)-1], l) {
+			p.discardHeading()
+		}
+		p.heading = append(p.heading, l)
+	case l.isSubheading() && next != nil && next.splitAtCaseChange().hasResponse():
+		p.finishSection()
+		p.acceptHeading()
+		p.subheading = l.row.text()
+	default:
+		p.acceptHeading()
+		if l = l.splitAtCaseChange(); len(p.items) > 0 && p.items[len(p.items)-1].isContinuedBy(l) {
+			p.items[len(p.items)-1].appendLine(l)
+		} else {
+			p.items = append(p.items, newItemBuilder(l))
+		}
+	}
+}
+
+func isSameHeading(previous, next line) bool {
+	size := previous.row.size()
+	return previous.column == next.column && next.pitch < 1.55*size && math.Abs(next.row.size()-size) < 0.08*size
+}
+
+func (p *parser) takeHeadingText() string {
+	var words row
+	for _, l := range p.heading {
+		words = append(words, l.row...)
+	}
+	p.heading = nil
+	return words.text()
+}
+
+func (p *parser) acceptHeading() {
+	if len(p.heading) == 0 {
+		return
+	}
+	p.headingText, p.subheading = continuedPattern.ReplaceAllString(p.takeHeadingText(), ""), ""
+	p.category = classifyHeading(p.headingText, p.group, p.category)
+}
+
+// discardHeading records a heading without items, which is a title or names a group of sections.
+func (p *parser) discardHeading() {
+	if len(p.heading) == 0 {
+		return
+	}
+	pageNumber := p.heading[0].pageNumber
+	text := p.takeHeadingText()
+	p.addOtherLine(text, pageNumber)
+	p.group = classifyGroup(text)
+	p.category = classifyHeading(text, p.group, p.category)
+}
+
+func (p *parser) finishSection() {
+	if len(p.items) == 0 {
+		return
+	}
+	section := Section{Heading: strings.TrimPrefix(strings.TrimSuffix(p.headingText+": "+p.subheading, ": "), ": "), Category: p.category}
+	var condition Item
+	for index, builder := range p.items {
+		item := builder.build()
+		if builder.isCondition() && index+1 < len(p.items) {
+			condition.Action = strings.TrimSpace(condition.Action + " " + item.Action)
+			condition.IsUncertain = condition.IsUncertain || builder.action.isUncertain()
+			continue
+		}
+		item.Condition, item.IsUncertain = strings.TrimSuffix(condition.Action, ":"), item.IsUncertain || condition.IsUncertain
+		section.Items, condition = append(section.Items, item), Item{}
+	}
+	p.document.Sections, p.items = append(p.document.Sections, section), nil
+}
+
+func (p *parser) addOtherLine(text string, pageNumber int) {
+	if !slices.ContainsFunc(p.document.OtherLines, func(other OtherLine) bool { return other.Text == text }) {
+		p.document.OtherLines = append(p.document.OtherLines, OtherLine{Text: text, PageNumber: pageNumber})
+	}
+}

@@ -1,0 +1,128 @@
+package layout_test
+
+import (
+	"regexp"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"runup/server/internal/layout"
+)
+
+var wordPattern = regexp.MustCompile(`\S+`)
+
+// createPage sets text in a monospaced font. A word that starts with "^" is bold.
+func createPage(text string) layout.Page {
+	var page layout.Page
+	for lineIndex, line := range strings.Split(text, "\n") {
+		for _, bounds := range wordPattern.FindAllStringIndex(line, -1) {
+			word, isBold := strings.CutPrefix(line[bounds[0]:bounds[1]], "^")
+			page.Words = append(page.Words, layout.Word{
+				Text: word, Left: 5 * float64(bounds[0]), Right: 5 * float64(bounds[1]), CenterY: 12 * float64(lineIndex), Size: 10, IsBold: isBold,
+			})
+		}
+	}
+	return page
+}
+
+func parseText(texts ...string) layout.Document {
+	var pages []layout.Page
+	for _, text := range texts {
+		pages = append(pages, createPage(text))
+	}
+	return layout.Parse(pages)
+}
+
+func listPairs(document layout.Document) []string {
+	var pairs []string
+	for _, section := range document.Sections {
+		for _, item := range section.Items {
+			pairs = append(pairs, item.Action+"|"+item.Response)
+		}
+	}
+	return pairs
+}
+
+func TestParseSplitsActionFromResponse(t *testing.T) {
+	textByLayout := map[string]string{
+		"dot leaders":   "Fuel pump.......ON\nMixture.......RICH\nCarb heat.....COLD",
+		"spaced dots":   "Fuel pump . . . ON\nMixture . . . RICH\nCarb heat . . COLD",
+		"dashes":        "Fuel pump - ON\nMixture -- RICH\nCarb heat—COLD",
+		"colons":        "Fuel pump: ON\nMixture: RICH\nCarb heat: COLD",
+		"table":         "1   Fuel pump     ON\n2   Mixture       RICH\n3   Carb heat     COLD",
+		"right-aligned": "Fuel pump       ON\nMixture       RICH\nCarb heat     COLD",
+		"numbered list": "1. Fuel pump - ON\n2) Mixture - RICH\n(3) Carb heat - COLD",
+	}
+	for name, text := range textByLayout {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, []string{"Fuel pump|ON", "Mixture|RICH", "Carb heat|COLD"}, listPairs(parseText(text)))
+		})
+	}
+}
+
+func TestParseReadsColumnsOneAfterAnother(t *testing.T) {
+	document := parseText(`
+Brakes    SET    Flaps    UP     Trim    SET
+Master    ON     Doors    SHUT   Radio   ON
+Beacon    ON     Belts    ON     Lights  OFF`)
+
+	assert.Equal(t, []string{
+		"Brakes|SET", "Master|ON", "Beacon|ON", "Flaps|UP", "Doors|SHUT", "Belts|ON", "Trim|SET", "Radio|ON", "Lights|OFF",
+	}, listPairs(document))
+}
+
+func TestParseJoinsWrappedLines(t *testing.T) {
+	document := parseText(`
+1. Fuel sumps - DRAIN and check for
+   water and sediment
+2. Static source on both sides -
+   CHECK
+3. Master - OFF`)
+
+	assert.Equal(t, []string{"Fuel sumps|DRAIN and check for water and sediment", "Static source on both sides|CHECK", "Master|OFF"}, listPairs(document))
+}
+
+func TestParseAttachesConditionToNextItem(t *testing.T) {
+	document := parseText("Cranking....CONTINUE\nIf engine starts:\nPower.......1700 RPM\nEngine......SHUTDOWN")
+
+	assert.Equal(t, layout.Item{Condition: "If engine starts", Action: "Power", Response: "1700 RPM", PageNumber: 1}, document.Sections[0].Items[1])
+}
+
+func TestParseClassifiesSectionsByHeading(t *testing.T) {
+	expectedByHeading := map[string]layout.Category{
+		"^Before ^Starting ^Engine":     layout.Normal,
+		"^Alternator ^Failure":          layout.Abnormal,
+		"^Engine ^Fire ^During ^Start":  layout.Emergency,
+		"^Engine ^Failure ^on ^Takeoff": layout.Emergency,
+	}
+	for heading, expected := range expectedByHeading {
+		assert.Equal(t, expected, parseText(heading + "\nMaster....OFF\nFuel......OFF").Sections[0].Category, heading)
+	}
+}
+
+func TestParseKeepsCoverAndFootersAsOtherLines(t *testing.T) {
+	body := "^Taxi\nBrakes....CHECK\nFlaps........UP\nLights.......ON\n\n\nValley Flying Club"
+	document := parseText("Quick Reference", body, body)
+
+	assert.Len(t, listPairs(document), 6)
+	assert.Equal(t, []layout.OtherLine{{Text: "Quick Reference", PageNumber: 1}, {Text: "Valley Flying Club", PageNumber: 2}}, document.OtherLines)
+}
+
+func TestParseKeepsStepThatEndsEveryPage(t *testing.T) {
+	body := "^Shutdown\nMixture....CUTOFF\nMagnetos......OFF\nMaster switch.....OFF"
+
+	assert.Len(t, listPairs(parseText(body, body, body)), 9)
+}
+
+func TestParseMarksGuessedSplitAsUncertain(t *testing.T) {
+	items := parseText("Master            ON\nBeacon            ON\nCabin heatFULL COLD").Sections[0].Items
+
+	require.Len(t, items, 3)
+	assert.Equal(t, layout.Item{Action: "Cabin heat", Response: "FULL COLD", PageNumber: 1, IsUncertain: true}, items[2])
+}
+
+func TestIsChecklistRejectsInvoice(t *testing.T) {
+	assert.False(t, parseText("Aircraft rental    $310\nInstruction        $140\nLanding fee         $12\nTotal              $462").IsChecklist())
+}

@@ -1,0 +1,144 @@
+package ocr
+
+import (
+	"image"
+	"slices"
+	"strings"
+	"unicode"
+
+	"runup/server/internal/layout"
+)
+
+const (
+	minConfidence = 80
+	// minNumberConfidence is higher, because no dictionary corrects a misread digit.
+	minNumberConfidence = 90
+	emPerGlyphHeight    = 1.55
+	minBoldStrokeRatio  = 1.22
+	unreadableText      = "[unreadable]"
+)
+
+// mergeWords returns primary, with each word of secondary that fills a gap or is more confident
+// than the words that it overlaps.
+func mergeWords(primary, secondary []recognizedWord) []recognizedWord {
+	var accepted []recognizedWord
+	for _, candidate := range secondary {
+		if !slices.ContainsFunc(primary, func(word recognizedWord) bool {
+			return word.overlaps(candidate) && word.confidence >= candidate.confidence && word.bounds.Dx()*3 > candidate.bounds.Dx()
+		}) {
+			accepted = append(accepted, candidate)
+		}
+	}
+	kept := slices.DeleteFunc(slices.Clone(primary), func(word recognizedWord) bool { return slices.ContainsFunc(accepted, word.overlaps) })
+	return append(kept, accepted...)
+}
+
+func (w recognizedWord) overlaps(other recognizedWord) bool {
+	shared := w.bounds.Intersect(other.bounds)
+	return shared.Dx()*2 > min(w.bounds.Dx(), other.bounds.Dx()) && shared.Dy()*2 > min(w.bounds.Dy(), other.bounds.Dy())
+}
+
+func createPage(source reading) layout.Page {
+	glyphs := findGlyphs(source.cleaned)
+	if len(glyphs) == 0 {
+		return layout.Page{}
+	}
+	glyphHeight := measureGlyphHeight(glyphs)
+	components := findComponents(source.cleaned, isInk)
+	words := slices.DeleteFunc(tightenBounds(source.words, components), func(word recognizedWord) bool { return isNoise(word, glyphHeight) })
+	words = append(words, findUnreadMarks(words, components, glyphHeight)...)
+
+	strokeWidths := make([]float64, len(words))
+	for index, word := range words {
+		strokeWidths[index] = measureStrokeWidth(source.cleaned, word.bounds)
+	}
+	sortedWidths := slices.Sorted(slices.Values(strokeWidths))
+	var page layout.Page
+	for index, word := range words {
+		threshold := float64(minConfidence)
+		if strings.ContainsFunc(word.text, unicode.IsDigit) {
+			threshold = minNumberConfidence
+		}
+		page.Words = append(page.Words, layout.Word{
+			Text: strings.Trim(word.text, "|"), Left: float64(word.bounds.Min.X), Right: float64(word.bounds.Max.X),
+			CenterY: float64(word.bounds.Min.Y+word.bounds.Max.Y) / 2, Size: emPerGlyphHeight * float64(glyphHeight),
+			IsBold:      strokeWidths[index] > minBoldStrokeRatio*sortedWidths[len(words)/2] || slices.ContainsFunc(source.banners, word.bounds.Overlaps),
+			IsUncertain: word.confidence < threshold,
+		})
+	}
+	return page
+}
+
+// tightenBounds fits each word to its ink. Tesseract's boxes often include neighboring space.
+func tightenBounds(words []recognizedWord, components []component) []recognizedWord {
+	for index, word := range words {
+		var bounds image.Rectangle
+		for _, ink := range components {
+			if ink.area > 4 && ink.center().In(word.bounds) {
+				bounds = bounds.Union(ink.bounds)
+			}
+		}
+		if !bounds.Empty() {
+			words[index].bounds = bounds.Intersect(word.bounds)
+		}
+	}
+	return words
+}
+
+// isNoise matches specks and the remains of rules. findUnreadMarks restores real dashes.
+func isNoise(word recognizedWord, glyphHeight int) bool {
+	return strings.Trim(word.text, "|_-–—~=.,:;'‘’`\"“”") == "" || word.bounds.Dy() < glyphHeight/2
+}
+
+// findUnreadMarks returns a word for each dash and each run of letters that no word covers, so
+// that text which Tesseract skips still reaches the user.
+func findUnreadMarks(words []recognizedWord, components []component, glyphHeight int) []recognizedWord {
+	components = slices.Clone(components)
+	slices.SortFunc(components, func(a, b component) int { return a.bounds.Min.X - b.bounds.Min.X })
+	var marks, runs []recognizedWord
+	for _, ink := range components {
+		if slices.ContainsFunc(words, func(word recognizedWord) bool { return ink.center().In(word.bounds.Inset(-2)) }) {
+			continue
+		}
+		width, height := ink.bounds.Dx(), ink.bounds.Dy()
+		followsWord := slices.ContainsFunc(words, func(word recognizedWord) bool {
+			return ink.center().In(image.Rect(word.bounds.Max.X, word.bounds.Min.Y+2, word.bounds.Max.X+2*glyphHeight, word.bounds.Max.Y-2))
+		})
+		switch {
+		case followsWord && height <= glyphHeight/3 && width*2 >= 3*height && width > glyphHeight/4 && width < 2*glyphHeight:
+			marks = append(marks, recognizedWord{text: "-", bounds: ink.bounds, confidence: 100})
+		case followsWord && height >= glyphHeight/2 && height < 2*glyphHeight && width >= glyphHeight/2 && width < 3*glyphHeight/2:
+			// A lone sign inside a line, such as "≥", changes its meaning.
+			marks = append(marks, recognizedWord{text: unreadableText, bounds: ink.bounds})
+		case height > glyphHeight*2/3 && height < 2*glyphHeight && width > glyphHeight/3 && width < 3*glyphHeight:
+			index := slices.IndexFunc(runs, func(run recognizedWord) bool {
+				return ink.center().In(run.bounds.Add(image.Pt(3*glyphHeight/2, 0)).Union(run.bounds))
+			})
+			if index < 0 {
+				runs = append(runs, recognizedWord{text: unreadableText, bounds: ink.bounds})
+			} else {
+				runs[index].bounds = runs[index].bounds.Union(ink.bounds)
+			}
+		}
+	}
+	return append(marks, slices.DeleteFunc(runs, func(run recognizedWord) bool { return run.bounds.Dx() < 3*glyphHeight/2 })...)
+}
+
+// measureStrokeWidth returns twice the ink area divided by the length of its outline.
+func measureStrokeWidth(page *image.Gray, area image.Rectangle) float64 {
+	area = area.Inset(-1).Intersect(page.Rect.Inset(1))
+	inkCount, edgeCount := 0, 1
+	for y := area.Min.Y; y < area.Max.Y; y++ {
+		for offset := page.PixOffset(area.Min.X, y); offset < page.PixOffset(area.Max.X, y); offset++ {
+			if isInk(page.Pix[offset]) {
+				inkCount++
+			}
+			for _, neighbor := range [2]int{offset + 1, offset + page.Stride} {
+				if isInk(page.Pix[offset]) != isInk(page.Pix[neighbor]) {
+					edgeCount++
+				}
+			}
+		}
+	}
+	return 2 * float64(inkCount) / float64(edgeCount)
+}

@@ -1,0 +1,48 @@
+package pdfreader
+
+import (
+	"strings"
+
+	"runup/server/internal/layout"
+)
+
+// centerHeightEm is the height of a line's centre above its baseline.
+const centerHeightEm = 0.3
+
+var ligatureReplacer = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl", "ﬃ", "ffi", "ﬄ", "ffl")
+
+// assembleWords joins characters into words. Words that do not follow the page's main writing
+// direction, such as a watermark, become unplaced text.
+func assembleWords(characters []character) layout.Page {
+	wordsByAngle := map[int][]layout.Word{}
+	mainAngleDeg := 0
+	for _, c := range characters {
+		if c.value == ' ' {
+			continue
+		}
+		words := wordsByAngle[c.angleDeg]
+		if c.startsWord {
+			words = append(words, layout.Word{Left: c.left, CenterY: c.baselineY - centerHeightEm*c.size, Size: c.size, IsBold: c.isBold})
+		}
+		word := &words[len(words)-1]
+		word.Text += ligatureReplacer.Replace(string(c.value))
+		word.Right = max(c.right, word.Left)
+		word.IsUncertain = word.IsUncertain || isUnexpected(c.value)
+		wordsByAngle[c.angleDeg] = words
+		if len(words) > len(wordsByAngle[mainAngleDeg]) {
+			mainAngleDeg = c.angleDeg
+		}
+	}
+
+	page := layout.Page{Words: wordsByAngle[mainAngleDeg]}
+	for angleDeg := range 360 {
+		if words := wordsByAngle[angleDeg]; angleDeg != mainAngleDeg && len(words) > 0 {
+			texts := make([]string, len(words))
+			for index, word := range words {
+				texts[index] = word.Text
+			}
+			page.UnplacedText = append(page.UnplacedText, strings.Join(texts, " "))
+		}
+	}
+	return page
+}
