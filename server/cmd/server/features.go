@@ -3,6 +3,9 @@ package main
 import (
 	"runup/server/internal/app"
 	"runup/server/internal/billing"
+	"runup/server/internal/community"
+	"runup/server/internal/inbox"
+	"runup/server/internal/instructor"
 	"runup/server/internal/library"
 	"runup/server/internal/logbook"
 	"runup/server/internal/planning"
@@ -20,6 +23,9 @@ var features = []app.Feature{
 	reports.Register,
 	library.Register,
 	logbook.Register,
+	inbox.Register,
+	instructor.Register,
+	community.Register,
 	planning.Register,
 	app.FromEnv(weather.RegisterFromConfig),
 }
