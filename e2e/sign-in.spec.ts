@@ -39,3 +39,8 @@ test('an offline launch stays signed in', async ({ app }) => {
   await app.open();
   await expect(app.getText('Offline. Your work syncs')).toBeVisible();
 });
+
+test("the build has the theme's styles", async ({ app }) => {
+  await app.open();
+  await expect(app.getText('From first lesson')).toHaveCSS('font-size', '24px');
+});
