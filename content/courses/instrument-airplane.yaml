@@ -1,6 +1,6 @@
 title: Instrument Rating Airplane
 shortTitle: Instrument
-published: false
+published: true
 order: 30
 certificate: instrument
 category: airplane

@@ -1,6 +1,6 @@
 title: Instrument Rating Helicopter
 shortTitle: Instrument
-published: false
+published: true
 order: 40
 certificate: instrument
 category: helicopter
