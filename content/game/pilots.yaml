@@ -97,7 +97,7 @@
 - id: 61-57-preceding-90-days
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Your last three landings were daytime touch-and-goes 80 days ago, in the same tricycle-gear or skid aircraft. You fly a friend at noon.
+  prompt: Your last three takeoffs and full-stop landings were 80 days ago, in the same aircraft. You fly a friend at noon.
   isLegal: true
   rule: By day, three takeoffs and landings within 90 days are enough.
   source: {doc: 14 CFR 61, locator: '61.57', keyTerms: [preceding 90 days]}

@@ -5,6 +5,11 @@ standards:
   - certificate: commercial
     doc: FAA-S-ACS-7B
     tolerances:
+      - label: Coordinated turn
+        limit: 45° bank
+        acsCode: CA.VII.D.S5
+        page: '49'
+        check: {quantity: bankDeg, from: banked, to: warning}
       - label: Height
         limit: no lower than 3,000 feet
         acsCode: CA.VII.D.S2
@@ -44,11 +49,13 @@ flight:
       caption: Enter a level, coordinated turn.
       keyframes:
         - {durationSec: 3, airspeedKt: 77, pitchDeg: 5, bankDeg: -45}
-        - {durationSec: 1}
+        - {id: banked, durationSec: 1}
     - title: Pull
       caption: Add back pressure firmly. The warning comes well above the wings-level stall speed.
       keyframes:
-        - {durationSec: 4, airspeedKt: 60, pitchDeg: 12}
+        - {durationSec: 3.5, airspeedKt: 62, pitchDeg: 11}
+        - {id: warning, durationSec: 0.5, airspeedKt: 60, pitchDeg: 12}
+        - {durationSec: 0.3}
     - title: Recover
       caption: At the first cue, release the pressure, then level the wings and add power.
       keyframes:

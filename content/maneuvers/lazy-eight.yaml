@@ -52,6 +52,7 @@ flight:
   aircraft: single
   scene:
     view: aloft
+    depthFactor: 0
   previewProgress: 0.26
   start: {xFt: 0, yFt: 0, courseDeg: 0, airspeedKt: 105, altitudeFt: 3000, pitchDeg: 1, bankDeg: 0}
   phases:

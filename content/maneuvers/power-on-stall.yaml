@@ -51,7 +51,7 @@ standards:
 steps:
   - text: Clear the area and slow to liftoff speed, configured for takeoff or climb.
     source: {doc: FAA-H-8083-3C, locator: 5-18, keyTerms: [normal lift-off speed]}
-  - text: Set takeoff or climb power as you raise the nose to a climb.
+  - text: Set takeoff or climb power (the ACS asks for 65% or more) as you raise the nose to a climb.
     source: {doc: FAA-H-8083-3C, locator: 5-18, keyTerms: [recommended climb power]}
   - text: Keep easing back and adding right rudder until the wing stalls.
     source: {doc: FAA-H-8083-3C, locator: 5-18, keyTerms: [adding right rudder]}

@@ -47,6 +47,7 @@ flight:
   aircraft: single
   scene:
     view: aloft
+    depthFactor: 0.4
     landmarks:
       - {kind: tower, xFt: 0}
   wind: {windDirectionDeg: 270, windSpeedKt: 12}

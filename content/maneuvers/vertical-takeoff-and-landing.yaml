@@ -55,7 +55,7 @@ steps:
     source: {doc: FAA-H-8083-21B, locator: 9-6, keyTerms: [light on the skids]}
   - text: Rise slowly to 2 or 3 feet, then check the gauges and note the hover power.
     source: {doc: FAA-H-8083-21B, locator: 9-6, keyTerms: [power required to hover]}
-  - text: Hold the spot with small corrections, looking well away from the helicopter, and keep them going down to the surface.
+  - text: Hold the spot with small corrections, looking well away from the helicopter.
     source: {doc: FAA-H-8083-21B, locator: 9-7, keyTerms: ['small, smooth, coordinated corrections']}
 errors:
   - text: Drifting as you lift off

@@ -18,7 +18,7 @@ decisions:
         attitude: anti-authority
         next: step-2b
   - id: step-2a
-    situation: {enduranceMin: 170, sky: fog, weather: '200 ft, 1/2 SM', daylightMin: 10}
+    situation: {enduranceMin: 115, sky: fog, weather: '200 ft, 1/2 SM', daylightMin: 10}
     prompt: On the ILS you reach decision altitude and see only gray.
     lesson: minimums
     choices:
@@ -58,8 +58,8 @@ decisions:
         attitude: resignation
         next: step-4b
   - id: step-4a
-    situation: {enduranceMin: 30, sky: overcast, weather: '1,500 ft, 6 SM', daylightMin: -50}
-    prompt: Near the other airport, ATC gives you a 25-minute hold for traffic.
+    situation: {enduranceMin: 45, sky: overcast, weather: '1,500 ft, 6 SM', daylightMin: -50}
+    prompt: Near the other airport, ATC gives you a 40-minute hold for traffic.
     lesson: low-fuel
     choices:
       - text: Declare an emergency and give your fuel in minutes

@@ -60,7 +60,7 @@ decisions:
   - id: step-4a
     situation: {enduranceMin: 12, sky: clear, weather: Dusk, daylightMin: -25}
     prompt: Lit and clear of people, you are asked to fly a second drone at the same time for another angle.
-    lesson: drone-preflight
+    lesson: drone-one-at-a-time
     choices:
       - text: Decline, and finish the planned shots
         next: a-great-reel
@@ -104,9 +104,9 @@ lessons:
   - id: drone-lighting
     text: In civil twilight and at night, the drone needs a flashing light that is visible for 3 miles.
     source: {doc: 14 CFR 107, locator: '107.29', keyTerms: [anti-collision lighting]}
-  - id: drone-preflight
-    text: Before flight, assess the site, brief the crew, and check the link and the power for the time planned.
-    source: {doc: 14 CFR 107, locator: '107.49', keyTerms: [enough available power]}
+  - id: drone-one-at-a-time
+    text: One person may fly only one drone at a time.
+    source: {doc: 14 CFR 107, locator: '107.35', keyTerms: [more than one unmanned aircraft]}
   - id: drone-report
     text: Report serious injury, loss of consciousness, or over $500 of damage to other property within 10 days.
     source: {doc: 14 CFR 107, locator: '107.9', keyTerms: [10 calendar days]}

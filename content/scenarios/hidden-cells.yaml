@@ -70,7 +70,7 @@ decisions:
   - id: step-4b
     situation: {enduranceMin: 140, sky: storm, weather: Severe turbulence, daylightMin: 100}
     prompt: You are in a cell. The altimeter swings by a thousand feet.
-    lesson: authority
+    lesson: inside-a-storm
     choices:
       - text: Hold a level attitude, slow down and tell ATC
         next: spat-out
@@ -113,3 +113,6 @@ lessons:
   - id: fatigue
     text: Fatigue may not show until you make a serious error. The cure is rest.
     source: {doc: AIM, locator: 8-1-1, keyTerms: [treacherous hazards]}
+  - id: inside-a-storm
+    text: Inside a storm, set the power for turbulence penetration speed, hold a steady attitude, and let the altitude and airspeed vary.
+    source: {doc: AIM, locator: 7-1-27, keyTerms: [constant attitude]}

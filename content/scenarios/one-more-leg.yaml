@@ -59,7 +59,7 @@ decisions:
         next: step-4b
   - id: step-4a
     situation: {enduranceMin: 190, sky: fog, weather: 'Fog, 1/2 SM', daylightMin: 660}
-    prompt: After a good rest you are fit again, but fog covers the airport. Blue sky shows straight up.
+    prompt: Days later, rested and free of the cold and any medicine, you are ready to fly home. Fog covers the airport, but blue sky shows straight up.
     lesson: cloud-clearance
     choices:
       - text: Wait for it to lift

@@ -51,6 +51,8 @@ const sceneSchema = z.strictObject({
   screenCount: z.number().min(1).max(3).default(1),
   /** Draws a hovering scene, aircraft included, to one scale at which the screen is this wide. */
   widthFt: z.number().positive().optional(),
+  /** In a side view, how much higher what is farther north is drawn, so that a turn is a curve. */
+  depthFactor: z.number().nonnegative().default(0.16),
   /** The ground rises to the right. */
   slopeDeg: z.number().default(0),
   landmarks: z.array(landmarkSchema).default([]),

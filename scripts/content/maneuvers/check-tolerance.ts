@@ -20,6 +20,7 @@ const LIMIT_FORMS: [RegExp, (first: number, second: number, reference: number) =
   [/^not to exceed (\d+)/, (maximum) => [-Infinity, maximum]],
   [/^(?:between )?(\d+)°? (?:to|and) (\d+)/, (minimum, maximum) => [minimum, maximum]],
   [/^approximately (\d+)/, (target) => [target - 2, target + 2]],
+  [/^(\d+)° bank/, (target) => [target - 2, target + 2]],
   [/^\D+$/, () => EXACT_RANGE],
 ];
 

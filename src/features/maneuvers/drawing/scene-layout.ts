@@ -14,8 +14,7 @@ const ALTITUDE_BAND_HEIGHT = 156;
 const ALOFT_CENTER_Y = 128;
 /** Keeps a change of 100 feet from filling the sky. */
 const MIN_ALOFT_RANGE_FT = 380;
-/** In a side view, what is farther north is drawn higher, so that a turn shows as a curve. */
-const DEPTH_FACTOR = 0.16;
+const MAX_DEPTH_HEIGHT = 30;
 
 /** Maps feet to drawing units. Distance and altitude have their own scales. */
 export interface SceneLayout {
@@ -81,7 +80,7 @@ function createSideLayout({ frames }: FlightAnimation, scene: Scene): SceneLayou
   const y = computeExtent(frames.yFt);
   const altitude = computeExtent(frames.altitudeFt);
   const xScale = (width - 2 * SIDE_VIEW_MARGIN) / x.range;
-  const yScale = Math.min(xScale * DEPTH_FACTOR, 30 / y.range);
+  const yScale = Math.min(xScale * scene.depthFactor, MAX_DEPTH_HEIGHT / y.range);
   const bandHeight = ALTITUDE_BAND_HEIGHT - y.range * yScale;
   const isAloft = scene.view === 'aloft';
   const altitudeScale = isAloft

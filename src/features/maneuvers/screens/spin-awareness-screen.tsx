@@ -16,12 +16,7 @@ import { SpinPanel } from '../spin/spin-panel';
 export function SpinAwarenessScreen({ navigation }: ScreenProps<'SpinAwareness'>): ReactElement {
   const { data: spin, isPending, isError, refetch } = useSpinAwareness();
   return (
-    <Screen
-      title="Spin awareness"
-      footer={
-        spin && <Button label="Recovery drill" onPress={() => navigation.navigate('SpinDrill')} />
-      }
-    >
+    <Screen title="Spin awareness">
       {isPending && <LoadingView />}
       {isError && (
         <ErrorView message="The animation did not load." onRetry={() => void refetch()} />
@@ -40,6 +35,7 @@ export function SpinAwarenessScreen({ navigation }: ScreenProps<'SpinAwareness'>
               />
             )}
           />
+          <Button label="Recovery drill" onPress={() => navigation.navigate('SpinDrill')} />
           <SectionLabel title="Recovery" />
           <Notice
             tone="warning"

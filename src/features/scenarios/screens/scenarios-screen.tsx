@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { Screen } from '@/components/screen';
@@ -28,7 +28,12 @@ export function ScenariosScreen(): ReactElement {
 
   return (
     <Screen title="Decision scenarios" scroll={false} padded={false}>
-      <View className="flex-row flex-wrap gap-1.5 px-4 pb-3">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ flexGrow: 0, flexShrink: 0 }}
+        contentContainerStyle={{ gap: 6, paddingHorizontal: 16, paddingBottom: 12 }}
+      >
         {TRACKS.map(({ track, label }) => (
           <Chip
             key={track}
@@ -37,7 +42,7 @@ export function ScenariosScreen(): ReactElement {
             onPress={() => setSelectedTrack(track)}
           />
         ))}
-      </View>
+      </ScrollView>
       {isPending && <LoadingView />}
       {isError && (
         <ErrorView message="The scenarios did not load." onRetry={() => void refetch()} />
