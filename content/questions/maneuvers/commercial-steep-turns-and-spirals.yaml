@@ -36,7 +36,7 @@
     es: Anticipa la mitad de la inclinación. A la izquierda el rumbo disminuye, así que empieza en 090° + 25°.
 
 - id: commercial-steep-nose-low
-  acsCodes: [CA.V.A.K1, AI.IX.A.K1]
+  acsCodes: [CA.V.A.K1, AI.IX.A.K1, CA.V.A.K2a, AI.IX.A.K3a]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C
