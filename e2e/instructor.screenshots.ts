@@ -8,7 +8,7 @@ test('instructor portal', async ({ app }) => {
   await app.capture('instructor-roster');
   await chooseTab('Homework');
   await app.capture('instructor-assignments');
-  await app.getButton(/and 1 more/).click();
+  await app.getButton(/1 more/).click();
   await app.capture('instructor-assignment');
   await app.getButton('Edit').click();
   await app.capture('instructor-assignment-form');

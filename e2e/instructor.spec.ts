@@ -92,7 +92,7 @@ test('an instructor edits and withdraws homework', async ({ app }) => {
     .click();
   await app.getButton('Done (2)').click();
   await app.getButton('Save').click();
-  await expect(app.getText('Knowledge test and 1 more')).toBeVisible();
+  await expect(app.getText('0 of 2 done')).toBeVisible();
 
   await app.getButton('Withdraw').click();
   await app.getButton('Withdraw homework').click();

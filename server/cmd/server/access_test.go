@@ -1,6 +1,8 @@
 package main
 
 import (
+	"cmp"
+	"errors"
 	"fmt"
 	"maps"
 	"net/http"
@@ -125,7 +127,10 @@ func newAccessFixture(t *testing.T) accessFixture {
 	attempt.ID, attempt.Kind, attempt.Details = privateID, "stage", fmt.Appendf(nil, `{"title": %q}`, privateText)
 	f.student.PostAttempts(attempt)
 	f.Write(func(tx *database.Tx) error {
-		return f.Records.Put(tx, records.Key{UserID: f.student.UserID, Collection: "logEntries", ID: privateID}, map[string]string{"remarks": privateText})
+		return errors.Join(
+			f.Records.Put(tx, records.Key{UserID: f.student.UserID, Collection: "logEntries", ID: privateID}, map[string]string{"remarks": privateText}),
+			tx.Exec("INSERT INTO upload_jobs VALUES (?, ?, 'failed', '', ?, 1, 0, 1, datetime(), datetime())", privateID, f.student.UserID, privateText).Error,
+		)
 	})
 	return f
 }
@@ -156,14 +161,14 @@ func (f accessFixture) newAssignment(note string) instructor.NewAssignment {
 	return instructor.NewAssignment{ID: privateID, StudentIds: []string{f.student.UserID}, Items: []instructor.HomeworkItem{item}, DueDate: "2027-02-01", Note: note}
 }
 
-// formatPath fills each path parameter with the student's resource. An unknown parameter gets privateID.
+// formatPath fills each path parameter with the student's resource. Any other ID is privateID.
 func (f accessFixture) formatPath(route contractRoute) string {
 	valuesByName := map[string]string{"userId": f.student.UserID, "studentId": f.student.UserID, "linkId": f.linkID}
 	path := route.path
 	for _, parameter := range route.parameters {
-		value, ok := valuesByName[parameter.Value.Name]
-		if !ok {
-			value = privateID
+		value := cmp.Or(valuesByName[parameter.Value.Name], privateID)
+		if parameter.Value.Schema.Value.Type.Is(openapi3.TypeInteger) {
+			value = "1"
 		}
 		path = strings.ReplaceAll(path, "{"+parameter.Value.Name+"}", value)
 	}
@@ -203,7 +208,7 @@ func (f accessFixture) requireNoPrivateData(t *testing.T, route contractRoute, r
 func (f accessFixture) readProtectedData() map[string]any {
 	tables := apptest.Decode[settings.AccountExport](f.student.Get("/account/export")).Tables
 	data := map[string]any{"logEntries": apptest.SyncRecords[any](f.student, "logEntries")}
-	for _, table := range []string{"attempts", "links", "homework", "pilots", "xp_totals"} {
+	for _, table := range []string{"attempts", "links", "homework", "pilots", "xp_totals", "upload_jobs"} {
 		data[table] = tables[table]
 	}
 	return data

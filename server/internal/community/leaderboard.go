@@ -20,11 +20,11 @@ const (
 	maxCardRank   = 5
 )
 
-const upsertXPTotals = `
+const insertMissingTotals = `
 WITH ranking(state) AS (SELECT coalesce((SELECT state FROM pilots WHERE user_id = ? AND is_ranked AND NOT is_suspended), ''))
 INSERT INTO xp_totals (user_id, period, ranked_state, xp)
 SELECT ?, periods.column1, ranking.state, ? FROM (VALUES (?), (?)) AS periods, ranking WHERE true
-ON CONFLICT DO UPDATE SET xp = xp + excluded.xp`
+ON CONFLICT DO NOTHING`
 
 const selectStateRows = `
 SELECT user_id, display_name, xp FROM xp_totals JOIN pilots USING (user_id)
@@ -36,13 +36,19 @@ LEFT JOIN xp_totals ON xp_totals.user_id = pilots.user_id AND period = ?
 WHERE pilots.user_id IN (SELECT friend_user_id FROM friendships WHERE user_id = ? UNION ALL SELECT ?) AND is_ranked AND NOT is_suspended
 ORDER BY 3 DESC, display_name`
 
-// addXP runs for every stored attempt, as one statement. The attempt counts in the week of its local date.
+// addXP counts an attempt in the week of its local date. It runs for every stored attempt, and
+// needs the slower insert only for the first one of a week.
 func addXP(tx *database.Tx, userID string, attempt attempts.Graded) error {
 	date, err := time.Parse(time.DateOnly, attempt.LocalDate)
 	if err != nil || attempt.XP == 0 {
 		return err
 	}
-	return tx.Exec(upsertXPTotals, userID, userID, attempt.XP, allTimePeriod, formatWeekPeriod(date)).Error
+	weekPeriod := formatWeekPeriod(date)
+	result := tx.Exec("UPDATE xp_totals SET xp = xp + ? WHERE user_id = ? AND period IN (?, ?)", attempt.XP, userID, allTimePeriod, weekPeriod)
+	if hasBothTotals := result.RowsAffected == 2; result.Error != nil || hasBothTotals {
+		return result.Error
+	}
+	return tx.Exec(insertMissingTotals, userID, userID, attempt.XP, allTimePeriod, weekPeriod).Error
 }
 
 // formatWeekPeriod returns the date of the Monday that starts the week of day.

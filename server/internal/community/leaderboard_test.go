@@ -9,7 +9,12 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"runup/server/internal/app"
+	"runup/server/internal/apptest"
+	"runup/server/internal/attempts"
+	"runup/server/internal/community"
 	"runup/server/internal/database"
+	"runup/server/internal/instructor"
 )
 
 func TestEqualXPSharesRank(t *testing.T) {
@@ -47,6 +52,18 @@ func TestWeekEndsAtLocalMidnightOnSunday(t *testing.T) {
 
 	require.Zero(t, loadBoard(f.amy, "state", "week").OwnRow.XP)
 	require.Equal(t, 100, loadBoard(f.amy, "state", "allTime").OwnRow.XP)
+}
+
+func TestAllTimeXPSumsWeeks(t *testing.T) {
+	f := newFixture(t)
+	f.finishLesson(f.amy, 5)
+	f.Clock.Advance(7 * 24 * time.Hour)
+
+	f.finishLesson(f.amy, 5)
+	f.finishLesson(f.amy, 5)
+
+	require.Equal(t, 200, loadBoard(f.amy, "state", "week").OwnRow.XP)
+	require.Equal(t, 300, loadBoard(f.amy, "state", "allTime").OwnRow.XP)
 }
 
 func TestXPMovesWithPilotToNewState(t *testing.T) {
@@ -99,5 +116,22 @@ func BenchmarkLeaderboard(b *testing.B) {
 
 	for b.Loop() {
 		f.amy.Get("/leaderboard?scope=state&period=allTime").RequireStatus(http.StatusOK)
+	}
+}
+
+// BenchmarkStoreAttempts shows what the homework and XP hooks add to a batch of 100 attempts.
+func BenchmarkStoreAttempts(b *testing.B) {
+	for name, features := range map[string][]app.Feature{"without hooks": nil, "with hooks": {instructor.Register, community.Register}} {
+		b.Run(name, func(b *testing.B) {
+			f := fixture{Server: apptest.NewServer(b, features...)}
+			client := f.createPilot("Amy")
+			batch := make([]attempts.Attempt, 100)
+			for b.Loop() {
+				for index := range batch {
+					batch[index] = f.NewLessonAttempt("lesson-1", 8)
+				}
+				client.PostAttempts(batch...)
+			}
+		})
 	}
 }

@@ -38,7 +38,7 @@ func (h homework) formatTitle() string {
 	if len(h.Tasks) == 1 {
 		return h.Tasks[0].Item.Title
 	}
-	return fmt.Sprintf("%s and %d more", h.Tasks[0].Item.Title, len(h.Tasks)-1)
+	return fmt.Sprintf("%s + %d more", h.Tasks[0].Item.Title, len(h.Tasks)-1)
 }
 
 func (h homework) listItems() []HomeworkItem {

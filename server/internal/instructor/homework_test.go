@@ -22,7 +22,7 @@ func TestHomeworkReachesStudentOverWebsocket(t *testing.T) {
 	f.assignItems(newLessonItem("lesson-1"), newLessonItem("lesson-2"))
 
 	f.student.RequireSyncEvent(connection)
-	require.Equal(t, "Title of lesson-1 and 1 more", listHomework(f.student)[0].Title)
+	require.Equal(t, "Title of lesson-1 + 1 more", listHomework(f.student)[0].Title)
 }
 
 func TestRetriedAssignmentIsCreatedOnce(t *testing.T) {

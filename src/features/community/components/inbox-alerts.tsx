@@ -17,7 +17,7 @@ export function InboxAlerts(): null {
   const { isSyncing } = useSyncStatus();
 
   useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: PEOPLE_QUERY_KEY }, { cancelRefetch: false });
+    void queryClient.invalidateQueries({ queryKey: PEOPLE_QUERY_KEY });
   }, [queryClient, rows]);
 
   useEffect(() => {

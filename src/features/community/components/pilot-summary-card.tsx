@@ -23,15 +23,12 @@ export function PilotSummaryCard(): ReactElement {
     <ListRow
       leading={<Avatar name={displayName} size={64} />}
       title={displayName}
-      subtitle={`Pilot card · ${homeAirport}`}
+      subtitle={`Pilot card · ${stateRank ? `#${stateRank} in ${state}` : homeAirport}`}
       onPress={() => navigation.navigate('PilotCard')}
     >
       <View className="mt-1 flex-row flex-wrap gap-1">
         <Pill icon="fire" tone="streak" label={formatInteger(progress?.streak ?? 0)} />
         <Pill icon="high-voltage" tone="warning" label={formatInteger(progress?.xp ?? 0)} />
-        {stateRank !== undefined && (
-          <Pill icon="trophy" tone="primary" label={`#${stateRank} in ${state}`} />
-        )}
       </View>
     </ListRow>
   );

@@ -15,16 +15,17 @@ function NextHomeworkRow(): ReactElement | null {
   const [homework, ...otherHomework] = useHomework()?.filter(({ state }) => state !== 'done') ?? [];
   if (!homework) return null;
 
-  const { id, title, dueDate, state } = homework;
+  const { id, dueDate, state } = homework;
+  const [nextTask, ...laterTasks] = [homework, ...otherHomework].flatMap((open) =>
+    open.tasks.filter(({ result }) => !result),
+  );
   const dueText = state === 'overdue' ? 'Overdue' : describeDueDate(dueDate, today);
   return (
     <ListRow
       icon={STATE_STYLES[state].icon}
       tone={STATE_STYLES[state].tone}
-      title={`Homework: ${title}`}
-      subtitle={
-        otherHomework.length > 0 ? `${dueText} · ${otherHomework.length} more to do` : dueText
-      }
+      title={`Homework: ${nextTask?.item.title}`}
+      subtitle={laterTasks.length > 0 ? `${dueText} · ${laterTasks.length} more` : dueText}
       trailing={
         <Button
           label="Open"

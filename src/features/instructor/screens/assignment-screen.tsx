@@ -24,17 +24,18 @@ import { useAssignment } from '../queries';
 import { summarizeAssignment } from '../summarize-assignment';
 
 function AssignmentHeader({ assignment }: { assignment: Schemas['Assignment'] }): ReactElement {
-  const { title, dueDate, note, items } = assignment;
+  const { dueDate, note, items, students } = assignment;
+  const finishedCount = students.filter((student) => student.state === 'done').length;
   const { state, doneCount, totalCount } = summarizeAssignment(assignment);
   return (
     <View className="gap-3">
       <HomeworkBanner
-        title={title}
+        title={`${finishedCount} of ${students.length} finished`}
         dueDate={dueDate}
         state={state}
         fractionDone={doneCount / totalCount}
       />
-      {note !== '' && <Notice icon="speech-balloon" title="Your note" message={note} />}
+      {note !== '' && <Notice icon="memo" title="Your note" message={note} />}
       <ListGroup>
         {items.map((item) => (
           <ItemRow key={getItemKey(item)} item={item} variant="plain" />

@@ -64,9 +64,7 @@ export function HomeworkScreen({ navigation, route }: ScreenProps<'Homework'>): 
         state={state}
         fractionDone={doneCount / tasks.length}
       />
-      {note !== '' && (
-        <Notice icon="speech-balloon" title={`Note from ${instructorName}`} message={note} />
-      )}
+      {note !== '' && <Notice icon="memo" title={`Note from ${instructorName}`} message={note} />}
       <SectionLabel title={`Set by ${instructorName}`} />
       {tasks.map(({ item, result }) => (
         <ItemRow
