@@ -346,7 +346,13 @@
     es: 'Solo tienes unos minutos: desciende de inmediato.'
 
 - id: commercial-oxygen-false-security
-  acsCodes: [CA.VIII.A.K2a, AI.II.N.K2a, CA.VIII.A.K2b, AI.II.N.K2b]
+  acsCodes:
+    - CA.VIII.A.K2a
+    - AI.II.N.K2a
+    - CA.VIII.A.K2b
+    - AI.II.N.K2b
+    - CA.VIII.B.K2b
+    - AI.II.O.K2b
   difficulty: 2
   source:
     doc: FAA-H-8083-25C
