@@ -1,6 +1,6 @@
 title: Commercial Pilot Airplane
 shortTitle: Commercial
-published: false
+published: true
 order: 50
 certificate: commercial
 category: airplane

@@ -1,6 +1,6 @@
 title: Commercial Pilot Helicopter
 shortTitle: Commercial
-published: false
+published: true
 order: 60
 certificate: commercial
 category: helicopter

@@ -1,6 +1,6 @@
 title: Multiengine Rating
 shortTitle: Multiengine
-published: false
+published: true
 order: 70
 certificate: multiengine
 category: airplane
