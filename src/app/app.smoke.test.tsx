@@ -24,7 +24,7 @@ it('offers Retry when the code request gets no response', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-it.each(['More'])('opens the %s tab offline', async (tabName) => {
+it.each(['Practice', 'Checklists', 'Fly', 'More'])('opens the %s tab offline', async (tabName) => {
   await renderApp({ route: 'Tabs', params: { screen: tabName } });
   expect(await screen.findByRole('heading', { name: tabName })).toBeOnTheScreen();
 });
