@@ -12,6 +12,7 @@ import (
 	"runup/server/internal/practice"
 	"runup/server/internal/reports"
 	"runup/server/internal/settings"
+	"runup/server/internal/uploads"
 	"runup/server/internal/weather"
 )
 
@@ -26,6 +27,7 @@ var features = []app.Feature{
 	inbox.Register,
 	instructor.Register,
 	community.Register,
+	app.FromEnv(uploads.Register),
 	planning.Register,
 	app.FromEnv(weather.RegisterFromConfig),
 }

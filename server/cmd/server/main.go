@@ -17,13 +17,14 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"runup/server/internal/app"
+	"runup/server/internal/community"
 	"runup/server/internal/database"
 	"runup/server/internal/httpapi"
 	"runup/server/internal/mail"
 	"runup/server/internal/reports"
 )
 
-var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE | reports]")
+var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE | reports | pilot-reports | suspend-pilot ID | restore-pilot ID]")
 
 type serveConfig struct {
 	Addr     string     `env:"ADDR" envDefault:":8080"`
@@ -55,6 +56,12 @@ func runCommand(ctx context.Context, args []string) error {
 		return database.Restore(ctx, args[1], storage.DatabasePath())
 	case len(args) == 1 && args[0] == "reports":
 		return reports.Print(ctx, storage.DatabasePath(), os.Stdout)
+	case len(args) == 1 && args[0] == "pilot-reports":
+		return community.PrintReports(ctx, storage.DatabasePath(), os.Stdout)
+	case len(args) == 2 && args[0] == "suspend-pilot":
+		return community.SetSuspended(ctx, storage.DatabasePath(), args[1], true)
+	case len(args) == 2 && args[0] == "restore-pilot":
+		return community.SetSuspended(ctx, storage.DatabasePath(), args[1], false)
 	default:
 		return errUsage
 	}

@@ -11,6 +11,7 @@ import (
 	"runup/server/internal/apperror"
 	"runup/server/internal/attempts"
 	"runup/server/internal/database"
+	"runup/server/internal/localtime"
 	"runup/server/internal/records"
 )
 
@@ -71,12 +72,7 @@ func convertToUserTime(db *gorm.DB, userID string, instant time.Time) (time.Time
 	if err != nil {
 		return time.Time{}, err
 	}
-	location, err := time.LoadLocation(profile.TimeZone)
-	if err != nil {
-		// A device can report a zone that is newer than the server's database.
-		location = time.UTC
-	}
-	return instant.In(location), nil
+	return localtime.Convert(instant, profile.TimeZone), nil
 }
 
 func requireSingleMissedDay(db *gorm.DB, userID, missedDate string, localNow time.Time) error {

@@ -14,7 +14,10 @@ import (
 )
 
 // sharedTables hold no data of an account. DeleteUser removes sign-in codes by address.
-var sharedTables = []string{"database_epoch", "goose_db_version", "lessons", "questions", "sign_in_codes"}
+var sharedTables = []string{
+	"database_epoch", "goose_db_version", "lessons", "questions", "sign_in_codes",
+	"weather_charts", "weather_reports", "weather_wind_grids",
+}
 
 func TestDeletionCascadesToEveryTable(t *testing.T) {
 	db := apptest.NewServer(t).DB.Read(t.Context())
