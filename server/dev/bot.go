@@ -1,9 +1,5 @@
 package main
 
-import (
-	"context"
+import "runup/server/internal/bot"
 
-	"runup/server/internal/app"
-)
-
-var botFeature = feature{register: func(context.Context, *app.Deps) error { return nil }}
+var botFeature = feature{register: bot.Register}

@@ -27,6 +27,15 @@ type document struct {
 	pages []page
 }
 
+func (d document) isShelved() bool {
+	return !d.Superseded && d.Shelf != "supplements"
+}
+
+func (d document) isIndexPage(locator string) bool {
+	chapterKey, _, _ := strings.Cut(locator, "-")
+	return d.Chapters[chapterKey] == "Index"
+}
+
 // page adds the lowercase copies that search scans.
 type page struct {
 	LibraryPage
@@ -70,6 +79,25 @@ func (c *Corpus) Catalog() LibraryCatalog {
 		entries[index] = LibraryCatalogEntry{ID: entry.ID, Text: *entry.Text, PDF: entry.PDF}
 	}
 	return LibraryCatalog{Documents: entries}
+}
+
+// ShelvedPage is a page with the key and shelf of its document.
+type ShelvedPage struct {
+	LibraryPage
+	Doc, Shelf string
+}
+
+// ListShelvedPages returns the pages that a search of every document covers.
+func (c *Corpus) ListShelvedPages() []ShelvedPage {
+	var pages []ShelvedPage
+	for _, entry := range c.documents {
+		for _, candidate := range entry.pages {
+			if entry.isShelved() && !entry.isIndexPage(candidate.Locator) {
+				pages = append(pages, ShelvedPage{LibraryPage: candidate.LibraryPage, Doc: entry.Doc, Shelf: entry.Shelf})
+			}
+		}
+	}
+	return pages
 }
 
 // FindPage returns the text of a document at locator.

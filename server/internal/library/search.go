@@ -44,8 +44,7 @@ func (c *Corpus) Search(text, documentID string) []LibrarySearchResult {
 	parsed := parseQuery(text)
 	var matches []match
 	for _, entry := range c.documents {
-		isShelved := !entry.Superseded && entry.Shelf != "supplements"
-		if entry.ID == documentID || (documentID == "" && isShelved) {
+		if entry.ID == documentID || (documentID == "" && entry.isShelved()) {
 			matches = append(matches, parsed.findMatches(entry)...)
 		}
 	}
@@ -78,8 +77,7 @@ func (q query) findMatches(entry document) []match {
 	var matches []match
 	for index := range entry.pages {
 		candidate := &entry.pages[index]
-		chapterKey, _, _ := strings.Cut(candidate.Locator, "-")
-		if entry.Chapters[chapterKey] == "Index" {
+		if entry.isIndexPage(candidate.Locator) {
 			continue
 		}
 		if score := q.scorePage(candidate); score > 0 {
