@@ -1,7 +1,13 @@
-import { type FilePicker, deviceFilePicker } from '@/services/file-picker';
+import { createFilePicker } from '@/services/file-picker';
 
-/** expo-document-picker works in a browser, but expo-file-system cannot read its result. */
-export const browserFilePicker: FilePicker = {
-  ...deviceFilePicker,
-  readText: async (file) => (await fetch(file.uri)).text(),
-};
+async function loadBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+/** Expo's pickers work in a browser, but expo-file-system cannot read their results. */
+export const browserFilePicker = createFilePicker({
+  readText: async (uri) => (await loadBlob(uri)).text(),
+  getSizeBytes: async (uri) => (await loadBlob(uri)).size,
+  appendFile: async (form, fieldName, { uri, name }) =>
+    form.append(fieldName, await loadBlob(uri), name),
+});

@@ -1,3 +1,9 @@
 export function createFakeFilePicker() {
-  return { pickDocument: jest.fn(), readText: jest.fn() };
+  return {
+    pickDocument: jest.fn(),
+    pickPhotos: jest.fn(),
+    takePhoto: jest.fn(),
+    readText: jest.fn(),
+    uploadFiles: jest.fn(),
+  };
 }

@@ -1,2 +1,2 @@
+export { OwnChecklistsSection } from './components/own-checklists-section';
 export { type UploadsParamList, uploadsScreens } from './routes';
-export const OwnChecklistsSection = (): null => null;

@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { DiscardChangesGuard } from '@/components/discard-changes-guard';
+import { useAppForm } from '@/components/form/use-app-form';
+import { IconButton } from '@/components/icon-button';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { showToast } from '@/components/toast';
+import { createId } from '@/utils/create-id';
+import type { ScreenProps } from '@/utils/navigation-types';
+
+import { ChecklistLoader } from '../components/checklist-loader';
+import { OriginalPage } from '../components/original-page';
+import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
+import { putItem, removeItem } from '../rules/edits';
+import { itemFormSchema } from '../rules/limits';
+import type { Tab } from '../rules/own-checklist';
+
+interface ItemFormProps {
+  checklist: StoredChecklist;
+  tab: Tab;
+  params: ScreenProps<'OwnChecklistItem'>['route']['params'];
+}
+
+function ItemForm({ checklist, tab, params }: ItemFormProps): ReactElement {
+  const navigation = useNavigation();
+  const saveChecklist = useSaveChecklist(checklist);
+  const savedRef = useRef(false);
+  // A snapshot, so that a sync or this screen's own deletion does not reset the form.
+  const [item] = useState(() => tab.items.find(({ id }) => id === params.itemId));
+  const previousItem =
+    tab.items.find(({ id }) => id === params.previousItemId) ?? tab.items[tab.items.length - 1];
+
+  async function saveAndClose(tabs: Tab[]): Promise<boolean> {
+    savedRef.current = await saveChecklist({ tabs });
+    if (savedRef.current) navigation.goBack();
+    return savedRef.current;
+  }
+
+  async function deleteItem(itemId: string): Promise<void> {
+    if (await saveAndClose(removeItem(checklist.tabs, itemId)))
+      showToast({
+        message: 'Item deleted',
+        onUndo: () => void saveChecklist({ tabs: checklist.tabs }),
+      });
+  }
+
+  const form = useAppForm({
+    defaultValues: {
+      action: item?.action ?? params.action ?? '',
+      response: item?.response ?? '',
+      detail: item?.detail ?? '',
+      condition: item?.condition ?? '',
+      section: (item ?? previousItem)?.section ?? '',
+    },
+    validators: { onChange: itemFormSchema },
+    async onSubmit({ value }) {
+      const { action, response, detail, condition, section } = itemFormSchema.parse(value);
+      const savedItem = {
+        id: item?.id ?? createId(),
+        pageNumber: item?.pageNumber,
+        action,
+        response,
+        detail: detail || undefined,
+        condition: condition || undefined,
+        section: section || undefined,
+      };
+      await saveAndClose(putItem(checklist.tabs, tab.id, savedItem, params.previousItemId));
+    },
+  });
+
+  return (
+    <Screen
+      title={item ? 'Edit item' : 'New item'}
+      header="close"
+      headerRight={
+        item && (
+          <IconButton
+            icon={Trash}
+            label="Delete item"
+            tone="danger"
+            onPress={() => void deleteItem(item.id)}
+          />
+        )
+      }
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label={item?.isUncertain ? 'Confirm and save' : 'Save'} />
+        </form.AppForm>
+      }
+    >
+      {item?.isUncertain && (
+        <Notice tone="warning" message="We may have misread this. Compare it with the original." />
+      )}
+      <form.AppField name="action">
+        {(field) => (
+          <field.TextField label="Action" placeholder="Mixture" multiline autoFocus={!item} />
+        )}
+      </form.AppField>
+      <form.AppField name="response">
+        {(field) => (
+          <field.TextField
+            label="Response"
+            multiline
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+      </form.AppField>
+      {item?.pageNumber !== undefined && (
+        <View className="h-72">
+          <OriginalPage checklist={checklist} initialPageNumber={item.pageNumber} />
+        </View>
+      )}
+      <form.AppField name="section">
+        {(field) => <field.TextField label="Section" hint="A new heading starts a new section." />}
+      </form.AppField>
+      <form.AppField name="condition">
+        {(field) => (
+          <field.TextField label="Condition" hint="Optional, such as “If the engine starts”." />
+        )}
+      </form.AppField>
+      <form.AppField name="detail">
+        {(field) => <field.TextField label="Note" multiline />}
+      </form.AppField>
+      <form.Subscribe selector={({ isDefaultValue }) => !isDefaultValue}>
+        {(hasChanges) => <DiscardChangesGuard hasChanges={hasChanges} savedRef={savedRef} />}
+      </form.Subscribe>
+    </Screen>
+  );
+}
+
+export function OwnChecklistItemScreen({
+  route: { params },
+}: ScreenProps<'OwnChecklistItem'>): ReactElement {
+  return (
+    <ChecklistLoader checklistId={params.checklistId}>
+      {(checklist) => {
+        const tab = checklist.tabs.find(({ id }) => id === params.tabId);
+        return tab && <ItemForm checklist={checklist} tab={tab} params={params} />;
+      }}
+    </ChecklistLoader>
+  );
+}

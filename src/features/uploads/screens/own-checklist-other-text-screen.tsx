@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import type { ScreenProps } from '@/utils/navigation-types';
+
+import { ChecklistLoader } from '../components/checklist-loader';
+import { OriginalPage } from '../components/original-page';
+import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
+import { listItems } from '../rules/own-checklist';
+
+function OtherLineList({ checklist }: { checklist: StoredChecklist }): ReactElement {
+  const navigation = useNavigation();
+  const saveChecklist = useSaveChecklist(checklist);
+  const { id: checklistId, tabs, otherLines = [] } = checklist;
+
+  /** Opens the editor for a new item after the last one of the same page. */
+  function addItem(action: string, pageNumber: number): void {
+    const previousItemId = listItems(tabs)
+      .filter((item) => item.pageNumber === pageNumber)
+      .pop()?.id;
+    const tab = tabs.find(({ items }) => items.some(({ id }) => id === previousItemId)) ?? tabs[0];
+    if (tab)
+      navigation.navigate('OwnChecklistItem', {
+        checklistId,
+        tabId: tab.id,
+        previousItemId,
+        action,
+      });
+  }
+
+  async function dismissLines(): Promise<void> {
+    if (await saveChecklist({ otherLines: undefined })) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Left out"
+      scroll={false}
+      footer={
+        <Button label="Dismiss these lines" variant="outline" onPress={() => void dismissLines()} />
+      }
+    >
+      <View className="flex-1">
+        <OriginalPage checklist={checklist} initialPageNumber={otherLines[0]?.pageNumber} />
+      </View>
+      <Notice message="These look like titles, headers or footers. Add any that is a step." />
+      <View className="flex-1">
+        <FlashList
+          data={otherLines}
+          renderItem={({ item: { text, pageNumber } }) => (
+            <View className="pb-2">
+              <ListRow
+                title={text}
+                subtitle={`Page ${pageNumber}`}
+                trailing={
+                  <IconButton
+                    icon={Plus}
+                    label={`Add ${text}`}
+                    variant="tinted"
+                    tone="primary"
+                    onPress={() => addItem(text, pageNumber)}
+                  />
+                }
+              />
+            </View>
+          )}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+export function OwnChecklistOtherTextScreen({
+  route,
+}: ScreenProps<'OwnChecklistOtherText'>): ReactElement {
+  return (
+    <ChecklistLoader checklistId={route.params.checklistId}>
+      {(checklist) => <OtherLineList checklist={checklist} />}
+    </ChecklistLoader>
+  );
+}
