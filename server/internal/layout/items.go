@@ -33,13 +33,15 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 	text := next.row.text()
 	indentEm := (next.row.left() - b.first.row.left()) / next.column.em
 	startsLowerCase := unicode.IsLower(getFirstRune(text))
-	isUnfinished := hasOpenParenthesis(b.action.text()) || hasOpenParenthesis(b.response.text()) || unfinishedPattern.MatchString(b.last.row.text())
+	// A misread or missing parenthesis must not absorb the rest of the column.
+	isNearStart := next.row.centerY()-b.first.row.centerY() < 3.5*next.column.pitch
+	isUnfinished := (isNearStart && hasOpenParenthesis(b.action.text()+b.response.text())) || unfinishedPattern.MatchString(b.last.row.text())
 	switch {
 	case len(b.response) > 0 && next.row.left() > b.response.left()-0.3*next.column.em && indentEm > 2:
 		return true
 	case next.isTabular():
 		isLeaderWrap := len(b.response) == 0 && !b.isCondition() && b.last.wrapsInto(next) && indentEm > 0.3
-		return len(next.action) == 0 || isLeaderWrap || hasOpenParenthesis(b.action.text()) || (startsLowerCase && unicode.IsUpper(getFirstRune(b.action.text())))
+		return len(next.action) == 0 || isLeaderWrap || (isNearStart && hasOpenParenthesis(b.action.text())) || (startsLowerCase && unicode.IsUpper(getFirstRune(b.action.text())))
 	case startsLowerCase || text[0] == '(' || dashPattern.MatchString(next.row[0].Text):
 		return true
 	case b.isCondition():
@@ -56,7 +58,7 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 		return isRemark || (isUnfinished && next.separator != caseSeparator) || isCapitalWrap || b.isActionWrap(next)
 	default:
 		isSentenceEnd := strings.HasSuffix(b.last.row.text(), ".")
-		isProse := !next.hasResponse() || (next.separator == caseSeparator && !isUpperCase(next.response[:min(2, len(next.response))].text()))
+		isProse := !next.hasResponse() || (next.separator == caseSeparator && !next.isAttached() && !isUpperCase(next.response.text()))
 		return isProse && !isBranch(text) && (isUnfinished || (b.last.wrapsInto(next) && !isSentenceEnd))
 	}
 }
@@ -69,6 +71,8 @@ func (b *itemBuilder) isActionWrap(next line) bool {
 
 func (b *itemBuilder) appendLine(next line) {
 	defer func() { b.last = next }()
+	// Wider line spacing in a table may be the padding of a new row.
+	b.isUncertain = b.isUncertain || (b.first.isTabular() && next.pitch > 1.6*next.column.em)
 	isAtAction := math.Abs(next.row.left()-b.first.textLeft()) < 0.4*next.column.em
 	responseIndex := slices.IndexFunc(next.row, func(w Word) bool {
 		return len(b.response) > 0 && math.Abs(w.Left-b.response.left()) < 0.3*next.column.em
@@ -116,7 +120,7 @@ func (b *itemBuilder) isCondition() bool {
 func (b *itemBuilder) build() Item {
 	action := b.action.text()
 	if len(b.response) > 0 {
-		action = strings.TrimRight(action, ": ")
+		action = strings.TrimRight(action, ": -")
 	}
 	// A response without an action, or a separator without a response, has lost some text.
 	isIncomplete := len(b.action) == 0 || (b.first.separator != noSeparator && len(b.response) == 0)

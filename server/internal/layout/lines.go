@@ -20,6 +20,8 @@ type line struct {
 	pageNumber int
 	// pitch is the distance from the previous row, or 0 for the first row of a column.
 	pitch float64
+	// followsBoldResponse is true where bold text may be the wrapped response of the line above.
+	followsBoldResponse bool
 }
 
 // column describes one block of rows.
@@ -43,6 +45,8 @@ func createLines(rows []row, pageNumber int) []line {
 		lines[index] = line{splitLine: splitRow(r), row: r, column: block, pageNumber: pageNumber}
 		if index > 0 {
 			lines[index].pitch = r.centerY() - rows[index-1].centerY()
+			previous := lines[index-1]
+			lines[index].followsBoldResponse = (previous.hasResponse() && previous.response.isBold()) || (previous.followsBoldResponse && previous.row.isBold() && isUpperCase(previous.row.text()))
 		}
 		block.left, block.right = min(block.left, r.left()), max(block.right, r.right())
 	}
@@ -65,7 +69,8 @@ func (l line) hasDash() bool     { return l.separator == dashSeparator }
 func (l line) hasResponse() bool { return len(l.response) > 0 }
 func (l line) indentEm() float64 { return (l.row.left() - l.column.left) / l.column.em }
 
-func (l line) reachesRightEdge() bool { return l.column.right-l.row.right() < 0.5*l.column.em }
+// isAttached reports whether no space lies between the action and the response.
+func (l line) isAttached() bool { return l.response.left()-l.action.right() < 0.05*l.column.em }
 
 func (l line) followsBlankSpace() bool { return l.pitch == 0 || l.pitch > 1.35*l.column.pitch }
 
@@ -87,7 +92,8 @@ func (l line) isHeading(next *line, body bodyStyle) bool {
 		isCondition := conditionPattern.MatchString(text) && !isLarge
 		isStep := l.separator == gapSeparator || (l.hasResponse() && (l.hasMarker || isUpperCase(l.response.text())))
 		isListEntry := l.hasMarker && !l.followsBlankSpace()
-		return !isCondition && !isListEntry && (!isStep || (isLarge && l.followsBlankSpace() && !l.hasMarker))
+		isWrap := l.followsBoldResponse && !isLarge && l.pitch < 1.08*l.column.pitch && l.indentEm() > 0.5
+		return !isCondition && !isListEntry && !isWrap && (!isStep || (isLarge && l.followsBlankSpace() && !l.hasMarker))
 	}
 	if l.separator != noSeparator || l.hasMarker || len(l.row) > 7 || conditionPattern.MatchString(text) || unicode.IsLower(getFirstRune(text)) {
 		return false

@@ -78,6 +78,7 @@ type parser struct {
 	// heading has the lines of a heading that has no item yet.
 	heading                 []line
 	headingText, subheading string
+	isHeadingUncertain      bool
 	group, category         Category
 	items                   []*itemBuilder
 }
@@ -158,6 +159,7 @@ func (p *parser) acceptHeading() {
 	if len(p.heading) == 0 {
 		return
 	}
+	p.isHeadingUncertain = slices.ContainsFunc(p.heading, func(l line) bool { return l.row.isUncertain() })
 	p.headingText, p.subheading = continuedPattern.ReplaceAllString(p.takeHeadingText(), ""), ""
 	p.category = classifyHeading(p.headingText, p.group, p.category)
 }
@@ -179,7 +181,8 @@ func (p *parser) finishSection() {
 		return
 	}
 	section := Section{Heading: strings.TrimPrefix(strings.TrimSuffix(p.headingText+": "+p.subheading, ": "), ": "), Category: p.category}
-	var condition Item
+	// A heading has no mark of its own, so the first item carries it.
+	condition := Item{IsUncertain: p.isHeadingUncertain}
 	for index, builder := range p.items {
 		item := builder.build()
 		if builder.isCondition() && index+1 < len(p.items) {

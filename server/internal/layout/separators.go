@@ -26,11 +26,12 @@ const (
 )
 
 var (
-	markerPattern = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
-	numberPattern = regexp.MustCompile(`^\d{1,2}$`)
-	dashPattern   = regexp.MustCompile(`^[-–—−=→]+$`)
-	leaderPattern = regexp.MustCompile(`[.·…_]{3,}|…+|-{4,}`)
-	dotsPattern   = regexp.MustCompile(`^[.·…_]+$`)
+	markerPattern   = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
+	numberPattern   = regexp.MustCompile(`^\d{1,2}$`)
+	quantityPattern = regexp.MustCompile(`^\d[\d,.-]+$`)
+	dashPattern     = regexp.MustCompile(`^[-–—−=→]+$`)
+	leaderPattern   = regexp.MustCompile(`[.·…_]{3,}|…+|-{4,}`)
+	dotsPattern     = regexp.MustCompile(`^[.·…_]+$`)
 	// attachedPatterns match two tokens that were set without a space, which they capture.
 	attachedPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(\d{1,2}\.)(\p{Lu}\p{L}.*)$`),
@@ -170,8 +171,11 @@ func findCaseChange(words row) int {
 		action := words[:index].text()
 		if isUpperCase(words[index].Text) && words[index].Text[0] != '(' && !isUpperCase(action) && !hasOpenParenthesis(action) {
 			// A number belongs with its unit, as in "Power 1800 RPM".
-			if index > 1 && unicode.IsDigit(getFirstRune(words[index-1].Text)) {
-				return index - 1
+			if index > 1 && quantityPattern.MatchString(words[index-1].Text) {
+				index--
+			}
+			if unfinishedPattern.MatchString(words[:index].text()) {
+				return -1
 			}
 			return index
 		}

@@ -61,7 +61,7 @@ func (e Engine) Recognize(ctx context.Context, source image.Image) (Result, erro
 	best := reading{score: -1}
 	for _, angleDeg := range listOrientations(glyphs, sourceGlyphHeight) {
 		current := reading{angleDeg: angleDeg}
-		current.cleaned, current.banners = cleanPage(transform(page, scale, angleDeg*math.Pi/180), int(scale*float64(sourceGlyphHeight)))
+		current.cleaned, current.banners = cleanPage(transform(page, scale, angleDeg*math.Pi/180), max(4, int(scale*float64(sourceGlyphHeight))))
 		var err error
 		if current.words, err = e.runTesseract(ctx, current.cleaned, singleBlockMode); err != nil {
 			return Result{}, err

@@ -24,13 +24,21 @@ func mergeWords(primary, secondary []recognizedWord) []recognizedWord {
 	var accepted []recognizedWord
 	for _, candidate := range secondary {
 		if !slices.ContainsFunc(primary, func(word recognizedWord) bool {
-			return word.overlaps(candidate) && word.confidence >= candidate.confidence && word.bounds.Dx()*3 > candidate.bounds.Dx()
+			isFragment := candidate.bounds.Dx()*4 < word.bounds.Dx()*3 && word.confidence >= minConfidence/2
+			isBetter := word.confidence >= candidate.confidence && word.bounds.Dx()*3 > candidate.bounds.Dx()
+			return word.overlaps(candidate) && (isFragment || isBetter)
 		}) {
 			accepted = append(accepted, candidate)
 		}
 	}
 	kept := slices.DeleteFunc(slices.Clone(primary), func(word recognizedWord) bool { return slices.ContainsFunc(accepted, word.overlaps) })
-	return append(kept, accepted...)
+	// Sparse mode sometimes reads part of a word a second time.
+	merged := slices.Concat(kept, accepted)
+	return slices.DeleteFunc(slices.Clone(merged), func(word recognizedWord) bool {
+		return slices.ContainsFunc(merged, func(other recognizedWord) bool {
+			return other.overlaps(word) && other.bounds.Dx() > 2*word.bounds.Dx() && other.confidence > word.confidence
+		})
+	})
 }
 
 func (w recognizedWord) overlaps(other recognizedWord) bool {

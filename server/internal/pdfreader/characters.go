@@ -57,7 +57,7 @@ func (p textPage) loadCharacter(index int, previous character) (character, error
 	}
 	position()
 	gap := current.left - previous.right
-	if current.startsWord = previous.size == 0 || gap > 0.2*previous.size || gap < -previous.size; current.startsWord {
+	if current.startsWord = previous.size == 0 || gap > 0.13*previous.size || gap < -previous.size; current.startsWord {
 		if current.style, err = p.loadStyle(index); err != nil {
 			return character{}, err
 		}

@@ -99,8 +99,8 @@ export function UploadChecklistScreen({
       {files.length === 0 ? (
         <GradientBanner
           tone="teal"
-          title="Your school’s checklist, in tabs"
-          subtitle="Edit it, practice it and export it to your flight bag."
+          title="From paper to tabs"
+          subtitle="Edit, practice and export your school’s checklist."
         >
           <ConversionDrawing />
         </GradientBanner>

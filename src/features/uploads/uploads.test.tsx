@@ -1,0 +1,65 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '@/testing/render-app';
+
+const checklist = {
+  title: 'Club checklist',
+  pageCount: 1,
+  tabs: [
+    {
+      id: 'normal',
+      name: 'Normal',
+      category: 'normal',
+      items: [
+        { id: '1', section: 'Run-up', action: 'Throttle', response: '17OO RPM', isUncertain: true },
+        { id: '2', section: 'Run-up', action: 'Magnetos', response: 'CHECK' },
+      ],
+    },
+  ],
+};
+
+function renderChecklist() {
+  return renderApp({
+    route: 'OwnChecklist',
+    params: { checklistId: 'club' },
+    records: { ownChecklists: { club: checklist } },
+  });
+}
+
+it('clears the mark of an uncertain item that the user corrects', async () => {
+  await renderChecklist();
+
+  fireEvent.press(await screen.findByRole('button', { name: /17OO RPM, Check against page/ }));
+  fireEvent.changeText(await screen.findByLabelText('Response'), '1700 RPM');
+  fireEvent.press(screen.getByRole('button', { name: 'Confirm and save' }));
+
+  expect(await screen.findByRole('button', { name: 'Throttle, 1700 RPM' })).toBeOnTheScreen();
+});
+
+it('opens a section in Recall', async () => {
+  await renderChecklist();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Practice Run-up' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Recall' }));
+
+  expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
+});
+
+it('shares a PDF named after the checklist', async () => {
+  const { services } = await renderChecklist();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Export PDF' }));
+
+  await waitFor(() =>
+    expect(services.exporter.sharePdf).toHaveBeenCalledWith({
+      fileName: 'Club checklist.pdf',
+      html: expect.stringContaining('Magnetos'),
+    }),
+  );
+});
+
+it('needs a connection to upload', async () => {
+  await renderApp({ route: 'UploadChecklist' });
+
+  expect(await screen.findByText(/read on our server/)).toBeOnTheScreen();
+});
