@@ -378,14 +378,14 @@
     keyTerms:
       - mounted on the main rotor drive train
   stem:
-    en: Passenger IFR in a twin requires two generators. Where may a helicopter mount them?
-    es: El IFR con pasajeros en un bimotor exige dos generadores. ¿Dónde puede montarlos un helicóptero?
+    en: Passenger IFR in a twin requires two generators. Where may a helicopter mount both, instead of one on each engine?
+    es: El IFR con pasajeros en un bimotor exige dos generadores. ¿Dónde puede montar ambos un helicóptero, en vez de uno en cada motor?
   correctKey: B
   choices:
     - key: A
       text:
-        en: Both on one of the engines
-        es: Ambos en uno de los motores
+        en: On one of the two engines
+        es: En uno de los dos motores
       distractorRationale:
         en: One failure would take both.
         es: Una sola falla eliminaría ambos.
@@ -395,8 +395,8 @@
         es: En la transmisión del rotor principal
     - key: C
       text:
-        en: Only one on each engine
-        es: Solo uno en cada motor
+        en: Nowhere else; the rule has no exception
+        es: En ningún otro lugar; la regla no tiene excepción
       distractorRationale:
         en: Helicopters have another option.
         es: Los helicópteros tienen otra opción.

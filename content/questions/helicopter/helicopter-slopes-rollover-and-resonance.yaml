@@ -140,15 +140,15 @@
   choices:
     - key: A
       text:
-        en: More lateral cyclic is left
-        es: Queda más cíclico lateral
+        en: More lateral cyclic travel remains
+        es: Queda más recorrido de cíclico lateral
       distractorRationale:
         en: Wind and slope both need cyclic the same way.
         es: Viento y pendiente piden cíclico hacia el mismo lado.
     - key: B
       text:
-        en: Less lateral cyclic is left
-        es: Queda menos cíclico lateral
+        en: Less lateral cyclic travel remains
+        es: Queda menos recorrido de cíclico lateral
     - key: C
       text:
         en: Only the pedals are affected
