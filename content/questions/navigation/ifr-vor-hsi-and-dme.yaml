@@ -495,15 +495,15 @@
   choices:
     - key: A
       text:
-        en: 52 NM
-        es: 52 NM
+        en: 90 NM
+        es: 90 NM
       distractorRationale:
         en: That is the distance to the next station.
         es: Esa es la distancia a la siguiente estación.
     - key: B
       text:
-        en: 90 NM
-        es: 90 NM
+        en: 52 NM
+        es: 52 NM
     - key: C
       text:
         en: 71 NM
@@ -512,5 +512,5 @@
         en: The midpoint applies only if none is charted.
         es: El punto medio aplica solo si no hay uno publicado.
   explanation:
-    en: 'The stepped symbol south of HERRM gives the mileage to each station: 90 and 52.'
-    es: 'El símbolo escalonado al sur de HERRM da las millas a cada estación: 90 y 52.'
+    en: The stepped symbol south of HERRM shows 52 NM back to Grand Junction and 90 NM to the next station.
+    es: El símbolo escalonado al sur de HERRM indica 52 NM a Grand Junction y 90 NM a la siguiente estación.
