@@ -1,6 +1,6 @@
 title: Remote Pilot (Part 107)
 shortTitle: Drone
-published: false
+published: true
 order: 120
 certificate: drone
 category: drone
