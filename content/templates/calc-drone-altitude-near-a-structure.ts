@@ -1,4 +1,3 @@
-import { formatNumber } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';

@@ -1,4 +1,4 @@
-import { formatHeading, formatNumber } from '@/aviation';
+import { formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';

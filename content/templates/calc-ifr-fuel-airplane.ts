@@ -1,4 +1,4 @@
-import { computeFuelGal, formatNumber } from '@/aviation';
+import { computeFuelGal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';

@@ -1,4 +1,4 @@
-import { computePivotalAltitudeFt, formatNumber } from '@/aviation';
+import { computePivotalAltitudeFt } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';

@@ -1,4 +1,4 @@
-import { computeVerticalSpeedFpm, formatNumber } from '@/aviation';
+import { computeVerticalSpeedFpm } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';

@@ -1,4 +1,3 @@
-import { formatNumber } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
@@ -10,8 +9,8 @@ const template: QuestionTemplate = {
   difficulty: 2,
   lesson: 'ifr-arrivals',
   createVariant(random) {
-    const crossingFt = random.drawInteger(2000, 5000, 1000);
-    const lossFt = random.drawInteger(3000, 7500, 1500);
+    const crossingFt = random.drawInteger(2000, 7000, 1000);
+    const lossFt = random.drawInteger(3000, 9000, 1500);
     const working = `${formatNumber(lossFt)} ÷ 300 = ${formatNumber(lossFt / 300, 1)} NM.`;
 
     return buildVariant({
