@@ -345,7 +345,7 @@
     es: Hasta las 100 horas en el tipo, suma 100 pies y media milla.
 
 - id: atp-standard-takeoff-minimum
-  acsCodes: [AA.II.E.K3, AA.I.G.K2]
+  acsCodes: [AA.II.E.K3, AA.I.G.K2, AA.VI.A.K1]
   difficulty: 2
   source:
     doc: 14 CFR 91

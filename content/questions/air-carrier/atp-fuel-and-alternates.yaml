@@ -257,7 +257,7 @@
     es: Un bimotor dispone de una hora a crucero con un motor inoperativo y sin viento.
 
 - id: atp-takeoff-alternate-trigger
-  acsCodes: [AA.I.G.K4]
+  acsCodes: [AA.I.G.K4, AA.VI.A.K1]
   difficulty: 1
   source:
     doc: 14 CFR 121
