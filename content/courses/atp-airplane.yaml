@@ -1,6 +1,6 @@
 title: Airline Transport Pilot Airplane
 shortTitle: ATP
-published: false
+published: true
 order: 100
 certificate: atp
 category: airplane

@@ -1,6 +1,6 @@
 title: Airline Transport Pilot Helicopter
 shortTitle: ATP
-published: false
+published: true
 order: 110
 certificate: atp
 category: helicopter
