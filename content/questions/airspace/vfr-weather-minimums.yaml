@@ -349,7 +349,7 @@
         es: Pasa por alto la excepción del circuito.
   explanation:
     en: With at least 1 mile, you may stay in a close pattern, clear of clouds.
-    es: Con al menos 1 milla puedes permanecer en un circuito cerrado, libre de nubes.
+    es: Con al menos 1 milla puedes permanecer en un circuito cercano a la pista, libre de nubes.
 
 - id: vfr-class-g-day-helicopter
   acsCodes: [PH.I.E.K1, CH.I.E.K1, HI.II.H.K1]
@@ -407,7 +407,7 @@
         es: ½ SM, libre de nubes
       distractorRationale:
         en: At night that applies only in a close traffic pattern.
-        es: De noche eso solo rige en un circuito cerrado.
+        es: De noche eso solo rige en un circuito cercano a la pista.
     - key: C
       text:
         en: 3 SM, 500 feet below clouds

@@ -51,7 +51,7 @@
         es: Todos los flaps en final corta
       distractorRationale:
         en: The motor may drain the battery at the worst moment.
-        es: El motor puede agotar la batería en el peor momento.
+        es: El motor de los flaps puede agotar la batería en el peor momento.
     - key: B
       text:
         en: Landing without flaps

@@ -31,7 +31,7 @@
       es: Incluso ella cede ante una emergencia.
   explanation:
     en: Distress outranks every other right-of-way rule.
-    es: El peligro supera cualquier otra regla de paso.
+    es: Una aeronave en peligro tiene prioridad sobre cualquier otra regla de paso.
 - id: converging-traffic-on-right
   acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
   difficulty: 3

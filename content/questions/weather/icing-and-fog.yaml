@@ -264,7 +264,7 @@
     - 8SM CLR 11/10 A3018
   stem:
     en: This valley airport reports late in the evening. Which fog is most likely by dawn?
-    es: Este aeropuerto en un valle reporta al final de la tarde. ¿Qué niebla es más probable al amanecer?
+    es: Este aeropuerto en un valle reporta ya entrada la noche. ¿Qué niebla es más probable al amanecer?
   correctKey: A
   choices:
   - key: A
