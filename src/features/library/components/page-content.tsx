@@ -117,7 +117,7 @@ export function PageContent({
               drillTitle={formatCitationLabel(libraryDocument, locator)}
               showsExplanations={!page}
             />
-            <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />{' '}
+            <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />
           </View>
         ) : null
       }
