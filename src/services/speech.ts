@@ -12,6 +12,8 @@ export const deviceSpeech: Speech = {
       speak(text, {
         ...options,
         language: 'en-US',
+        // On iOS the app's session obeys the silent switch and stays in recording mode after dictation.
+        useApplicationAudioSession: false,
         onDone: resolve,
         onStopped: resolve,
         onError: () => resolve(),
