@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -7,20 +7,30 @@ import { Sheet } from '@/components/sheet';
 
 import type { DateTimePickerProps } from './date-time-picker';
 
-/** Android's picker is its own dialog. */
+/**
+ * Android's picker is its own dialog, opened once on mount. The library's component reopens it on
+ * each render, which resets the selection.
+ */
 function AndroidPicker({
   label: _label,
   onConfirm,
   onCancel,
   ...pickerProps
-}: DateTimePickerProps): ReactElement {
-  return (
-    <NativePicker
-      {...pickerProps}
-      onValueChange={(_event, date) => onConfirm(date)}
-      onDismiss={onCancel}
-    />
+}: DateTimePickerProps): null {
+  const { mode } = pickerProps;
+  const confirmDate = useEffectEvent(onConfirm);
+  const openPicker = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: onCancel,
+    }),
   );
+  useEffect(() => {
+    openPicker();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
 }
 
 /** The iOS picker is an inline view, so a sheet presents it. */
