@@ -97,7 +97,8 @@ export function Slider({
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS does not map role="slider" to the adjustable trait, which VoiceOver needs to change it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

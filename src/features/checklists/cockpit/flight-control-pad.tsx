@@ -85,7 +85,7 @@ export function FlightControlPad({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={adjustPosition}
