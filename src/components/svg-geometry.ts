@@ -35,6 +35,8 @@ export function createTickPath(
 }
 
 export function createLinePath(points: readonly Point[]): string {
+  // Android's path parser throws on an "M" without coordinates.
+  if (points.length === 0) return '';
   return `M${points.map(formatPoint).join('L')}`;
 }
 
