@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services-context';
@@ -12,12 +13,13 @@ interface ReadAloud {
 
 export function useReadAloud(steps: readonly ChecklistStep[]): ReadAloud {
   const { speech } = useServices();
+  const isFocused = useIsFocused();
   const [stepIndex, setStepIndex] = useState<number | null>(null);
   const step = stepIndex === null ? undefined : steps[stepIndex];
   const spokenText = step && formatSpokenStep(step);
 
   useEffect(() => {
-    if (stepIndex === null || !spokenText) return;
+    if (!isFocused || stepIndex === null || !spokenText) return;
     let isSpeaking = true;
     void speech.speak(spokenText).then(() => {
       if (!isSpeaking) return;
@@ -28,7 +30,7 @@ export function useReadAloud(steps: readonly ChecklistStep[]): ReadAloud {
       if (isSpeaking) speech.stop();
       isSpeaking = false;
     };
-  }, [speech, spokenText, stepIndex]);
+  }, [isFocused, speech, spokenText, stepIndex]);
 
   return {
     spokenIndex: step ? stepIndex : null,

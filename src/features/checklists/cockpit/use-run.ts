@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import type { Handbook } from '@/content/aircraft-schema';
@@ -47,6 +48,7 @@ export function useRun(
   onFinish: (record: RunRecord) => void,
 ): Run {
   const { haptics } = useServices();
+  const isFocused = useIsFocused();
   const [startedAt] = useState(() => new Date().toISOString());
   const [gustPhase] = useState(() => Math.random() * 2 * Math.PI);
   const [state, setState] = useState(() => createRunState(plan));
@@ -61,7 +63,7 @@ export function useRun(
       () => createFlightTask(handbook, plan, state.stepIndex, gustPhase),
       [handbook, plan, state.stepIndex, gustPhase],
     ),
-    isActive: hasStarted && !isOver,
+    isActive: isFocused && hasStarted && !isOver,
     onSample: useCallback((sample: TraceSample) => trace.current.push(sample), []),
     onDeviation: useCallback(() => {
       haptics.play('error');
