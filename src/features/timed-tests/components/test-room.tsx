@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -39,6 +39,8 @@ export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElemen
   const scrollRef = useRef<ScrollView>(null);
   const [overlay, setOverlay] = useState<Overlay>();
   const closeOverlay = (): void => setOverlay(undefined);
+  // Android back and the iOS back swipe get the same warning as the close button.
+  usePreventRemove(overlay !== 'leave', () => setOverlay('leave'));
 
   const { items, currentIndex } = test;
   const item = items[currentIndex];
