@@ -59,6 +59,7 @@ function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
   const legPicker = (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, marginHorizontal: -16 }}
       contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
