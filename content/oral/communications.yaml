@@ -44,7 +44,7 @@ questions:
         phrases: ['7700']
     followUp: Give me the VFR code, then hijack, radio failure and emergency.
   - id: oral-begin-distress-call-urgency
-    acsCodes: [PA.III.A.K4, PH.III.B.K4, CA.III.A.K4, CH.III.B.K4, AI.VI.A.K4, HI.VI.B.K4]
+    acsCodes: [PA.III.A.K2, PH.III.B.K2, CA.III.A.K2, CH.III.B.K2, AI.VI.A.K2, HI.VI.B.K2]
     source: {doc: AIM, locator: 6-3-1, keyTerms: [MAYDAY, PAN-PAN]}
     question: How do you begin a distress call and an urgency call, and on what emergency frequency?
     keyPoints:

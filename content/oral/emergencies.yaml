@@ -41,7 +41,7 @@ questions:
         phrases: [master, battery]
     followUp: What feeds each fire?
   - id: oral-fly-emergency-descent
-    acsCodes: [PA.IX.C.K3, CA.IX.C.K3, AI.XII.C.K3]
+    acsCodes: [PA.IX.A.K1, CA.IX.A.K1, AI.XII.A.K1]
     source: {doc: FAA-H-8083-3C, locator: 18-1, keyTerms: [emergency descent, 30 to 45°]}
     question: How do you fly an emergency descent?
     keyPoints:
@@ -85,7 +85,7 @@ questions:
         phrases: [heading, directional, dg]
     followUp: Two gyros run on suction. Which?
   - id: oral-door-pops-open-just
-    acsCodes: [PA.IX.C.K2a, CA.IX.C.K2a, AI.XII.C.K2a]
+    acsCodes: [PA.IX.C.K5, CA.IX.C.K5, AI.XII.C.K5]
     source: {doc: FAA-H-8083-3C, locator: 18-1, keyTerms: [Concentrate on flying the airplane]}
     question: A door pops open just after takeoff. What do you do?
     keyPoints:

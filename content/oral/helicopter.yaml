@@ -20,7 +20,7 @@ questions:
         phrases: ['300']
     followUp: What can you settle into, and what descent rate keeps you out?
   - id: oral-would-make-running-landing
-    acsCodes: [PH.V.D.K4, ATH.VI.A, CH.V.D.K4, HI.VIII.D.K4]
+    acsCodes: [PH.V.H.K1, ATH.VI.A, CH.V.F.K1, HI.VIII.F.K1]
     source: {doc: FAA-H-8083-21B, locator: 10-6, keyTerms: [shallow approach and running landing]}
     question: When would you make a running landing?
     keyPoints:
@@ -160,7 +160,7 @@ questions:
         phrases: [diameter]
     followUp: What do you need less of, and up to what height?
   - id: oral-effective-translational-lift
-    acsCodes: [PH.V.I.K4, HI.II.D.K10, CH.V.E.K4, ATH.I.B]
+    acsCodes: [PH.I.F.K4, HI.II.G.K5, CH.I.F.K3, ATH.I.B]
     source: {doc: FAA-H-8083-21B, locator: 2-22, keyTerms: [16 to 24 knots]}
     question: What is effective translational lift?
     keyPoints:
@@ -368,7 +368,7 @@ questions:
         phrases: [lower collective, down collective, decrease collective]
     followUp: What does the skid become, and which control saves you?
   - id: oral-about-ground-resonance
-    acsCodes: [PH.VIII.H.K3, CH.VIII.H.K3, HI.XI.I.K3, ATH.VIII.A]
+    acsCodes: [PH.VIII.I.K1, CH.VIII.I.K1, HI.XI.J.K1, ATH.VIII.A]
     source: {doc: FAA-H-8083-21B, locator: 11-11, keyTerms: [ground resonance, drag hinge]}
     question: What do you do about ground resonance?
     keyPoints:
@@ -398,7 +398,7 @@ questions:
         phrases: [forward, airspeed]
     followUp: At what speeds? What do your feet and the cyclic do?
   - id: oral-controls-work-quick-stop
-    acsCodes: [PH.V.I.K1, ATH.III.A, CH.V.E.K1, HI.VIII.E.K1]
+    acsCodes: [PH.VI.A.K1, ATH.III.A, CH.VI.A.K1, HI.X.A.K1]
     source: {doc: FAA-H-8083-21B, locator: 10-4, keyTerms: [quick stop, aft cyclic]}
     question: How do the controls work in a quick stop?
     keyPoints:

@@ -104,7 +104,7 @@ questions:
         phrases: [rods, blind spot]
     followUp: Where do you aim your eyes, and which cells do the work?
   - id: oral-long-eyes-adapt-dark
-    acsCodes: [PA.XI.A.K5, PH.IX.A.K5, CH.I.I.K5, AI.II.M.K5, HI.II.M.K5]
+    acsCodes: [PA.XI.A.K1, PH.IX.A.K1, CH.I.I.K1, AI.II.M.K1, HI.II.M.K1]
     source: {doc: AIM, locator: 8-1-6, keyTerms: [dark adaptation]}
     question: How long do your eyes take to adapt to the dark, and how do you protect that?
     keyPoints:

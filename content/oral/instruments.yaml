@@ -1,6 +1,6 @@
 questions:
   - id: oral-instruments-use-pitot-static
-    acsCodes: [PA.I.G.K2, PH.I.G.K2, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K2, HI.II.F.K2]
+    acsCodes: [PA.I.G.K1h, PH.I.G.K1i, IR.II.B.K1a, IH.II.B.K1a, AI.II.E.K1h, HI.II.F.K1i]
     source: {doc: FAA-H-8083-25C, locator: 8-10, keyTerms: [blocked pitot tube]}
     question: Which instruments use the pitot-static system?
     keyPoints:

@@ -99,7 +99,7 @@ questions:
         phrases: [opposite rudder, cross control]
     followUp: What does it get rid of, and where are the controls?
   - id: oral-three-steps-go-around
-    acsCodes: [PA.IV.F.K1, CA.IV.F.K1, AI.VII.F.K2]
+    acsCodes: [PA.IV.N.K1, CA.IV.N.K1, AI.VII.N.K1]
     source: {doc: FAA-H-8083-3C, locator: 9-10, keyTerms: [Power, Attitude, Configuration]}
     question: What are the three steps of a go-around?
     keyPoints:
@@ -167,7 +167,7 @@ questions:
         phrases: [vy, best rate, v y]
     followUp: One is for the obstacle and one for afterward.
   - id: oral-off-soft-field
-    acsCodes: [PA.IV.C.K3, CA.IV.C.K3, AI.VII.C.K4]
+    acsCodes: [PA.IV.C.K4, CA.IV.C.K4, AI.VII.C.K5]
     source: {doc: FAA-H-8083-3C, locator: 6-13, keyTerms: [continuous motion, ground effect]}
     question: How do you take off from a soft field?
     keyPoints:

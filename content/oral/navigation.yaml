@@ -30,7 +30,7 @@ questions:
         phrases: [help, communicate, call, atc, confess, contact]
     followUp: How do you see and hear farther, and who can help?
   - id: oral-pilotage-dead-reckoning-differ
-    acsCodes: [PA.VI.A.K5a, PH.VII.A.K5a, CA.VI.A.K5a, CH.VII.A.K5a, AI.II.I.K5a, HI.II.J.K5a]
+    acsCodes: [PA.VI.A.K1, PH.VII.A.K1, CA.VI.A.K1, CH.VII.A.K1, AI.II.I.K10, HI.II.J.K10]
     source: {doc: FAA-H-8083-25C, locator: 16-13, keyTerms: [Dead reckoning, pilotage]}
     question: How do pilotage and dead reckoning differ?
     keyPoints:

@@ -320,7 +320,7 @@ questions:
         phrases: [fuses, breaker]
     followUp: Remember FLAPS. What lights and what spares?
   - id: oral-something-inoperative-no-mel
-    acsCodes: [PA.I.B.K3d, PH.I.B.K3d, CA.I.B.K3d, CH.I.B.K3d, AI.III.B.K3d, HI.III.B.K3d]
+    acsCodes: [PA.I.B.K3a, PH.I.B.K3a, CA.I.B.K3a, CH.I.B.K3a, AI.III.B.K3a, HI.III.B.K3a]
     source: {doc: 14 CFR 91, locator: '91.213', keyTerms: [Kinds of Operations Equipment List, Deactivated and placarded]}
     question: Something is inoperative and you have no MEL. What do you do?
     keyPoints:
@@ -442,7 +442,7 @@ questions:
         phrases: ['17']
     followUp: It is a year more than for a student. What age?
   - id: oral-where-aerobatics-prohibited
-    acsCodes: [PA.I.E.K2, CA.I.E.K2, AI.II.J.K1]
+    acsCodes: [PA.I.E.K1, CA.I.E.K1, AI.II.G.K1]
     source: {doc: 14 CFR 91, locator: '91.303', keyTerms: [aerobatic flight]}
     question: Where and when are aerobatics prohibited?
     keyPoints:

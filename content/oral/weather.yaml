@@ -204,7 +204,7 @@ questions:
         phrases: ['20']
     followUp: Give me the distance in miles.
   - id: oral-area-period-taf-cover
-    acsCodes: [PA.I.C.R2b, PH.I.C.R2b, IR.I.B.R2b, IH.I.B.R2b, UA.III.A.K3, CA.I.C.R2b, CH.I.C.R2b, AI.III.C.R2b, HI.III.C.R2b, AA.I.C.R2b, ATH.I.B]
+    acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
     source: {doc: FAA-H-8083-25C, locator: 13-9, keyTerms: [five statute mile radius]}
     question: What area and period does a TAF cover?
     keyPoints:
@@ -214,7 +214,7 @@ questions:
         phrases: ['24', '30']
     followUp: Give me the radius and the hours.
   - id: oral-fm-tempo-mean-taf
-    acsCodes: [PA.I.C.R2b, PH.I.C.R2b, IR.I.B.R2b, IH.I.B.R2b, UA.III.A.K3, CA.I.C.R2b, CH.I.C.R2b, AI.III.C.R2b, HI.III.C.R2b, AA.I.C.R2b, ATH.I.B]
+    acsCodes: [PA.I.C.K2c, PH.I.C.K2c, IR.I.B.K2c, IH.I.B.K2c, UA.III.A.K3, CA.I.C.K2c, CH.I.C.K2c, AI.III.C.K2c, HI.III.C.K2c, AA.I.C.K2c, ATH.I.B]
     source: {doc: FAA-H-8083-25C, locator: 13-9, keyTerms: [TEMPO, PROB30]}
     question: What do FM and TEMPO mean in a TAF?
     keyPoints:

@@ -14,6 +14,7 @@ describe('createKeyPointGrader', () => {
     ['a spoken frequency', 'one two one point five', '121.5'],
     ['a number after a comma', 'By day, 30. At night, 45 minutes', 'night 45'],
     ['a limit stated with "no"', 'no more than 400 feet', '400'],
+    ['a limit stated with "not"', 'do not exceed 87 knots', '87'],
     ['a required negation', 'you can’t land there', 'not land'],
     ['a point after a negated clause', 'not the throttle, the collective', 'collective'],
   ])('accepts %s', (_, answer, phrase) => {

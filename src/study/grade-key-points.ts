@@ -34,7 +34,7 @@ function normalizeText(text: string): string {
       .replace(/%/g, ' percent')
       .replace(/°/g, ' degrees ')
       // A limit such as "no more than 400 feet" states its number and denies nothing.
-      .replace(/\b(?:no|not) (more|less|higher|lower|faster|later|closer|over) (?:than )?/g, '$1 ')
+      .replace(/\b(?:no|not|never) (?=\w+ than |(?:over|above|below|exceed) \d)/g, '')
       .replace(NEGATION_PATTERN, NEGATION)
   );
 }

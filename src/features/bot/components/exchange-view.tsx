@@ -10,24 +10,7 @@ import { findAircraft } from '@/features/aircraft';
 import { SourceLink } from '@/features/library';
 
 import type { Exchange } from '../chat-history';
-
-/** METAR groups and aircraft figures come as "label: value" lines. */
-function LabelledLines({ text }: { text: string }): ReactElement {
-  return (
-    <View className="gap-1">
-      {text.split('\n').map((line, index) => {
-        const [, label, value] = /^(.+?): (.+)$/.exec(line) ?? [];
-        if (line === '') return <View key={index} className="h-1" />;
-        return (
-          <Text key={index} selectable>
-            {label ? <Text variant="strong" tone="primary">{`${label}  `}</Text> : null}
-            {value ?? line}
-          </Text>
-        );
-      })}
-    </View>
-  );
-}
+import { AnswerTable } from './answer-table';
 
 function AircraftLink({ aircraftId }: { aircraftId: string }): ReactElement | null {
   const navigation = useNavigation();
@@ -36,7 +19,7 @@ function AircraftLink({ aircraftId }: { aircraftId: string }): ReactElement | nu
   return (
     <ListRow
       title={aircraft.name}
-      subtitle="Speeds, limits and their source"
+      subtitle="Limits and source"
       icon={aircraft.category === 'helicopter' ? 'helicopter' : 'small-airplane'}
       onPress={() => navigation.navigate('AircraftKnowledge', { aircraftId })}
     />
@@ -57,7 +40,7 @@ export function ExchangeView({ exchange }: { exchange: Exchange }): ReactElement
         ) : null}
         {title ? <Text variant="strong">{title}</Text> : null}
         {kind === 'metar' || kind === 'aircraft' ? (
-          <LabelledLines text={answer} />
+          <AnswerTable kind={kind} text={answer} />
         ) : (
           <Text selectable>{answer}</Text>
         )}
