@@ -27,6 +27,7 @@ func TestAnswer(t *testing.T) {
 	cases := []struct{ name, question, expectedText string }{
 		{"finds a study note", "what is the fuel reserve", "Airplanes need 45 minutes"},
 		{"expands a synonym", "gas", "Airplanes need 45 minutes"},
+		{"reads a number without its comma", "1000", "sinks behind"},
 		{"corrects a typo", "wake turbulance", "sinks behind"},
 		{"replies in Spanish", "¿Cuál es la reserva de combustible?", "Los aviones necesitan"},
 		{"quotes official text", "dropping objects", "may allow any object to be dropped"},

@@ -2,7 +2,9 @@ package bot
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
+	"io/fs"
 	"os"
 	"path/filepath"
 )
@@ -75,9 +77,13 @@ type knowledge struct {
 	StopWords  map[language][]string `json:"stopWords"`
 }
 
+// loadKnowledge treats a missing file as empty, as library.LoadCorpus does.
 func loadKnowledge(contentDir string) (knowledge, error) {
 	path := filepath.Join(contentDir, "bot.json")
 	data, err := os.ReadFile(filepath.Clean(path))
+	if errors.Is(err, fs.ErrNotExist) {
+		return knowledge{}, nil
+	}
 	if err != nil {
 		return knowledge{}, fmt.Errorf("read compiled content: %w", err)
 	}

@@ -66,7 +66,7 @@ func (e *Engine) lookUpSection(parsed query) (BotReply, bool) {
 	if notes := e.listNotes(isSection, parsed.profile); len(notes) > 0 {
 		var paragraphs []string
 		for _, note := range notes[:min(len(notes), maxSectionNoteCount)] {
-			paragraphs = append(paragraphs, note.Text.in(parsed.language))
+			paragraphs = append(paragraphs, note.Title.in(parsed.language)+": "+note.Text.in(parsed.language))
 		}
 		source := notes[0].Source
 		return BotReply{Kind: BotReplyKindStudy, Title: source.Heading, Answer: strings.Join(paragraphs, "\n\n"), Citations: []BotCitation{source}}, true

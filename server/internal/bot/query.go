@@ -1,6 +1,7 @@
 package bot
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -14,6 +15,9 @@ const (
 	// A Spanish word is searched by prefix, because FTS5 stems English only.
 	minSpanishPrefixLength = 5
 )
+
+// thousandsPattern matches "10000", which the content writes as "10,000".
+var thousandsPattern = regexp.MustCompile(`^(\d{1,2})(\d00)$`)
 
 var characterFolder = strings.NewReplacer("á", "a", "é", "e", "í", "i", "ó", "o", "ú", "u", "ü", "u", "ñ", "n")
 
@@ -35,7 +39,7 @@ func containsPhrase(normalizedText, phrase string) bool {
 // term is a word or glossary phrase of a question.
 type term struct {
 	text string
-	// synonyms is empty unless the glossary lists text.
+	// synonyms is empty unless text is in the glossary or has another spelling.
 	synonyms []string
 }
 
@@ -105,6 +109,9 @@ func (p queryParser) readTerm(words []string) (next term, wordCount int) {
 				return term{text: candidate, synonyms: synonyms}, wordCount
 			}
 		}
+	}
+	if parts := thousandsPattern.FindStringSubmatch(words[0]); parts != nil {
+		return term{text: words[0], synonyms: []string{parts[1] + " " + parts[2]}}, 1
 	}
 	return term{text: words[0]}, 1
 }

@@ -13,7 +13,7 @@ const QUESTIONS_BY_CERTIFICATE: Record<Profile['certificate'], string> = {
   instrument: 'When do I need to file an alternate?',
   commercial: 'What is holding out?',
   multiengine: 'Which engine is the critical engine?',
-  instructor: 'What are the laws of learning?',
+  instructor: 'Name the laws of learning.',
   atp: 'What is the sterile cockpit rule?',
   drone: 'How high can I fly my drone?',
 };

@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { BotBubble, UserBubble } from '@/components/chat-bubbles';
@@ -16,6 +16,9 @@ import { useExaminerVoice } from '../use-examiner-voice';
 import { AnswerForm } from './answer-form';
 import { ExaminerDrawing } from './examiner-drawing';
 import { KeyPointList } from './key-point-list';
+
+/** On a shorter screen the drawing would push the answer's buttons out of view. */
+const MIN_DRAWING_WINDOW_HEIGHT = 760;
 
 interface TurnViewProps {
   bank: OralBank;
@@ -42,6 +45,7 @@ export function TurnView({
   const { keyPoints, acsCode } = question;
   const { phase, answers, hits } = turn;
   const gradeAnswer = useMemo(() => createKeyPointGrader(bank.equivalents), [bank]);
+  const isTallWindow = useWindowDimensions().height >= MIN_DRAWING_WINDOW_HEIGHT;
   const examinerLine = getExaminerLine(question, turn);
   const repeatLine = useExaminerVoice(examinerLine, isSpoken);
   const area = bank.areas.find(({ code }) => code === getAcsAreaCode(acsCode));
@@ -55,7 +59,7 @@ export function TurnView({
           {acsCode}
         </Text>
       </View>
-      {phase === 'question' && <ExaminerDrawing pose="thinking" />}
+      {phase === 'question' && isTallWindow && <ExaminerDrawing pose="thinking" />}
       {answers.map((answer, index) => (
         <View key={index} className="gap-3">
           <BotBubble pose="thinking">
