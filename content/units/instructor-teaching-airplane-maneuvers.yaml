@@ -8,3 +8,4 @@ lessons:
   - instructor-four-fundamentals
   - instructor-takeoffs-and-air-work
   - instructor-teaching-landings
+  - instructor-basic-instrument-errors

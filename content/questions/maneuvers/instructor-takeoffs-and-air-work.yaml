@@ -342,7 +342,7 @@
     es: El alumno debe repartir la atención entre las referencias del suelo y el control del avión.
 
 - id: instructor-chandelle-shallow
-  acsCodes: [AI.IX.C.K4, AI.IV.A.K2]
+  acsCodes: [AI.IX.C.K5, AI.IV.A.K2]
   difficulty: 2
   source:
     doc: FAA-H-8083-3C

@@ -23,11 +23,11 @@
         es: Eso lleva a nivelar bajo.
     - key: C
       text:
-        en: At the far horizon
-        es: Al horizonte lejano
+        en: Ahead, at a shallow downward angle
+        es: Al frente, con un ángulo leve hacia abajo
       distractorRationale:
-        en: A distant focus makes the round out late.
-        es: Enfocar lejos retrasa la nivelación.
+        en: That is the correct place to look.
+        es: Ese es el lugar correcto para mirar.
   explanation:
     en: Where the eyes focus governs the judgment of height, so correct that first.
     es: El punto de enfoque rige el cálculo de la altura; corrige eso primero.
