@@ -1,6 +1,6 @@
 title: Flight Instructor Airplane
 shortTitle: Instructor
-published: false
+published: true
 order: 80
 certificate: instructor
 category: airplane

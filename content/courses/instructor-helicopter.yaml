@@ -1,6 +1,6 @@
 title: Flight Instructor Helicopter
 shortTitle: Instructor
-published: false
+published: true
 order: 90
 certificate: instructor
 category: helicopter
