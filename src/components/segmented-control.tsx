@@ -12,6 +12,8 @@ export interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes the control to its labels. In a row, Yoga lets growing segments take the whole width. */
+  compact?: boolean;
   className?: string;
 }
 
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  compact = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   const { haptics } = useServices();
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            className="min-h-11 shrink grow p-[3px] active:opacity-60"
+            className={cx('min-h-11 shrink p-[3px] active:opacity-60', !compact && 'grow')}
             onPress={() => {
               haptics.play('selection');
               onChange(option.value);

@@ -69,7 +69,13 @@ export function FlyScreen({ approaches }: { approaches: ReactElement }): ReactEl
       scroll={false}
       padded={false}
       headerRight={
-        <SegmentedControl label="Fly" options={SECTIONS} value={section} onChange={setSection} />
+        <SegmentedControl
+          compact
+          label="Fly"
+          options={SECTIONS}
+          value={section}
+          onChange={setSection}
+        />
       }
     >
       <View className="px-4 pb-3">
