@@ -10,8 +10,9 @@ import (
 )
 
 const (
-	seedCourseID = "private-airplane"
-	seedTimeZone = "America/Los_Angeles"
+	seedCourseID        = "private-airplane"
+	seedTimeZone        = "America/Los_Angeles"
+	seedAccountAgeYears = 10
 )
 
 // feature is the dev wiring of one package.
@@ -75,6 +76,10 @@ func newProfile(displayName, role string) records.Profile {
 func seedUser(ctx context.Context, deps *app.Deps, localPart string, profile records.Profile) (user auth.User, err error) {
 	err = deps.DB.Write(ctx, func(tx *database.Tx) error {
 		if user, err = deps.Auth.FindOrCreateUser(tx, localPart+testEmailSuffix); err != nil {
+			return err
+		}
+		// Leaderboards ignore attempts dated before the account was created.
+		if err := tx.Model(&user).Update("created_at", deps.Clock.Now().UTC().AddDate(-seedAccountAgeYears, 0, 0)).Error; err != nil {
 			return err
 		}
 		return deps.Records.Put(tx, records.ProfileKey(user.ID), profile)

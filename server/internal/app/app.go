@@ -150,9 +150,12 @@ func (a *App) createRouter(trustedProxies []string, contract *httpapi.Contract) 
 	if a.Router, err = httpapi.NewRouter(a.Logger, trustedProxies); err != nil {
 		return err
 	}
-	a.API = a.Router.Group("", contract.Enforce(a.Auth.Authenticate))
+	a.API = a.Router.Group("", contract.Enforce(a.Auth.Authenticate), httpapi.LimitWrites(a.RateLimits))
 	health.RegisterRoutes(a.API, a.DB, a.Jobs)
 	auth.RegisterRoutes(a.API, a.Auth, a.RateLimits)
 	changes.RegisterRoutes(a.API, a.feed, a.Auth.Authenticate)
-	return errors.Join(attempts.RegisterRoutes(a.API, a.Attempts, contract), records.RegisterRoutes(a.API, a.Records))
+	return errors.Join(
+		attempts.RegisterRoutes(a.API, a.Attempts, contract, a.RateLimits),
+		records.RegisterRoutes(a.API, a.Records, a.RateLimits),
+	)
 }

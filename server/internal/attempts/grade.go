@@ -33,7 +33,11 @@ type Graded struct {
 
 func validateAttempt(attempt Attempt, now time.Time) error {
 	localDate, err := time.Parse(time.DateOnly, attempt.LocalDate)
+	// time.Time decodes UTC offsets that it cannot encode, which would fail the whole batch on every retry.
+	_, encodingErr := json.Marshal([]time.Time{attempt.StartedAt, attempt.FinishedAt, attempt.FinishedAt.UTC()})
 	switch {
+	case encodingErr != nil:
+		return apperror.New(apperror.Invalid, "startedAt or finishedAt is outside the range of RFC 3339")
 	case err != nil:
 		return apperror.New(apperror.Invalid, "localDate %q is not a date", attempt.LocalDate)
 	case localDate.After(now.Add(maxFutureOffset)):

@@ -4,6 +4,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"runup/server/internal/httpapi"
+	"runup/server/internal/ratelimit"
 )
 
 type handler struct {
@@ -12,12 +13,15 @@ type handler struct {
 }
 
 // RegisterRoutes adds POST /attempts.
-func RegisterRoutes(router gin.IRouter, service *Service, contract *httpapi.Contract) error {
+func RegisterRoutes(router gin.IRouter, service *Service, contract *httpapi.Contract, rateLimits ratelimit.Factory) error {
 	schema, err := contract.Schema("Attempt")
 	if err != nil {
 		return err
 	}
-	batch := httpapi.Batch{ListField: "attempts", IDField: "id", MaxItemCount: 100, ItemSchema: schema}
+	batch := httpapi.Batch{
+		ListField: "attempts", IDField: "id", MaxItemCount: 100, ItemSchema: schema,
+		ByteLimiter: httpapi.NewBatchByteLimiter(rateLimits),
+	}
 	RegisterHandlers(router, handler{service: service, batch: batch})
 	return nil
 }

@@ -90,6 +90,16 @@ func TestInvalidAttemptIsRejectedAlone(t *testing.T) {
 	}
 }
 
+func TestAttemptWithInvalidUTCOffsetIsRejectedAlone(t *testing.T) {
+	server, client := signInPilot(t)
+	body, err := json.Marshal(attempts.AttemptBatch{Attempts: []attempts.Attempt{server.NewLessonAttempt("lesson-1", 8), server.NewLessonAttempt("lesson-2", 10)}})
+	require.NoError(t, err)
+
+	client.Post("/attempts", json.RawMessage(strings.Replace(string(body), "20:00:00Z", "20:00:00+24:00", 1))).RequireStatus(http.StatusOK)
+
+	require.Equal(t, 150, sumXP(client))
+}
+
 func TestBatchIsLimitedToOneHundredAttempts(t *testing.T) {
 	server, client := signInPilot(t)
 	batch := slices.Repeat([]attempts.Attempt{server.NewLessonAttempt("lesson-1", 8)}, 101)

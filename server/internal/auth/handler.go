@@ -47,7 +47,7 @@ func (h handler) sendCode(c *gin.Context, body CodeRequest) error {
 
 func (h handler) VerifyCode(c *gin.Context) {
 	var body CodeVerification
-	if !httpapi.BindJSON(c, &body) || !h.allowSignIn(c) {
+	if !httpapi.BindJSON(c, &body) || !httpapi.AllowRequest(c, h.signInsByIP, c.ClientIP()) {
 		return
 	}
 	email, err := NormalizeEmail(body.Email)
@@ -61,7 +61,7 @@ func (h handler) VerifyCode(c *gin.Context) {
 
 func (h handler) SignInWithGoogle(c *gin.Context) {
 	var body GoogleSignIn
-	if !httpapi.BindJSON(c, &body) || !h.allowSignIn(c) {
+	if !httpapi.BindJSON(c, &body) || !httpapi.AllowRequest(c, h.signInsByIP, c.ClientIP()) {
 		return
 	}
 	session, err := h.service.SignInWithGoogle(c.Request.Context(), body.IDToken)
@@ -70,13 +70,4 @@ func (h handler) SignInWithGoogle(c *gin.Context) {
 
 func (h handler) SignOut(c *gin.Context) {
 	httpapi.RespondNoContent(c, h.service.SignOut(c.Request.Context(), httpapi.CurrentSession(c)))
-}
-
-// allowSignIn responds and returns false when the client's IP is over its limit.
-func (h handler) allowSignIn(c *gin.Context) bool {
-	err := h.signInsByIP.Take(c.ClientIP())
-	if err != nil {
-		httpapi.Fail(c, err)
-	}
-	return err == nil
 }

@@ -15,7 +15,10 @@ import (
 	"runup/server/internal/httpapi"
 )
 
-const sessionLifetime = 365 * 24 * time.Hour
+const (
+	sessionLifetime    = 365 * 24 * time.Hour
+	maxSessionsPerUser = 50
+)
 
 var errUnauthorized = apperror.New(apperror.Unauthorized, "Sign in again to continue.")
 
@@ -43,7 +46,7 @@ func (s *Service) startSession(ctx context.Context, resolveUser func(*database.T
 			return err
 		}
 		row.UserID = user.ID
-		if err := tx.Delete(&sessionRow{}, "user_id = ? AND expires_at <= ?", user.ID, now).Error; err != nil {
+		if err := s.pruneSessions(tx, user.ID, now); err != nil {
 			return err
 		}
 		return tx.Create(&row).Error
@@ -57,6 +60,23 @@ func (s *Service) startSession(ctx context.Context, resolveUser func(*database.T
 		return Session{}, fmt.Errorf("sign session token: %w", err)
 	}
 	return Session{Token: token, UserID: row.UserID}, nil
+}
+
+// pruneSessions revokes the user's expired sessions, and the oldest ones until a new one fits the limit.
+func (s *Service) pruneSessions(tx *database.Tx, userID string, now time.Time) error {
+	var rows []sessionRow
+	if err := tx.Where("user_id = ?", userID).Order("expires_at DESC").Find(&rows).Error; err != nil {
+		return err
+	}
+	for index, row := range rows {
+		if index < maxSessionsPerUser-1 && row.ExpiresAt.After(now) {
+			continue
+		}
+		if err := s.revokeSession(tx, httpapi.Session{ID: row.ID, UserID: userID}); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // Authenticate is the httpapi.Authenticator.
@@ -86,8 +106,10 @@ func (s *Service) Authenticate(ctx context.Context, token string) (httpapi.Sessi
 
 // SignOut revokes a session and closes its websockets.
 func (s *Service) SignOut(ctx context.Context, session httpapi.Session) error {
-	return s.options.DB.Write(ctx, func(tx *database.Tx) error {
-		tx.AfterCommit(func() { s.options.Hub.DisconnectSession(session) })
-		return tx.Delete(&sessionRow{}, "id = ?", session.ID).Error
-	})
+	return s.options.DB.Write(ctx, func(tx *database.Tx) error { return s.revokeSession(tx, session) })
+}
+
+func (s *Service) revokeSession(tx *database.Tx, session httpapi.Session) error {
+	tx.AfterCommit(func() { s.options.Hub.DisconnectSession(session) })
+	return tx.Delete(&sessionRow{}, "id = ?", session.ID).Error
 }

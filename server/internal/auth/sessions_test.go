@@ -58,3 +58,15 @@ func TestNewServiceRejectsShortSecret(t *testing.T) {
 
 	require.ErrorContains(t, err, "AUTH_SECRET")
 }
+
+func TestSessionOverLimitRevokesOnlyOldest(t *testing.T) {
+	server := apptest.NewServer(t)
+	clients := make([]*apptest.Client, 51)
+	for index := range clients {
+		server.Clock.Advance(time.Second)
+		clients[index] = server.SignIn("pilot@example.com")
+	}
+
+	clients[0].Get("/sync").RequireStatus(http.StatusUnauthorized)
+	clients[1].Get("/sync").RequireStatus(http.StatusOK)
+}

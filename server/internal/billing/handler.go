@@ -18,7 +18,7 @@ func (h handler) ListStores(c *gin.Context) {
 }
 
 func (h handler) GetEntitlement(c *gin.Context) {
-	if !h.allowStoreCall(c) {
+	if !httpapi.AllowRequest(c, h.storeCallLimiter, httpapi.UserID(c)) {
 		return
 	}
 	entitlement, err := h.service.RefreshEntitlement(c.Request.Context(), httpapi.UserID(c))
@@ -27,7 +27,7 @@ func (h handler) GetEntitlement(c *gin.Context) {
 
 func (h handler) SubmitPurchase(c *gin.Context) {
 	var receipt PurchaseReceipt
-	if !httpapi.BindJSON(c, &receipt) || !h.allowStoreCall(c) {
+	if !httpapi.BindJSON(c, &receipt) || !httpapi.AllowRequest(c, h.storeCallLimiter, httpapi.UserID(c)) {
 		return
 	}
 	entitlement, err := h.service.SubmitPurchase(c.Request.Context(), httpapi.UserID(c), receipt)
@@ -41,13 +41,4 @@ func (h handler) SpendSaver(c *gin.Context) {
 	}
 	entitlement, err := h.service.SpendSaver(c.Request.Context(), httpapi.UserID(c), request.MissedDate)
 	httpapi.Respond(c, entitlement, err)
-}
-
-// allowStoreCall responds and returns false when the caller is over the limit.
-func (h handler) allowStoreCall(c *gin.Context) bool {
-	err := h.storeCallLimiter.Take(httpapi.UserID(c))
-	if err != nil {
-		httpapi.Fail(c, err)
-	}
-	return err == nil
 }

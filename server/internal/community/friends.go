@@ -9,13 +9,10 @@ import (
 	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"runup/server/internal/apperror"
 	"runup/server/internal/database"
 	"runup/server/internal/inbox"
-	"runup/server/internal/instructor"
-	"runup/server/internal/moderation"
 )
 
 const maxFriendCount = 200
@@ -106,29 +103,6 @@ func requireCanAdd(db *gorm.DB, userID, friendID string) error {
 
 func (s Service) removeFriend(ctx context.Context, userID, friendID string) error {
 	return s.deps.DB.Write(ctx, func(tx *database.Tx) error { return deleteFriendship(tx, userID, friendID) })
-}
-
-func (s Service) blockPilot(ctx context.Context, userID, blockedUserID string) error {
-	if userID == blockedUserID {
-		return errSelf
-	}
-	return s.deps.DB.Write(ctx, func(tx *database.Tx) error {
-		if _, err := loadPilot(tx.DB, blockedUserID); err != nil {
-			return err
-		}
-		return errors.Join(
-			tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&moderation.Block{UserID: userID, BlockedUserID: blockedUserID}).Error,
-			deleteFriendship(tx, userID, blockedUserID),
-			instructor.NewService(s.deps).RemoveLinksBetween(tx, userID, blockedUserID),
-			inbox.RemoveBetween(tx, s.deps, userID, blockedUserID),
-		)
-	})
-}
-
-func (s Service) unblockPilot(ctx context.Context, userID, blockedUserID string) error {
-	return s.deps.DB.Write(ctx, func(tx *database.Tx) error {
-		return tx.Delete(&moderation.Block{}, "user_id = ? AND blocked_user_id = ?", userID, blockedUserID).Error
-	})
 }
 
 func deleteFriendship(tx *database.Tx, userID, friendID string) error {

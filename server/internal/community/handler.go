@@ -12,15 +12,6 @@ type handler struct {
 	friendLimiter, reportLimiter *ratelimit.Limiter
 }
 
-// takeLimit responds and returns false when the caller is over the limit.
-func takeLimit(c *gin.Context, limiter *ratelimit.Limiter) bool {
-	err := limiter.Take(httpapi.UserID(c))
-	if err != nil {
-		httpapi.Fail(c, err)
-	}
-	return err == nil
-}
-
 func (h handler) UpdatePilotCard(c *gin.Context) {
 	var body PilotCardDraft
 	if httpapi.BindJSON(c, &body) {
@@ -35,7 +26,7 @@ func (h handler) GetPilotCard(c *gin.Context, userID string) {
 
 func (h handler) ReportPilot(c *gin.Context, userID string) {
 	var body PilotReportDraft
-	if httpapi.BindJSON(c, &body) && takeLimit(c, h.reportLimiter) {
+	if httpapi.BindJSON(c, &body) && httpapi.AllowRequest(c, h.reportLimiter, httpapi.UserID(c)) {
 		httpapi.RespondNoContent(c, h.service.reportPilot(c.Request.Context(), httpapi.UserID(c), userID, body))
 	}
 }
@@ -52,14 +43,14 @@ func (h handler) ListFriends(c *gin.Context) {
 
 func (h handler) AddFriendByCode(c *gin.Context) {
 	var body FriendRequest
-	if httpapi.BindJSON(c, &body) && takeLimit(c, h.friendLimiter) {
+	if httpapi.BindJSON(c, &body) && httpapi.AllowRequest(c, h.friendLimiter, httpapi.UserID(c)) {
 		friend, err := h.service.addFriendByCode(c.Request.Context(), httpapi.UserID(c), body.Code)
 		httpapi.Respond(c, friend, err)
 	}
 }
 
 func (h handler) AddFriend(c *gin.Context, userID string) {
-	if takeLimit(c, h.friendLimiter) {
+	if httpapi.AllowRequest(c, h.friendLimiter, httpapi.UserID(c)) {
 		httpapi.RespondNoContent(c, h.service.AddFriend(c.Request.Context(), httpapi.UserID(c), userID))
 	}
 }

@@ -4,27 +4,17 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"gorm.io/gorm"
 
-	"runup/server/internal/attempts"
-	"runup/server/internal/database"
 	"runup/server/internal/localtime"
 	"runup/server/internal/moderation"
 )
 
 const (
-	allTimePeriod = "allTime"
 	stateRowCount = 50
 	maxCardRank   = 5
 )
-
-const insertMissingTotals = `
-WITH ranking(state) AS (SELECT coalesce((SELECT state FROM pilots WHERE user_id = ? AND is_ranked AND NOT is_suspended), ''))
-INSERT INTO xp_totals (user_id, period, ranked_state, xp)
-SELECT ?, periods.column1, ranking.state, ? FROM (VALUES (?), (?)) AS periods, ranking WHERE true
-ON CONFLICT DO NOTHING`
 
 const selectStateRows = `
 SELECT user_id, display_name, xp FROM xp_totals JOIN pilots USING (user_id)
@@ -35,27 +25,6 @@ SELECT pilots.user_id, display_name, coalesce(xp, 0) AS xp FROM pilots
 LEFT JOIN xp_totals ON xp_totals.user_id = pilots.user_id AND period = ?
 WHERE pilots.user_id IN (SELECT friend_user_id FROM friendships WHERE user_id = ? UNION ALL SELECT ?) AND is_ranked AND NOT is_suspended
 ORDER BY 3 DESC, display_name`
-
-// addXP counts an attempt in the week of its local date. It runs for every stored attempt, and
-// needs the slower insert only for the first one of a week.
-func addXP(tx *database.Tx, userID string, attempt attempts.Graded) error {
-	date, err := time.Parse(time.DateOnly, attempt.LocalDate)
-	if err != nil || attempt.XP == 0 {
-		return err
-	}
-	weekPeriod := formatWeekPeriod(date)
-	result := tx.Exec("UPDATE xp_totals SET xp = xp + ? WHERE user_id = ? AND period IN (?, ?)", attempt.XP, userID, allTimePeriod, weekPeriod)
-	if hasBothTotals := result.RowsAffected == 2; result.Error != nil || hasBothTotals {
-		return result.Error
-	}
-	return tx.Exec(insertMissingTotals, userID, userID, attempt.XP, allTimePeriod, weekPeriod).Error
-}
-
-// formatWeekPeriod returns the date of the Monday that starts the week of day.
-func formatWeekPeriod(day time.Time) string {
-	daysSinceMonday := (int(day.Weekday()) + 6) % 7
-	return day.AddDate(0, 0, -daysSinceMonday).Format(time.DateOnly)
-}
 
 func (s Service) loadLeaderboard(ctx context.Context, userID string, params GetLeaderboardParams) (Leaderboard, error) {
 	db := s.deps.DB.Read(ctx)
@@ -140,12 +109,4 @@ func findTopRank(db *gorm.DB, owner pilot, period string) (int, error) {
 		return rank, err
 	}
 	return 0, err
-}
-
-func loadXP(db *gorm.DB, userID, period string) (int, error) {
-	var xp int
-	if err := db.Raw("SELECT xp FROM xp_totals WHERE user_id = ? AND period = ?", userID, period).Scan(&xp).Error; err != nil {
-		return 0, fmt.Errorf("load XP of user %s in period %s: %w", userID, period, err)
-	}
-	return xp, nil
 }

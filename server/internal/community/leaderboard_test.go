@@ -99,6 +99,28 @@ func TestPilotWhoLeavesRankingsIsOnNoBoard(t *testing.T) {
 	require.Equal(t, map[string]int{"Amy": 1}, mapRanksByName(loadBoard(f.amy, "friends", "week")))
 }
 
+func TestRankedXPIsCappedPerDay(t *testing.T) {
+	f := newFixture(t)
+	batch := make([]attempts.Attempt, 40)
+	for index := range batch {
+		batch[index] = f.NewLessonAttempt("lesson-1", 10)
+	}
+
+	f.amy.PostAttempts(batch...)
+
+	require.Equal(t, 5000, loadBoard(f.amy, "state", "allTime").OwnRow.XP)
+}
+
+func TestXPDatedBeforeAccountIsNotRanked(t *testing.T) {
+	f := newFixture(t)
+	attempt := f.NewLessonAttempt("lesson-1", 10)
+	attempt.LocalDate = "2027-01-09"
+
+	f.amy.PostAttempts(attempt)
+
+	require.Zero(t, loadBoard(f.amy, "state", "allTime").OwnRow.XP)
+}
+
 // BenchmarkLeaderboard is the worst case: 100,000 pilots in one state, with the caller last.
 func BenchmarkLeaderboard(b *testing.B) {
 	f := newFixture(b)

@@ -63,6 +63,19 @@ func Open(ctx context.Context, path string, clock clockwork.Clock) (*DB, error) 
 	return &db, nil
 }
 
+// UseExisting opens the database at path for the duration of use. Unlike Open, it fails on a
+// missing file, so that an operator's command reports a wrong path.
+func UseExisting(ctx context.Context, path string, use func(db *DB) error) error {
+	if _, err := os.Stat(path); err != nil {
+		return fmt.Errorf("find database: %w", err)
+	}
+	db, err := Open(ctx, path, clockwork.NewRealClock())
+	if err != nil {
+		return err
+	}
+	return errors.Join(use(db), db.Close())
+}
+
 // Read returns a read-only handle on committed data.
 //
 // Read and Write ignore the cancellation of ctx: statements are short, and the driver starts a

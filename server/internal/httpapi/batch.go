@@ -7,6 +7,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"runup/server/internal/apperror"
+	"runup/server/internal/ratelimit"
 )
 
 // The values of ItemResult.Status.
@@ -28,6 +29,8 @@ type Batch struct {
 	ListField, IDField string
 	MaxItemCount       int
 	ItemSchema         Schema
+	// ByteLimiter limits the bytes of each user's items, which bounds the growth of the database.
+	ByteLimiter *ratelimit.Limiter
 }
 
 // ServeBatch responds with one result per item. It passes the items that match the schema to
@@ -40,6 +43,10 @@ func ServeBatch[T any](c *gin.Context, batch Batch, apply func(items []T) (rejec
 	rawItems, ok := body[batch.ListField]
 	if !ok || len(rawItems) > batch.MaxItemCount {
 		Fail(c, apperror.New(apperror.Invalid, "body.%s must be an array of at most %d items", batch.ListField, batch.MaxItemCount))
+		return
+	}
+	if err := batch.ByteLimiter.TakeCount(UserID(c), countBytes(rawItems)); err != nil {
+		Fail(c, err)
 		return
 	}
 
@@ -63,6 +70,13 @@ func ServeBatch[T any](c *gin.Context, batch Batch, apply func(items []T) (rejec
 		results[index] = newItemResult(results[index].ID, rejections[validIndex])
 	}
 	Respond(c, gin.H{"results": results}, nil)
+}
+
+func countBytes(rawItems []json.RawMessage) (byteCount int) {
+	for _, rawItem := range rawItems {
+		byteCount += len(rawItem)
+	}
+	return byteCount
 }
 
 func (b Batch) decodeItem(rawItem json.RawMessage, target any) (id string, err error) {

@@ -18,6 +18,11 @@ func (s Service) listRecentAssignments(ctx context.Context, instructorID string)
 	return s.listAssignmentsWhere(ctx, instructorID, isRecent, instructorID, maxListedAssignmentCount)
 }
 
+func (s Service) listStudentAssignments(ctx context.Context, instructorID, studentID string) ([]Assignment, error) {
+	const isRecent = "id IN (SELECT id FROM homework WHERE instructor_id = ? AND student_id = ? ORDER BY due_date DESC LIMIT ?)"
+	return s.listAssignmentsWhere(ctx, instructorID, isRecent, instructorID, studentID, maxListedAssignmentCount)
+}
+
 func (s Service) loadAssignment(ctx context.Context, instructorID, assignmentID string) (Assignment, error) {
 	assignments, err := s.listAssignmentsWhere(ctx, instructorID, "assignment_id = ?", assignmentID)
 	if err != nil {

@@ -82,8 +82,7 @@ func (h handler) WithdrawAssignment(c *gin.Context, assignmentID string) {
 }
 
 func (h handler) saveAssignment(c *gin.Context, assignmentID string, draft AssignmentDraft) {
-	if err := h.assignmentLimiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.assignmentLimiter, httpapi.UserID(c)) {
 		return
 	}
 	httpapi.RespondNoContent(c, h.service.SaveAssignment(c.Request.Context(), httpapi.UserID(c), assignmentID, draft))

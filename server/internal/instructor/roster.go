@@ -15,8 +15,8 @@ import (
 )
 
 const (
-	slippingDayCount = 5
-	recentDayCount   = 7
+	minInactiveDayCount = 5
+	recentDayCount      = 7
 )
 
 // The 8 latest dates cover the last 7 days even when one is ahead of today after westward travel.
@@ -74,11 +74,11 @@ func buildRosterStudent(row rosterRow, profile records.Profile, now time.Time) R
 	}
 	inactiveSince := cmp.Or(student.LastActiveDate, localtime.FormatDate(row.LinkedAt, profile.TimeZone))
 	student.InactiveDayCount = max(0, countDaysBetween(inactiveSince, today))
-	student.IsInactive = student.InactiveDayCount >= slippingDayCount
+	student.IsInactive = student.InactiveDayCount >= minInactiveDayCount
 	return student
 }
 
-// compareStudents puts slipping students first, longest inactive first, and the others by name.
+// compareStudents puts inactive and overdue students first, longest inactive first, and the others by name.
 func compareStudents(a, b RosterStudent) int {
 	return cmp.Or(
 		cmp.Compare(computeUrgency(b), computeUrgency(a)),

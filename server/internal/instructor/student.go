@@ -7,7 +7,11 @@ import (
 	"runup/server/internal/attempts"
 )
 
-const activityDayCount = 20 * 7
+const (
+	activityDayCount = 20 * 7
+	// maxHistoryAttemptCount bounds the memory of one request.
+	maxHistoryAttemptCount = 5000
+)
 
 // loadStudentDetail reads only the profile, the attempts and this instructor's homework.
 func (s Service) loadStudentDetail(ctx context.Context, instructorID, studentID string) (StudentDetail, error) {
@@ -21,12 +25,13 @@ func (s Service) loadStudentDetail(ctx context.Context, instructorID, studentID 
 	}
 	student := roster.Students[index]
 
-	history, err := attempts.List(s.deps.DB.Read(ctx), studentID)
+	const isRecent = "sequence IN (SELECT sequence FROM attempts WHERE user_id = ? ORDER BY sequence DESC LIMIT ?)"
+	history, err := attempts.List(s.deps.DB.Read(ctx).Where(isRecent, studentID, maxHistoryAttemptCount), studentID)
 	if err != nil {
 		return StudentDetail{}, err
 	}
 	slices.SortStableFunc(history, func(a, b attempts.Graded) int { return a.FinishedAt.Compare(b.FinishedAt) })
-	assignments, err := s.listAssignmentsWhere(ctx, instructorID, "student_id = ?", studentID)
+	assignments, err := s.listStudentAssignments(ctx, instructorID, studentID)
 	if err != nil {
 		return StudentDetail{}, err
 	}

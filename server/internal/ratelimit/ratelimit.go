@@ -36,6 +36,11 @@ func (f Factory) New(count int, period time.Duration) *Limiter {
 
 // Take consumes one action for key, or returns an apperror.RateLimited.
 func (l *Limiter) Take(key string) error {
+	return l.TakeCount(key, 1)
+}
+
+// TakeCount consumes count actions for key, or consumes none and returns an apperror.RateLimited.
+func (l *Limiter) TakeCount(key string, count int) error {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 
@@ -46,7 +51,7 @@ func (l *Limiter) Take(key string) error {
 		bucket = rate.NewLimiter(rate.Limit(float64(l.count)/l.period.Seconds()), l.count)
 		l.buckets[key] = bucket
 	}
-	if !bucket.AllowN(now, 1) {
+	if !bucket.AllowN(now, count) {
 		return apperror.New(apperror.RateLimited, "Too many tries. Wait a few minutes and try again.")
 	}
 	return nil

@@ -4,6 +4,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"runup/server/internal/httpapi"
+	"runup/server/internal/ratelimit"
 )
 
 type handler struct {
@@ -12,12 +13,15 @@ type handler struct {
 }
 
 // RegisterRoutes adds POST /records.
-func RegisterRoutes(router gin.IRouter, service *Service) error {
+func RegisterRoutes(router gin.IRouter, service *Service, rateLimits ratelimit.Factory) error {
 	schema, err := service.contract.Schema("RecordEdit")
 	if err != nil {
 		return err
 	}
-	batch := httpapi.Batch{ListField: "edits", IDField: "editId", MaxItemCount: 500, ItemSchema: schema}
+	batch := httpapi.Batch{
+		ListField: "edits", IDField: "editId", MaxItemCount: 500, ItemSchema: schema,
+		ByteLimiter: httpapi.NewBatchByteLimiter(rateLimits),
+	}
 	RegisterHandlers(router, handler{service: service, batch: batch})
 	return nil
 }

@@ -5,14 +5,11 @@ package reports
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"io"
-	"os"
 	"slices"
 	"time"
 
-	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"runup/server/internal/app"
@@ -57,26 +54,18 @@ func List(db *gorm.DB) ([]Report, error) {
 }
 
 // Print writes the reports in the database at databasePath to output, one JSON object per line.
-func Print(ctx context.Context, databasePath string, output io.Writer) (err error) {
-	// database.Open creates a missing file, which would hide a wrong path behind an empty list.
-	if _, err := os.Stat(databasePath); err != nil {
-		return fmt.Errorf("find database: %w", err)
-	}
-	db, err := database.Open(ctx, databasePath, clockwork.NewRealClock())
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, db.Close()) }()
-
-	reports, err := List(db.Read(ctx))
-	if err != nil {
-		return err
-	}
-	encoder := json.NewEncoder(output)
-	for _, report := range reports {
-		if err := encoder.Encode(report); err != nil {
-			return fmt.Errorf("write report on question %s: %w", report.QuestionID, err)
+func Print(ctx context.Context, databasePath string, output io.Writer) error {
+	return database.UseExisting(ctx, databasePath, func(db *database.DB) error {
+		reports, err := List(db.Read(ctx))
+		if err != nil {
+			return err
 		}
-	}
-	return nil
+		encoder := json.NewEncoder(output)
+		for _, report := range reports {
+			if err := encoder.Encode(report); err != nil {
+				return fmt.Errorf("write report on question %s: %w", report.QuestionID, err)
+			}
+		}
+		return nil
+	})
 }

@@ -34,8 +34,7 @@ func (h handler) DeleteAccount(c *gin.Context) {
 }
 
 func (h handler) ExportAccount(c *gin.Context) {
-	if err := h.exportLimiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.exportLimiter, httpapi.UserID(c)) {
 		return
 	}
 	tables, err := exportTables(h.deps.DB.Read(c.Request.Context()), httpapi.UserID(c))

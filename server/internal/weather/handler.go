@@ -18,8 +18,7 @@ type handler struct {
 }
 
 func (h handler) ListWeatherReports(c *gin.Context, params ListWeatherReportsParams) {
-	if err := h.limiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.limiter, httpapi.UserID(c)) {
 		return
 	}
 	reports, err := h.provider.ListReports(c.Request.Context(), Position(params))
@@ -27,8 +26,7 @@ func (h handler) ListWeatherReports(c *gin.Context, params ListWeatherReportsPar
 }
 
 func (h handler) GetWindsAloft(c *gin.Context, params GetWindsAloftParams) {
-	if err := h.limiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.limiter, httpapi.UserID(c)) {
 		return
 	}
 	winds, err := h.provider.FindWinds(c.Request.Context(), params)
@@ -37,8 +35,7 @@ func (h handler) GetWindsAloft(c *gin.Context, params GetWindsAloftParams) {
 
 func (h handler) GetWeatherChart(c *gin.Context, chartID WeatherChartID) {
 	ctx, userID := c.Request.Context(), httpapi.UserID(c)
-	if err := h.limiter.Take(userID); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.limiter, userID) {
 		return
 	}
 	if err := billing.RequirePro(h.db.Read(ctx), userID, h.clock.Now()); err != nil {
