@@ -8,9 +8,9 @@
 - id: 91-203-registration-certificate
   categories: [airplane, helicopter]
   kind: legal
-  prompt: You fly an aircraft whose registration has expired.
-  isLegal: false
-  rule: An effective registration must be on board.
+  prompt: You bought an aircraft last week and fly it within the United States, with the second copy of your registration application on board.
+  isLegal: true
+  rule: Within the United States, that copy stands in for the registration certificate.
   source: {doc: 14 CFR 91, locator: '91.203', keyTerms: [registration certificate]}
 - id: 91-205-fuel-gauge
   categories: [airplane, helicopter]
@@ -59,9 +59,9 @@
 - id: 91-209-sunset-to-sunrise
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Ten minutes after sunset, you fly with the position lights off.
-  isLegal: false
-  rule: Position lights are on from sunset to sunrise.
+  prompt: Outside Alaska, you land ten minutes before sunset with the position lights off.
+  isLegal: true
+  rule: Position lights are required from sunset to sunrise.
   source: {doc: 14 CFR 91, locator: '91.209', keyTerms: [sunset to sunrise]}
 - id: 91-209-interest-of-safety
   categories: [airplane, helicopter]
@@ -119,7 +119,7 @@
 - id: 91-409-substituted
   categories: [airplane, helicopter]
   kind: legal
-  prompt: The annual has lapsed, but a 100-hour inspection was signed last week. You fly.
+  prompt: The annual has lapsed. Last week's inspection was signed off only as a 100-hour, and you fly.
   isLegal: false
   rule: A 100-hour inspection does not replace the annual.
   source: {doc: 14 CFR 91, locator: '91.409', keyTerms: [substituted]}

@@ -19,7 +19,7 @@
 - id: 91-151-considering-wind
   categories: [airplane]
   kind: legal
-  prompt: You leave by day with a 30-minute reserve in still air, ignoring a strong forecast headwind.
+  prompt: By day, your fuel leaves exactly a 30-minute reserve in still air. You depart into a strong forecast headwind.
   isLegal: false
   rule: The reserve must allow for wind and forecast weather.
   source: {doc: 14 CFR 91, locator: '91.151', keyTerms: [considering wind]}
@@ -35,7 +35,7 @@
 - id: 91-169-2000-feet-above-the
   categories: [airplane]
   kind: number
-  prompt: What forecast ceiling lets an airplane file IFR without an alternate?
+  prompt: At a destination with an instrument approach, what is the lowest forecast ceiling that lets an airplane file IFR without an alternate?
   answer: 2000
   distractors: [1000, 3000]
   unit: ft
@@ -80,21 +80,21 @@
 - id: 91-119-open-air-assembly
   categories: [airplane]
   kind: legal
-  prompt: You circle an outdoor concert at 700 feet in an airplane.
+  prompt: You circle an outdoor concert at 700 feet AGL in an airplane.
   isLegal: false
   rule: An open-air crowd needs 1,000 feet above the highest obstacle.
   source: {doc: 14 CFR 91, locator: '91.119', keyTerms: [open air assembly]}
 - id: 91-119-sparsely-populated
   categories: [airplane]
   kind: legal
-  prompt: You fly an airplane at 300 feet over empty flat desert, miles from any person or structure.
+  prompt: You fly an airplane at 300 feet over flat, landable desert, miles from any person or structure.
   isLegal: true
   rule: In sparse areas, the rule is 500 feet of distance and room for a safe emergency landing.
   source: {doc: 14 CFR 91, locator: '91.119', keyTerms: [sparsely populated]}
 - id: 91-126-all-turns-to-the
   categories: [airplane]
   kind: legal
-  prompt: At a Class G airport with no tower or right-traffic markings, you fly a right pattern in an airplane.
+  prompt: At a Class G airport with no tower or right-traffic markings, you fly a right pattern to land an airplane.
   isLegal: false
   rule: Turns are to the left unless the airport indicates otherwise.
   source: {doc: 14 CFR 91, locator: '91.126', keyTerms: [all turns to the left]}
@@ -140,9 +140,9 @@
 - id: 61-57-tailwheel
   categories: [airplane]
   kind: legal
-  prompt: Your only recent tailwheel landings were three touch-and-goes. You take a passenger in the taildragger.
-  isLegal: false
-  rule: Tailwheel landings count only to a full stop.
+  prompt: Your three landings last month were in a single-engine taildragger. By day, you take a passenger in a single-engine nosewheel airplane.
+  isLegal: true
+  rule: The category and class are the same. Only a tailwheel airplane has an extra condition.
   source: {doc: 14 CFR 61, locator: '61.57', keyTerms: [tailwheel]}
 - id: 61-57-same-category-class-and-2
   categories: [airplane]

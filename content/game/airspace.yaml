@@ -8,7 +8,7 @@
 - id: 91-130-two-way-radio-communications
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Approach answers with your call sign. Properly equipped, you enter Class C without hearing "cleared".
+  prompt: Approach answers with only your call sign and "stand by". Properly equipped, you enter Class C.
   isLegal: true
   rule: Class C needs two-way communication, not a clearance.
   source: {doc: 14 CFR 91, locator: '91.130', keyTerms: [two-way radio communications]}
@@ -22,9 +22,9 @@
 - id: 91-131-student-pilot
   categories: [airplane, helicopter]
   kind: legal
-  prompt: A student with no Class B training or endorsement solos through it on a clearance.
-  isLegal: false
-  rule: A student needs the specific training and endorsement first.
+  prompt: A student with the training and a current endorsement for that Class B solos through it on a clearance.
+  isLegal: true
+  rule: A student may enter with the specific training and endorsement.
   source: {doc: 14 CFR 91, locator: '91.131', keyTerms: [student pilot]}
 - id: 91-133-prohibited-area
   categories: [airplane, helicopter]
@@ -121,7 +121,7 @@
 - id: 91-155-ceiling-is-less-than
   categories: [airplane, helicopter]
   kind: number
-  prompt: What is the lowest ceiling for basic VFR under it in an airport's surface area?
+  prompt: In an airport's surface area, what is the lowest ceiling that you may fly beneath under basic VFR?
   answer: 1000
   distractors: [500, 1500]
   unit: ft
@@ -130,30 +130,30 @@
 - id: 91-155-1000-feet-below
   categories: [airplane, helicopter]
   kind: legal
-  prompt: In Class E at 11,500 feet, you fly VFR 600 feet below a cloud deck.
-  isLegal: false
-  rule: At and above 10,000 feet MSL, stay 1,000 feet below.
+  prompt: In Class E at 11,500 feet, you fly VFR 1,200 feet below a cloud deck with 6 miles of visibility.
+  isLegal: true
+  rule: At and above 10,000 feet MSL, you need 5 miles and 1,000 feet below.
   source: {doc: 14 CFR 91, locator: '91.155', keyTerms: ['1,000 feet below']}
 - id: 91-155-more-than-1200-feet
   categories: [airplane, helicopter]
   kind: legal
-  prompt: By day in Class G at 2,000 feet AGL and 4,000 MSL, far from any cloud, you have 2 miles of visibility.
+  prompt: By day, you fly VFR in Class G at 2,000 feet AGL and 4,000 MSL, far from any cloud, with 2 miles of visibility.
   isLegal: true
   rule: By day, that part of Class G needs 1 mile.
   source: {doc: 14 CFR 91, locator: '91.155', keyTerms: ['More than 1,200 feet above the surface']}
 - id: 91-155-ground-visibility
   categories: [airplane, helicopter]
   kind: legal
-  prompt: A Class D airport reports 2 miles. You fly its pattern under basic VFR.
-  isLegal: false
-  rule: The pattern in a surface area needs 3 miles.
+  prompt: A Class D airport reports clear skies and exactly 3 miles in haze. You fly its pattern under basic VFR.
+  isLegal: true
+  rule: The pattern in a surface area needs at least 3 miles.
   source: {doc: 14 CFR 91, locator: '91.155', keyTerms: [ground visibility]}
 - id: 91-157-with-an-atc-clearance
   categories: [airplane, helicopter]
   kind: legal
-  prompt: You decide for yourself to go special VFR into a Class E surface area.
-  isLegal: false
-  rule: Special VFR always needs an ATC clearance.
+  prompt: By day, on a special VFR clearance, you enter a Class E surface area with 2 miles of visibility, clear of clouds.
+  isLegal: true
+  rule: With an ATC clearance, that meets the special VFR conditions.
   source: {doc: 14 CFR 91, locator: '91.157', keyTerms: [With an ATC clearance]}
 - id: 91-157-clear-of-clouds
   categories: [airplane, helicopter]

@@ -85,9 +85,9 @@
 - id: 107-47-91-145
   categories: [drone]
   kind: legal
-  prompt: With no approval, you fly inside the flight restriction for an air show.
-  isLegal: false
-  rule: Restrictions for air shows and sporting events apply to drones.
+  prompt: You fly inside an air show's flight restriction, with the authorization that its NOTAM requires.
+  isLegal: true
+  rule: The restriction applies to drones, and you are meeting its terms.
   source: {doc: 14 CFR 107, locator: '107.47', keyTerms: ['91.145']}
 - id: 107-39-directly-participating
   categories: [drone]
@@ -106,7 +106,7 @@
 - id: 107-39-stationary-vehicle
   categories: [drone]
   kind: legal
-  prompt: You fly over someone sitting inside a parked, closed car.
+  prompt: You fly over someone sitting inside a parked car with a solid roof.
   isLegal: true
   rule: A stationary vehicle that gives reasonable protection counts as cover.
   source: {doc: 14 CFR 107, locator: '107.39', keyTerms: [stationary vehicle]}
@@ -136,9 +136,9 @@
 - id: 107-110-otherwise-attached
   categories: [drone]
   kind: legal
-  prompt: Guards bring your drone to 0.6 pounds. You fly it over people as Category 1.
-  isLegal: false
-  rule: Everything attached counts toward the 0.55 pounds.
+  prompt: Guards that enclose the blades bring your drone to exactly 0.55 pounds. You fly it past a few people, overhead, as Category 1.
+  isLegal: true
+  rule: Category 1 allows 0.55 pounds or less, with everything attached.
   source: {doc: 14 CFR 107, locator: '107.110', keyTerms: [otherwise attached]}
 - id: 107-110-category-1
   categories: [drone]
@@ -150,9 +150,9 @@
 - id: 107-110-open-air-assemblies
   categories: [drone]
   kind: legal
-  prompt: You hover a Category 1 drone without Remote ID over a concert crowd.
-  isLegal: false
-  rule: Sustained flight over a crowd requires Remote ID.
+  prompt: You hover a Category 1 drone with standard Remote ID over a small outdoor concert, clear of any flight restriction.
+  isLegal: true
+  rule: With Remote ID, Category 1 may stay over an open-air assembly.
   source: {doc: 14 CFR 107, locator: '107.110', keyTerms: [open-air assemblies]}
 - id: 107-115-labeled-as-eligible
   categories: [drone]
@@ -203,30 +203,30 @@
 - id: 107-125-restricted-access-site
   categories: [drone]
   kind: legal
-  prompt: You fly a Category 3 drone over workers on a closed site, all of whom have been told.
+  prompt: You fly a listed, labeled Category 3 drone over a few workers on a closed site, all of whom have been told.
   isLegal: true
   rule: That is allowed on a closed site where everyone is on notice.
   source: {doc: 14 CFR 107, locator: '107.125', keyTerms: [restricted-access site]}
 - id: 107-125-sustained-flight
   categories: [drone]
   kind: legal
-  prompt: You hover a Category 3 drone over a stranger in a public park.
-  isLegal: false
-  rule: Outside a closed site, no sustained flight over unprotected bystanders.
+  prompt: In a public park, your listed, labeled Category 3 drone passes once over a lone walker without stopping.
+  isLegal: true
+  rule: Outside a closed site, Category 3 may pass over a person but not stay overhead.
   source: {doc: 14 CFR 107, locator: '107.125', keyTerms: [sustained flight]}
 - id: 107-140-airworthiness-certificate
   categories: [drone]
   kind: legal
-  prompt: You fly as Category 4 with a drone that has no airworthiness certificate.
-  isLegal: false
-  rule: Category 4 requires one.
+  prompt: You fly over people as Category 4, with an airworthiness certificate whose operating limitations allow it.
+  isLegal: true
+  rule: Category 4 rests on an airworthiness certificate and its limitations.
   source: {doc: 14 CFR 107, locator: '107.140', keyTerms: [airworthiness certificate]}
 - id: 107-145-sustained-flight-over-moving
   categories: [drone]
   kind: legal
-  prompt: You follow traffic along a public highway, directly above it, with a Category 2 drone.
-  isLegal: false
-  rule: Outside a closed site, no sustained flight over moving vehicles.
+  prompt: On a closed site where every driver has been told, you follow a moving truck from directly above with a Category 2 drone.
+  isLegal: true
+  rule: On a closed site with everyone on notice, sustained flight over moving vehicles is allowed.
   source: {doc: 14 CFR 107, locator: '107.145', keyTerms: [sustained flight over moving vehicles]}
 - id: 107-145-moving-vehicle
   categories: [drone]
@@ -252,9 +252,9 @@
 - id: 107-200-conditions-or-limitations
   categories: [drone]
   kind: legal
-  prompt: Your waiver requires two observers. You use one.
-  isLegal: false
-  rule: You must meet every condition of the waiver.
+  prompt: Your waiver requires at least two observers. You use three and meet its other terms.
+  isLegal: true
+  rule: You have met every condition of the waiver.
   source: {doc: 14 CFR 107, locator: '107.200', keyTerms: [conditions or limitations]}
 - id: 107-205-carriage-of-property-of
   categories: [drone]
@@ -273,9 +273,9 @@
 - id: 89-110-as-soon-as-practicable
   categories: [drone]
   kind: legal
-  prompt: Your drone warns that Remote ID has stopped, and you fly on for 20 minutes.
-  isLegal: false
-  rule: Land as soon as practicable when the broadcast stops.
+  prompt: Your drone warns that Remote ID has stopped. You fly it straight to the nearest safe spot and land.
+  isLegal: true
+  rule: When the broadcast stops, land as soon as practicable.
   source: {doc: 14 CFR 89, locator: '89.110', keyTerms: [as soon as practicable]}
 - id: 89-110-have-not-been-disabled
   categories: [drone]

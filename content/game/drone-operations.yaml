@@ -92,9 +92,9 @@
 - id: 107-25-moving-land-or-water
   categories: [drone]
   kind: legal
-  prompt: With no waiver, you fly from a car moving through downtown.
-  isLegal: false
-  rule: From a moving vehicle, the area must be sparsely populated.
+  prompt: You control your drone from the open bed of a pickup that is parked in town.
+  isLegal: true
+  rule: The sparsely populated condition applies only to a moving vehicle.
   source: {doc: 14 CFR 107, locator: '107.25', keyTerms: [moving land or water-borne vehicle]}
 - id: 107-25-compensation-or-hire
   categories: [drone]
@@ -113,9 +113,9 @@
 - id: 107-27-visual-observer
   categories: [drone]
   kind: legal
-  prompt: Your visual observer had a beer two hours before the flight.
-  isLegal: false
-  rule: The alcohol rules apply to observers too.
+  prompt: Your visual observer had one beer 14 hours before the flight, and has no alcohol left and no effects.
+  isLegal: true
+  rule: The alcohol rules apply to observers, and this one meets them.
   source: {doc: 14 CFR 107, locator: '107.27', keyTerms: [visual observer]}
 - id: 107-29-30-minutes-before-official
   categories: [drone]
@@ -172,13 +172,13 @@
   isLegal: false
   rule: The light is needed in civil twilight too.
   source: {doc: 14 CFR 107, locator: '107.29', keyTerms: [civil twilight]}
-- id: 107-29-before-official-sunrise
+- id: 107-29-ends-at-official-sunrise
   categories: [drone]
   kind: legal
-  prompt: You launch 20 minutes before sunrise with no anti-collision light.
-  isLegal: false
-  rule: Morning civil twilight also needs the light.
-  source: {doc: 14 CFR 107, locator: '107.29', keyTerms: [before official sunrise]}
+  prompt: You launch 10 minutes after sunrise with no anti-collision light.
+  isLegal: true
+  rule: The light is needed at night and in civil twilight, which ends at sunrise.
+  source: {doc: 14 CFR 107, locator: '107.29', keyTerms: [ends at official sunrise]}
 - id: 107-29-flash-rate
   categories: [drone]
   kind: legal
@@ -275,9 +275,9 @@
 - id: 107-35-visual-observer
   categories: [drone]
   kind: legal
-  prompt: One observer covers two crews' drones at once, with no waiver.
-  isLegal: false
-  rule: An observer may serve only one drone at a time.
+  prompt: With no waiver, two crews fly two drones over one field, each with its own remote PIC and observer.
+  isLegal: true
+  rule: The limit is one drone for each person, not for each site.
   source: {doc: 14 CFR 107, locator: '107.35', keyTerms: [visual observer]}
 - id: 107-35-at-the-same-time
   categories: [drone]
@@ -317,9 +317,9 @@
 - id: 107-37-over-under-or-ahead
   categories: [drone]
   kind: legal
-  prompt: You dart just under a passing helicopter.
-  isLegal: false
-  rule: Do not pass over, under or ahead unless well clear.
+  prompt: You fly at 100 feet, well clear beneath an airplane that is cruising at 5,000.
+  isLegal: true
+  rule: You may pass over, under or ahead of an aircraft when well clear.
   source: {doc: 14 CFR 107, locator: '107.37', keyTerms: ['over, under, or ahead']}
 - id: 107-37-collision-hazard
   categories: [drone]
@@ -359,9 +359,9 @@
 - id: 107-49-enough-available-power
   categories: [drone]
   kind: legal
-  prompt: You start a 20-minute flight plan with 10 minutes of battery.
-  isLegal: false
-  rule: You need enough power for the intended time.
+  prompt: You launch on a five-minute flight with a half-charged battery that is good for 15.
+  isLegal: true
+  rule: The rule asks for enough power for the intended time, not a full charge.
   source: {doc: 14 CFR 107, locator: '107.49', keyTerms: [enough available power]}
 - id: 107-49-is-secure
   categories: [drone]
@@ -396,7 +396,7 @@
 - id: 107-51-minimum-distance-of-the
   categories: [drone]
   kind: number
-  prompt: The ceiling is 700 feet AGL. How high may you fly?
+  prompt: In Class G, away from structures, the ceiling is 700 feet AGL. How high may you fly?
   answer: 200
   distractors: [300, 400]
   unit: ft
@@ -441,7 +441,7 @@
 - id: 107-51-uppermost-limit
   categories: [drone]
   kind: number
-  prompt: In Class G, how high AGL may you fly right beside a 300-foot tower?
+  prompt: In Class G under clear skies, how high AGL may you fly right beside a 300-foot tower?
   answer: 700
   distractors: [400, 800]
   unit: ft
@@ -477,7 +477,7 @@
 - id: 107-51-below-the-cloud
   categories: [drone]
   kind: number
-  prompt: The cloud base is 800 feet AGL. How high may you fly?
+  prompt: In Class G, away from structures, the cloud base is 800 feet AGL. How high may you fly?
   answer: 300
   distractors: [400, 500]
   unit: ft
@@ -500,16 +500,16 @@
 - id: 107-51-400-foot-radius-of
   categories: [drone]
   kind: legal
-  prompt: In Class G, you fly at 900 feet AGL, 100 feet from an 800-foot mast.
+  prompt: In Class G under clear skies, you fly at 900 feet AGL, 100 feet from an 800-foot mast.
   isLegal: true
   rule: Near a structure you may go up to 400 feet above its top.
   source: {doc: 14 CFR 107, locator: '107.51', keyTerms: [400-foot radius of a structure]}
 - id: 107-51-400-foot-radius-2
   categories: [drone]
   kind: legal
-  prompt: You fly at 600 feet AGL, 1,000 feet away from a tall mast.
-  isLegal: false
-  rule: More than 400 feet from the structure, the limit is 400 feet AGL.
+  prompt: In Class G under clear skies, you fly at 600 feet AGL, 300 feet away from a 500-foot mast.
+  isLegal: true
+  rule: Within 400 feet of a structure, you may go up to 400 feet above its top.
   source: {doc: 14 CFR 107, locator: '107.51', keyTerms: [400-foot radius]}
 - id: 107-51-flight-visibility
   categories: [drone]
@@ -521,9 +521,9 @@
 - id: 107-51-distance-of-the-small
   categories: [drone]
   kind: legal
-  prompt: You fly at 100 feet under a 400-foot overcast.
-  isLegal: false
-  rule: You cannot stay 500 feet below that cloud at any height.
+  prompt: In Class G with 5 miles of visibility, you fly at 100 feet under a 700-foot overcast.
+  isLegal: true
+  rule: You are 600 feet below the cloud, and Part 107 sets no minimum ceiling.
   source: {doc: 14 CFR 107, locator: '107.51', keyTerms: [distance of the small unmanned aircraft from clouds]}
 - id: 107-51-above-ground-level
   categories: [drone]

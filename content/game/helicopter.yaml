@@ -10,14 +10,14 @@
 - id: 91-151-rotorcraft
   categories: [helicopter]
   kind: legal
-  prompt: You begin a night VFR helicopter flight with a 25-minute reserve.
+  prompt: You begin a night VFR helicopter flight with a 25-minute reserve, after allowing for the wind.
   isLegal: true
   rule: The rotorcraft reserve is 20 minutes, day or night.
   source: {doc: 14 CFR 91, locator: '91.151', keyTerms: [rotorcraft]}
 - id: 91-151-considering-wind-2
   categories: [helicopter]
   kind: legal
-  prompt: You lift off with a 20-minute reserve in still air, ignoring a strong forecast headwind.
+  prompt: Your fuel leaves exactly a 20-minute reserve in still air. You lift off into a strong forecast headwind.
   isLegal: false
   rule: The reserve must allow for wind and forecast weather.
   source: {doc: 14 CFR 91, locator: '91.151', keyTerms: [considering wind]}
@@ -51,7 +51,7 @@
 - id: 91-169-400-feet-above-the
   categories: [helicopter]
   kind: number
-  prompt: To skip an alternate, a helicopter needs a 1,000-foot ceiling, or how much above the lowest minimum if that is higher?
+  prompt: For a helicopter to file IFR without an alternate, the ceiling must be at least 1,000 feet, and also how far above the lowest approach minimum?
   answer: 400
   distractors: [200, 600]
   unit: ft

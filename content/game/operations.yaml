@@ -36,9 +36,9 @@
 - id: 91-17-appears-to-be-intoxicated
   categories: [airplane, helicopter]
   kind: legal
-  prompt: You take a plainly drunk friend on a sightseeing flight.
-  isLegal: false
-  rule: Except in an emergency, or for a patient under care, you may not carry someone who appears intoxicated.
+  prompt: You carry a medical patient who is under a nurse's care and plainly groggy from painkillers.
+  isLegal: true
+  rule: The ban on passengers under the influence excepts a patient under proper care.
   source: {doc: 14 CFR 91, locator: '91.17', keyTerms: [appears to be intoxicated]}
 - id: 91-103-runway-lengths
   categories: [airplane, helicopter]
@@ -71,7 +71,7 @@
 - id: 91-107-takeoff-and-landing
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Your adult passenger unbuckles for a minute in smooth cruise.
+  prompt: On a private flight, your adult passenger unbuckles for a minute in smooth cruise.
   isLegal: true
   rule: Passengers must be belted for surface movement, takeoff and landing.
   source: {doc: 14 CFR 91, locator: '91.107', keyTerms: ['takeoff, and landing']}
@@ -113,9 +113,9 @@
 - id: 91-113-overtaking
   categories: [airplane, helicopter]
   kind: legal
-  prompt: You overtake a slower aircraft by passing on its left.
-  isLegal: false
-  rule: Overtake on the right, well clear.
+  prompt: You overtake a slower aircraft by passing well clear on its right.
+  isLegal: true
+  rule: The overtaking pilot alters course to the right.
   source: {doc: 14 CFR 91, locator: '91.113', keyTerms: [overtaking]}
 - id: 91-113-a-glider-has-the
   categories: [airplane, helicopter]
@@ -153,7 +153,7 @@
   rule: A balloon has the right of way over every other category.
   source: {doc: 14 CFR 91, locator: '91.113', keyTerms: [A balloon has the right-of-way]}
 - id: 91-117-class-b-airspace-area
-  categories: [airplane, helicopter]
+  categories: [airplane]
   kind: legal
   prompt: Cleared through Class B at 2,000 feet, 3 miles from its airport, you fly at 220 knots.
   isLegal: true
@@ -272,9 +272,9 @@
 - id: 91-125-cleared-to-taxi
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Holding short, you get a flashing green light and take off.
-  isLegal: false
-  rule: On the ground, flashing green clears you only to taxi.
+  prompt: With your radio out, you get a flashing green light on the ramp and start to taxi.
+  isLegal: true
+  rule: On the ground, flashing green clears you to taxi.
   source: {doc: 14 CFR 91, locator: '91.125', keyTerms: [Cleared to taxi]}
 - id: 91-125-steady-red
   categories: [airplane, helicopter]
@@ -302,9 +302,9 @@
 - id: 91-159-even-thousand
   categories: [airplane, helicopter]
   kind: legal
-  prompt: You cruise VFR at 7,500 feet over sea-level ground on a magnetic course of 270°.
-  isLegal: false
-  rule: Courses from 180° to 359° use even thousands plus 500.
+  prompt: You cruise VFR at 8,500 feet over low ground. Your magnetic course is 185° and your heading 175°.
+  isLegal: true
+  rule: Courses from 180° to 359° use even thousands plus 500, whatever the heading.
   source: {doc: 14 CFR 91, locator: '91.159', keyTerms: [even thousand]}
 - id: 91-159-magnetic-course
   categories: [airplane, helicopter]
@@ -436,14 +436,14 @@
 - id: 91-175-distinctly-visible
   categories: [airplane, helicopter]
   kind: legal
-  prompt: At decision altitude you see only the ground straight below, and keep descending.
-  isLegal: false
-  rule: You need a listed visual reference for the runway to go lower.
+  prompt: At a Category I decision altitude you have the required visibility but see only the approach lights. You continue a normal descent to 100 feet above the touchdown zone.
+  isLegal: true
+  rule: Approach lights alone take you to 100 feet. Going lower needs their red bars or another listed reference.
   source: {doc: 14 CFR 91, locator: '91.175', keyTerms: [distinctly visible]}
 - id: 91-185-land-as-soon-as
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Your radios fail under IFR in clear skies. You fly on for two hours into cloud.
-  isLegal: false
+  prompt: Your radios fail under IFR in clear skies. You stay VFR, pass an unsuitable strip and land at an airport ten minutes on.
+  isLegal: true
   rule: In VFR conditions, stay VFR and land as soon as practicable.
   source: {doc: 14 CFR 91, locator: '91.185', keyTerms: [land as soon as practicable]}

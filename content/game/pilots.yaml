@@ -1,9 +1,9 @@
 - id: 61-3-photo-identification
   categories: [airplane, helicopter]
   kind: legal
-  prompt: You fly solo with your pilot certificate, but your photo ID is at home.
-  isLegal: false
-  rule: Carry photo identification as well as your certificate.
+  prompt: You fly with your pilot certificate and photo ID in a bag on the seat beside you.
+  isLegal: true
+  rule: They may be on you or readily accessible in the aircraft.
   source: {doc: 14 CFR 61, locator: '61.3', keyTerms: [photo identification]}
 - id: 61-15-60-days
   categories: [airplane, helicopter]
@@ -227,16 +227,16 @@
 - id: 61-89-visual-reference-to-the
   categories: [airplane, helicopter]
   kind: legal
-  prompt: A student flies solo in sunshine above a solid overcast.
-  isLegal: false
-  rule: A student must be able to fly by reference to the surface.
+  prompt: A student flies solo in Class E, 2,000 feet above a few small clouds, with 10 miles of visibility and the ground in plain view.
+  isLegal: true
+  rule: The student can still fly by visual reference to the surface.
   source: {doc: 14 CFR 61, locator: '61.89', keyTerms: [visual reference to the surface]}
 - id: 61-89-limitations-placed
   categories: [airplane, helicopter]
   kind: legal
-  prompt: Your instructor's endorsement limits you to 8 knots of crosswind. You solo in 12.
-  isLegal: false
-  rule: Limits written in a student's logbook are binding.
+  prompt: Your solo endorsement's only wind limit is 8 knots of crosswind. You solo in 12 knots straight down the runway.
+  isLegal: true
+  rule: Logbook limits are binding, and this wind has no crosswind component.
   source: {doc: 14 CFR 61, locator: '61.89', keyTerms: [limitations placed]}
 - id: 61-113-pro-rata-share
   categories: [airplane, helicopter]

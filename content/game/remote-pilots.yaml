@@ -17,9 +17,9 @@
 - id: 107-3-less-than-55-pounds-2
   categories: [drone]
   kind: legal
-  prompt: You fly a drone that weighs exactly 55 pounds under Part 107.
-  isLegal: false
-  rule: It must weigh less than 55 pounds.
+  prompt: You fly a drone that weighs 54 pounds with its payload under Part 107.
+  isLegal: true
+  rule: A small drone weighs less than 55 pounds, with everything on board.
   source: {doc: 14 CFR 107, locator: '107.3', keyTerms: [less than 55 pounds]}
 - id: 107-3-everything-that-is-on
   categories: [drone]
@@ -45,9 +45,9 @@
 - id: 107-7-identification
   categories: [drone]
   kind: legal
-  prompt: You carry your remote pilot certificate on a job, but no identification.
-  isLegal: false
-  rule: You need identification as well.
+  prompt: On a job, you carry your remote pilot certificate and driver's license in your jacket.
+  isLegal: true
+  rule: You need the certificate and identification, with you and within reach.
   source: {doc: 14 CFR 107, locator: '107.7', keyTerms: [identification]}
 - id: 107-7-local-law-enforcement-officer
   categories: [drone]
@@ -156,9 +156,9 @@
 - id: 107-9-serious-injury
   categories: [drone]
   kind: legal
-  prompt: Your drone seriously injures your own visual observer. You file no report.
-  isLegal: false
-  rule: Serious injury to anyone must be reported.
+  prompt: A propeller scratches your observer's finger, which needs only a small bandage. You file no report.
+  isLegal: true
+  rule: An injury must be reported when it is serious or someone loses consciousness.
   source: {doc: 14 CFR 107, locator: '107.9', keyTerms: [Serious injury]}
 - id: 107-12-direct-supervision
   categories: [drone]
@@ -191,9 +191,9 @@
 - id: 107-19-must-be-designated
   categories: [drone]
   kind: legal
-  prompt: Two certificated pilots share a whole flight without either being remote PIC.
-  isLegal: false
-  rule: A remote pilot in command must be designated.
+  prompt: In mid-flight, you hand the role of remote PIC to another current remote pilot, who accepts it.
+  isLegal: true
+  rule: The remote PIC may be designated before or during the flight.
   source: {doc: 14 CFR 107, locator: '107.19', keyTerms: [must be designated]}
 - id: 107-19-final-authority
   categories: [drone]
@@ -212,9 +212,9 @@
 - id: 107-19-ability-to-direct
   categories: [drone]
   kind: legal
-  prompt: You launch an automated flight that you have no way to interrupt or redirect.
-  isLegal: false
-  rule: The remote PIC must be able to direct the drone.
+  prompt: You watch your drone fly an automated route that you can interrupt or redirect at any time.
+  isLegal: true
+  rule: Automated flight is allowed while the remote PIC is able to direct the drone.
   source: {doc: 14 CFR 107, locator: '107.19', keyTerms: [ability to direct]}
 - id: 107-57-up-to-1-year
   categories: [drone]
@@ -306,9 +306,9 @@
 - id: 107-65-recurrent-training
   categories: [drone]
   kind: legal
-  prompt: You passed the test 30 months ago, have had no training since, and fly as remote PIC.
-  isLegal: false
-  rule: Your knowledge recency ran out after 24 calendar months.
+  prompt: You passed the test on March 3 two years ago and have had no training since. On March 28, you fly as remote PIC.
+  isLegal: true
+  rule: The test counts through the end of the 24th calendar month.
   source: {doc: 14 CFR 107, locator: '107.65', keyTerms: [recurrent training]}
 - id: 107-65-completed-recurrent-training
   categories: [drone]
@@ -320,9 +320,9 @@
 - id: 107-67-photograph
   categories: [drone]
   kind: legal
-  prompt: You sit the knowledge test with identification that has no photo.
-  isLegal: false
-  rule: The identification must show your photograph, signature, birth date and address.
+  prompt: You sit the knowledge test with a valid driver's license that shows your photo, signature, birth date and current address.
+  isLegal: true
+  rule: Those are the four things that the identification must show.
   source: {doc: 14 CFR 107, locator: '107.67', keyTerms: [Photograph]}
 - id: 107-69-for-1-year
   categories: [drone]
