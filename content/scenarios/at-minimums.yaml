@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: File the alternate and top off the tanks
         next: step-2a
-      - text: Skip the alternate. You always get in at home
+      - text: Save the fuel weight. The alternate rule is overcautious at 600 feet
         attitude: anti-authority
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Fly the missed approach
         next: step-3a
-      - text: Slip 50 feet lower, then miss and try again
+      - text: You fly a tight ILS. Ease 50 feet lower, then try again
         attitude: macho
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Divert while you have the fuel
         next: step-3a
-      - text: Ask for another try
+      - text: Ask for another try. You can fly it more precisely
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Continue to the better airport
         next: step-4a
-      - text: Chop the power and circle back for it
+      - text: Turn back for the runway while it is in sight
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Divert now
         next: step-4a
-      - text: You are committed here. Try once more
+      - text: The fog may be there too by now. Try once more here
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Declare an emergency and give your fuel in minutes
         next: number-one-for-the-approach
-      - text: Accept the hold and say nothing
+      - text: Take the hold. ATC sets the sequence
         attitude: resignation
         next: running-on-fumes
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Go missed, declare and take vectors to better weather
         next: ten-minutes-of-fuel
-      - text: Descend toward the glow
+      - text: Hold the needles centered, as you know you can, down to the glow
         attitude: macho
         next: the-wrong-lights
 endings:

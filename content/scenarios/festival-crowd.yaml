@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Offer an angled shot from over the empty field
         next: step-2a
-      - text: Say yes. You never crash
+      - text: Make one high, smooth pass. You have the skill for it
         attitude: macho
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Move to a roped-off area
         next: step-3a
-      - text: Stay there and edge closer. You cannot control a crowd
+      - text: Keep filming and edge closer. People will sit where they like
         attitude: resignation
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Bring it back to a roped-off area
         next: step-3a
-      - text: It always comes back. Continue
+      - text: Continue. Return-to-home will catch a lost link
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Land and fit the light
         next: step-4a
-      - text: Fly on toward the stage. It is still bright enough
+      - text: Keep filming by the stage. The light is meant for real darkness
         attitude: anti-authority
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Leave by the shortest way, land and reset
         next: step-4a
-      - text: Swoop lower for the big moment
+      - text: Go lower and closer, where you can fly it by eye
         attitude: macho
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Decline, and finish the planned shots
         next: a-great-reel
-      - text: Fly both. You have two hands
+      - text: Park one in a hover and fly the other
         attitude: macho
         next: one-too-many
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Get him medical help and report to the FAA
         next: reported
-      - text: Pack up and leave quietly
+      - text: Take his word for it, and skip the paperwork
         attitude: anti-authority
         next: traced
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Set 500 feet AGL as your limit and mark landing sites
         next: step-2a
-      - text: Just go. A helicopter can always slow down
+      - text: Go and see. A helicopter can always slow down or land
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Land in the field
         next: step-3a
-      - text: Duck under. It was only your own rule
+      - text: Drop another 100 feet. Your limit had margin built in
         attitude: anti-authority
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Land in the pasture
         next: step-3a
-      - text: Follow the river. You know every bend
+      - text: Slow down and follow the river, which you know well
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Assume a wire, and cross above a pole
         next: step-4a
-      - text: You would see a wire. Come in low between them
+      - text: Come in midway between the poles, where it looks clear
         attitude: invulnerability
         next: step-4c
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Land on the gravel bar
         next: step-4a
-      - text: There is nowhere good. Keep going
+      - text: The bar may be soft, so there is no choice but to go on
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Tie down for the night
         next: a-night-at-the-farm
-      - text: Tell him that you will get through
+      - text: Creep along at a speed that you know you can handle
         attitude: macho
         next: two-miles-further
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Stop while you can see, and land in it
         next: down-in-the-clearing
-      - text: Pull up into the cloud and turn hard
+      - text: Climb and turn back right away
         attitude: impulsivity
         next: no-horizon
   - id: step-4c
@@ -84,7 +84,7 @@ decisions:
     choices:
       - text: Climb and go around
         next: over-by-a-skid
-      - text: Dive under it
+      - text: Duck under it right away
         attitude: impulsivity
         next: wire-strike
 endings:

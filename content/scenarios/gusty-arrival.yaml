@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Divert inland
         next: step-2a
-      - text: Try it. It will look impressive
+      - text: Try it. The demonstrated value is not a limit, and you are sharp
         attitude: macho
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Stay above its path and land past its touchdown point
         next: step-3a
-      - text: Fly your usual low approach. It is only a small jet
+      - text: Fly your usual approach. The wind will clear the wake
         attitude: invulnerability
         next: step-3c
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Go around and divert inland
         next: step-3a
-      - text: Wrestle it down
+      - text: Add speed and work it back to the centerline
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Go around for another approach
         next: step-4a
-      - text: Push the nose at the runway
+      - text: Lower the nose at once to get back to the runway
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -52,9 +52,9 @@ decisions:
     prompt: You touch down sideways and the upwind wing starts to lift.
     lesson: go-around
     choices:
-      - text: Full power, go around and divert inland
+      - text: Aileron into the wind, full power, go around and divert
         next: step-4a
-      - text: Hold on and let it settle by itself
+      - text: You are down now. Hold on and let it settle
         attitude: resignation
         next: step-4b
   - id: step-3c
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Go around for another approach
         next: step-4a
-      - text: Salvage the landing
+      - text: You have it back under control, so land
         attitude: macho
         next: step-4b
   - id: step-4a
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Check the report, find no change, and take a taxi
         next: lunch-by-taxi
-      - text: Jump back in and go
+      - text: Leave now, while the lull lasts
         attitude: impulsivity
         next: same-wind-less-fuel
   - id: step-4b
@@ -84,7 +84,7 @@ decisions:
     choices:
       - text: Full power, and fly away
         next: a-third-chance
-      - text: Push forward to pin it on
+      - text: Ease forward quickly to stop the bouncing
         attitude: impulsivity
         next: propeller-strike
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Plan a fuel stop halfway
         next: step-2a
-      - text: Go nonstop. You have never run short
+      - text: Go nonstop. The plan still shows 35 minutes spare
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Land as planned
         next: step-3a
-      - text: Skip it and save the money
+      - text: Skip it. There will be cheaper fuel further on
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Divert for fuel
         next: step-3a
-      - text: Lean it hard. You know how to stretch a tank
+      - text: Lean carefully and slow down. You know how to stretch a tank
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Wait for the attendant
         next: step-4a
-      - text: Leave now. Reserves are only paperwork
+      - text: Leave now. The reserve rule is padded for a short leg
         attitude: anti-authority
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Explain, and take vectors to the nearest fuel
         next: step-4a
-      - text: Say "fine" and hope that the wind drops
+      - text: Say "fine". Center cannot change the wind
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Stay the night
         next: breakfast-at-home
-      - text: Go. Nobody checks logbooks
+      - text: Go. It is only ten minutes past the cutoff
         attitude: anti-authority
         next: a-hard-arrival
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Declare an emergency and land on the strip
         next: two-gallons-left
-      - text: Report minimum fuel and continue home
+      - text: Report minimum fuel and continue. The gauges always read low
         attitude: invulnerability
         next: silence-over-town
 endings:
@@ -102,7 +102,7 @@ lessons:
     text: The moment you doubt your position, fuel or weather, you are in an urgency condition. Ask for help then.
     source: {doc: AIM, locator: 6-1-2, keyTerms: [becomes doubtful]}
   - id: night-currency
-    text: To carry people later than an hour after sunset, you need three full-stop night landings in the last 90 days.
+    text: To carry people later than an hour after sunset, you need three night takeoffs and full-stop landings in the last 90 days.
     source: {doc: 14 CFR 61, locator: '61.57', keyTerms: [to a full stop]}
   - id: low-fuel
     text: Saying "minimum fuel" gets no priority. If you need priority, declare an emergency and give your fuel in minutes.

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: File the western route
         next: step-2a
-      - text: File direct and dodge them on the tablet
+      - text: File direct, and use the datalink to stay between the cells
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Say "unable" and ask for another heading
         next: step-3a
-      - text: Turn. The controller must know best
+      - text: Take the turn. The controller has radar
         attitude: resignation
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Ask ATC for the quickest way out to the west
         next: step-3a
-      - text: Believe the screen
+      - text: Hold your course. The screen shows nothing serious
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Divert and wait
         next: step-4a
-      - text: Pick the lightest spot and go through
+      - text: Pick the lightest spot on the screen, and fly it carefully
         attitude: macho
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Use your emergency authority, turn away and land
         next: step-4a
-      - text: Hold the heading until someone calls you
+      - text: Hold the heading until you can get a word in
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Sleep, and go in the morning
         next: clear-behind-the-front
-      - text: Launch into the dark behind the line
+      - text: Go once it has passed. You still feel alert
         attitude: invulnerability
         next: the-wrong-altitude
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Hold a level attitude, slow down and tell ATC
         next: spat-out
-      - text: Chase the altitude with big pulls and pushes
+      - text: Correct firmly to hold your assigned altitude
         attitude: impulsivity
         next: overstressed
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Work the takeoff and climb charts
         next: step-2a
-      - text: Load up. You are good at short fields
+      - text: Load up, and use your best short-field technique
         attitude: macho
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Wait for the cool of the morning
         next: step-3a
-      - text: The charts have padding. Load up and taxi out
+      - text: Go. It fits on the runway, and the charts are conservative
         attitude: invulnerability
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Taxi back and wait for morning
         next: step-3a
-      - text: Line up quickly, before it gets hotter
+      - text: Line up now, before it gets any hotter
         attitude: impulsivity
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Ship the bags
         next: step-4a
-      - text: Let them load it all. Arguing is useless
+      - text: Load it all. It is their trip too, and they have decided
         attitude: resignation
         next: step-4c
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Abort, park, and leave light in the morning
         next: step-4a
-      - text: Keep going and haul it off at the end
+      - text: Use the rest of the runway, and lift off at the end
         attitude: macho
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Climb over the valley first
         next: room-to-spare
-      - text: Head straight for the ridge
+      - text: Head for the ridge. You will be lighter by then
         attitude: invulnerability
         next: too-close-to-the-rocks
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Keep flying speed and put it down ahead
         next: bent-but-everyone-walks
-      - text: Pull harder and turn back
+      - text: Raise the nose and turn back to the runway
         attitude: impulsivity
         next: stall-in-the-turn
   - id: step-4c
@@ -84,7 +84,7 @@ decisions:
     choices:
       - text: Abort while there is runway left
         next: hot-brakes
-      - text: Force it off
+      - text: Add a notch of flap and coax it into the air
         attitude: macho
         next: through-the-fence
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: File the low route
         next: step-2a
-      - text: File direct. Nobody has reported ice
+      - text: File direct. There are no reports of ice
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Say "unable" because of icing
         next: step-3a
-      - text: Take it before the offer goes
+      - text: Take it now. It means less time in the weather
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Report it and ask for lower ground and warmer air
         next: step-3a
-      - text: Watch it for a while
+      - text: It is only a trace. Keep an eye on it
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Divert to the warmer airport
         next: step-4a
-      - text: Press on. You can handle a little ice
+      - text: Continue. You can turn around if you see ice
         attitude: macho
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Declare, and turn toward warmer air now
         next: step-4a
-      - text: Wait. It is up to ATC
+      - text: Wait. ATC has traffic below you
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Stay until morning
         next: clean-wings
-      - text: Refuel and try again now
+      - text: Refuel and leave now, to be there before dark
         attitude: impulsivity
         next: a-glazed-windshield
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Keep the speed up, declare and descend to the nearest runway
         next: fast-and-heavy
-      - text: Pull up to hold the assigned altitude
+      - text: Raise the nose to hold the assigned altitude
         attitude: impulsivity
         next: an-early-stall
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Take the valley route
         next: step-2a
-      - text: Go direct. Forecasts are usually too gloomy
+      - text: Go direct. You can always turn back if the forecast is right
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Stay over the airports and get a weather update
         next: step-3a
-      - text: Turn up the canyon before you pass it
+      - text: Turn up the canyon now, ahead of the rain
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Turn away and follow the valley
         next: step-3a
-      - text: Aim for the pass. You can thread it
+      - text: Slow down and take the pass. You have flown it before
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Divert and land here
         next: step-4a
-      - text: Carry on into the hills and have a look
+      - text: Carry on and have a look. Reports often lag
         attitude: invulnerability
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Turn around and land at the valley airport
         next: step-4a
-      - text: You have come this far. Keep going
+      - text: Turning here looks risky too. Keep going
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Tie down and find a car
         next: in-time-for-the-cake
-      - text: Take off and show that it can be done
+      - text: Head for the bright patch. You can handle marginal weather
         attitude: macho
         next: back-in-ten-minutes
   - id: step-4b
@@ -72,9 +72,9 @@ decisions:
     prompt: The ground disappears. The airspeed is rising, although the wings feel level.
     lesson: trust-instruments
     choices:
-      - text: Trust the gauges, level the wings, climb and declare
+      - text: Reduce power, level the wings on the gauges, then climb and declare
         next: talked-down
-      - text: Pull back hard and look outside for the ground
+      - text: Pull back at once to stop the descent
         attitude: impulsivity
         next: spiral-dive
 endings:

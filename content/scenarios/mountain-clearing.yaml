@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Circle for a high reconnaissance
         next: step-2a
-      - text: Drop straight in and make an entrance
+      - text: Go straight in. You have landed in tighter places
         attitude: macho
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Go around to approach into the wind
         next: step-3a
-      - text: Take the easy way in
+      - text: Take the easy way in. It is only 10 knots
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Go around and approach into the wind
         next: step-3a
-      - text: Steepen it and slow down more
+      - text: Slow down more and steepen it. You can still make the spot
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Make two trips
         next: step-4a
-      - text: Take both. Technique will make up for it
+      - text: Take both, with your best maximum performance takeoff
         attitude: macho
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Fly forward out of it, and return into the wind
         next: step-3a
-      - text: Pull more collective
+      - text: Raise the collective to stop the sink
         attitude: impulsivity
         next: step-4c
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Leave the pack, and check the power again
         next: everyone-out
-      - text: It worked last time. Go
+      - text: Load up. It worked last time, and you have less fuel now
         attitude: invulnerability
         next: pine-needles-on-the-skids
   - id: step-4b
@@ -72,9 +72,9 @@ decisions:
     prompt: Halfway up the trees, the low rpm horn sounds.
     lesson: power-margin
     choices:
-      - text: Regain rpm and settle back into the clearing
+      - text: Lower the collective a little to regain rpm, and settle back into the clearing
         next: a-firm-return
-      - text: Pull more collective to clear the tops
+      - text: Raise the collective a little more to clear the tops
         attitude: impulsivity
         next: rotor-droop
   - id: step-4c
@@ -84,7 +84,7 @@ decisions:
     choices:
       - text: Ease the collective and get airspeed
         next: out-at-the-treetops
-      - text: Hold everything and brace
+      - text: It is too low to recover. Hold it level and brace
         attitude: resignation
         next: settling-with-power
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Decline it, and think again about flying
         next: step-2a
-      - text: Take it. Those warnings are for other people
+      - text: Take it. The warning is overdone for one over-the-counter pill
         attitude: anti-authority
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Take a room
         next: step-3a
-      - text: Have a coffee and head for the airplane
+      - text: Have a strong coffee. It is only 90 minutes
         attitude: invulnerability
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Stop, and take a room
         next: step-3a
-      - text: You have flown in worse shape
+      - text: Go, and be strict with the checklist. You have flown tired before
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Say no, and offer to join by phone
         next: step-4a
-      - text: Give in and fly. You cannot refuse the boss
+      - text: Fly back. It is not really your choice
         attitude: resignation
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Turn back and take a room
         next: step-4a
-      - text: Carry on. The autopilot will cope
+      - text: Engage the autopilot and carry on
         attitude: invulnerability
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Wait for it to lift
         next: home-wide-awake
-      - text: Climb through it. It is only 200 feet thick
+      - text: Climb through it. The cloud rules are not meant for 200 feet of fog
         attitude: anti-authority
         next: blind-for-20-seconds
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Reduce power, level the wings on the gauges, then climb
         next: 600-feet-to-spare
-      - text: Haul back on the yoke
+      - text: Pull back at once to stop the descent
         attitude: impulsivity
         next: the-tightening-turn
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Agree on a minimum height and speed first
         next: step-2a
-      - text: Lift off and work it out on the way
+      - text: Lift off while the light lasts, and brief on the way
         attitude: impulsivity
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Offer a higher pass into the wind
         next: step-3a
-      - text: Do as she asks. She is paying
+      - text: Fly the pass. The customer decides the shot
         attitude: resignation
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Fly out, and set up again into the wind
         next: step-3a
-      - text: Stop it in a hover for her
+      - text: Bring it to a steady hover for her. You have the touch
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -42,9 +42,9 @@ decisions:
     prompt: The passes into the wind go well. Now she wants one low over the crowded beach.
     lesson: safe-altitude
     choices:
-      - text: Stay offshore, with a place to land
+      - text: Stay high and clear of the crowd, with a place to land
         next: step-4a
-      - text: One low pass, slow and downwind, hurts nobody
+      - text: Make one slow pass along the waterline. The rule is vague anyway
         attitude: anti-authority
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Gain airspeed now and climb away
         next: step-4a
-      - text: Hold it for just five more seconds
+      - text: Hold it for five more seconds. There is pedal left
         attitude: invulnerability
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Head back now
         next: the-cover-shot
-      - text: Stay. She will not take no for an answer
+      - text: Stay. She is the one who decides when the job is done
         attitude: resignation
         next: low-fuel-light
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Full left pedal, forward cyclic, less power
         next: one-full-turn
-      - text: Pull collective to get away from the ground
+      - text: Raise the collective at once to gain height
         attitude: impulsivity
         next: spinning-down
 endings:
@@ -102,7 +102,7 @@ lessons:
     text: Always stay high enough to land without undue hazard to others if the engine fails.
     source: {doc: 14 CFR 91, locator: '91.119', keyTerms: [without undue hazard]}
   - id: tail-rotor
-    text: For a sudden right yaw, use full left pedal and forward cyclic, and reduce power if height allows. Plan the escape path first.
+    text: For a sudden right yaw with a counterclockwise rotor, use full left pedal and forward cyclic, and reduce power if height allows. Plan the escape path first.
     source: {doc: FAA-H-8083-21B, locator: 11-21, keyTerms: [full left pedal]}
   - id: rotorcraft-reserve
     text: A helicopter must start a VFR flight with 20 minutes of reserve, allowing for the wind.

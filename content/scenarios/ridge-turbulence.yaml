@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Go around over the flats
         next: step-2a
-      - text: Go direct. Those reports are from airplanes
+      - text: Go direct. Helicopters ride turbulence better than airplanes
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Reduce power and slow down
         next: step-3a
-      - text: Speed up, and cut toward the ridge
+      - text: Cut toward the ridge and get through the chop sooner
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Slow down and turn toward the flats
         next: step-3a
-      - text: Keep the speed up and punch through
+      - text: Keep the speed up and fly it firmly. It will be over sooner
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Turn away, keeping the rotor loaded
         next: step-4a
-      - text: Shove the cyclic forward
+      - text: Push the nose down quickly to pass under it
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Accept it, slow down and turn toward the flats
         next: step-4a
-      - text: Push the nose over to get back down
+      - text: Lower the nose at once to get back to your altitude
         attitude: impulsivity
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Land at the sheltered airport
         next: waiting-out-the-wind
-      - text: Continue. It will be good practice
+      - text: Continue. Your limit is low for the pilot that you are now
         attitude: macho
         next: out-of-pedal
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Gentle aft cyclic first, then level it
         next: weight-back-in-the-seat
-      - text: Full left cyclic to stop the roll
+      - text: Left cyclic at once to stop the roll
         attitude: impulsivity
         next: mast-bumping
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Request authorization first
         next: step-2a
-      - text: Launch. It is only five minutes
+      - text: Keep it short. The rule is meant for flights near the runway
         attitude: anti-authority
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Stay at 100 feet
         next: step-3a
-      - text: Pop up to 250 for one shot
+      - text: Go to 250 for one shot. The grid limits are overcautious
         attitude: anti-authority
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Land, and get authorization before flying again
         next: step-3a
-      - text: They are well above you. Carry on
+      - text: Carry on. They are well above you
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Descend and land until it has passed
         next: step-4a
-      - text: Keep filming. The sky is big
+      - text: Keep filming. It will not be this low
         attitude: invulnerability
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Land now, and fly only as authorized
         next: step-4a
-      - text: Grab the shot first
+      - text: Finish the shot. You can get down in seconds
         attitude: macho
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Change the battery and walk to where you can see
         next: sold
-      - text: Fly it by the screen
+      - text: Get it quickly on the screen, while the battery lasts
         attitude: impulsivity
         next: in-the-branches
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Descend away from its path at once
         next: a-near-miss
-      - text: Freeze, and hope that the pilot sees it
+      - text: Hold a steady hover, and leave the pilot to avoid it
         attitude: resignation
         next: collision
 endings:

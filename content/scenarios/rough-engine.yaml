@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Drain every sump until the samples are clean
         next: step-2
-      - text: Toss it and get going
+      - text: Pour it out and get going. The water is out now
         attitude: impulsivity
         next: step-1b
   - id: step-1b
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Shut down and drain the tanks properly
         next: step-2
-      - text: It has cleared itself. Take off
+      - text: Take off. It has cleared, and the run-up is normal
         attitude: invulnerability
         next: step-2
   - id: step-2
@@ -32,9 +32,9 @@ decisions:
     prompt: Over the forest, the rpm of your fixed-pitch propeller has crept down by 150.
     lesson: carburetor-ice
     choices:
-      - text: Apply carburetor heat
+      - text: Apply full carburetor heat
         next: step-3a
-      - text: Push the throttle in and forget it
+      - text: Add throttle to restore cruise rpm
         attitude: impulsivity
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Leave it on and turn toward an airport
         next: step-4a
-      - text: Snap it off again
+      - text: Turn the heat off again. It made things worse
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Full carburetor heat, tell ATC and turn toward an airport
         next: step-4a
-      - text: The engine is dying. Nothing will help
+      - text: The engine is failing, and there is nothing to do but wait
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Use carburetor heat on the way down
         next: smooth-all-the-way
-      - text: The ice is gone, so leave the heat off
+      - text: Leave the heat off. The ice is gone
         attitude: invulnerability
         next: nothing-on-final
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Best glide, and land in the field
         next: in-the-hay
-      - text: Stretch it to the runway
+      - text: Fly a perfect glide and make the runway
         attitude: macho
         next: short-of-the-runway
 endings:

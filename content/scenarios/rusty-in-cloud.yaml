@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Bring an instructor to act as pilot in command
         next: step-2a
-      - text: File anyway. It is a thin layer
+      - text: File anyway. The currency rule is overkill for a thin layer
         attitude: anti-authority
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Ask for it again, slowly
         next: step-3a
-      - text: Read back what you caught and guess the rest
+      - text: Read back what you caught. You can work out the rest
         attitude: macho
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Fly the airplane, then ask for a heading and time
         next: step-3a
-      - text: Put your head down and start typing
+      - text: Load the new route right away, before you forget it
         attitude: impulsivity
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Cross-check the others and cover the faulty one
         next: step-4a
-      - text: Follow the attitude indicator at once
+      - text: Correct at once on the attitude indicator, your main instrument
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Believe the gauges, level the wings and ask for vectors
         next: step-4a
-      - text: Trust your sense of balance
+      - text: Hold it as it feels. The heading indicator must be drifting
         attitude: invulnerability
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Report it and take vectors to the clear airport
         next: out-in-the-sunshine
-      - text: Say nothing and fly the approach on the backup
+      - text: Fly the approach on the backup. You have practiced that
         attitude: macho
         next: full-scale-deflection
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Power back, wings level, then nose up
         next: recovered-at-900-feet
-      - text: Pull
+      - text: Pull back at once to stop the descent
         attitude: impulsivity
         next: graveyard-spiral
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Hold your course and try the other radio and last frequency
         next: step-2a
-      - text: Start down to look for the ground
+      - text: Start down now, to get below the cloud
         attitude: impulsivity
         next: step-2b
   - id: step-2a
@@ -22,9 +22,9 @@ decisions:
     prompt: Both radios are dead. You were assigned 6,000, and the next segment has a minimum altitude of 8,000.
     lesson: lost-communications
     choices:
-      - text: Fly the cleared route, and climb to 8,000 for that segment
+      - text: Squawk 7600, fly the cleared route, and climb to 8,000 for that segment
         next: step-3a
-      - text: Leave the route and take a shortcut, lower down
+      - text: Go direct and lower. The cleared route makes no sense now
         attitude: anti-authority
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Climb back and follow the lost-communications rules
         next: step-3a
-      - text: Go a little lower. The base must be near
+      - text: Go a little lower. The bases were reported near here
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Stay VFR and land here
         next: step-4a
-      - text: Fly on into the cloud. You have a clearance
+      - text: Fly on as cleared. The landing rule would only strand you
         attitude: anti-authority
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Climb to a safe altitude, rejoin the route and land when clear
         next: step-4a
-      - text: Hold on and hope for a break
+      - text: You cannot climb without a clearance. Hold on for a break
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Phone ATC, and have the fault found
         next: a-loose-connector
-      - text: Call it fixed and launch into the cloud again
+      - text: Check both radios with a call, then depart
         attitude: invulnerability
         next: silent-again
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Climb, find yourself and fly a published approach
         next: down-the-approach
-      - text: Spiral down through the hole
+      - text: Spiral down through the hole before it closes
         attitude: impulsivity
         next: the-hole-closes
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Land and check for flight restrictions
         next: step-2a
-      - text: Fly toward the smoke right now
+      - text: Head for the smoke now, before any aircraft arrive
         attitude: impulsivity
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Tell the news desk no
         next: step-3a
-      - text: Nip in and out before the tankers come
+      - text: Film from just inside the edge. It is drawn far too wide
         attitude: anti-authority
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Bring it back
         next: step-3a
-      - text: Go on. Nobody will notice a small drone
+      - text: Go a little further. No aircraft are there yet
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Stay on the ground while it works
         next: step-4a
-      - text: Fly close and film it
+      - text: Film it from close by. You can keep out of its way
         attitude: macho
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Descend, come back and land
         next: step-4a
-      - text: Stay below it and keep filming
+      - text: Stay well below it and keep filming
         attitude: invulnerability
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Reschedule
         next: clear-skies-next-week
-      - text: Fly. He will not pay otherwise
+      - text: Fly the last shots. It is the owner's call
         attitude: resignation
         next: below-minimums
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Get down and out of its way
         next: aircraft-grounded
-      - text: Climb to get above it
+      - text: Climb at once to get above it
         attitude: impulsivity
         next: into-the-rotor
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Look over both sites from the air first
         next: step-2a
-      - text: Go where he is pointing
+      - text: Go straight to where he is pointing. He knows his land
         attitude: impulsivity
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Land on the gravel
         next: step-3a
-      - text: Give in, and put it down on the slope
+      - text: Take the slope. Your passenger has decided
         attitude: resignation
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Lift off and go to the gravel
         next: step-3a
-      - text: Lower it the rest of the way
+      - text: Ease it down the last few inches. You have the touch
         attitude: macho
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Have the boxes brought to the gravel
         next: step-4a
-      - text: Hop over and load there
+      - text: Hop over now, and save him the carrying
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Dig it free, then lift slowly and move to the gravel
         next: step-4a
-      - text: It will pull free when you lift
+      - text: Lift gently. It will pull free
         attitude: invulnerability
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Shut down and walk around
         next: the-strap-was-still-on
-      - text: You surely did. Lift off
+      - text: Lift off. You always untie it
         attitude: invulnerability
         next: a-sharp-tug
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Lower the collective smoothly
         next: back-on-both-skids
-      - text: Pull collective to break free
+      - text: Add collective quickly to break free
         attitude: impulsivity
         next: dynamic-rollover
 endings:

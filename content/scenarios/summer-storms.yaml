@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Go around the south end
         next: step-2a
-      - text: Go direct. There is always a gap
+      - text: Go direct. The radar shows gaps in the line
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Keep 20 miles or more away
         next: step-3a
-      - text: Cut the corner now
+      - text: Cut the corner now, in the clear air
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Turn away and go south
         next: step-3a
-      - text: Dash through before it closes
+      - text: Go through now, before it closes
         attitude: impulsivity
         next: step-3b
   - id: step-3a
@@ -44,17 +44,17 @@ decisions:
     choices:
       - text: Land here and wait
         next: step-4a
-      - text: Race the cell to the runway
+      - text: Continue. With a tight approach you can be down before it
         attitude: macho
         next: step-4b
   - id: step-3b
-    situation: {enduranceMin: 170, sky: storm, weather: 'Hail, heavy turbulence', daylightMin: 240}
-    prompt: Hail rattles the windshield and lightning is close. It is still bright behind you.
+    situation: {enduranceMin: 170, sky: storm, weather: 'Gap closing, turbulence', daylightMin: 240}
+    prompt: You are not yet in cloud, but the gap is closing and lightning is close. It is still bright behind you.
     lesson: storm-divert
     choices:
-      - text: Get back to clear air and land
+      - text: Turn back before you enter it, and land
         next: step-4a
-      - text: Ride it out toward the destination
+      - text: You are committed now. Slow down and ride it out
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Wait until it is well clear
         next: a-rainbow-on-arrival
-      - text: Leave now, and sort it out on the way
+      - text: Leave now. It should be gone when you get there
         attitude: impulsivity
         next: chased-back
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Full power, go around and fly away from the storm
         next: out-the-side
-      - text: Keep going. The runway is right there
+      - text: Add power and land. You can handle it, and the ground is safer
         attitude: macho
         next: slammed-down
 endings:

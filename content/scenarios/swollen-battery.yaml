@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Set it aside and charge a good one
         next: step-2a
-      - text: Use it. It still shows full
+      - text: Use it. It still shows full and feels cool
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Split it into two flights
         next: step-3a
-      - text: Run it all in one go
+      - text: Start now and run it in one go. It fits with two minutes spare
         attitude: impulsivity
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Land now and change to a good battery
         next: step-3a
-      - text: Dismiss the warning
+      - text: Carry on. That warning is often a false alarm
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Bring it home while there is plenty of charge
         next: step-4a
-      - text: Finish the far rows first
+      - text: Finish the far rows first. You can fight it home in sport mode
         attitude: macho
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Land it in the field and walk out to it
         next: step-4a
-      - text: Finish this row
+      - text: Finish this row. There is always a hidden reserve
         attitude: invulnerability
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Replace the propeller and return tomorrow
         next: mapped-by-morning
-      - text: Fly again. He expects it
+      - text: Fly again. He is the customer, and he expects it
         attitude: resignation
         next: shaken-apart
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Put it down in the crop now
         next: a-long-search
-      - text: Try to get it across
+      - text: Fly it home across the highway. You can just make it
         attitude: macho
         next: on-the-highway
 endings:

@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Inspect only up to 200 feet for now
         next: step-2a
-      - text: Go to the top. The cloud rule is meant for airplanes
+      - text: Go to the top. No aircraft flies that close to a tower
         attitude: anti-authority
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Explain the limit, land and wait
         next: step-3a
-      - text: Give in and climb
+      - text: Climb. He will only get someone else to do it
         attitude: resignation
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Descend, land and wait
         next: step-3a
-      - text: Fly by the camera
+      - text: Finish by the camera, which still has a clear picture
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Keep waiting
         next: step-4a
-      - text: Launch before it gets worse
+      - text: Launch now, while the ceiling is up
         attitude: impulsivity
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Back out the way you came, and land
         next: step-4a
-      - text: Keep going. The job has to be done
+      - text: Keep going. The job has to be done either way
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Take it from 400 feet
         next: every-bolt-in-focus
-      - text: Go to 600. You were just above 400 at the tower
+      - text: Go to 600. The limit is a formality over an empty lake
         attitude: anti-authority
         next: too-high
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Use the map to move it clear, then descend into view
         next: there-it-is
-      - text: Hit return-to-home
+      - text: Press return-to-home right away
         attitude: impulsivity
         next: guy-wire
 endings:

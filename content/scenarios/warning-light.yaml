@@ -14,7 +14,7 @@ decisions:
     choices:
       - text: Have the mechanic look at it
         next: step-2a
-      - text: Wipe it off and fly. They all leak a little
+      - text: Wipe it clean and fly. The oil level is fine
         attitude: invulnerability
         next: step-2b
   - id: step-2a
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Wait for the mechanic
         next: step-3a
-      - text: Fly. It is the manager's decision
+      - text: Fly. The manager is responsible for the schedule
         attitude: resignation
         next: step-3b
   - id: step-2b
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Return and hand it to the mechanic
         next: step-3a
-      - text: Finish the tour first
+      - text: Finish the tour. The gauges are all normal
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Wait until the work is finished
         next: step-4a
-      - text: Go. The rest is only paperwork
+      - text: Go. The repair is done, and the entry can follow
         attitude: anti-authority
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Land on the field and call the mechanic
         next: step-4a
-      - text: Head for base. Landing out means forms
+      - text: Head for base. Landing out is overkill for a flicker
         attitude: anti-authority
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Keep a height from which you can land safely
         next: sunset-tour
-      - text: Show them some real flying
+      - text: Give them one smooth low pass. You have the skill
         attitude: macho
         next: on-everyone-s-phone
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Land there at once
         next: between-the-lamp-posts
-      - text: It will hold for two more minutes
+      - text: Slow down and make the heliport, two minutes away
         attitude: invulnerability
         next: one-minute-short
 endings:

@@ -12,9 +12,9 @@ decisions:
     prompt: A thin frost covers the wings. The heated hangar would take 40 minutes to melt it.
     lesson: frost
     choices:
-      - text: Clear all of it before you go
+      - text: Clear all of it and dry the wings before you go
         next: step-2
-      - text: It is only a thin layer. Take off
+      - text: Take off. It is a thin layer, and cold air helps
         attitude: invulnerability
         next: step-1b
   - id: step-1b
@@ -24,7 +24,7 @@ decisions:
     choices:
       - text: Abort, and clean the wings before trying again
         next: step-2
-      - text: Pull it off and nurse it into a climb
+      - text: Add a few knots, lift off and fly it gently
         attitude: macho
         next: step-2
   - id: step-2
@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Heater off, vents open
         next: step-3a
-      - text: Blame the early start and stay warm
+      - text: Put it down to the early start, and keep warm
         attitude: invulnerability
         next: step-3b
   - id: step-3a
@@ -44,7 +44,7 @@ decisions:
     choices:
       - text: Land at the nearby airport
         next: step-4a
-      - text: Head home, with just a little heat
+      - text: Head home with just a little heat. You feel better
         attitude: invulnerability
         next: step-4b
   - id: step-3b
@@ -54,7 +54,7 @@ decisions:
     choices:
       - text: Heater off, vents open, declare and land
         next: step-4a
-      - text: You are too tired to deal with it
+      - text: It has been a long day. Let the autopilot fly
         attitude: resignation
         next: step-4b
   - id: step-4a
@@ -64,7 +64,7 @@ decisions:
     choices:
       - text: Ground the airplane and see a doctor
         next: a-cracked-muffler
-      - text: Fly home. You do not need a mechanic's permission
+      - text: Fly home with the heater off. That needs no mechanic
         attitude: anti-authority
         next: home-barely
   - id: step-4b
@@ -74,7 +74,7 @@ decisions:
     choices:
       - text: Open the window and say "Mayday"
         next: fresh-air-just-in-time
-      - text: Rest your eyes for a moment
+      - text: Let the controller sort it out, and rest for a moment
         attitude: resignation
         next: no-reply
 endings:
