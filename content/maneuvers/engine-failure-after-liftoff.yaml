@@ -29,9 +29,9 @@ standards:
         page: '57'
         check: {quantity: airspeedKt, reference: 88, from: failed, to: end}
 steps:
-  - text: If the gear is still selected down, close both throttles and land ahead.
+  - text: If the gear is still selected down, close both throttles and land ahead. If it is up but the airplane cannot climb on one engine, keep control and land ahead too.
     source: {doc: FAA-H-8083-3C, locator: 13-30, keyTerms: [close both throttles]}
-  - text: Otherwise stop the yaw with rudder first, bank toward the good engine and pitch for Vyse.
+  - text: To continue, stop the yaw with rudder first, bank toward the good engine and pitch for Vyse.
     source: {doc: FAA-H-8083-3C, locator: 13-31, keyTerms: [STOPPING THE YAW]}
   - text: Set takeoff power and retract flaps and gear. Identify the failed engine, verify it with its throttle, and feather it.
     source: {doc: FAA-H-8083-3C, locator: 13-31, keyTerms: ['identify, verify, and feather']}

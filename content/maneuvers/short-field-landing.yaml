@@ -47,7 +47,7 @@ steps:
     source: {doc: FAA-H-8083-3C, locator: 9-20, keyTerms: [When the field is made]}
   - text: Flare so that you touch down at minimum speed, without snapping the throttle shut.
     source: {doc: FAA-H-8083-3C, locator: 9-20, keyTerms: [minimum controllable airspeed]}
-  - text: Once the nosewheel is down, brake hard with the yoke held back.
+  - text: Once the nosewheel is down, brake as hard as you can without skidding, with the yoke held back.
     source: {doc: FAA-H-8083-3C, locator: 9-20, keyTerms: [maximum braking]}
 errors:
   - text: Carrying extra speed and floating

@@ -58,7 +58,7 @@ flight:
         - {distanceFt: 291, airspeedKt: 37, altitudeFt: 168}
         - {distanceFt: 300, airspeedKt: 25, altitudeFt: 98}
     - title: Add power
-      caption: Translational lift fades higher up. Keep the sink under 300 feet a minute before you drop below 10 knots.
+      caption: Translational lift fades higher up. Have the sink under 300 feet a minute by then.
       keyframes:
         - {distanceFt: 200, airspeedKt: 16, altitudeFt: 50}
         - {distanceFt: 80, airspeedKt: 12, altitudeFt: 31}

@@ -80,7 +80,7 @@ flight:
         - {durationSec: 3, bankDeg: -47, pitchDeg: 5}
         - {id: established, turnDeg: -20}
     - title: Left turn
-      caption: Hold the nose on the horizon, with a little opposite aileron against overbanking.
+      caption: Hold the nose steady against the horizon, with a little opposite aileron against overbanking.
       keyframes:
         - {id: steady, turnDeg: -290}
         - {turnDeg: -16.5}

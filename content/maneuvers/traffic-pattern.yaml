@@ -37,7 +37,7 @@ steps:
     source: {doc: FAA-H-8083-3C, locator: 8-1, keyTerms: [abeam the approach end]}
   - text: Check that final is clear before you turn onto it.
     source: {doc: FAA-H-8083-3C, locator: 8-1, keyTerms: [already established on final]}
-  - text: After takeoff, turn crosswind past the runway's end and no more than 300 feet below pattern altitude.
+  - text: After takeoff, turn crosswind past the runway's departure end and no more than 300 feet below pattern altitude.
     source: {doc: FAA-H-8083-3C, locator: 8-1, keyTerms: [within 300 feet]}
 errors:
   - text: Descending into the pattern
