@@ -29,7 +29,7 @@ notes:
       en: Slow down in rough air
       es: Reduce la velocidad en turbulencia
     text:
-      en: Gust loads grow with airspeed. At or below maneuvering speed, the wing stalls before it reaches its positive limit load.
+      en: Gust loads grow with airspeed. At or below maneuvering speed, the wing stalls before it exceeds its positive limit load.
       es: Las cargas por ráfagas crecen con la velocidad. A la velocidad de maniobra o menos, el ala entra en pérdida antes de superar su carga límite positiva.
     source:
       doc: FAA-H-8083-25C

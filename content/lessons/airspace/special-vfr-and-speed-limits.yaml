@@ -16,8 +16,8 @@ notes:
       en: Airplanes and helicopters differ
       es: Aviones y helicópteros difieren
     text:
-      en: An airplane needs 1 mile of visibility, and after sunset an instrument-qualified pilot and IFR equipment. Neither limit applies to helicopters.
-      es: Un avión necesita 1 milla de visibilidad y, tras la puesta del sol, piloto y equipo aptos para IFR. Ninguno de esos límites rige para helicópteros.
+      en: An airplane needs 1 mile of visibility, and from sunset to sunrise an instrument-qualified pilot and IFR equipment. Neither limit applies to helicopters.
+      es: Un avión necesita 1 milla de visibilidad y, entre la puesta y la salida del sol, piloto y equipo aptos para IFR. Ninguno de esos límites rige para helicópteros.
     source:
       doc: 14 CFR 91
       locator: '91.157'

@@ -7,7 +7,7 @@ notes:
       es: Con o sin manos en los mandos
     text:
       en: Trim and stability augmentation (SAS) help while you fly. Attitude retention returns to a set attitude, and an autopilot follows a path by itself.
-      es: El trim y el aumento de estabilidad (SAS) ayudan mientras vuelas. La retención de actitud vuelve a una actitud fijada, y el piloto automático sigue solo una trayectoria.
+      es: El trim y el aumento de estabilidad (SAS) ayudan mientras vuelas. La retención de actitud vuelve a una actitud fijada, y el piloto automático sigue una trayectoria por sí solo.
     source:
       doc: AIM
       locator: '10-1-1'

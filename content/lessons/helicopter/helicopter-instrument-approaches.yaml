@@ -6,8 +6,8 @@ notes:
       en: Half the visibility
       es: La mitad de la visibilidad
     text:
-      en: On a conventional approach you may halve the Category A visibility, but not below 1/4 mile or RVR 1200. The MDA or DA never changes.
-      es: En una aproximación convencional puedes reducir a la mitad la visibilidad de Categoría A, sin bajar de 1/4 de milla o RVR 1200. La MDA o DA nunca cambia.
+      en: On a conventional approach you may halve the Category A visibility, but not below 1/4 mile or RVR 1200, unless the chart forbids it. Be at 90 knots or less by the missed approach point. The MDA or DA never changes.
+      es: En una aproximación convencional puedes reducir a la mitad la visibilidad de Categoría A, sin bajar de 1/4 de milla o RVR 1200, salvo que la carta lo prohíba. Llega al punto de frustrada a 90 nudos o menos. La MDA o DA nunca cambia.
     source:
       doc: AIM
       locator: '10-1-2'

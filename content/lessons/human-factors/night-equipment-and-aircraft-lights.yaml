@@ -26,8 +26,8 @@ notes:
       en: Carrying people at night
       es: Llevar personas de noche
     text:
-      en: From 1 hour after sunset to 1 hour before sunrise, you need three takeoffs and three full-stop landings made in that period within the last 90 days.
-      es: Desde 1 hora tras la puesta del sol hasta 1 hora antes de su salida, necesitas tres despegues y tres aterrizajes completos hechos en ese período en los últimos 90 días.
+      en: To carry people from 1 hour after sunset to 1 hour before sunrise, you need three takeoffs and three full-stop landings made in that period within the last 90 days.
+      es: Para llevar personas desde 1 hora tras la puesta del sol hasta 1 hora antes de su salida, necesitas tres despegues y tres aterrizajes completos hechos en ese período en los últimos 90 días.
     source:
       doc: 14 CFR 61
       locator: '61.57'

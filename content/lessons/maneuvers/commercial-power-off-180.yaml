@@ -17,7 +17,7 @@ notes:
       es: Gasta la energía según convenga
     text:
       en: Move the base leg, time the flaps, or slip. Extra height can be shed; lost height cannot be regained.
-      es: Mueve el tramo base, elige cuándo bajar flaps o resbala. La altura de más se puede perder; la perdida no se recupera.
+      es: Mueve el tramo base, elige cuándo bajar flaps o resbala. La altura de más se puede perder; la que ya perdiste no se recupera.
     source:
       doc: FAA-H-8083-3C
       locator: '9-24'

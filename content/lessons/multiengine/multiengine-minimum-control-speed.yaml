@@ -26,8 +26,8 @@ notes:
       en: Bank matters
       es: La inclinación importa
     text:
-      en: Published VMC allows up to 5° of bank toward the good engine. With wings level, control may be lost almost 20 knots sooner.
-      es: La VMC publicada admite hasta 5° hacia el motor operativo. Con alas niveladas, el control puede perderse casi 20 nudos antes.
+      en: Published VMC allows up to 5° of bank toward the good engine. With wings level, control may be lost almost 20 knots above that speed.
+      es: La VMC publicada admite hasta 5° hacia el motor operativo. Con alas niveladas, el control puede perderse casi 20 nudos por encima de esa velocidad.
     source:
       doc: FAA-H-8083-3C
       locator: '13-23'

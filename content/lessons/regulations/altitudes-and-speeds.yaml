@@ -6,8 +6,8 @@ notes:
     en: Minimum altitudes
     es: Altitudes mínimas
   text:
-    en: Always keep enough height for an emergency landing. Stay 1,000 feet above obstacles over towns and 500 feet up elsewhere. Helicopters may go lower if they cause no hazard.
-    es: Conserva siempre altura para un aterrizaje de emergencia. Mantén 1,000 pies sobre obstáculos en poblados y 500 en otras zonas. Los helicópteros pueden bajar más si no crean peligro.
+    en: Always keep enough height for an emergency landing. Stay 1,000 feet above obstacles over towns and 500 feet up elsewhere; over open water or sparse areas, 500 feet from any person, vessel, vehicle or structure. Helicopters may go lower if they cause no hazard.
+    es: Conserva siempre altura para un aterrizaje de emergencia. Mantén 1,000 pies sobre obstáculos en poblados y 500 en otras zonas; sobre aguas abiertas o zonas poco pobladas, 500 pies de toda persona, embarcación, vehículo o estructura. Los helicópteros pueden bajar más si no crean peligro.
   source:
     doc: 14 CFR 91
     locator: '91.119'

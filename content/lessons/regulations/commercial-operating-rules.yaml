@@ -6,8 +6,8 @@ notes:
       en: Extra equipment
       es: Equipo adicional
     text:
-      en: Flying for hire adds a landing light at night. Beyond gliding distance from shore, it adds flotation gear and a pyrotechnic signal.
-      es: El vuelo remunerado añade una luz de aterrizaje de noche. Más allá de la distancia de planeo a la costa, añade equipo de flotación y una señal pirotécnica.
+      en: Flying for hire adds a landing light at night. Over water beyond gliding distance from shore, it adds flotation gear and a pyrotechnic signal.
+      es: El vuelo remunerado añade una luz de aterrizaje de noche. Sobre agua, más allá de la distancia de planeo a la costa, añade equipo de flotación y una señal pirotécnica.
     source:
       doc: 14 CFR 91
       locator: '91.205'

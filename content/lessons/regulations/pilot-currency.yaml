@@ -17,8 +17,8 @@ notes:
     en: Carrying people
     es: Llevar personas
   text:
-    en: You need three takeoffs and landings in 90 days, in the same category and class. For night, make them full stops between 1 hour after sunset and 1 hour before sunrise.
-    es: Necesitas tres despegues y aterrizajes en 90 días, en la misma categoría y clase. Para la noche, hazlos con parada completa entre 1 hora tras la puesta del sol y 1 hora antes de su salida.
+    en: To carry people, you need three takeoffs and landings in 90 days, in the same category and class, to a full stop in a tailwheel airplane. For night, make them full stops between 1 hour after sunset and 1 hour before sunrise.
+    es: Para llevar personas necesitas tres despegues y aterrizajes en 90 días, en la misma categoría y clase, con parada completa en avión con rueda de cola. Para la noche, hazlos con parada completa entre 1 hora tras la puesta del sol y 1 hora antes de su salida.
   source:
     doc: 14 CFR 61
     locator: '61.57'

@@ -6,8 +6,8 @@ notes:
     en: VFR equipment
     es: Equipo VFR
   text:
-    en: Day VFR needs airspeed, altimeter, compass, engine and fuel gauges, and belts. Night adds position and anticollision lights, a power source and spare fuses.
-    es: El VFR diurno exige velocímetro, altímetro, brújula, indicadores de motor y combustible, y cinturones. La noche añade luces de posición y anticolisión, fuente eléctrica y fusibles de repuesto.
+    en: The day VFR list includes airspeed, altimeter, compass, engine and fuel gauges, and belts. Night adds position and anticollision lights, a power source and spare fuses.
+    es: La lista para VFR diurno incluye velocímetro, altímetro, brújula, indicadores de motor y combustible, y cinturones. La noche añade luces de posición y anticolisión, fuente eléctrica y fusibles de repuesto.
   source:
     doc: 14 CFR 91
     locator: '91.205'
