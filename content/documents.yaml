@@ -456,7 +456,7 @@
 - doc: 14 CFR 71
   id: 14-cfr-71
   shelf: regulations
-  title: Designation of Airspace Areas, Air Traffic Service Routes, and Reporting Points
+  title: Designation of Class A, B, C, D, and E Airspace Areas; Air Traffic Service Routes; and Reporting Points
   shortTitle: 14 CFR 71
   edition: eCFR 2026-12-11
   url: https://www.ecfr.gov/current/title-14/part-71
@@ -555,7 +555,7 @@
 - doc: 14 CFR 135
   id: 14-cfr-135
   shelf: regulations
-  title: 'Operating Requirements: Commuter and On Demand Operations'
+  title: 'Operating Requirements: Commuter and On Demand Operations and Rules Governing Persons on Board Such Aircraft'
   shortTitle: 14 CFR 135
   edition: eCFR 2026-12-11
   url: https://www.ecfr.gov/current/title-14/part-135
@@ -564,7 +564,7 @@
 - doc: 49 CFR 830
   id: 49-cfr-830
   shelf: regulations
-  title: Notification and Reporting of Aircraft Accidents or Incidents
+  title: Notification and Reporting of Aircraft Accidents or Incidents and Overdue Aircraft, and Preservation of Aircraft Wreckage, Mail, Cargo, and Records
   shortTitle: 49 CFR 830
   edition: eCFR, January 2025 copy
   url: https://www.ecfr.gov/current/title-49/part-830
