@@ -13,3 +13,6 @@ export function resolveReferenceDirectory(): string {
     ? sharedDirectory
     : dataDirectory;
 }
+
+/** Read directly, because the package's own loader needs Node 22. */
+export const AIRPORT_DATA_PATH = 'node_modules/@squawk/airport-data/data/airports.json.gz';

@@ -2,22 +2,13 @@ import courseSummaries from '@generated/courses.json';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useBundledData } from './bundled-data';
-import type { Category, Certificate, Course, CourseSummary } from './course-schema';
+import type { Course, CourseSummary } from './course-schema';
 
 /** The published courses, in the order that pickers show them. */
 export const COURSES = courseSummaries as CourseSummary[];
 
 export function getCourseSummary(courseId: string): CourseSummary | undefined {
   return COURSES.find(({ id }) => id === courseId);
-}
-
-export function findCourseSummary(
-  certificate: Certificate,
-  category: Category,
-): CourseSummary | undefined {
-  return COURSES.find(
-    (course) => course.certificate === certificate && course.category === category,
-  );
 }
 
 export function useCourse(courseId: string | undefined): UseQueryResult<Course> {

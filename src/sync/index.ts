@@ -1,5 +1,4 @@
 export { AccountContext, useAccount } from './account-context';
-export type { StoredAttempt } from './attempt-history';
 export { type Account, openAccount } from './open-account';
 export type { RejectedItem } from './outbox';
 export { defineProjection, useAttempt, useProjection } from './use-attempts';

@@ -12,6 +12,7 @@ import {
 } from '@/content/airport-schema';
 
 import type { ContentStep } from '../context';
+import { AIRPORT_DATA_PATH } from '../paths';
 
 interface SourceAirport {
   faaId: string;
@@ -31,7 +32,6 @@ interface SourceAirport {
   frequencies: AirportDetails['frequencies'];
 }
 
-const DATA_PATH = 'node_modules/@squawk/airport-data/data/airports.json.gz';
 const ABBREVIATIONS = new Set([
   'AAF',
   'AFB',
@@ -113,7 +113,7 @@ function createDetails({ timezone, runways, frequencies }: SourceAirport): Airpo
 
 const step: ContentStep = {
   async compile({ rootDirectory, outputs }) {
-    const dataPath = path.join(rootDirectory, DATA_PATH);
+    const dataPath = path.join(rootDirectory, AIRPORT_DATA_PATH);
     const schemaPath = path.join(rootDirectory, 'src/content/airport-schema.ts');
     await outputs.writeCached('airports', [dataPath, schemaPath, __filename], () => {
       const data: { records: SourceAirport[] } = JSON.parse(

@@ -3,8 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import type { ContentStep } from '../context';
-
-const AIRPORT_DATA_PATH = 'node_modules/@squawk/airport-data/data/airports.json.gz';
+import { AIRPORT_DATA_PATH } from '../paths';
 
 /** The dates that the About screen shows for data other than the Library's documents. */
 const step: ContentStep = {

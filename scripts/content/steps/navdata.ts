@@ -11,7 +11,8 @@ import { createWaypointIndex } from '@/content/navdata-search';
 import { groupBy } from '@/utils/group-by';
 
 import type { ContentContext, ContentStep } from '../context';
-import { AIRPORT_DATA_PATH, updateAirportIds } from '../navdata/airport-ids';
+import { AIRPORT_DATA_PATH } from '../paths';
+import { updateAirportIds } from '../navdata/airport-ids';
 import { findCifpFile, readCifpFile, type Cifp } from '../navdata/parse-cifp';
 
 function writeNavdata({ outputs }: ContentContext, cifp: Cifp): void {

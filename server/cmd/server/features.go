@@ -3,6 +3,7 @@ package main
 import (
 	"runup/server/internal/app"
 	"runup/server/internal/billing"
+	"runup/server/internal/bot"
 	"runup/server/internal/community"
 	"runup/server/internal/inbox"
 	"runup/server/internal/instructor"
@@ -23,6 +24,7 @@ var features = []app.Feature{
 	practice.Register,
 	reports.Register,
 	library.Register,
+	bot.Register,
 	logbook.Register,
 	inbox.Register,
 	instructor.Register,

@@ -1,7 +1,8 @@
 import { createFormHookContexts, useStore } from '@tanstack/react-form';
 
-export const { fieldContext, formContext, useFieldContext, useFormContext } =
-  createFormHookContexts();
+const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
+
+export { fieldContext, formContext, useFormContext };
 
 interface FieldBinding<Value> {
   value: Value;

@@ -8,7 +8,7 @@ import { illustrationColors as paint } from '@/theme/illustration-colors';
 import { useAnimatedNumber, type AnimatedNumber } from '../animated-number';
 
 /** Instruments are drawn in a square of this many units, with the origin at its centre. */
-export const CASE_UNITS = 200;
+const CASE_UNITS = 200;
 
 const SizeContext = createContext(CASE_UNITS);
 

@@ -1,3 +1,4 @@
 export { ReadinessCard } from './components/readiness-card';
 export { useWeakAreas } from './queries';
 export { type ReadinessParamList, readinessScreens } from './routes';
+export { MIN_AREA_ANSWER_COUNT } from './readiness';

@@ -3,7 +3,7 @@ import { TEST_PASS_PERCENT, toPercent } from '@/study/scores';
 
 import { type ResultsByArea, scoreResults } from './readiness-state';
 
-const MIN_AREA_ANSWER_COUNT = 5;
+export const MIN_AREA_ANSWER_COUNT = 5;
 const READY_PERCENT = 85;
 
 export interface AreaReadiness extends AcsArea {

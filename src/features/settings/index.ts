@@ -1,4 +1,5 @@
 export { ReminderScheduler } from './components/reminder-scheduler';
 export { SyncProblemCard } from './components/sync-problem-card';
-export { readReminderPreferences, useReminderPreferences } from './reminder-preferences';
+export { readReminderPreferences } from './reminder-preferences';
 export { type SettingsParamList, settingsScreens } from './routes';
+export { useNotificationPermission } from './use-notification-permission';

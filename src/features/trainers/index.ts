@@ -15,4 +15,4 @@ export { type TrainersParamList, trainersScreens } from './routes';
 export { type Round, useRound } from './use-round';
 export { type TrainerSession, useTrainerSession } from './use-trainer-session';
 export { useSimulation, useSmoothedValue } from './flight/use-simulation';
-export { type Check, scoreFlight, scoreRound, type TrainerResult } from './results';
+export { type Check, scoreFlight, scoreRound } from './results';

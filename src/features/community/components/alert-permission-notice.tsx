@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/notice';
-import { useServices } from '@/services/services-context';
+import { useNotificationPermission } from '@/features/settings';
 
-/** Settings asks for the permission, and updates this query when it is granted. */
 export function AlertPermissionNotice(): ReactElement | null {
   const navigation = useNavigation();
-  const { notifications } = useServices();
-  const { data: permission } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.getPermission(),
-    networkMode: 'always',
-  });
+  const { permission } = useNotificationPermission();
   if (permission === undefined || permission === 'granted') return null;
   return (
     <Notice

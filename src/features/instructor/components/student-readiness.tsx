@@ -8,10 +8,8 @@ import { SectionLabel } from '@/components/section-label';
 import { EmptyView } from '@/components/state-views';
 import { Text } from '@/components/text';
 import { AreaBar, toPercent } from '@/features/progress';
+import { MIN_AREA_ANSWER_COUNT } from '@/features/readiness';
 import { formatCount } from '@/utils/format';
-
-/** The threshold of the student's own readiness screen. */
-const MIN_AREA_ANSWER_COUNT = 5;
 
 function rateArea({ answerCount, correctCount }: Schemas['StudentArea']): number | undefined {
   return answerCount < MIN_AREA_ANSWER_COUNT

@@ -8,6 +8,7 @@ import { openLink } from '../open-link';
 const LINKS = [
   { label: 'Terms of use', url: process.env.EXPO_PUBLIC_TERMS_URL },
   { label: 'Privacy policy', url: process.env.EXPO_PUBLIC_PRIVACY_URL },
+  { label: 'Contact support', url: process.env.EXPO_PUBLIC_SUPPORT_URL },
 ];
 
 /** The publisher's pages. Both stores require them beside a subscription offer. */
