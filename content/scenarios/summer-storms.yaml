@@ -34,7 +34,7 @@ decisions:
     choices:
       - text: Turn away and go south
         next: step-3a
-      - text: Go through now, before it closes
+      - text: Dash through now, while the gap is open
         attitude: impulsivity
         next: step-3b
   - id: step-3a
