@@ -18,8 +18,8 @@ notes:
       en: Void times
       es: Horas de anulación
     text:
-      en: At a nontowered airport, be airborne before the void time. If you are not, tell ATC within 30 minutes or a search begins.
-      es: En un aeropuerto sin torre, despega antes de la hora de anulación. Si no lo haces, avisa a ATC en 30 minutos o iniciará una búsqueda.
+      en: At a nontowered airport, be airborne before the void time. If you are not, tell ATC as soon as you can. A search begins after 30 minutes without word.
+      es: En un aeropuerto sin torre, despega antes de la hora de anulación. Si no lo haces, avisa a ATC cuanto antes. Tras 30 minutos sin noticias se inicia una búsqueda.
     source:
       doc: AIM
       locator: '5-2-7'

@@ -16,7 +16,7 @@ notes:
       en: Soft-field errors
       es: Errores en campo blando
     text:
-      en: Watch for too little back pressure on the roll, an abrupt level-off, settling back, or leaving ground effect too slowly.
+      en: Watch for too little back pressure on the roll, an abrupt level-off, settling back, or leaving ground effect before reaching climb speed.
       es: Vigila la poca presión atrás en la carrera, una nivelación brusca, volver a tocar o salir del efecto suelo con poca velocidad.
     source:
       doc: FAA-H-8083-3C

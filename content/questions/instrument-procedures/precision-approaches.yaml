@@ -95,10 +95,11 @@
     - ATH.V.C
   difficulty: 2
   source:
-    doc: AIM
-    locator: '5-4-20'
+    doc: FAA-H-8083-15B
+    locator: '1-27'
     keyTerms:
-      - Landing Minimums
+      - Inoperative Components
+      - MALSR
   figure:
     type: official
     doc: FAA-CT-8080-3F
@@ -184,11 +185,11 @@
     - ATH.V.C
   difficulty: 2
   source:
-    doc: AIM
-    locator: '1-1-9'
+    doc: FAA-H-8083-15B
+    locator: '5-23'
     keyTerms:
-      - glide slope
-      - needle deflection
+      - course deviation bar
+      - glideslope deviation pointer
   figure:
     type: vor-indicator
     courseDeg: 130

@@ -345,9 +345,9 @@
   difficulty: 2
   source:
     doc: FAA-H-8083-15B
-    locator: '1-16'
+    locator: '9-17'
     keyTerms:
-      - DME arc
+      - Turn toward the facility
   figure:
     type: official
     doc: FAA-CT-8080-3F
