@@ -9,7 +9,7 @@ questions:
     followUp: It alternates two colors. Which two?
   - id: oral-four-light-papi-show
     acsCodes: [PA.II.D.K3, PH.III.A.K1, CA.II.D.K3, CH.III.A.K1, AI.V.D.K4, HI.VI.A.K1]
-    source: {doc: FAA-H-8083-25C, locator: 14-17, keyTerms: [On Glidepath]}
+    source: {doc: AIM, locator: 2-1-2, keyTerms: [Precision Approach Path Indicator]}
     question: What does a four-light PAPI show when you are on the glidepath, and when you are low?
     keyPoints:
       - text: On the glidepath you see 2 white and 2 red.
@@ -50,7 +50,7 @@ questions:
     keyPoints:
       - text: You may taxi and take off on it.
         phrases: [take off, departure]
-      - text: You may not land on it.
+      - text: You may not touch down on it. It does serve the rollout from the opposite direction.
         phrases: [not land, land beyond, land past, not touch, land after]
     followUp: Can you start a takeoff there? Can you touch down there?
   - id: oral-runway-holding-position-marking

@@ -1,7 +1,7 @@
 questions:
   - id: oral-class-airspace-uncontrolled
-    acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1, UA.II.A.K1d]
-    source: {doc: AIM, locator: 3-2-1, keyTerms: [Controlled Airspace]}
+    acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1, UA.II.A.K1e]
+    source: {doc: AIM, locator: 3-3-1, keyTerms: [uncontrolled]}
     question: Which class of airspace is uncontrolled?
     keyPoints:
       - text: Class G is uncontrolled.
@@ -56,7 +56,7 @@ questions:
     source: {doc: 14 CFR 91, locator: '91.215', keyTerms: [30 nautical miles, '10,000 feet MSL']}
     question: Where do you need a Mode C transponder?
     keyPoints:
-      - text: You need it in Class A, Class B and Class C.
+      - text: You need it in Class A, Class B and Class C, and above Class B and Class C.
         phrases: [class a, class b, class c, bravo, charlie]
       - text: You need it within 30 NM of the listed major airports.
         phrases: ['30', veil]
@@ -106,13 +106,15 @@ questions:
     source: {doc: 14 CFR 91, locator: '91.157', keyTerms: [Except for helicopters]}
     question: What do you need for special VFR in an airplane?
     keyPoints:
+      - text: You need an ATC clearance.
+        phrases: [clearance, cleared]
       - text: You need 1 mile of visibility.
         phrases: ['1']
       - text: You must stay clear of clouds.
         phrases: [clear clouds]
       - text: After sunset the pilot and airplane must be instrument qualified.
         phrases: [instrument, ifr]
-    followUp: Give me the weather, and what changes after sunset.
+    followUp: Give me what you ask ATC for, the weather, and what changes after sunset.
   - id: oral-speed-limits-apply-low
     acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
     source: {doc: 14 CFR 91, locator: '91.117', keyTerms: [250 knots, 200 knots]}
@@ -120,9 +122,9 @@ questions:
     keyPoints:
       - text: Below 10,000 feet MSL the limit is 250 knots.
         phrases: ['250']
-      - text: Under Class B it is 200 knots.
+      - text: Beneath Class B it is 200 knots, as it is up to 2,500 feet above the surface within 4 NM of a Class C or D primary airport.
         phrases: ['200']
-    followUp: One applies below 10,000 feet, and another under Class B.
+    followUp: One applies below 10,000 feet, and another beneath Class B and near some airports.
   - id: oral-vfr-weather-minimums-class
     acsCodes: [PA.I.E.K1, PH.I.E.K1, CA.I.E.K1, CH.I.E.K1, AI.II.G.K1, HI.II.H.K1]
     source: {doc: 14 CFR 91, locator: '91.155', keyTerms: [3 statute miles, '2,000 feet horizontal']}

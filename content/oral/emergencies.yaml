@@ -33,11 +33,11 @@ questions:
   - id: oral-first-step-engine-fire
     acsCodes: [PA.IX.C.K3, CA.IX.C.K3, AI.XII.C.K3]
     source: {doc: FAA-H-8083-3C, locator: 18-1, keyTerms: [shut off the fuel supply, burning insulation]}
-    question: What is your first step for an engine fire, and for an electrical fire?
+    question: How do you cut off an engine fire, and an electrical fire that you cannot isolate?
     keyPoints:
       - text: For an engine fire, shut off the fuel.
         phrases: [fuel, mixture]
-      - text: For an electrical fire, turn off the master switch.
+      - text: For an electrical fire, turn off the master and alternator switches if conditions permit.
         phrases: [master, battery]
     followUp: What feeds each fire?
   - id: oral-fly-emergency-descent

@@ -90,7 +90,7 @@ questions:
         phrases: [continue, fly on, fly away, keep flying, stay up]
     followUp: What can you count on after an engine fails?
   - id: oral-one-engine-twin-fails
-    acsCodes: [ATH.III.C]
+    acsCodes: [ATH.IV.B]
     source: {doc: FAA-S-8081-20A, locator: IV.B, keyTerms: [identifies and verifies, acceptable operating limits]}
     question: One engine of your twin fails. What do you do?
     keyPoints:
@@ -224,7 +224,7 @@ questions:
   - id: oral-helicopter-file-ifr-without
     acsCodes: [IH.I.C.K1d, ATH.I.B]
     source: {doc: 14 CFR 91, locator: '91.169', keyTerms: [400 feet above the lowest applicable approach minima]}
-    question: When may a helicopter file IFR without an alternate?
+    question: Your destination has an instrument approach. Under Part 91, when may a helicopter file IFR without an alternate?
     keyPoints:
       - text: The forecast must hold from your ETA to 1 hour after.
         phrases: [1 hour, an hour]
@@ -244,7 +244,7 @@ questions:
         phrases: ['30']
     followUp: Where must you be able to fly, and for how long after that?
   - id: oral-fly-into-cloud-accident
-    acsCodes: [CH.VIII.M.K1, HI.XI.E.K1]
+    acsCodes: [CH.VIII.M.K3, HI.XI.E.K3]
     source: {doc: FAA-H-8083-21B, locator: 11-24, keyTerms: [five basic steps, Heading and Trim]}
     question: You fly into cloud by accident. What do you do?
     keyPoints:
@@ -288,7 +288,7 @@ questions:
   - id: oral-beyond-legal-visibility-part
     acsCodes: [ATH.I.B]
     source: {doc: 14 CFR 135, locator: '135.207', keyTerms: [visual surface reference]}
-    question: Beyond legal visibility, what does a Part 135 helicopter need for VFR at night?
+    question: Besides the minimum visibility, what does a Part 135 helicopter need for VFR at night?
     keyPoints:
       - text: You need enough surface lights to control the helicopter.
         phrases: [lights, surface reference]
@@ -386,7 +386,7 @@ questions:
         phrases: [autorotation, autorotate, auto]
     followUp: How do you get rid of the torque?
   - id: oral-lte-likely-recover-counterclockwise
-    acsCodes: [PH.VIII.D.K5, CH.VIII.D.K5, HI.XI.H.K5, ATH.VIII.A]
+    acsCodes: [PH.I.F.R8, CH.I.F.R8, HI.II.G.R8, ATH.VIII.A]
     source: {doc: FAA-H-8083-21B, locator: 11-21, keyTerms: [Apply full left pedal, below airspeeds of 30 knots]}
     question: When is LTE likely, and how do you recover with a counterclockwise rotor?
     keyPoints:
@@ -420,7 +420,7 @@ questions:
     source: {doc: FAA-H-8083-21B, locator: 11-9, keyTerms: [no less than 1000 feet AGL]}
     question: How high do you practice vortex ring state?
     keyPoints:
-      - text: Start high enough to recover by 1,000 feet above the ground.
+      - text: Start high enough to recover by 1,000 feet above the ground, or the manufacturer's altitude if that is higher.
         phrases: ['1000']
     followUp: By what height must the recovery be complete?
   - id: oral-n1-n2-measure
@@ -462,7 +462,7 @@ questions:
     keyPoints:
       - text: Lower the collective.
         phrases: [lower collective, down collective, decrease collective]
-      - text: Add throttle at the same time.
+      - text: At the same time add any available throttle, and hold a level attitude with aft cyclic.
         phrases: [throttle, roll on]
     followUp: What does each part of your left hand do?
   - id: oral-feel-weightless-two-bladed
@@ -477,7 +477,7 @@ questions:
     followUp: What can the hub strike, and which way does the cyclic go first?
   - id: oral-danger-cg-outside-its
     acsCodes: [PH.I.F.K3, CH.I.F.K2e, HI.II.G.K2d, ATH.I.B]
-    source: {doc: FAA-H-8083-21B, locator: 6-2, keyTerms: [pendulum, insufficient control travel]}
+    source: {doc: FAA-H-8083-21B, locator: 6-3, keyTerms: [lose rearward cyclic control, inadequate forward cyclic]}
     question: What is the danger of a CG outside its limits in a helicopter?
     keyPoints:
       - text: You can run out of cyclic.

@@ -14,7 +14,7 @@ questions:
     source: {doc: FAA-H-8083-25C, locator: 17-7, keyTerms: [leans, graveyard spiral]}
     question: What are the leans?
     keyPoints:
-      - text: A long, steady turn stops being felt.
+      - text: A gradual, prolonged turn goes unnoticed.
         phrases: [turn]
       - text: Rolling level then feels like a bank the opposite way.
         phrases: [opposite, other way, other direction]
@@ -87,10 +87,10 @@ questions:
     followUp: Name the attitude, then turn the thought around.
   - id: oral-expectation-bias
     acsCodes: [PA.I.H.R4, PH.I.H.R4, IR.I.A.R3, IH.I.A.R3, UA.V.D.K3, CA.I.H.R4, CH.I.H.R4, AI.II.A.R4, HI.II.A.R4, AA.I.F.R4]
-    source: {doc: FAA-H-8083-2A, locator: 6-2, keyTerms: [expectation bias, confirmation bias]}
+    source: {doc: FAA-H-8083-2A, locator: 6-2, keyTerms: [expectation bias]}
     question: What is expectation bias?
     keyPoints:
-      - text: You perceive what you expect and dismiss what conflicts with it.
+      - text: You keep a wrong assessment because it is what you expect, despite evidence of the error.
         phrases: [expect, assume, anticipate]
     followUp: What do you tend to hear when a clearance is not the usual one?
   - id: oral-look-dim-object-night

@@ -34,7 +34,7 @@ questions:
   - id: oral-much-fuel-airplane-need
     acsCodes: [IR.I.C.K3c, AA.I.G.K2]
     source: {doc: 14 CFR 91, locator: '91.167', keyTerms: [45 minutes]}
-    question: How much fuel does an airplane need under IFR?
+    question: Under Part 91, how much fuel does an airplane need for IFR?
     keyPoints:
       - text: Carry fuel to the destination and any required alternate.
         phrases: [alternate]
@@ -44,7 +44,7 @@ questions:
   - id: oral-airplane-file-ifr-without
     acsCodes: [IR.I.C.K1d, AA.I.G.K2]
     source: {doc: 14 CFR 91, locator: '91.169', keyTerms: ['2,000 feet above the airport elevation']}
-    question: When may an airplane file IFR without an alternate?
+    question: Your destination has an instrument approach. Under Part 91, when may an airplane file IFR without an alternate?
     keyPoints:
       - text: The forecast must hold from 1 hour before to 1 hour after your ETA.
         phrases: [1 hour, an hour]
@@ -120,7 +120,7 @@ questions:
     keyPoints:
       - text: Fly the route last assigned.
         phrases: [assigned, cleared]
-      - text: If on vectors, go direct to the fix in that clearance.
+      - text: If on vectors, go direct to the fix, route or airway named in the vector clearance.
         phrases: [vectors]
       - text: Otherwise fly the route that you were told to expect.
         phrases: [expect]
@@ -188,7 +188,7 @@ questions:
     keyPoints:
       - text: Stay on the ground and tell ATC your intentions.
         phrases: [atc, call, new clearance, notify]
-      - text: You have at most 30 minutes to do so.
+      - text: Do so as soon as possible, within the time that ATC allots, which is at most 30 minutes.
         phrases: ['30']
     followUp: Whom do you tell, and within how long?
   - id: oral-reports-make-atc-without
@@ -220,7 +220,7 @@ questions:
   - id: oral-climb-standard-instrument-departure
     acsCodes: [IR.V.B.K1, IH.V.B.K1, ATH.III.E]
     source: {doc: AIM, locator: 5-2-9, keyTerms: [200 feet per nautical mile]}
-    question: What climb does a standard instrument departure from a runway assume?
+    question: Unless the chart says otherwise, what climb does an IFR departure from a runway assume?
     keyPoints:
       - text: Climb at least 200 feet per nautical mile.
         phrases: ['200']
@@ -252,7 +252,7 @@ questions:
   - id: oral-start-slowing-hold
     acsCodes: [IR.III.B.K1, IH.III.B.K1, AA.VI.J.K1, ATH.V.B]
     source: {doc: AIM, locator: 5-3-8, keyTerms: [3 minutes or less]}
-    question: When do you start slowing for a hold?
+    question: You near your clearance limit with no clearance beyond it. When do you start slowing to hold?
     keyPoints:
       - text: Start when you are 3 minutes or less from the fix.
         phrases: ['3']

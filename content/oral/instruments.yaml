@@ -46,7 +46,7 @@ questions:
   - id: oral-compass-show-change-speed
     acsCodes: [PA.VI.A.K2, PH.VII.A.K2, IR.II.B.K1d, IH.II.B.K1d, AI.II.I.K9, HI.II.J.K9]
     source: {doc: FAA-H-8083-25C, locator: 8-26, keyTerms: [ANDS]}
-    question: What does the compass show when you change speed on an east heading?
+    question: In the United States, what does the compass show when you change speed on an east heading?
     keyPoints:
       - text: Accelerating shows a turn toward north.
         phrases: [north]

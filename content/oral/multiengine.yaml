@@ -45,7 +45,7 @@ questions:
     keyPoints:
       - text: Bank up to 5 degrees toward the operating engine.
         phrases: [operating, good, operative, live, working]
-      - text: That lowers Vmc by about 3 knots a degree.
+      - text: That lowers Vmc, which can rise more than 3 knots for each degree toward wings-level.
         phrases: [lowers, decrease, 3 knots]
     followUp: Which way do you bank, and what does wings-level cost you?
   - id: oral-blue-line-airspeed-indicator
@@ -85,7 +85,7 @@ questions:
   - id: oral-engine-fails-above-single
     acsCodes: [CA.X.A.K2]
     source: {doc: FAA-H-8083-3C, locator: 13-34, keyTerms: [drift down]}
-    question: An engine fails above the single-engine ceiling. What do you do?
+    question: An engine fails above the single-engine absolute ceiling. What do you do?
     keyPoints:
       - text: Hold Vyse.
         phrases: [vyse]

@@ -1,6 +1,6 @@
 questions:
   - id: oral-traps-navigating-vfr-gps
-    acsCodes: [PA.I.D.K1a, PH.I.D.K1a, CA.I.D.K1a, CH.I.D.K1a, AI.II.I.K14, HI.II.J.K14]
+    acsCodes: [PA.VI.B.K2, PH.VII.B.K2, CA.VI.B.K2, CH.VII.B.K2, AI.II.H.K2, HI.II.I.K2]
     source: {doc: FAA-H-8083-25C, locator: 16-32, keyTerms: [RAIM, database]}
     question: What are the traps in navigating VFR by GPS?
     keyPoints:

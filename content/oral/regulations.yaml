@@ -62,15 +62,15 @@ questions:
     keyPoints:
       - text: Always keep enough height for an emergency landing.
         phrases: [emergency, engine fail, glide]
-      - text: Over a congested area, stay 1,000 feet above the highest obstacle.
+      - text: Over a congested area, stay 1,000 feet above the highest obstacle within 2,000 feet.
         phrases: ['1000']
-      - text: Elsewhere stay 500 feet up.
+      - text: Elsewhere stay 500 feet up, or over open water or sparse areas, 500 feet from any person, vessel, vehicle or structure.
         phrases: ['500']
     followUp: Give me the rule for anywhere, for a town and for elsewhere.
   - id: oral-choose-vfr-cruising-altitude
     acsCodes: [PA.I.D.K2, PH.I.D.K2, AI.II.I.K2, HI.II.J.K2]
     source: {doc: 14 CFR 91, locator: '91.159', keyTerms: [magnetic course]}
-    question: How do you choose a VFR cruising altitude?
+    question: How do you choose a VFR cruising altitude when more than 3,000 feet above the surface?
     keyPoints:
       - text: On magnetic courses up to 179 degrees, use odd thousands.
         phrases: [odd]
@@ -139,7 +139,7 @@ questions:
     followUp: Being a pilot is one thing. What would you be acting as?
   - id: oral-holding-out
     acsCodes: [CA.I.A.K2, CH.I.A.K2]
-    source: {doc: 14 CFR 110, locator: '110.2', keyTerms: [holding out]}
+    source: {doc: 14 CFR 110, locator: '110.2', keyTerms: [holding out, Noncommon carriage]}
     question: What is holding out?
     keyPoints:
       - text: It is offering your service to the public.
@@ -184,7 +184,7 @@ questions:
     keyPoints:
       - text: An annual is due every 12 calendar months.
         phrases: ['12', year]
-      - text: The other applies to carrying people or instructing for hire.
+      - text: The other applies to carrying people for hire, or instructing for hire in an aircraft that you provide.
         phrases: [hire, paid, instruction, compensation]
     followUp: What is the annual's interval, and which flying adds the other?
   - id: oral-airworthiness-directive
@@ -256,7 +256,7 @@ questions:
         phrases: ['3']
       - text: They must be within 90 days.
         phrases: ['90']
-      - text: They must be in the same category and class.
+      - text: They must be in the same category and class, and type if a type rating is required.
         phrases: [category, class]
     followUp: How many of what, in how long, and in which aircraft?
   - id: oral-need-carry-passengers-night
@@ -318,6 +318,8 @@ questions:
         phrases: [source, electrical, alternator, battery]
       - text: You need spare fuses.
         phrases: [fuses, breaker]
+      - text: For hire, you need a landing light.
+        phrases: [landing]
     followUp: Remember FLAPS. What lights and what spares?
   - id: oral-something-inoperative-no-mel
     acsCodes: [PA.I.B.K3a, PH.I.B.K3a, CA.I.B.K3a, CH.I.B.K3a, AI.III.B.K3a, HI.III.B.K3a]
@@ -344,13 +346,13 @@ questions:
   - id: oral-aircraft-right-way-over
     acsCodes: [PA.III.B.K3, PH.III.C.K3, AI.VI.B.K3, HI.VI.C.K3]
     source: {doc: 14 CFR 91, locator: '91.113', keyTerms: [In distress, Converging]}
-    question: Which aircraft have the right of way over you?
+    question: You are converging with other traffic. Which aircraft have the right of way over you, whichever side they are on?
     keyPoints:
       - text: An aircraft in distress comes first.
         phrases: [distress, emergency]
       - text: Balloons come next.
         phrases: [balloons]
-      - text: Then come gliders.
+      - text: Then come gliders. You also yield to airships and to aircraft that are towing or refueling.
         phrases: [gliders]
     followUp: Who comes before everyone, and which categories come next?
   - id: oral-head-overtaking
@@ -376,7 +378,7 @@ questions:
   - id: oral-supplemental-oxygen-required
     acsCodes: [PA.I.H.K1a, PH.I.H.K1a, CA.VIII.A.K1, CH.I.H.K1a, AA.I.E.K5]
     source: {doc: 14 CFR 91, locator: '91.211', keyTerms: [supplemental oxygen]}
-    question: When is supplemental oxygen required?
+    question: Under Part 91, when is supplemental oxygen required?
     keyPoints:
       - text: The crew uses it after 30 minutes above 12,500 feet.
         phrases: ['12500']

@@ -80,6 +80,6 @@ questions:
     source: {doc: FAA-H-8083-25C, locator: 7-27, keyTerms: [100LL, water]}
     question: Your usual fuel grade is not available. What may you use?
     keyPoints:
-      - text: Never use a lower grade than specified.
+      - text: Use the next higher grade, and never a lower one.
         phrases: [never lower, higher, next grade]
     followUp: May you go up a grade, or down?

@@ -44,7 +44,7 @@ questions:
   - id: oral-weather-comes-cold-front
     acsCodes: [PA.I.C.K3e, PH.I.C.K3e, IR.I.B.K3e, IH.I.B.K3e, UA.III.B.K1d, CA.I.C.K3e, CH.I.C.K3e, AI.III.C.K3e, HI.III.C.K3e, AA.I.C.K3e, ATH.I.B]
     source: {doc: FAA-H-8083-25C, locator: 12-20, keyTerms: [cold front, squall line]}
-    question: What weather comes with a cold front?
+    question: What weather comes with a fast-moving cold front?
     keyPoints:
       - text: Expect a narrow band of showers or storms.
         phrases: [storms, thunderstorm, shower, cumulonimbus]
@@ -102,8 +102,8 @@ questions:
         phrases: [fog, cloud]
     followUp: What is the air when they meet, and what might you see?
   - id: oral-counts-as-ceiling
-    acsCodes: [PA.I.C.K3d, PH.I.C.K3d, IR.I.B.K3d, IH.I.B.K3d, UA.III.B.K1h, CA.I.C.K3d, CH.I.C.K3d, AI.III.C.K3d, HI.III.C.K3d, AA.I.C.K3d, ATH.I.B]
-    source: {doc: FAA-H-8083-25C, locator: 12-17, keyTerms: [Nimbus, ceiling]}
+    acsCodes: [PA.I.C.K3d, PH.I.C.K3d, IR.I.B.K3d, IH.I.B.K3d, UA.III.B.K1j, CA.I.C.K3d, CH.I.C.K3d, AI.III.C.K3d, HI.III.C.K3d, AA.I.C.K3d, ATH.I.B]
+    source: {doc: FAA-H-8083-25C, locator: 12-17, keyTerms: [ceiling]}
     question: What counts as a ceiling?
     keyPoints:
       - text: It is the lowest broken layer.
