@@ -57,13 +57,15 @@ func NewStudy() content.Study {
 	return study
 }
 
-// WriteContent writes study to a temporary directory and returns it, for Config.ContentDir.
+// WriteContent writes study and an empty bot knowledge file to a temporary directory and returns
+// it, for Config.ContentDir.
 func WriteContent(t testing.TB, study content.Study) string {
 	t.Helper()
 	encoded, err := json.Marshal(study)
 	require.NoError(t, err)
 	directory := t.TempDir()
 	require.NoError(t, os.WriteFile(filepath.Join(directory, "study.json"), encoded, 0o600))
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "bot.json"), []byte("{}"), 0o600))
 	return directory
 }
 

@@ -1,6 +1,7 @@
 package community_test
 
 import (
+	"errors"
 	"net/http"
 	"strings"
 	"testing"
@@ -9,6 +10,7 @@ import (
 
 	"runup/server/internal/apptest"
 	"runup/server/internal/community"
+	"runup/server/internal/database"
 	"runup/server/internal/inbox"
 	"runup/server/internal/instructor"
 )
@@ -79,4 +81,17 @@ func TestUnblockRestoresCard(t *testing.T) {
 	f.ben.Send(http.MethodDelete, "/blocks/"+f.amy.UserID, nil).RequireStatus(http.StatusNoContent)
 
 	require.Equal(t, "Amy", loadCard(f.ben, f.amy).DisplayName)
+}
+
+func TestBlocksAreLimitedToOneThousand(t *testing.T) {
+	f := newFixture(t)
+	f.Write(func(tx *database.Tx) error {
+		const series = "WITH RECURSIVE series(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM series WHERE n < 1000) "
+		return errors.Join(
+			tx.Exec(series+"INSERT INTO users SELECT n, n, NULL, n, 0, datetime() FROM series").Error,
+			tx.Exec(series+"INSERT INTO blocks SELECT ?, n FROM series", f.amy.UserID).Error,
+		)
+	})
+
+	f.amy.Send(http.MethodPut, "/blocks/"+f.ben.UserID, nil).RequireError(http.StatusConflict, "conflict")
 }

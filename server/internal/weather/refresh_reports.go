@@ -7,7 +7,6 @@ import (
 	"encoding/xml"
 	"errors"
 	"fmt"
-	"math"
 	"slices"
 	"strconv"
 	"strings"
@@ -119,6 +118,8 @@ func (e feedEntry) convertToRow(kind reportKind) (reportRow, bool) {
 	lat, latErr := strconv.ParseFloat(e.Lat, 64)
 	lon, lonErr := strconv.ParseFloat(e.Lon, 64)
 	text := strings.Join(strings.Fields(e.Text), " ")
-	ok := errors.Join(timeErr, latErr, lonErr) == nil && math.Abs(lat) <= 90 && math.Abs(lon) <= 180 && text != "" && e.Station != ""
+	isComplete := errors.Join(timeErr, latErr, lonErr) == nil && text != "" && e.Station != ""
+	// A time before year 0 cannot be encoded, and would fail every response that lists the station.
+	ok := isComplete && Position{Lat: lat, Lon: lon}.isValid() && issuedAt.Unix() > 0
 	return reportRow{Kind: kind, Station: e.Station, Text: text, IssuedAt: issuedAt.UTC(), Lat: lat, Lon: lon}, ok
 }

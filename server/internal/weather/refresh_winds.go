@@ -18,6 +18,8 @@ const (
 	// Valid times are multiples of forecastInterval, so a later run replaces an earlier run's grids.
 	forecastInterval = 3 * time.Hour
 	forecastHorizon  = 18 * time.Hour
+	// maxWindSpeedKt excludes missing-value markers such as 999.
+	maxWindSpeedKt = 300
 )
 
 // WindAltitudesFt are the forecast levels that cover the altitudes of a flight plan.
@@ -115,11 +117,12 @@ func (g geoJSONGrid) listPoints() []WindPoint {
 	for _, feature := range g.Features {
 		directionDeg, directionErr := feature.Properties.DirectionDeg.Float64()
 		speedKt, speedErr := feature.Properties.SpeedKt.Float64()
-		if directionErr != nil || speedErr != nil || directionDeg < 0 || directionDeg > 360 || speedKt < 0 {
+		if directionErr != nil || speedErr != nil || directionDeg < 0 || directionDeg > 360 || speedKt < 0 || speedKt > maxWindSpeedKt {
 			continue
 		}
-		lonLat := feature.Geometry.LonLat
-		points = append(points, WindPoint{Lat: lonLat[1], Lon: lonLat[0], WindDirectionDeg: directionDeg, WindSpeedKt: speedKt})
+		if position := (Position{Lat: feature.Geometry.LonLat[1], Lon: feature.Geometry.LonLat[0]}); position.isValid() {
+			points = append(points, WindPoint{Lat: position.Lat, Lon: position.Lon, WindDirectionDeg: directionDeg, WindSpeedKt: speedKt})
+		}
 	}
 	return points
 }

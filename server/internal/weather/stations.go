@@ -18,6 +18,10 @@ type Position struct {
 	Lat, Lon float64
 }
 
+func (p Position) isValid() bool {
+	return math.Abs(p.Lat) <= 90 && math.Abs(p.Lon) <= 180
+}
+
 // DistanceNm returns the great-circle distance to other.
 func (p Position) DistanceNm(other Position) float64 {
 	latSine := math.Sin((other.Lat - p.Lat) * radiansPerDegree / 2)

@@ -84,8 +84,8 @@ func (f *fixture) publishWinds(runAt time.Time) {
 		{"geometry":{"coordinates":[-80,38]},"properties":{"wdir":"90","wspd":"5"}}]}`)
 }
 
-func (f *fixture) listWindLevels(at time.Time) []weather.WindLevel {
-	path := "/weather/winds?south=35&north=40&west=-125&east=-119&time=" + at.UTC().Format(time.RFC3339)
+func (f *fixture) listWindLevels(validAt time.Time) []weather.WindLevel {
+	path := "/weather/winds?south=35&north=40&west=-125&east=-119&time=" + validAt.UTC().Format(time.RFC3339)
 	return apptest.Decode[weather.WindsAloft](f.client.Get(path)).Levels
 }
 
