@@ -22,7 +22,9 @@ func TestDeletionLeavesNoTraceOfSeededUser(t *testing.T) {
 			for _, feature := range features {
 				registrations = append(registrations, feature.register)
 			}
-			server := apptest.NewServer(t, registrations...)
+			server := apptest.NewServerWithOptions(t, func(options *app.Options) {
+				apptest.WriteEmptyBotContent(t, options.Config.ContentDir)
+			}, registrations...)
 			require.NoError(t, seedDatabase(t.Context(), server.Deps, features))
 			email := localPart + testEmailSuffix
 			client := server.SignIn(email)

@@ -116,7 +116,10 @@ func listContractRoutes(t *testing.T) []contractRoute {
 }
 
 func newAccessFixture(t *testing.T) accessFixture {
-	f := accessFixture{Server: apptest.NewServerWithOptions(t, func(options *app.Options) { options.Config.RateLimitMultiplier = 1000 }, features...)}
+	f := accessFixture{Server: apptest.NewServerWithOptions(t, func(options *app.Options) {
+		options.Config.RateLimitMultiplier = 1000
+		apptest.WriteEmptyBotContent(t, options.Config.ContentDir)
+	}, features...)}
 	f.student, f.instructor = f.SignIn(privateText+"@example.com"), f.createUser("instructor")
 	f.student.PutProfile(apptest.NewProfile())
 	f.studentCode = apptest.SyncRecords[struct{ StudentCode string }](f.student, "account")["me"].StudentCode

@@ -57,16 +57,20 @@ func NewStudy() content.Study {
 	return study
 }
 
-// WriteContent writes study and an empty bot knowledge file to a temporary directory and returns
-// it, for Config.ContentDir.
+// WriteContent writes study to a temporary directory and returns it, for Config.ContentDir.
 func WriteContent(t testing.TB, study content.Study) string {
 	t.Helper()
 	encoded, err := json.Marshal(study)
 	require.NoError(t, err)
 	directory := t.TempDir()
 	require.NoError(t, os.WriteFile(filepath.Join(directory, "study.json"), encoded, 0o600))
-	require.NoError(t, os.WriteFile(filepath.Join(directory, "bot.json"), []byte("{}"), 0o600))
 	return directory
+}
+
+// WriteEmptyBotContent adds the file that bot.Register requires to a content directory.
+func WriteEmptyBotContent(t testing.TB, directory string) {
+	t.Helper()
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "bot.json"), []byte("{}"), 0o600))
 }
 
 // NewProfile returns the complete profile of a student in California.
