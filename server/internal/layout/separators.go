@@ -26,8 +26,9 @@ const (
 )
 
 var (
-	markerPattern   = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
-	numberPattern   = regexp.MustCompile(`^\d{1,2}$`)
+	markerPattern = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
+	// numberPattern matches a row number in a table, or a list number that OCR read as letters.
+	numberPattern   = regexp.MustCompile(`^(\d{1,2}|[0-9a-zI]{2}\.)$`)
 	quantityPattern = regexp.MustCompile(`^\d[\d,.-]+$`)
 	dashPattern     = regexp.MustCompile(`^[-–—−=→]+$`)
 	leaderPattern   = regexp.MustCompile(`[.·…_]{3,}|…+|-{4,}`)
@@ -124,7 +125,9 @@ func splitRow(r row) splitLine {
 // findLeader returns the index range of the first leader, which may be set as spaced dots.
 func findLeader(words row) (start, end int) {
 	for start = 0; start < len(words); start++ {
-		for end = start; end < len(words) && dotsPattern.MatchString(words[end].Text); end++ {
+		end = start
+		for end < len(words) && dotsPattern.MatchString(words[end].Text) {
+			end++
 		}
 		if end > start+1 || (end > start && len(words[start].Text) > 1) {
 			return start, end

@@ -37,11 +37,12 @@ type Result struct {
 }
 
 type reading struct {
-	cleaned  *image.Gray
-	banners  []image.Rectangle
-	words    []recognizedWord
-	angleDeg float64
-	score    float64
+	cleaned     *image.Gray
+	banners     []image.Rectangle
+	words       []recognizedWord
+	sparseWords []recognizedWord
+	angleDeg    float64
+	score       float64
 }
 
 // Recognize returns the words of source, which must be opaque. An image without text has no words.
@@ -74,11 +75,10 @@ func (e Engine) Recognize(ctx context.Context, source image.Image) (Result, erro
 		}
 	}
 	// Block mode keeps punctuation and short words, but merges columns whose baselines differ.
-	sparseWords, err := e.runTesseract(ctx, best.cleaned, sparseTextMode)
-	if err != nil {
+	var err error
+	if best.sparseWords, err = e.runTesseract(ctx, best.cleaned, sparseTextMode); err != nil {
 		return Result{}, err
 	}
-	best.words = mergeWords(best.words, sparseWords)
 	return Result{Page: createPage(best), QuarterTurnCount: int(math.Round(best.angleDeg/90)) % 4}, nil
 }
 

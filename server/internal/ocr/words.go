@@ -1,7 +1,9 @@
 package ocr
 
 import (
+	"cmp"
 	"image"
+	"math"
 	"slices"
 	"strings"
 	"unicode"
@@ -18,32 +20,24 @@ const (
 	unreadableText      = "[unreadable]"
 )
 
-// mergeWords returns primary, with each word of secondary that fills a gap or is more confident
-// than the words that it overlaps.
-func mergeWords(primary, secondary []recognizedWord) []recognizedWord {
+// mergeWords keeps the best of each set of overlapping words. A whole word outranks a slightly
+// more confident reading of a part of it.
+func mergeWords(first, second []recognizedWord) []recognizedWord {
+	computeRank := func(word recognizedWord) float64 { return word.confidence + 15*math.Log2(float64(word.bounds.Dx()+1)) }
+	candidates := slices.Concat(first, second)
+	slices.SortStableFunc(candidates, func(a, b recognizedWord) int { return cmp.Compare(computeRank(b), computeRank(a)) })
 	var accepted []recognizedWord
-	for _, candidate := range secondary {
-		if !slices.ContainsFunc(primary, func(word recognizedWord) bool {
-			isFragment := candidate.bounds.Dx()*4 < word.bounds.Dx()*3 && word.confidence >= minConfidence/2
-			isBetter := word.confidence >= candidate.confidence && word.bounds.Dx()*3 > candidate.bounds.Dx()
-			return word.overlaps(candidate) && (isFragment || isBetter)
-		}) {
+	for _, candidate := range candidates {
+		if !slices.ContainsFunc(accepted, candidate.overlaps) {
 			accepted = append(accepted, candidate)
 		}
 	}
-	kept := slices.DeleteFunc(slices.Clone(primary), func(word recognizedWord) bool { return slices.ContainsFunc(accepted, word.overlaps) })
-	// Sparse mode sometimes reads part of a word a second time.
-	merged := slices.Concat(kept, accepted)
-	return slices.DeleteFunc(slices.Clone(merged), func(word recognizedWord) bool {
-		return slices.ContainsFunc(merged, func(other recognizedWord) bool {
-			return other.overlaps(word) && other.bounds.Dx() > 2*word.bounds.Dx() && other.confidence > word.confidence
-		})
-	})
+	return accepted
 }
 
 func (w recognizedWord) overlaps(other recognizedWord) bool {
 	shared := w.bounds.Intersect(other.bounds)
-	return shared.Dx()*2 > min(w.bounds.Dx(), other.bounds.Dx()) && shared.Dy()*2 > min(w.bounds.Dy(), other.bounds.Dy())
+	return shared.Dx()*4 > min(w.bounds.Dx(), other.bounds.Dx()) && shared.Dy()*2 > min(w.bounds.Dy(), other.bounds.Dy())
 }
 
 func createPage(source reading) layout.Page {
@@ -53,7 +47,10 @@ func createPage(source reading) layout.Page {
 	}
 	glyphHeight := measureGlyphHeight(glyphs)
 	components := findComponents(source.cleaned, isInk)
-	words := slices.DeleteFunc(tightenBounds(source.words, components), func(word recognizedWord) bool { return isNoise(word, glyphHeight) })
+	prepareWords := func(words []recognizedWord) []recognizedWord {
+		return slices.DeleteFunc(tightenBounds(words, components, glyphHeight), func(word recognizedWord) bool { return isNoise(word, glyphHeight) })
+	}
+	words := mergeWords(prepareWords(source.words), prepareWords(source.sparseWords))
 	words = append(words, findUnreadMarks(words, components, glyphHeight)...)
 
 	strokeWidths := make([]float64, len(words))
@@ -68,7 +65,7 @@ func createPage(source reading) layout.Page {
 			threshold = minNumberConfidence
 		}
 		page.Words = append(page.Words, layout.Word{
-			Text: strings.Trim(word.text, "|"), Left: float64(word.bounds.Min.X), Right: float64(word.bounds.Max.X),
+			Text: word.text, Left: float64(word.bounds.Min.X), Right: float64(word.bounds.Max.X),
 			CenterY: float64(word.bounds.Min.Y+word.bounds.Max.Y) / 2, Size: emPerGlyphHeight * float64(glyphHeight),
 			IsBold:      strokeWidths[index] > minBoldStrokeRatio*sortedWidths[len(words)/2] || slices.ContainsFunc(source.banners, word.bounds.Overlaps),
 			IsUncertain: word.confidence < threshold,
@@ -77,12 +74,15 @@ func createPage(source reading) layout.Page {
 	return page
 }
 
-// tightenBounds fits each word to its ink. Tesseract's boxes often include neighboring space.
-func tightenBounds(words []recognizedWord, components []component) []recognizedWord {
+// tightenBounds fits each word to its ink. Tesseract's boxes often include neighboring space,
+// or an adjacent dash or rule, which it removes from the text too.
+func tightenBounds(words []recognizedWord, components []component, glyphHeight int) []recognizedWord {
 	for index, word := range words {
+		words[index].text = strings.Trim(word.text, "—_|")
+		isTrimmed := words[index].text != word.text
 		var bounds image.Rectangle
 		for _, ink := range components {
-			if ink.area > 4 && ink.center().In(word.bounds) {
+			if ink.area > 4 && (!isTrimmed || ink.bounds.Dy() > glyphHeight/3) && ink.center().In(word.bounds) {
 				bounds = bounds.Union(ink.bounds)
 			}
 		}
