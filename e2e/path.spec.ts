@@ -2,6 +2,7 @@ import {
   answerQuestion,
   answerQuestions,
   checkAnswer,
+  createPathAttempts,
   findShownQuestion,
   firstLessonParams,
   firstLessonQuestionCount,
@@ -79,4 +80,12 @@ test('a lesson resumes at the same question after the app is killed', async ({ a
 
   await expect(app.getText(`3/${firstLessonQuestionCount}`)).toBeVisible();
   expect(await findShownQuestion(app)).toBe(expectedQuestion);
+});
+
+test('the Path opens with the current node in view on a small phone', async ({ app }) => {
+  const account = await app.signIn();
+  await account.saveAttempts(createPathAttempts(9));
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.open();
+  await expect(app.getText('Up next')).toBeInViewport();
 });

@@ -14,6 +14,8 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 
+// iOS 26 would treat any rightward drag as a swipe back, also on a slider or a chart.
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true, fullScreenGestureEnabled: false };
 const QUESTION_TOOLS = <E6bButton />;
 const PLACEMENT_STATE = { routes: [{ name: 'Tabs' }, { name: 'Placement' }] };
 
@@ -43,7 +45,7 @@ export function RootNavigator({ opensPlacement }: { opensPlacement: boolean }): 
       onReady={() => setIsReady(true)}
     >
       <QuestionToolsContext value={QUESTION_TOOLS}>
-        <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {screenEntries.map(([name, getComponent]) => (
             <Stack.Screen key={name} name={name} getComponent={getComponent} />

@@ -12,7 +12,9 @@ export function getDeviceTimeZone(): string {
 
 /** Returns the day of `instant` in `timeZone`, or in the device's time zone. */
 export function toCalendarDate(instant: Date, timeZone?: string): CalendarDate {
-  const zonedInstant = timeZone ? new TZDate(instant, timeZone) : instant;
+  // TZDate needs Intl options that some Hermes versions refuse, and the device's own zone needs none.
+  const isOtherZone = timeZone !== undefined && timeZone !== getDeviceTimeZone();
+  const zonedInstant = isOtherZone ? new TZDate(instant, timeZone) : instant;
   return formatISO(zonedInstant, { representation: 'date' });
 }
 

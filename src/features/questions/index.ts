@@ -5,6 +5,7 @@ export { QuestionPlayer } from './components/question-player';
 export { QuestionScreen } from './components/question-screen';
 export { QuestionTags } from './components/question-tags';
 export { QuestionView } from './components/question-view';
+export { ReportButton } from './components/report-button';
 export { SavingScreen } from './components/saving-screen';
 export { SessionSummary } from './components/session-summary';
 export { TranslatedText } from './components/translated-text';

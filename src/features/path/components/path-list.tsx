@@ -14,7 +14,7 @@ import { formatCount } from '@/utils/format';
 
 import { buildCoursePath } from '../course-path';
 import { buildPathRows, countEarlierUnits } from '../path-rows';
-import { useScrollToCurrentNode } from '../use-scroll-to-current-node';
+import { HEADER_KEY, useScrollToCurrentNode, VIEWPORT_KEY } from '../use-scroll-to-current-node';
 import { GoalBanner } from './goal-banner';
 import { PathNodeRow } from './path-node-row';
 import { UnitGuideSheet } from './unit-guide-sheet';
@@ -37,14 +37,13 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
   const { sync } = useAccount();
   const [showsEarlierUnits, setShowsEarlierUnits] = useState(false);
   const [guideUnit, setGuideUnit] = useState<CourseUnit>();
-  const [headerHeight, setHeaderHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const path = useMemo(() => buildCoursePath(course, progress), [course, progress]);
   const earlierUnitCount = countEarlierUnits(path);
   const firstUnitIndex = showsEarlierUnits ? 0 : earlierUnitCount;
   const rows = useMemo(() => buildPathRows(path, firstUnitIndex), [path, firstUnitIndex]);
-  const listProps = useScrollToCurrentNode(rows, headerHeight);
+  const { listRef, trackHeight } = useScrollToCurrentNode(rows, !showsEarlierUnits);
 
   async function refreshPath(): Promise<void> {
     setIsRefreshing(true);
@@ -55,7 +54,8 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
   return (
     <>
       <FlatList
-        {...listProps}
+        ref={listRef}
+        onLayout={trackHeight(VIEWPORT_KEY)}
         data={rows}
         extraData={language}
         keyExtractor={(row) => row.key}
@@ -66,12 +66,7 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
         refreshing={isRefreshing}
         onRefresh={() => void refreshPath()}
         ListHeaderComponent={
-          <View
-            className="gap-3 pt-1"
-            onLayout={({ nativeEvent }) =>
-              setHeaderHeight(nativeEvent.layout.height || headerHeight)
-            }
-          >
+          <View className="gap-3 pt-1" onLayout={trackHeight(HEADER_KEY)}>
             <GoalBanner course={course} />
             <RunningTestCard />
             {cards}
@@ -95,17 +90,19 @@ export function PathList({ course, progress, cards }: PathListProps): ReactEleme
             )}
           </View>
         }
-        renderItem={({ item: row }) =>
-          row.type === 'unit' ? (
-            <UnitHeader
-              unit={row.unit}
-              language={language}
-              onOpenGuide={() => setGuideUnit(row.unit)}
-            />
-          ) : (
-            <PathNodeRow course={course} row={row} language={language} />
-          )
-        }
+        renderItem={({ item: row, index }) => (
+          <View onLayout={index < FIRST_UNIT_ROW_COUNT ? trackHeight(row.key) : undefined}>
+            {row.type === 'unit' ? (
+              <UnitHeader
+                unit={row.unit}
+                language={language}
+                onOpenGuide={() => setGuideUnit(row.unit)}
+              />
+            ) : (
+              <PathNodeRow course={course} row={row} language={language} />
+            )}
+          </View>
+        )}
       />
       {guideUnit && (
         <UnitGuideSheet

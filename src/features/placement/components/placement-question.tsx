@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import type { CourseQuestion } from '@/content/course-schema';
 import type { ChoiceKey } from '@/content/study-schema';
-import { QuestionScreen, QuestionView } from '@/features/questions';
+import { QuestionScreen, QuestionView, ReportButton } from '@/features/questions';
 
 import { PLACEMENT_QUESTION_COUNT } from '../placement';
 
@@ -37,7 +37,8 @@ export function PlacementQuestion({
       questionCount={PLACEMENT_QUESTION_COUNT}
       onClose={onClose}
       footer={
-        <View className="flex-row gap-3">
+        <View className="flex-row items-center gap-3">
+          <ReportButton key={question.id} questionId={question.id} />
           <Button
             label="Not sure"
             variant="outline"
