@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -65,6 +66,8 @@ func (s *service) processTask(ctx context.Context, payload taskPayload) error {
 		return s.finishJob(ctx, job, OwnChecklist{}, UploadErrorCodeInternal)
 	}
 
+	// Decoded pages and the compilation of PDFium leave a heap that Go would return only slowly.
+	defer debug.FreeOSMemory()
 	readCtx, cancel := context.WithTimeout(ctx, s.timeout)
 	defer cancel()
 	checklist, err := s.readChecklist(readCtx, job)
