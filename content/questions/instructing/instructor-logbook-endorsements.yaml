@@ -200,7 +200,7 @@
     - key: B
       text:
         en: Solo practice under the first endorsement
-        es: Práctica solo con la primera recomendación
+        es: Práctica en vuelo solo con la primera recomendación
       distractorRationale:
         en: An instructor must train and endorse again.
         es: Un instructor debe entrenarlo y firmar de nuevo.
@@ -295,14 +295,14 @@
     - key: A
       text:
         en: Student solo for 90 days, under 61.87(n)
-        es: Solo de alumno por 90 días, según 61.87(n)
+        es: Vuelo solo de alumno por 90 días, según 61.87(n)
       distractorRationale:
         en: This pilot is not a student pilot.
         es: Este piloto no es alumno piloto.
     - key: B
       text:
         en: Solo without the rating, under 61.31(d)(2)
-        es: Solo sin la habilitación, según 61.31(d)(2)
+        es: Vuelo solo sin la habilitación, según 61.31(d)(2)
     - key: C
       text:
         en: A flight review in it, under 61.56(a) and (c)

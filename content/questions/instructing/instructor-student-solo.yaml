@@ -180,7 +180,7 @@
     keyTerms: [both directions over the route]
   stem:
     en: A student wants to practice solo landings at an airport 18 NM away. What training must you give first?
-    es: Un alumno quiere practicar aterrizajes solo en un aeropuerto a 18 NM. ¿Qué entrenamiento debes darle antes?
+    es: Un alumno quiere practicar aterrizajes en vuelo solo en un aeropuerto a 18 NM. ¿Qué entrenamiento debes darle antes?
   correctKey: B
   choices:
     - key: A
@@ -217,7 +217,7 @@
     lines: [X   22 NM, Y   46 NM, Z   58 NM]
   stem:
     en: The table gives distances from the departure airport. Which is the farthest that one endorsement for repeated solo cross-countries can cover?
-    es: La tabla da distancias desde el aeropuerto de salida. ¿Cuál es el más lejano que puede cubrir una sola autorización de travesías solo repetidas?
+    es: La tabla da distancias desde el aeropuerto de salida. ¿Cuál es el más lejano que puede cubrir una sola autorización de travesías repetidas en vuelo solo?
   correctKey: A
   choices:
     - key: A

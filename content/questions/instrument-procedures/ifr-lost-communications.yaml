@@ -114,8 +114,8 @@
         en: 9,000 feet
         es: 9,000 pies
       distractorRationale:
-        en: The filed altitude is not one of the choices.
-        es: La altitud declarada no es una de las opciones.
+        en: The rule does not use the filed altitude.
+        es: La regla no usa la altitud declarada.
     - key: B
       text:
         en: 7,000 feet

@@ -164,7 +164,7 @@
     - key: A
       text:
         en: Idle power alone will stop the rotation
-        es: El ralentí solo detendrá el giro
+        es: El ralentí por sí solo detendrá el giro
       distractorRationale:
         en: You still need rudder and elevator.
         es: Aún necesitas timón y elevador.

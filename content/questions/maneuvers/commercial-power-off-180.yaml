@@ -117,7 +117,7 @@
     settingInHg: 29.92
   stem:
     en: The field elevation is 700 feet, and you see this on downwind in a trainer. How does it compare with the usual highest start for a power-off 180?
-    es: El campo está a 700 pies y ves esto con el viento en un entrenador. ¿Cómo se compara con la altura máxima habitual para iniciar la maniobra de 180° sin motor?
+    es: El campo está a 700 pies y ves esto en el tramo con el viento en un entrenador. ¿Cómo se compara con la altura máxima habitual para iniciar la maniobra de 180° sin motor?
   correctKey: B
   choices:
     - key: A

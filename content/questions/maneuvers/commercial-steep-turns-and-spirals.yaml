@@ -57,14 +57,14 @@
         es: Tirar con más fuerza
       distractorRationale:
         en: Elevator alone steepens the bank and adds stress.
-        es: Solo el elevador aumenta la inclinación y el esfuerzo.
+        es: El elevador por sí solo aumenta la inclinación y el esfuerzo.
     - key: B
       text:
         en: Add top rudder
         es: Aplicar timón del lado alto
       distractorRationale:
         en: Rudder alone makes the turn uncoordinated.
-        es: Solo el timón descoordina el viraje.
+        es: El timón por sí solo descoordina el viraje.
     - key: C
       text:
         en: Reduce the bank

@@ -194,7 +194,7 @@
         es: Hacer cambios mayores para llegar antes
       distractorRationale:
         en: Large changes are harder to control.
-        es: Los cambios grandes cuestan más controlarlos.
+        es: Cuesta más controlar los cambios grandes.
     - key: B
       text:
         en: Watch only the airspeed until it is steady

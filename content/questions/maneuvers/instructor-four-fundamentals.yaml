@@ -152,14 +152,14 @@
     - key: A
       text:
         en: Down in left turns, up in right turns
-        es: Baja a la izquierda y sube a la derecha
+        es: Baja al virar a la izquierda y sube al virar a la derecha
       distractorRationale:
         en: That is the view from the right seat.
         es: Esa es la vista desde el asiento derecho.
     - key: B
       text:
         en: Up in left turns, down in right turns
-        es: Sube a la izquierda y baja a la derecha
+        es: Sube al virar a la izquierda y baja al virar a la derecha
     - key: C
       text:
         en: The same in both directions

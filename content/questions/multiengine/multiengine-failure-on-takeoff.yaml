@@ -138,7 +138,7 @@
         es: Mantener VYSE y aterrizar con control al frente
   explanation:
     en: Controlled off-airport landings are usually survivable; low stalls and spins are very often fatal.
-    es: Los aterrizajes controlados fuera de pista suelen permitir sobrevivir; las barrenas a baja altura suelen ser mortales.
+    es: Los aterrizajes controlados fuera del aeropuerto suelen permitir sobrevivir; las pérdidas y barrenas a baja altura suelen ser mortales.
 
 - id: multiengine-rudder-first
   acsCodes: [CA.IX.F.K4, CA.IX.F.K5]

@@ -159,7 +159,7 @@
         es: El ala del motor en ralentí entró en pérdida
       distractorRationale:
         en: Control can be lost with no stall.
-        es: El control puede perderse sin pérdida.
+        es: El control puede perderse sin entrar en pérdida.
     - key: B
       text:
         en: The rudder can no longer offset the uneven thrust

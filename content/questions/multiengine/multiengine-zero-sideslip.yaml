@@ -102,7 +102,7 @@
         es: La bola centrada ya no indica eso.
   explanation:
     en: Rudder alone holds the heading but leaves a moderate sideslip.
-    es: El timón solo mantiene el rumbo, pero deja un resbale moderado.
+    es: El timón por sí solo mantiene el rumbo, pero deja un resbale moderado.
 
 - id: multiengine-sideslip-aileron-only
   acsCodes: [CA.X.A.K4]

@@ -155,7 +155,7 @@
         es: Tienes fuerte viento de frente
       distractorRationale:
         en: That would reduce the descent rate.
-        es: Eso reduciría el descenso.
+        es: Eso reduciría el régimen de descenso.
     - key: B
       text:
         en: You are receiving the back course

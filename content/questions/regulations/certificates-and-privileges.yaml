@@ -170,7 +170,7 @@
   - key: C
     text:
       en: Flying alone to a meeting for an office job
-      es: Volar solo a una reunión de su empleo de oficina
+      es: Volar a solas a una reunión de su empleo de oficina
   explanation:
     en: The flight must be incidental to the job and carry no people or property for hire.
     es: El vuelo debe ser incidental al empleo y no llevar personas ni carga por remuneración.

@@ -136,7 +136,7 @@
     - key: B
       text:
         en: Fly the tasks alone in cloud
-        es: Volando las tareas solo en nubes
+        es: Volando las tareas a solas y en nubes
       distractorRationale:
         en: You cannot be pilot in command under IFR now.
         es: Ahora no puedes ser piloto al mando en IFR.

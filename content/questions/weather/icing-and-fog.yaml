@@ -63,10 +63,10 @@
       es: Cristales secos de nubes altas
     distractorRationale:
       en: Rime needs supercooled liquid.
-      es: El rime requiere líquido subenfriado.
+      es: El hielo opaco (rime) requiere líquido subenfriado.
   explanation:
     en: Instant freezing traps air, which makes rime opaque and brittle.
-    es: La congelación instantánea atrapa aire y vuelve el rime opaco y quebradizo.
+    es: La congelación instantánea atrapa aire y vuelve este hielo (rime) opaco y quebradizo.
 - id: freezing-rain-layer-above
   acsCodes: [PA.I.C.K3i, PH.I.C.K3i, IR.I.B.K3i, IH.I.B.K3i, CA.I.C.K3i, CH.I.C.K3i, AI.III.C.K3i, HI.III.C.K3i, AA.I.C.K3i, ATH.I.B]
   difficulty: 3

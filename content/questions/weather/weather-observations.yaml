@@ -423,7 +423,7 @@
       es: 7,200 a 8,900 pies
   explanation:
     en: The /IC group reports light to moderate rime from 072 to 089, in hundreds of feet.
-    es: El grupo /IC reporta rime ligero a moderado de 072 a 089, en cientos de pies.
+    es: El grupo /IC reporta hielo opaco (rime) ligero a moderado de 072 a 089, en cientos de pies.
 - id: pirep-urgent-location
   acsCodes: [PA.I.C.K2a, PH.I.C.K2a, IR.I.B.K2a, IH.I.B.K2a, CA.I.C.K2a, CH.I.C.K2a, AI.III.C.K2a, HI.III.C.K2a, AA.I.C.K2a, ATH.I.B]
   difficulty: 3
