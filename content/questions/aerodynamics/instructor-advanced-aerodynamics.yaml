@@ -55,8 +55,8 @@
         en: Parasite drag rises as speed falls
         es: La resistencia parásita sube al bajar la velocidad
       distractorRationale:
-        en: Parasite drag falls with speed.
-        es: La parásita baja con la velocidad.
+        en: Parasite drag falls as speed falls.
+        es: La parásita baja al reducir la velocidad.
     - key: B
       text:
         en: The wing must lift more than the weight

@@ -308,7 +308,7 @@
         es: Diez por ciento es muy poco.
   explanation:
     en: The distance can grow by as much as half, so choose a long runway.
-    es: La distancia puede crecer hasta la mitad, así que elige una pista larga.
+    es: La distancia puede aumentar hasta un 50 por ciento, así que elige una pista larga.
 
 - id: atp-no-flap-flare
   acsCodes: [AA.VII.G.K1]

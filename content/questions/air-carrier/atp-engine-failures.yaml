@@ -128,7 +128,7 @@
         es: Alas niveladas, con la bola centrada
       distractorRationale:
         en: With uneven thrust, that is a sideslip.
-        es: Con empuje asimétrico, eso es un derrape.
+        es: Con empuje asimétrico, eso es un resbale.
     - key: C
       text:
         en: About 2° of left bank, ball slightly left
@@ -138,7 +138,7 @@
         es: Eso inclina hacia el motor inoperativo.
   explanation:
     en: A slight bank toward the working engine, with rudder, removes the sideslip.
-    es: Un leve alabeo hacia el motor operativo, con timón, elimina el derrape.
+    es: Un leve alabeo hacia el motor operativo, con timón, elimina el resbale.
 
 - id: atp-drift-down-rate
   acsCodes: [AA.VII.D.K1, AA.I.B.K2g]

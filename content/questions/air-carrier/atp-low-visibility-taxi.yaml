@@ -44,7 +44,7 @@
     keyTerms: [inadvertently extinguish]
   stem:
     en: Just after you cross an unlit stop bar, the lead-on lights go out. What should you do?
-    es: Justo tras cruzar una barra de parada apagada, se apagan las luces de entrada a pista. ¿Qué debes hacer?
+    es: Justo tras cruzar una barra de parada apagada, se apagan las luces de guía hacia la pista (lead-on). ¿Qué debes hacer?
   correctKey: A
   choices:
     - key: A

@@ -113,7 +113,7 @@
     keyTerms: [500 AGL]
   stem:
     en: Where should you expect a helicopter that is flying its own traffic pattern?
-    es: ¿Dónde debes esperar a un helicóptero que vuela su propio circuito?
+    es: ¿Dónde cabe encontrar a un helicóptero que vuela su propio circuito?
   correctKey: A
   choices:
     - key: A

@@ -61,7 +61,7 @@
     - key: B
       text:
         en: Yes, airspeed is under 87 knots
-        es: Sí, la velocidad del aire es menor de 87 nudos
+        es: Sí, la velocidad respecto al aire es menor de 87 nudos
       distractorRationale:
         en: The limit is on groundspeed.
         es: El límite es de velocidad terrestre.
@@ -394,7 +394,7 @@
     - key: B
       text:
         en: The parcel alone is under 55 pounds
-        es: El paquete solo pesa menos de 55 libras
+        es: El paquete por sí solo pesa menos de 55 libras
       distractorRationale:
         en: The limit is for aircraft plus load.
         es: El límite es para aeronave más carga.

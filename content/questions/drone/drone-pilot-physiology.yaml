@@ -50,7 +50,7 @@
     - key: A
       text:
         en: It comes long before any real need
-        es: Llega mucho antes de necesitarla
+        es: Llega mucho antes de que haga falta agua
       distractorRationale:
         en: It arrives late, not early.
         es: Llega tarde, no temprano.

@@ -243,7 +243,7 @@
         es: Casi igual
       distractorRationale:
         en: Impact depends on groundspeed, not airspeed.
-        es: El impacto depende de la velocidad sobre el suelo, no de la del aire.
+        es: El impacto depende de la velocidad sobre el suelo, no de la velocidad respecto al aire.
   explanation:
     en: Groundspeed doubles from 30 to 60 knots, which quadruples the energy.
     es: La velocidad sobre el suelo se duplica de 30 a 60 nudos, lo que cuadruplica la energía.

@@ -18,7 +18,7 @@
     - key: B
       text:
         en: Ignition off and fuel selector left on
-        es: Encendido apagado y selector abierto
+        es: Ignición apagada y selector abierto
       distractorRationale:
         en: Fuel would keep feeding the fire.
         es: El combustible seguiría alimentando el fuego.

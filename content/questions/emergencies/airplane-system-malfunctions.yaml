@@ -201,7 +201,7 @@
         es: Ambos toman la velocidad del GPS
       distractorRationale:
         en: GPS gives groundspeed, not airspeed.
-        es: El GPS da velocidad sobre el suelo, no del aire.
+        es: El GPS da velocidad sobre el suelo, no respecto al aire.
     - key: C
       text:
         en: They both depend on the vacuum pump

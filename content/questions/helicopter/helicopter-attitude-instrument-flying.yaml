@@ -247,7 +247,7 @@
     airspeedKt: 80
   stem:
     en: A helicopter holds at this airspeed. About what bank gives a standard-rate turn?
-    es: Un helicóptero espera a esta velocidad. ¿Qué alabeo aproximado da un viraje estándar?
+    es: Un helicóptero vuela un patrón de espera a esta velocidad. ¿Qué alabeo aproximado da un viraje estándar?
   correctKey: B
   choices:
     - key: A

@@ -38,7 +38,7 @@
         es: Desde ahí cuesta juzgar pendientes y obstáculos.
   explanation:
     en: That is low enough to study the site and high enough for a forced landing into the wind.
-    es: Es bastante bajo para estudiar el sitio y bastante alto para un aterrizaje forzoso contra el viento.
+    es: Es lo bastante bajo para estudiar el sitio y lo bastante alto para un aterrizaje forzoso contra el viento.
 - id: heli-site-low-recon
   acsCodes:
     - PH.V.F.K3
@@ -110,7 +110,7 @@
     - key: B
       text:
         en: Before losing ETL or sinking below the trees
-        es: Antes de perder ETL o bajar de los árboles
+        es: Antes de perder ETL o descender bajo las copas
     - key: C
       text:
         en: As the skids first touch

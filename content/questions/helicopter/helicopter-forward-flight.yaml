@@ -73,7 +73,7 @@
     - key: C
       text:
         en: The advancing and retreating halves
-        es: Las mitades que avanza y que retrocede
+        es: La mitad que avanza y la que retrocede
   explanation:
     en: Airspeed adds to the airflow on one side of the disk and subtracts from it on the other.
     es: La velocidad se suma al flujo en un lado del disco y se resta en el otro.

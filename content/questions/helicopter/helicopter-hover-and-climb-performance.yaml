@@ -29,7 +29,7 @@
     - key: A
       text:
         en: You are 80 pounds too heavy
-        es: Te sobran 80 libras
+        es: Tienes 80 libras de exceso
     - key: B
       text:
         en: You have 40 pounds to spare

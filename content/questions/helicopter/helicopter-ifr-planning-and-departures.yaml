@@ -321,7 +321,7 @@
       - pilot orientation purposes only
   stem:
     en: A "proceed VFR" departure charts a bearing and distance from the heliport to the IDF. What are they for?
-    es: Una salida "proceed VFR" publica rumbo y distancia del helipuerto al IDF. ¿Para qué sirven?
+    es: Una salida "proceed VFR" publica marcación y distancia del helipuerto al IDF. ¿Para qué sirven?
   correctKey: A
   choices:
     - key: A

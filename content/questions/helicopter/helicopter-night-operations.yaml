@@ -107,7 +107,7 @@
         en: The landing light takes power from the rotor
         es: La luz de aterrizaje le quita potencia al rotor
       distractorRationale:
-        en: Their load is negligible.
+        en: Its load is negligible.
         es: Su consumo es insignificante.
   explanation:
     en: Its beam is narrow, while your rotor reaches well outside it.

@@ -171,7 +171,7 @@
       - automatically disengages
   stem:
     en: When does the freewheeling unit disconnect the engine?
-    es: ¿Cuándo desconecta el motor la rueda libre?
+    es: ¿Cuándo actúa la rueda libre para desconectar el motor?
   correctKey: A
   choices:
     - key: A

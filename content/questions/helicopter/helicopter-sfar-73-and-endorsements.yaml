@@ -105,7 +105,7 @@
         es: Cincuenta horas es el umbral del piloto experimentado.
   explanation:
     en: Solo requires 20 hours of training in that model.
-    es: El vuelo solo exige 20 horas de instrucción en ese modelo.
+    es: El vuelo en solitario exige 20 horas de instrucción en ese modelo.
 - id: heli-sfar-solo-validity
   acsCodes:
     - HI.II.L.K2

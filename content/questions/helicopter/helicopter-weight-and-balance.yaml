@@ -329,7 +329,7 @@
       - weight of the oil
   stem:
     en: An older helicopter lists a licensed empty weight. What must you add that a basic empty weight already includes?
-    es: Un helicóptero antiguo indica un peso vacío con licencia. ¿Qué debes sumar que el peso vacío básico ya incluye?
+    es: Un helicóptero antiguo indica un peso vacío certificado (licensed empty weight). ¿Qué debes sumar que el peso vacío básico ya incluye?
   correctKey: A
   choices:
     - key: A
@@ -352,7 +352,7 @@
         es: Ya está en ambas cifras.
   explanation:
     en: Licensed empty weight counts only the oil that cannot be drained.
-    es: El peso vacío con licencia solo cuenta el aceite que no se puede drenar.
+    es: El peso vacío certificado solo cuenta el aceite que no se puede drenar.
 - id: heli-balance-official-envelopes
   acsCodes:
     - PH.I.F.K3

@@ -130,7 +130,7 @@
       es: Invulnerabilidad
     distractorRationale:
       en: The clue is the audience, not denial of risk.
-      es: La pista es el público, no negar el riesgo.
+      es: El indicio es que tiene público, no que niegue el riesgo.
   explanation:
     en: Taking risks to impress others is the macho attitude, in women as in men.
     es: Arriesgarse para impresionar es la actitud de macho, tanto en mujeres como en hombres.
