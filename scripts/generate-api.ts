@@ -1,11 +1,11 @@
 // Generates the app's API types and one Gin interface per tag from server/openapi.yaml.
 import { execFile } from 'node:child_process';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
 import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
-import { parse, stringify } from 'yaml';
+import { parse } from 'yaml';
 
 const SERVER_DIRECTORY = path.resolve('server');
 const CONTRACT_PATH = path.join(SERVER_DIRECTORY, 'openapi.yaml');
@@ -13,26 +13,6 @@ const APP_TYPES_PATH = path.resolve('src/api/schema.gen.ts');
 
 interface Contract {
   paths: Record<string, Record<string, { tags?: string[] }>>;
-  components: { schemas: Record<string, unknown> };
-}
-
-async function mergeFragments(): Promise<void> {
-  const directory = path.join(SERVER_DIRECTORY, 'openapi');
-  const read = async (name: string): Promise<Contract> =>
-    parse(await readFile(path.join(directory, name), 'utf8')) as Contract;
-  const contract = await read('base.yaml');
-  for (const name of (await readdir(directory)).filter((file) => file !== 'base.yaml').sort()) {
-    const fragment: Partial<Contract> = await read(name);
-    for (const [target, source] of [
-      [contract.paths, fragment.paths ?? {}],
-      [contract.components.schemas, fragment.components?.schemas ?? {}],
-    ] as const) {
-      const duplicate = Object.keys(source).find((key) => key in target);
-      if (duplicate) throw new Error(`${name} redefines ${duplicate}`);
-      Object.assign(target, source);
-    }
-  }
-  await writeFile(CONTRACT_PATH, stringify(contract, { singleQuote: true, lineWidth: 100 }));
 }
 
 function listTags(contract: Contract): string[] {
@@ -55,7 +35,6 @@ async function generateGinInterface(tag: string): Promise<void> {
 }
 
 async function generateApi(): Promise<void> {
-  await mergeFragments();
   const contractText = await readFile(CONTRACT_PATH, 'utf8');
   await generateAppTypes(contractText);
   for (const tag of listTags(parse(contractText) as Contract)) {

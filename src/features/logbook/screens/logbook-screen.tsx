@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
@@ -105,9 +104,7 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
         )
       }
     >
-      <FlashList
-        // The empty state has another header, and FlashList would keep its measurements.
-        key={String(hasFlights)}
+      <FlatList
         data={flights}
         keyExtractor={(flight) => flight.id}
         renderItem={({ item, index }) => (
@@ -117,7 +114,9 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
           hasFlights && !isSearching ? <LogbookSummary logbook={logbook} /> : null
         }
         ListEmptyComponent={emptyView}
-        maintainVisibleContentPosition={{ disabled: true }}
+        // The summary fills most of the first screen.
+        initialNumToRender={2}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
       />
