@@ -4,7 +4,7 @@ import type { PickedFile } from '@/services/file-picker';
 
 import { listItems, type OwnChecklist } from './own-checklist';
 
-// These are the limits of server/openapi/uploads.yaml and server/internal/uploads.
+// These are the limits of server/openapi.yaml and server/internal/uploads.
 export const MAX_PAGE_COUNT = 40;
 export const MAX_TAB_COUNT = 20;
 export const MAX_CHECKLIST_COUNT = 50;
