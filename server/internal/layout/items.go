@@ -16,13 +16,19 @@ type itemBuilder struct {
 	first, last              line
 	action, response, detail row
 	isUncertain              bool
+	// tableRowCount is the number of lines with more than two cells.
+	tableRowCount int
 }
 
 func newItemBuilder(first line) *itemBuilder {
-	return &itemBuilder{
+	builder := &itemBuilder{
 		first: first, last: first, action: slices.Clone(first.action), response: slices.Clone(first.response),
-		isUncertain: first.separator == caseSeparator || first.separator == gapSeparator && findGap(first.response) > 0,
+		isUncertain: first.separator == caseSeparator,
 	}
+	if first.hasExtraCell() {
+		builder.tableRowCount++
+	}
+	return builder
 }
 
 // isContinuedBy reports whether next is a wrapped part of the item or a remark on it.
@@ -71,6 +77,9 @@ func (b *itemBuilder) isActionWrap(next line) bool {
 
 func (b *itemBuilder) appendLine(next line) {
 	defer func() { b.last = next }()
+	if next.hasExtraCell() {
+		b.tableRowCount++
+	}
 	// Wider line spacing in a table may be the padding of a new row.
 	b.isUncertain = b.isUncertain || (b.first.isTabular() && next.pitch > 1.6*next.column.em)
 	isAtAction := math.Abs(next.row.left()-b.first.textLeft()) < 0.4*next.column.em
@@ -84,6 +93,8 @@ func (b *itemBuilder) appendLine(next line) {
 		b.response = append(b.response, next.row[1:]...)
 	case len(b.response) == 0 && (next.isTabular() || next.hasDash()):
 		b.action, b.response = append(b.action, next.action...), slices.Clone(next.response)
+		// The previous line may hold the start of both cells, without a gap between them.
+		b.isUncertain = b.isUncertain || (next.separator == gapSeparator && b.last.row.right() > next.response.left())
 	case len(b.response) == 0:
 		b.action = append(b.action, next.row...)
 	case next.isTabular() && (isAtAction || len(next.action) == 0):

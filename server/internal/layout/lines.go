@@ -51,6 +51,7 @@ func createLines(rows []row, pageNumber int) []line {
 		block.left, block.right = min(block.left, r.left()), max(block.right, r.right())
 	}
 	block.pitch = computeMedian(lines[1:], func(l line) float64 { return l.pitch })
+	markCenteredCells(lines)
 
 	pairs := filter(lines, line.isTabular)
 	usualRight := computeMedian(pairs, func(l line) float64 { return l.row.right() })

@@ -180,6 +180,7 @@ func (p *parser) finishSection() {
 	if len(p.items) == 0 {
 		return
 	}
+	markTableItems(p.items)
 	section := Section{Heading: strings.TrimPrefix(strings.TrimSuffix(p.headingText+": "+p.subheading, ": "), ": "), Category: p.category}
 	// A heading has no mark of its own, so the first item carries it.
 	condition := Item{IsUncertain: p.isHeadingUncertain}
