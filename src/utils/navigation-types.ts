@@ -13,5 +13,5 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 
 /** A feature's screens by route name. Each is a function, so its module loads on first use. */
 export type ScreenMap<ParamList> = {
-  [Name in keyof ParamList & keyof RootParamList]?: () => ComponentType<ScreenProps<Name>>;
+  [Name in keyof ParamList & keyof RootParamList]: () => ComponentType<ScreenProps<Name>>;
 };

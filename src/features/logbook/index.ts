@@ -1,1 +1,2 @@
 export { type LogbookParamList, logbookScreens } from './routes';
+export { useTotalTimeLabel } from './use-logbook';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useProfile } from '@/features/profile';
 import { defineCollection, useRecord, useRecords } from '@/sync';
 
-import { listFlights } from './flights';
+import { formatHours, getFlightHours, listFlights, sumFlights } from './flights';
 import type { AircraftFields, Credentials, EntryFields, Flight, LogAircraft } from './types';
 
 export const logEntries = defineCollection<EntryFields>('logEntries');
@@ -17,6 +17,19 @@ export interface Logbook {
   aircraft: readonly LogAircraft[];
   credentials: Credentials;
   isStudent: boolean;
+}
+
+type Entries = Parameters<typeof listFlights>[0];
+
+/** Each logbook screen needs the same sorted list, which is costly for thousands of entries. */
+const flightsCache = new WeakMap<Entries, Pick<Logbook, 'aircraft' | 'flights'>>();
+
+function getFlights(entries: Entries, aircraft: readonly LogAircraft[]): Flight[] {
+  const cached = flightsCache.get(entries);
+  if (cached?.aircraft === aircraft) return cached.flights;
+  const flights = listFlights(entries, aircraft);
+  flightsCache.set(entries, { aircraft, flights });
+  return flights;
 }
 
 /** Returns `undefined` while the records load. */
@@ -35,10 +48,16 @@ export function useLogbook(): Logbook | undefined {
         role === 'student' &&
         !entries.some((entry) => entry.isCheckride || entry.isFlightReview);
     return {
-      flights: listFlights(entries, aircraft),
+      flights: getFlights(entries, aircraft),
       aircraft,
       credentials: credentials ?? {},
       isStudent,
     };
   }, [aircraft, certificate, credentials, entries, role]);
+}
+
+/** Such as "128.4 hours". It is `undefined` while the logbook loads or is empty. */
+export function useTotalTimeLabel(): string | undefined {
+  const flights = useLogbook()?.flights;
+  return flights?.length ? `${formatHours(sumFlights(flights, getFlightHours))} hours` : undefined;
 }

@@ -8,6 +8,7 @@ import { SectionLabel } from '@/components/section-label';
 import { Tile } from '@/components/tile';
 import { TileGrid } from '@/components/tile-grid';
 import { InboxButton, PilotSummaryCard } from '@/features/community';
+import { useTotalTimeLabel } from '@/features/logbook';
 import { useProfile } from '@/features/profile';
 
 import { FEATURED_ITEMS, MENU_SECTIONS, type MenuItem, ROSTER_ITEM } from './menu-sections';
@@ -15,6 +16,8 @@ import { FEATURED_ITEMS, MENU_SECTIONS, type MenuItem, ROSTER_ITEM } from './men
 export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement {
   const navigation = useNavigation();
   const { role } = useProfile();
+  // Reading the total also loads the logbook, so it opens without a wait.
+  const totalTimeLabel = useTotalTimeLabel();
 
   function renderRow({ route, ...rowProps }: MenuItem, variant: 'card' | 'plain'): ReactElement {
     return (
@@ -37,7 +40,7 @@ export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement 
           <Tile
             key={route}
             {...tileProps}
-            caption={subtitle}
+            caption={(route === 'Logbook' && totalTimeLabel) || subtitle}
             onPress={() => navigation.navigate(route)}
           />
         ))}
