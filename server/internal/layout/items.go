@@ -135,7 +135,7 @@ func (b *itemBuilder) build() Item {
 	}
 	// A response without an action, or a separator without a response, has lost some text.
 	isIncomplete := len(b.action) == 0 || (b.first.separator != noSeparator && len(b.response) == 0)
-	isFragment := len(b.response) == 0 && !b.first.hasMarker && len(b.action) < 4
+	isFragment := len(b.response) == 0 && len(b.action) < 4
 	return Item{
 		Action: action, Response: b.response.text(), Detail: b.detail.text(), PageNumber: b.first.pageNumber,
 		IsUncertain: b.isUncertain || isIncomplete || isFragment || slices.Concat(b.action, b.response, b.detail).isUncertain(),

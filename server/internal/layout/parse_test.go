@@ -126,3 +126,9 @@ func TestParseMarksGuessedSplitAsUncertain(t *testing.T) {
 func TestIsChecklistRejectsInvoice(t *testing.T) {
 	assert.False(t, parseText("Aircraft rental    $310\nInstruction        $140\nLanding fee         $12\nTotal              $462").IsChecklist())
 }
+
+func TestParseMarksShortNumberedStepWithoutResponse(t *testing.T) {
+	document := parseText("1. Mixture - CUTOFF\n2. Fuel selector valve\n3. Master - OFF")
+
+	assert.Equal(t, []string{"Mixture", "Master"}, listUnmarkedActions(document))
+}

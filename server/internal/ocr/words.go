@@ -48,7 +48,8 @@ func createPage(source reading) layout.Page {
 	glyphHeight := measureGlyphHeight(glyphs)
 	components := findComponents(source.cleaned, isInk)
 	prepareWords := func(words []recognizedWord) []recognizedWord {
-		return slices.DeleteFunc(tightenBounds(words, components, glyphHeight), func(word recognizedWord) bool { return isNoise(word, glyphHeight) })
+		words = distrustOverwideWords(tightenBounds(words, components, glyphHeight), glyphHeight)
+		return slices.DeleteFunc(words, func(word recognizedWord) bool { return isNoise(word, glyphHeight) })
 	}
 	words := mergeWords(prepareWords(source.words), prepareWords(source.sparseWords))
 	words = append(words, findUnreadMarks(words, components, glyphHeight)...)
@@ -88,6 +89,28 @@ func tightenBounds(words []recognizedWord, components []component, glyphHeight i
 		}
 		if !bounds.Empty() {
 			words[index].bounds = bounds.Intersect(word.bounds)
+		}
+	}
+	return words
+}
+
+// distrustOverwideWords sets the confidence to 0 where a word's bounds are too wide for its text.
+// Tesseract can return "valve" with the bounds of "valve - OFF", which would hide the response.
+func distrustOverwideWords(words []recognizedWord, glyphHeight int) []recognizedWord {
+	const maxLowerCaseWidthEm, maxOtherWidthEm, toleranceEm = 0.62, 0.85, 0.6
+	for index, word := range words {
+		maxWidthEm := toleranceEm
+		for _, character := range word.text {
+			if unicode.IsLower(character) {
+				maxWidthEm += maxLowerCaseWidthEm
+			} else {
+				maxWidthEm += maxOtherWidthEm
+			}
+		}
+		em := max(emPerGlyphHeight*float64(glyphHeight), float64(word.bounds.Dy()))
+		// Tesseract does not return every dot of a leader.
+		if float64(word.bounds.Dx()) > maxWidthEm*em && !strings.Contains(word.text, "..") {
+			words[index].confidence = 0
 		}
 	}
 	return words
