@@ -40,6 +40,7 @@ func main() {
 	flag.Parse()
 
 	gin.SetMode(gin.ReleaseMode)
+	app.ConfigureGarbageCollector()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runServer(ctx, s)
 	stop()

@@ -73,6 +73,7 @@ func serveAPI(ctx context.Context) (err error) {
 		return err
 	}
 	gin.SetMode(gin.ReleaseMode)
+	app.ConfigureGarbageCollector()
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
 	server, err := app.New(ctx, app.Options{
 		Config:       config.App,

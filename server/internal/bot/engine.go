@@ -3,11 +3,13 @@ package bot
 import (
 	"context"
 	"errors"
+	"path/filepath"
 	"slices"
 	"strings"
 	"sync/atomic"
 
-	"runup/server/internal/library"
+	"gorm.io/gorm"
+
 	"runup/server/internal/records"
 )
 
@@ -29,44 +31,37 @@ var refusal = localizedText{
 // Engine answers questions. It is safe for concurrent use.
 type Engine struct {
 	knowledge
-	parser         queryParser
-	vocabulary     wordCounts
-	passageIndexes map[language]*textIndex
+	contentDir, indexDir string
+	parser               queryParser
+	vocabulary           wordCounts
+	passageIndexes       map[language]*textIndex
 	// passagesByStem has several entries for a stem that questions about different figures share.
-	passagesByStem    map[string][]passage
-	excerpts          []excerpt
+	passagesByStem map[string][]*passage
+	// sectionsByLocator has the first excerpt of each CFR section and AIM paragraph.
+	sectionsByLocator map[string]excerpt
 	definitionsByTerm map[string]excerpt
 	officialIndex     atomic.Pointer[textIndex]
 }
 
-// NewEngine loads contentDir and indexes our own content.
-func NewEngine(ctx context.Context, contentDir string) (*Engine, error) {
+// NewEngine loads contentDir and indexes our own content. It keeps its index files in indexDir.
+func NewEngine(ctx context.Context, contentDir, indexDir string) (*Engine, error) {
 	loaded, err := loadKnowledge(contentDir)
-	if err != nil {
-		return nil, err
-	}
-	corpus, err := library.LoadCorpus(contentDir)
 	if err != nil {
 		return nil, err
 	}
 	engine := &Engine{
 		knowledge:         loaded,
+		contentDir:        contentDir,
+		indexDir:          indexDir,
 		parser:            newQueryParser(loaded),
 		vocabulary:        wordCounts{},
 		passageIndexes:    map[language]*textIndex{},
-		passagesByStem:    map[string][]passage{},
+		passagesByStem:    map[string][]*passage{},
+		sectionsByLocator: map[string]excerpt{},
 		definitionsByTerm: map[string]excerpt{},
 	}
-	for _, page := range corpus.ListShelvedPages() {
-		// A standard lists what to know, not the answers.
-		if page.Shelf == "acs" {
-			continue
-		}
-		excerpts := splitExcerpts(page)
-		engine.excerpts = append(engine.excerpts, excerpts...)
-		if page.Shelf == "glossary" && len(excerpts) > 0 {
-			engine.addDefinition(excerpts[0])
-		}
+	if err := engine.loadLookups(); err != nil {
+		return nil, err
 	}
 	for _, indexed := range []language{english, spanish} {
 		if err := engine.indexPassages(ctx, indexed); err != nil {
@@ -85,7 +80,7 @@ func (e *Engine) indexPassages(ctx context.Context, in language) error {
 		}
 		if current.Kind != notePassage {
 			stem := normalizeText(current.Title[in])
-			e.passagesByStem[stem] = append(e.passagesByStem[stem], current)
+			e.passagesByStem[stem] = append(e.passagesByStem[stem], &e.Passages[index])
 		}
 		if current.Kind != exercisePassage {
 			rows = append(rows, indexRow{RowID: index, Title: current.Title[in], Text: text, Topic: current.Topic[in]})
@@ -94,14 +89,15 @@ func (e *Engine) indexPassages(ctx context.Context, in language) error {
 			}
 		}
 	}
-	index, err := buildIndex(ctx, rows)
+	path := filepath.Join(e.indexDir, "passages-"+string(in)+".db")
+	index, err := buildIndex(ctx, path, func(tx *gorm.DB) error { return insertIndexRows(tx, rows) })
 	if err == nil {
 		e.passageIndexes[in] = index
 	}
 	return err
 }
 
-// Close frees the indexes.
+// Close closes the indexes.
 func (e *Engine) Close() (err error) {
 	for _, index := range e.passageIndexes {
 		err = errors.Join(err, index.close())

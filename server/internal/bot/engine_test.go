@@ -14,7 +14,7 @@ var airplaneProfile = records.Profile{CourseID: "private-airplane", Category: "a
 
 func answerQuestion(t *testing.T, question string, profile records.Profile) bot.BotReply {
 	t.Helper()
-	engine, err := bot.NewEngine(t.Context(), "testdata/content")
+	engine, err := bot.NewEngine(t.Context(), "testdata/content", t.TempDir())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, engine.Close()) })
 	require.NoError(t, engine.IndexOfficialText(t.Context()))
@@ -97,5 +97,15 @@ func TestAnswerDecodesMetarGroup(t *testing.T) {
 		t.Run(group, func(t *testing.T) {
 			assert.Contains(t, answerQuestion(t, "KPIT 091955Z "+group, airplaneProfile).Answer, expected)
 		})
+	}
+}
+
+func TestNewEngineReplacesPreviousIndexFiles(t *testing.T) {
+	indexDir := t.TempDir()
+	for range 2 {
+		engine, err := bot.NewEngine(t.Context(), "testdata/content", indexDir)
+		require.NoError(t, err)
+		require.NoError(t, engine.IndexOfficialText(t.Context()))
+		require.NoError(t, engine.Close())
 	}
 }

@@ -46,7 +46,7 @@ func loadEvaluation(tb testing.TB) (*bot.Engine, []evaluationCase) {
 	if len(corpus.Catalog().Documents) == 0 {
 		tb.Skip("the content was not compiled with FAA data")
 	}
-	engine, err := bot.NewEngine(tb.Context(), compiledContentDir)
+	engine, err := bot.NewEngine(tb.Context(), compiledContentDir, tb.TempDir())
 	require.NoError(tb, err)
 	tb.Cleanup(func() { require.NoError(tb, engine.Close()) })
 	require.NoError(tb, engine.IndexOfficialText(tb.Context()))
@@ -115,7 +115,7 @@ func BenchmarkAnswer(b *testing.B) {
 
 func BenchmarkNewEngine(b *testing.B) {
 	for b.Loop() {
-		engine, err := bot.NewEngine(b.Context(), compiledContentDir)
+		engine, err := bot.NewEngine(b.Context(), compiledContentDir, b.TempDir())
 		require.NoError(b, err)
 		require.NoError(b, engine.Close())
 	}

@@ -30,7 +30,7 @@ func (e *Engine) lookUpStem(parsed query) (BotReply, bool) {
 	}
 	first := candidates[0]
 	var paragraphs []string
-	if !slices.ContainsFunc(candidates, func(other passage) bool { return other.Text[english] != first.Text[english] }) {
+	if !slices.ContainsFunc(candidates, func(other *passage) bool { return other.Text[english] != first.Text[english] }) {
 		paragraphs = append(paragraphs, first.Text.in(parsed.language))
 	}
 	if notes := e.listNotes(first.Source.hasSameLocator, parsed.profile); len(notes) > 0 {
@@ -61,7 +61,7 @@ func (e *Engine) lookUpSection(parsed query) (BotReply, bool) {
 		return BotReply{}, false
 	}
 	isSection := func(source BotCitation) bool {
-		return source.Locator == locator && (source.Doc == "AIM" || strings.Contains(source.Doc, "CFR"))
+		return source.Locator == locator && hasSections(source.Doc)
 	}
 	if notes := e.listNotes(isSection, parsed.profile); len(notes) > 0 {
 		var paragraphs []string
@@ -71,11 +71,13 @@ func (e *Engine) lookUpSection(parsed query) (BotReply, bool) {
 		source := notes[0].Source
 		return BotReply{Kind: BotReplyKindStudy, Title: source.Heading, Answer: strings.Join(paragraphs, "\n\n"), Citations: []BotCitation{source}}, true
 	}
-	index := slices.IndexFunc(e.excerpts, func(candidate excerpt) bool { return isSection(candidate.source) })
-	if index < 0 {
-		return BotReply{}, false
-	}
-	return createQuotationReply(e.excerpts[index]), true
+	section, found := e.sectionsByLocator[locator]
+	return createQuotationReply(section), found
+}
+
+// hasSections reports whether the locators of doc are CFR sections or AIM paragraphs.
+func hasSections(doc string) bool {
+	return doc == "AIM" || strings.Contains(doc, "CFR")
 }
 
 // listNotes returns the study notes on a source, those of the user's course first.

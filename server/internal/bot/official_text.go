@@ -1,7 +1,6 @@
 package bot
 
 import (
-	"cmp"
 	"context"
 	"regexp"
 	"strings"
@@ -27,6 +26,10 @@ type excerpt struct {
 }
 
 func splitExcerpts(page library.ShelvedPage) []excerpt {
+	// A standard lists what to know, not the answers.
+	if page.Shelf == "acs" {
+		return nil
+	}
 	source := BotCitation{Doc: page.Doc, Locator: page.Locator}
 	if page.Heading != nil {
 		source.Heading = *page.Heading
@@ -55,15 +58,31 @@ func splitExcerpts(page library.ShelvedPage) []excerpt {
 	return excerpts
 }
 
-// IndexOfficialText adds the official text to later searches. It takes several seconds.
-func (e *Engine) IndexOfficialText(ctx context.Context) error {
-	rows := make([]indexRow, len(e.excerpts))
-	for index, current := range e.excerpts {
-		rows[index] = indexRow{RowID: index, Title: cmp.Or(current.source.Heading, current.source.Locator), Text: current.text}
-	}
-	index, err := buildIndex(ctx, rows)
-	e.officialIndex.Store(index)
-	return err
+// loadLookups keeps the excerpts that are found without a search: definitions and sections.
+func (e *Engine) loadLookups() error {
+	return library.VisitShelvedPages(e.contentDir, func(pages []library.ShelvedPage) error {
+		for _, page := range pages {
+			_, isKnownSection := e.sectionsByLocator[page.Locator]
+			isNewSection, isDefinition := hasSections(page.Doc) && !isKnownSection, page.Shelf == "glossary"
+			if !isNewSection && !isDefinition {
+				continue
+			}
+			excerpts := splitExcerpts(page)
+			if len(excerpts) == 0 {
+				continue
+			}
+			// A substring would keep the text of the whole page in memory.
+			first := excerpts[0]
+			first.text, first.source.Heading = strings.Clone(first.text), strings.Clone(first.source.Heading)
+			if isNewSection {
+				e.sectionsByLocator[page.Locator] = first
+			}
+			if isDefinition {
+				e.addDefinition(first)
+			}
+		}
+		return nil
+	})
 }
 
 // searchExcerpts returns the best excerpts that contain every term of parsed, under a heading that
@@ -88,14 +107,19 @@ func (e *Engine) searchExcerpts(ctx context.Context, parsed query) ([]excerpt, e
 	}
 	expressions = append(expressions, "title : ("+strings.Join(termExpressions, " OR ")+")")
 	rows, err := index.search(ctx, strings.Join(expressions, " AND "), maxCitationCount)
+	if err != nil {
+		return nil, err
+	}
 	excerpts := make([]excerpt, len(rows))
 	for rank, row := range rows {
-		excerpts[rank] = e.excerpts[row.RowID]
+		if excerpts[rank], err = readExcerpt(ctx, index, row.RowID); err != nil {
+			return nil, err
+		}
 		for _, current := range parsed.terms {
 			excerpts[rank].source.KeyTerms = append(excerpts[rank].source.KeyTerms, current.text)
 		}
 	}
-	return excerpts, err
+	return excerpts, nil
 }
 
 // shortenQuotation ends a long text at a word and marks the omission.

@@ -3,6 +3,8 @@ package bot
 
 import (
 	"context"
+	"path/filepath"
+	"runtime/debug"
 	"time"
 
 	"runup/server/internal/app"
@@ -14,7 +16,7 @@ const questionsPerMinute = 30
 // Register adds the bot's routes. The official text is indexed in the background, and until then
 // a search covers our own content only.
 func Register(ctx context.Context, deps *app.Deps) error {
-	engine, err := NewEngine(ctx, deps.ContentDir)
+	engine, err := NewEngine(ctx, deps.ContentDir, filepath.Join(deps.DataDir, "bot-index"))
 	if err != nil {
 		return err
 	}
@@ -25,6 +27,8 @@ func Register(ctx context.Context, deps *app.Deps) error {
 		if err := engine.IndexOfficialText(indexingCtx); err != nil && indexingCtx.Err() == nil {
 			deps.Logger.Error("index official text", "error", err)
 		}
+		// Indexing is the last step of startup, and an idle runtime is slow to release its garbage.
+		debug.FreeOSMemory()
 	}()
 	deps.OnClose(func() error {
 		cancelIndexing()

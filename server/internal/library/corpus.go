@@ -7,6 +7,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
 	"strings"
 
 	"runup/server/internal/apperror"
@@ -24,7 +25,12 @@ type document struct {
 	Text       *LibraryFile      `json:"text"`
 	PDF        *LibraryFile      `json:"pdf"`
 
-	pages []page
+	directory string
+	pages     []page
+}
+
+func (d document) joinPath(kind LibraryFileKind) string {
+	return filepath.Join(d.directory, fileNames[kind])
 }
 
 func (d document) isShelved() bool {
@@ -36,40 +42,27 @@ func (d document) isIndexPage(locator string) bool {
 	return d.Chapters[chapterKey] == "Index"
 }
 
-// page adds the lowercase copies that search scans.
-type page struct {
-	LibraryPage
-	lowerHeading, lowerTitle, lowerText string
-}
-
 // Corpus holds the official text of the documents that the content compiler wrote.
 type Corpus struct {
-	directory string
 	documents []document
 }
 
 // LoadCorpus reads contentDir/library. A missing directory is an empty corpus.
 func LoadCorpus(contentDir string) (*Corpus, error) {
-	corpus := &Corpus{directory: filepath.Join(contentDir, "library")}
-	var documents []document
-	err := readJSON(filepath.Join(corpus.directory, "documents.json"), &documents)
-	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+	documents, err := readDocuments(contentDir)
+	if err != nil {
 		return nil, err
 	}
-	for _, entry := range documents {
-		if entry.Text == nil {
-			continue
-		}
-		var pages []LibraryPage
-		if err := readJSON(corpus.joinPath(entry.ID, LibraryFileKindText), &pages); err != nil {
+	for index := range documents {
+		entry := &documents[index]
+		err := decodePages(entry.joinPath(LibraryFileKindText), func(source LibraryPage, fileRange byteRange) {
+			entry.pages = append(entry.pages, newPage(source, fileRange))
+		})
+		if err != nil {
 			return nil, err
 		}
-		for _, source := range pages {
-			entry.pages = append(entry.pages, newPage(source))
-		}
-		corpus.documents = append(corpus.documents, entry)
 	}
-	return corpus, nil
+	return &Corpus{documents: documents}, nil
 }
 
 // Catalog lists the downloadable files of each document.
@@ -87,17 +80,31 @@ type ShelvedPage struct {
 	Doc, Shelf string
 }
 
-// ListShelvedPages returns the pages that a search of every document covers.
-func (c *Corpus) ListShelvedPages() []ShelvedPage {
-	var pages []ShelvedPage
-	for _, entry := range c.documents {
-		for _, candidate := range entry.pages {
-			if entry.isShelved() && !entry.isIndexPage(candidate.Locator) {
-				pages = append(pages, ShelvedPage{LibraryPage: candidate.LibraryPage, Doc: entry.Doc, Shelf: entry.Shelf})
+// VisitShelvedPages calls visit once per document in contentDir, with those of its pages that a
+// search of every document covers. It holds one document in memory at a time.
+func VisitShelvedPages(contentDir string, visit func([]ShelvedPage) error) error {
+	documents, err := readDocuments(contentDir)
+	if err != nil {
+		return err
+	}
+	for _, entry := range documents {
+		if !entry.isShelved() {
+			continue
+		}
+		var pages []ShelvedPage
+		err := decodePages(entry.joinPath(LibraryFileKindText), func(source LibraryPage, _ byteRange) {
+			if !entry.isIndexPage(source.Locator) {
+				pages = append(pages, ShelvedPage{LibraryPage: source, Doc: entry.Doc, Shelf: entry.Shelf})
 			}
+		})
+		if err != nil {
+			return err
+		}
+		if err := visit(pages); err != nil {
+			return err
 		}
 	}
-	return pages
+	return nil
 }
 
 // FindPage returns the text of a document at locator.
@@ -107,8 +114,8 @@ func (c *Corpus) FindPage(documentID, locator string) (LibraryPage, error) {
 		return LibraryPage{}, err
 	}
 	for _, candidate := range entry.pages {
-		if candidate.Locator == locator {
-			return candidate.LibraryPage, nil
+		if candidate.locator == locator {
+			return readPage(entry.joinPath(LibraryFileKindText), &candidate)
 		}
 	}
 	return LibraryPage{}, apperror.New(apperror.NotFound, "This document has no such page.")
@@ -130,7 +137,7 @@ func (c *Corpus) FindFilePath(documentID string, kind LibraryFileKind, version s
 	if file.Version != version {
 		return "", apperror.New(apperror.Conflict, "This document has a new edition. Download it again.")
 	}
-	return c.joinPath(entry.ID, kind), nil
+	return entry.joinPath(kind), nil
 }
 
 func (c *Corpus) findDocument(documentID string) (document, error) {
@@ -142,30 +149,23 @@ func (c *Corpus) findDocument(documentID string) (document, error) {
 	return document{}, apperror.New(apperror.NotFound, "The official text of this document is not available.")
 }
 
-func (c *Corpus) joinPath(documentID string, kind LibraryFileKind) string {
-	return filepath.Join(c.directory, documentID, fileNames[kind])
-}
-
-func newPage(source LibraryPage) page {
-	lowerHeading := ""
-	if source.Heading != nil {
-		lowerHeading = strings.ToLower(*source.Heading)
-	}
-	return page{
-		LibraryPage:  source,
-		lowerHeading: lowerHeading,
-		lowerTitle:   strings.ToLower(source.Locator) + " " + lowerHeading,
-		lowerText:    strings.ToLower(source.Text),
-	}
-}
-
-func readJSON(path string, target any) error {
+// readDocuments returns the documents that have text, without their pages.
+func readDocuments(contentDir string) ([]document, error) {
+	directory := filepath.Join(contentDir, "library")
+	path := filepath.Join(directory, "documents.json")
 	data, err := os.ReadFile(filepath.Clean(path))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, nil
+	}
 	if err != nil {
-		return fmt.Errorf("read library file: %w", err)
+		return nil, fmt.Errorf("read library file: %w", err)
 	}
-	if err := json.Unmarshal(data, target); err != nil {
-		return fmt.Errorf("decode %s: %w", path, err)
+	var documents []document
+	if err := json.Unmarshal(data, &documents); err != nil {
+		return nil, fmt.Errorf("decode %s: %w", path, err)
 	}
-	return nil
+	for index := range documents {
+		documents[index].directory = filepath.Join(directory, documents[index].ID)
+	}
+	return slices.DeleteFunc(documents, func(entry document) bool { return entry.Text == nil }), nil
 }

@@ -44,5 +44,6 @@ func (h handler) SearchLibrary(c *gin.Context, params SearchLibraryParams) {
 	if params.DocumentID != nil {
 		documentID = *params.DocumentID
 	}
-	c.JSON(http.StatusOK, LibrarySearchResults{Results: h.corpus.Search(params.Query, documentID)})
+	results, err := h.corpus.Search(params.Query, documentID)
+	httpapi.Respond(c, LibrarySearchResults{Results: results}, err)
 }

@@ -151,6 +151,7 @@ func BenchmarkSearch(b *testing.B) {
 		b.Skip("the content was compiled without FAA data")
 	}
 	for b.Loop() {
-		corpus.Search("density altitude", "")
+		_, err := corpus.Search("density altitude", "")
+		require.NoError(b, err)
 	}
 }

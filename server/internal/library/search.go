@@ -33,17 +33,18 @@ type query struct {
 }
 
 type match struct {
-	doc   string
-	page  *page
-	score int
+	document *document
+	page     *page
+	score    int
 }
 
 // Search returns the pages that contain every term of text, best first. An empty documentID
 // searches every document on a shelf.
-func (c *Corpus) Search(text, documentID string) []LibrarySearchResult {
+func (c *Corpus) Search(text, documentID string) ([]LibrarySearchResult, error) {
 	parsed := parseQuery(text)
 	var matches []match
-	for _, entry := range c.documents {
+	for index := range c.documents {
+		entry := &c.documents[index]
 		if entry.ID == documentID || (documentID == "" && entry.isShelved()) {
 			matches = append(matches, parsed.findMatches(entry)...)
 		}
@@ -53,14 +54,18 @@ func (c *Corpus) Search(text, documentID string) []LibrarySearchResult {
 	results := make([]LibrarySearchResult, min(len(matches), maxResultCount))
 	for index := range results {
 		found := matches[index]
+		original, err := readPage(found.document.joinPath(LibraryFileKindText), found.page)
+		if err != nil {
+			return nil, err
+		}
 		results[index] = LibrarySearchResult{
-			Doc:     found.doc,
-			Locator: found.page.Locator,
-			Heading: found.page.Heading,
-			Snippet: parsed.createSnippet(found.page),
+			Doc:     found.document.Doc,
+			Locator: original.Locator,
+			Heading: original.Heading,
+			Snippet: parsed.createSnippet(original.Text),
 		}
 	}
-	return results
+	return results, nil
 }
 
 func parseQuery(text string) query {
@@ -70,18 +75,18 @@ func parseQuery(text string) query {
 	return query{phrase: phrase, terms: terms}
 }
 
-func (q query) findMatches(entry document) []match {
+func (q query) findMatches(entry *document) []match {
 	if len(q.terms) == 0 {
 		return nil
 	}
 	var matches []match
 	for index := range entry.pages {
 		candidate := &entry.pages[index]
-		if entry.isIndexPage(candidate.Locator) {
+		if entry.isIndexPage(candidate.locator) {
 			continue
 		}
 		if score := q.scorePage(candidate); score > 0 {
-			matches = append(matches, match{doc: entry.Doc, page: candidate, score: score})
+			matches = append(matches, match{document: entry, page: candidate, score: score})
 		}
 	}
 	return matches
@@ -100,7 +105,7 @@ func (q query) scorePage(candidate *page) int {
 		}
 		score += termScore
 	}
-	if candidate.lowerHeading == q.phrase || strings.EqualFold(candidate.Locator, q.phrase) {
+	if candidate.lowerHeading == q.phrase || strings.EqualFold(candidate.locator, q.phrase) {
 		score += headingEqualsScore
 	}
 	if len(findOccurrences(candidate.lowerTitle, q.phrase)) > 0 {
@@ -110,8 +115,8 @@ func (q query) scorePage(candidate *page) int {
 }
 
 // createSnippet excerpts the first paragraph of prose that matches, else any line that does.
-func (q query) createSnippet(source *page) string {
-	lines := strings.Split(source.Text, "\n")
+func (q query) createSnippet(text string) string {
+	lines := strings.Split(text, "\n")
 	proseLines := slices.DeleteFunc(slices.Clone(lines), func(line string) bool { return len(line) < minProseLength })
 	candidateLines := slices.Concat(proseLines, lines)
 	for _, term := range slices.Concat([]string{q.phrase}, q.terms) {
