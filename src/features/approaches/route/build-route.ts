@@ -24,6 +24,7 @@ export interface RouteLeg {
   station: Fix | undefined;
   /** The ground track around the airport, from the end of the previous leg. */
   points: LocalPoint[];
+  /** The last of `points`, or the holding fix of a hold, which can be left before that fix. */
   endPoint: LocalPoint;
   hold: HoldDrawing | undefined;
   /** Along the track from the start of the route. */
@@ -116,7 +117,7 @@ export function buildRoute(
       segment,
       station: [leg.navaid, leg.fix, previous?.leg.fix].find((fix) => fix?.frequency),
       points,
-      endPoint: path.position,
+      endPoint: hold?.fix ?? path.position,
       hold,
       startDistanceNm,
       endDistanceNm: startDistanceNm + lengthNm,

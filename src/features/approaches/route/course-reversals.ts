@@ -44,24 +44,28 @@ export function createHoldOutline(hold: HoldPattern): LocalPoint[] {
   return path.takePoints();
 }
 
-/** Flies the entry from the fix back to the fix, inbound. */
-export function addHoldEntry(path: PathBuilder, hold: HoldPattern): HoldEntry {
+/** Flies the entry from the holding fix to `exitPoint`, which lies on the inbound course. */
+export function addHoldEntry(
+  path: PathBuilder,
+  hold: HoldPattern,
+  exitPoint: LocalPoint,
+): HoldEntry {
   const { fix, inboundCourseDeg, turnDirection, legLengthNm } = hold;
   path.addLine(fix);
   path.trackDeg ??= inboundCourseDeg;
   const entry = getHoldEntry({ ...hold, headingDeg: path.trackDeg });
   if (entry === 'direct') {
-    addCircuit(path, hold);
+    addCircuit(path, { ...hold, fix: exitPoint });
     return entry;
   }
   const oppositeDirection = turnDirection === 'right' ? 'left' : 'right';
-  path.addDirect(movePoint(fix, computeEntryHeadingDeg(hold, entry), legLengthNm * 1.1));
+  path.addDirect(movePoint(exitPoint, computeEntryHeadingDeg(hold, entry), legLengthNm * 1.1));
   path.addDirect(
-    movePoint(fix, inboundCourseDeg, -legLengthNm * (entry === 'teardrop' ? 0.5 : 0.15)),
+    movePoint(exitPoint, inboundCourseDeg, -legLengthNm * (entry === 'teardrop' ? 0.5 : 0.15)),
     entry === 'teardrop' ? turnDirection : oppositeDirection,
     computeHoldRadiusNm(hold),
   );
-  path.addLine(fix);
+  path.addLine(exitPoint);
   return entry;
 }
 

@@ -20,7 +20,7 @@ import {
   createHoldOutline,
   type HoldPattern,
 } from './course-reversals';
-import type { PathBuilder } from './path-builder';
+import { MIN_DIRECTED_TURN_DEG, type PathBuilder } from './path-builder';
 
 /** Legs that are timed or end at an altitude are drawn for a light aircraft at 120 kt. */
 const NM_PER_MINUTE = 2;
@@ -43,6 +43,7 @@ export interface LegContext {
 }
 
 export interface HoldDrawing {
+  fix: LocalPoint;
   entry: HoldEntry;
   outline: LocalPoint[];
 }
@@ -61,8 +62,7 @@ function computeTrueCourseDeg(leg: Leg, { data }: LegContext): number {
 }
 
 function addTrackToFix(path: PathBuilder, fix: LocalPoint, leg: Leg): void {
-  const bearingDeg = computeBearingDeg(path.position, fix);
-  const turnDeg = Math.abs(computeAngleDifferenceDeg(path.trackDeg ?? bearingDeg, bearingDeg));
+  const turnDeg = path.computeTurnAngleDeg(computeBearingDeg(path.position, fix));
   if (turnDeg <= MAX_CORNER_DEG) path.addLine(fix);
   else if (computeRangeNm(path.position, fix) > COLLOCATED_RANGE_NM)
     path.addDirect(fix, leg.turnDirection);
@@ -83,8 +83,18 @@ function addCourseToFix(path: PathBuilder, leg: Leg, context: LegContext): void 
     1,
     -alongTrackNm - Math.max(2, 1.5 * Math.abs(crossTrackNm)),
   );
-  path.addDirect(movePoint(fix, courseDeg, -interceptDistanceNm), leg.turnDirection);
+  const interceptPoint = movePoint(fix, courseDeg, -interceptDistanceNm);
+  // `turnDirection` describes the turn onto the course. An intercept point ahead of a parallel
+  // track can lie on the other side, where that direction would draw a full circle.
+  const isSidestep =
+    path.computeTurnAngleDeg(courseDeg) <= MIN_DIRECTED_TURN_DEG &&
+    path.computeTurnAngleDeg(computeBearingDeg(path.position, interceptPoint)) < 90;
+  path.addDirect(interceptPoint, isSidestep ? undefined : leg.turnDirection);
   path.addLine(fix);
+}
+
+function isDrawableLength(lengthNm: number): boolean {
+  return lengthNm > 0 && lengthNm <= MAX_OPEN_LEG_NM;
 }
 
 function computeInterceptDistanceNm(path: PathBuilder, context: LegContext): number {
@@ -95,7 +105,16 @@ function computeInterceptDistanceNm(path: PathBuilder, context: LegContext): num
     const center = locateFix(nextLeg.navaid, context);
     return path.computeDistanceToCircleNm(center, computeRangeNm(center, nextFix));
   }
-  return path.computeDistanceToCourseNm(nextFix, computeTrueCourseDeg(nextLeg, context));
+  const courseDeg = computeTrueCourseDeg(nextLeg, context);
+  const distanceNm = path.computeDistanceToCourseNm(nextFix, courseDeg);
+  if (nextLeg.pathTerminator !== 'CF' || !isDrawableLength(distanceNm)) return distanceNm;
+  const interceptPoint = movePoint(path.position, path.trackDeg ?? 0, distanceNm);
+  const overshootNm = computeCourseOffset(interceptPoint, nextFix, courseDeg).alongTrackNm;
+  if (overshootNm <= COLLOCATED_RANGE_NM) return distanceNm;
+  // A shallow intercept can fall beyond `nextFix`, which would need a reversal. The leg then ends
+  // abeam the coded start of `nextLeg`.
+  const courseStart = movePoint(nextFix, courseDeg, -(nextLeg.distanceNm ?? VECTOR_LEG_NM));
+  return path.computeDistanceToCourseNm(courseStart, courseDeg + 90);
 }
 
 /** For a leg that does not end at a fix. The second letter of its type says what ends it. */
@@ -125,7 +144,7 @@ function addOpenLeg(path: PathBuilder, leg: Leg, context: LegContext): void {
   path.addTurn(computeTrueCourseDeg(leg, context), leg.turnDirection);
   const lengthNm = computeOpenLegLengthNm(path, leg, context);
   // With the nominal turn radius an intercept can fall behind; the next leg then joins its course.
-  path.addStraight(lengthNm > 0 && lengthNm <= MAX_OPEN_LEG_NM ? lengthNm : MIN_OPEN_LEG_NM);
+  path.addStraight(isDrawableLength(lengthNm) ? lengthNm : MIN_OPEN_LEG_NM);
 }
 
 function addProcedureTurnLeg(path: PathBuilder, leg: Leg, context: LegContext): void {
@@ -139,6 +158,20 @@ function addProcedureTurnLeg(path: PathBuilder, leg: Leg, context: LegContext): 
   addProcedureTurn(path, { fix, offsetCourseDeg, turnDirection, outboundLengthNm });
 }
 
+/** A final approach fix on the inbound course before the holding fix is where the hold is left. */
+function locateHoldExit(hold: HoldPattern, context: LegContext): LocalPoint {
+  if (context.nextLeg?.role !== 'FAF') return hold.fix;
+  const finalFix = locateFix(context.nextLeg.fix, context);
+  const { alongTrackNm, crossTrackNm } = computeCourseOffset(
+    finalFix,
+    hold.fix,
+    hold.inboundCourseDeg,
+  );
+  const isBeforeHoldingFix =
+    alongTrackNm < -COLLOCATED_RANGE_NM && Math.abs(crossTrackNm) <= COLLOCATED_RANGE_NM;
+  return isBeforeHoldingFix ? finalFix : hold.fix;
+}
+
 function addHoldLeg(path: PathBuilder, leg: Leg, context: LegContext): HoldDrawing {
   const hold: HoldPattern = {
     fix: locateFix(leg.fix, context),
@@ -146,7 +179,8 @@ function addHoldLeg(path: PathBuilder, leg: Leg, context: LegContext): HoldDrawi
     turnDirection: leg.turnDirection ?? 'right',
     legLengthNm: leg.distanceNm ?? (leg.durationMin ?? 1) * NM_PER_MINUTE,
   };
-  return { entry: addHoldEntry(path, hold), outline: createHoldOutline(hold) };
+  const entry = addHoldEntry(path, hold, locateHoldExit(hold, context));
+  return { fix: hold.fix, entry, outline: createHoldOutline(hold) };
 }
 
 /** Extends `path` by `leg`. A hold also returns its entry and racetrack. */

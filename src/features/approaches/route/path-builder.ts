@@ -18,7 +18,7 @@ const TURN_STEP_DEG = 10;
 const ARC_STEP_DEG = 3;
 const MIN_SEGMENT_NM = 0.01;
 /** A published turn direction is ignored for a smaller change, which would become a full circle. */
-const MIN_DIRECTED_TURN_DEG = 20;
+export const MIN_DIRECTED_TURN_DEG = 20;
 
 /** Draws a ground track leg by leg. All directions are true. */
 export class PathBuilder {
@@ -52,8 +52,7 @@ export class PathBuilder {
   addTurn(targetDeg: number, direction?: TurnDirection, radiusNm = TURN_RADIUS_NM): void {
     const startDeg = this.trackDeg ?? targetDeg;
     const sign = this.resolveTurnSign(targetDeg, direction);
-    const turnDeg = Math.abs(computeAngleDifferenceDeg(startDeg, targetDeg));
-    if (turnDeg > 1) {
+    if (this.computeTurnAngleDeg(targetDeg) > 1) {
       const center = movePoint(this.position, startDeg + sign * 90, radiusNm);
       const end = movePoint(center, targetDeg - sign * 90, radiusNm);
       this.addArc(center, end, sign, TURN_STEP_DEG);
@@ -92,6 +91,11 @@ export class PathBuilder {
       this.addLine(movePoint(center, startDeg + sign * sweepDeg * fraction, radiusNm));
     }
     this.addLine(end);
+  }
+
+  /** The unsigned change of track, the shorter way, that reaches `targetDeg`. */
+  computeTurnAngleDeg(targetDeg: number): number {
+    return Math.abs(computeAngleDifferenceDeg(this.trackDeg ?? targetDeg, targetDeg));
   }
 
   /** The distance ahead to the line through `fix` along `courseDeg`; negative when behind. */
