@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { type PlaywrightTestConfig, defineConfig } from '@playwright/test';
 
+import type { FixtureOptions } from './e2e/support/fixtures';
 import { API_URL, APP_URL, USES_RUNNING_SERVERS } from './e2e/support/urls';
 
 const chromiumPath =
@@ -17,7 +18,7 @@ const webServer: PlaywrightTestConfig['webServer'] = [
   { command: `tsx e2e/support/serve-preview.ts`, url: APP_URL },
 ];
 
-export default defineConfig({
+export default defineConfig<FixtureOptions>({
   testDir: 'e2e',
   outputDir: 'output/playwright',
   fullyParallel: true,
@@ -45,5 +46,6 @@ export default defineConfig({
       testMatch: '*.screenshots.ts',
       use: { viewport: { width: 360, height: 640 } },
     },
+    { name: 'screenshots-large-text', testMatch: '*.screenshots.ts', use: { hasLargeText: true } },
   ],
 });

@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss';
 
 import { flattenColors, lightColors } from './src/theme/colors';
-import { fontFamilies } from './src/theme/typography';
+import { fontFamilies, textSizes } from './src/theme/typography';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
 const nativeWindPreset = require('nativewind/preset') as Config;
@@ -27,16 +27,12 @@ export default {
     // Each weight is a separate font family, so `font-bold` selects a family.
     fontFamily: fontFamilies,
     fontWeight: {},
-    fontSize: {
-      xs: ['12px', '16px'],
-      sm: ['14px', '20px'],
-      base: ['16px', '22px'],
-      lg: ['18px', '24px'],
-      xl: ['20px', '27px'],
-      '2xl': ['24px', '32px'],
-      '3xl': ['32px', '42px'],
-      '5xl': ['48px', '62px'],
-    },
+    fontSize: Object.fromEntries(
+      Object.entries(textSizes).map(([name, { fontSize, lineHeight }]) => [
+        name,
+        [`${fontSize}px`, `${lineHeight}px`],
+      ]),
+    ),
     borderRadius: {
       none: '0px',
       sm: '2px',

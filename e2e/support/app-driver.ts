@@ -1,9 +1,10 @@
-import { type Locator, type Page, test } from '@playwright/test';
+import { type Locator, type Page, expect, test } from '@playwright/test';
 
 import { toKebabCase } from '@/utils/to-kebab-case';
 
 import { PREVIEW_SETTING_PREFIX, type PreviewSettings } from '../../dev/browser/preview-settings';
 import { measureFrameRate, measureTap } from './measurements';
+import { findScreenDefects } from './screen-defects';
 import { type AccountOptions, TestAccount } from './test-account';
 import { API_URL } from './urls';
 
@@ -67,6 +68,27 @@ export class AppDriver {
     );
   }
 
+  /** Leaves requests to the API paths that match `pathGlob` unanswered, to show a loading state. */
+  async stallRequests(pathGlob: string) {
+    await this.page.route(API_URL + pathGlob, () => undefined);
+  }
+
+  /** Answers requests to the API paths that match `pathGlob` with an error. */
+  async failRequests(pathGlob: string, status = 500, code = 'internal') {
+    await this.page.route(API_URL + pathGlob, (route) =>
+      route.fulfill({
+        status,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { code, message: 'The request failed.' },
+      }),
+    );
+  }
+
+  /** Undoes `stallRequests` and `failRequests` for later requests. */
+  async restoreRequests(pathGlob: string) {
+    await this.page.unroute(API_URL + pathGlob);
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name });
   }
@@ -80,11 +102,13 @@ export class AppDriver {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  /** Saves a screenshot, and fails the test at its end if the screen has a defect. */
   async capture(name: string) {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.page.screenshot({
       path: `output/screenshots/${test.info().project.name}/${name}.png`,
     });
+    expect.soft(await this.page.evaluate(findScreenDefects), `defects of ${name}`).toEqual([]);
   }
 
   /** Prints the time from a tap on `target` to the frame that shows `expectedText`. */

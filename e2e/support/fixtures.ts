@@ -1,6 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
+import { simulateLargeText } from './large-text';
+
+export interface FixtureOptions {
+  hasLargeText: boolean;
+}
 
 interface Fixtures {
   app: AppDriver;
@@ -8,8 +13,10 @@ interface Fixtures {
   secondApp: AppDriver;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  async app({ page }, runTest) {
+export const test = baseTest.extend<Fixtures & FixtureOptions>({
+  hasLargeText: [false, { option: true }],
+  async app({ page, hasLargeText }, runTest) {
+    if (hasLargeText) await simulateLargeText(page);
     const app = new AppDriver(page);
     await runTest(app);
     expect(app.pageErrors).toEqual([]);

@@ -6,5 +6,17 @@ export const fontFamilies = {
   black: 'Nunito_900Black',
 } as const;
 
+/** The sizes of Tailwind's `text-*` classes, in points. */
+export const textSizes = {
+  xs: { fontSize: 12, lineHeight: 16 },
+  sm: { fontSize: 14, lineHeight: 20 },
+  base: { fontSize: 16, lineHeight: 22 },
+  lg: { fontSize: 18, lineHeight: 24 },
+  xl: { fontSize: 20, lineHeight: 27 },
+  '2xl': { fontSize: 24, lineHeight: 32 },
+  '3xl': { fontSize: 32, lineHeight: 42 },
+  '5xl': { fontSize: 48, lineHeight: 62 },
+};
+
 /** Upper bound of the system text scale; layouts are designed to hold up to this value. */
 export const MAX_FONT_SCALE = 1.6;
