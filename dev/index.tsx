@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/app';
+import { navigationRef } from '@/app/navigation-ref';
 import { registerBackgroundSync } from '@/app/register-background-sync';
 import { createDeviceServices } from '@/services/create-device-services';
 import type { Services } from '@/services/services';
@@ -25,6 +26,9 @@ const hidesDevTools = isPreview && getPreviewSetting('hideDevTools') === 'true';
 const extensions = hidesDevTools
   ? {}
   : { signInFooter: <TestLogins />, moreFooter: <BillingPanel /> };
+
+// The screen benchmark opens each route through this global.
+if (isPreview) Object.assign(globalThis, { navigationRef });
 
 registerBackgroundSync(services);
 registerRootComponent(() => <App services={services} extensions={extensions} />);
