@@ -59,3 +59,35 @@ test('a checklist written offline reaches a second phone', async ({ app, secondA
   await secondApp.open('Checklists');
   await expect(secondApp.getButton('My checklist, 3 tabs · 1 item')).toBeVisible();
 });
+
+test('offline edits of one checklist on two phones are both kept', async ({ app, secondApp }) => {
+  const account = await app.signIn();
+  await secondApp.signIn(account);
+  const items = [
+    { id: '1', action: 'Throttle', response: '1700 RPM' },
+    { id: '2', action: 'Magnetos', response: 'CHECK' },
+  ];
+  const tabs = [{ id: 'normal', name: 'Normal', category: 'normal', items }];
+  await account.saveRecords('ownChecklists', { club: { title: 'Club', tabs } });
+  for (const phone of [app, secondApp]) {
+    await phone.open('OwnChecklist', { checklistId: 'club' });
+    await expect(phone.getButton('Magnetos, CHECK')).toBeVisible();
+    await phone.setOffline(true);
+  }
+
+  await app.getButton('Throttle, 1700 RPM').click();
+  await app.page.getByLabel('Response').fill('1800 RPM');
+  await app.getButton('Save').click();
+  await secondApp.getButton('Throttle, 1700 RPM').click();
+  await secondApp.page.getByLabel('Action').fill('Power');
+  await secondApp.getButton('Save').click();
+  await secondApp.getButton('Magnetos, CHECK').click();
+  await secondApp.getButton('Delete item').click();
+  await expect(secondApp.getText('Item deleted')).toBeVisible();
+  for (const phone of [app, secondApp]) await phone.setOffline(false);
+
+  for (const phone of [app, secondApp]) {
+    await expect(phone.getButton('Power, 1800 RPM')).toBeVisible();
+    await expect(phone.getButton('Magnetos, CHECK')).toBeHidden();
+  }
+});

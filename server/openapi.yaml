@@ -2653,6 +2653,13 @@ components:
           description: The changed top-level fields. Null removes a field.
           additionalProperties: true
           x-go-type-skip-optional-pointer: true
+        baseFields:
+          type: object
+          description: |
+            The values that the changed array fields had before the edit. In `ownChecklists`, only the
+            difference from them is applied to `tabs`. Without them, a field is replaced whole.
+          additionalProperties: true
+          x-go-type-skip-optional-pointer: true
         deleted:
           type: boolean
           x-go-type-skip-optional-pointer: true

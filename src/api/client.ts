@@ -1,17 +1,12 @@
 import ky from 'ky';
 import createClient, { type Client } from 'openapi-fetch';
-import { z } from 'zod';
 
 import type { Services } from '@/services/services';
 
-import { ApiError, ConnectionError } from './errors';
+import { ConnectionError, parseApiError } from './errors';
 import type { paths } from './schema.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-
-const errorBodySchema = z
-  .object({ code: z.string(), message: z.string() })
-  .catch({ code: 'internal', message: 'The response body is not {code, message}' });
 
 export type ApiClient = Client<paths>;
 
@@ -39,8 +34,7 @@ export function createApiClient(
     if (response.ok) return response;
 
     if (response.status === 401 && token) credentials?.onUnauthorized(token);
-    const { code, message } = errorBodySchema.parse(await response.json().catch(() => undefined));
-    throw new ApiError(response.status, code, message);
+    throw parseApiError(response.status, await response.text().catch(() => ''));
   }
 
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });

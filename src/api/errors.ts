@@ -1,4 +1,7 @@
 import { TimeoutError } from 'ky';
+import { z } from 'zod';
+
+const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
 /** A response with an error status. `message` is the server's text for the user. */
 export class ApiError extends Error {
@@ -20,6 +23,16 @@ export class ConnectionError extends Error {
     super('The request got no response', { cause });
     this.name = 'ConnectionError';
     this.isTimeout = cause instanceof TimeoutError;
+  }
+}
+
+/** Accepts any `body`, because a proxy can answer with a page of its own. */
+export function parseApiError(status: number, body: string): ApiError {
+  try {
+    const { code, message } = errorBodySchema.parse(JSON.parse(body));
+    return new ApiError(status, code, message);
+  } catch {
+    return new ApiError(status, 'internal', 'The response body is not {code, message}');
   }
 }
 

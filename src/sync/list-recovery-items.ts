@@ -1,8 +1,7 @@
 import type { StoredAttempt } from './attempt-history';
 import type { SyncedRecord } from './confirmed-records';
 import type { OutboxItem } from './outbox';
-import { getChangedFields } from './record-edits';
-import { createEditItem } from './record-store';
+import { createEditItem, getBaseFields, getChangedFields } from './record-edits';
 
 export interface AccountData {
   attempts: StoredAttempt[];
@@ -26,7 +25,7 @@ function listRecordRecoveryItems(
   const serverFields = serverRecord?.fields ?? {};
   const removedFields = Object.fromEntries(Object.keys(serverFields).map((name) => [name, null]));
   const fields = getChangedFields(serverFields, { ...removedFields, ...record.fields });
-  return [createEditItem({ ...target, fields })];
+  return [createEditItem({ ...target, fields, baseFields: getBaseFields(serverFields, fields) })];
 }
 
 /** Lists the uploads that give a server restored from a backup what it lost. */

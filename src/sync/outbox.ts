@@ -90,8 +90,10 @@ export class Outbox {
     return this.runExclusive(async () => {
       if (items.length === 0) return;
       const newBatches = splitIntoBatches(items, isRecovery);
+      const { batches } = this.store.getState();
       await this.commit(
-        { batches: [...this.store.getState().batches, ...newBatches] },
+        // The pending edits were made on top of what is recovered, so they must follow it.
+        { batches: isRecovery ? [...newBatches, ...batches] : [...batches, ...newBatches] },
         newBatches.map((batch) => [getBatchKey(batch.id), batch]),
       );
     });

@@ -1,4 +1,7 @@
 import type { Schemas } from '@/api/schemas';
+import { createId } from '@/utils/create-id';
+
+import type { OutboxItem } from './outbox';
 
 export type Fields = Record<string, unknown>;
 
@@ -14,7 +17,18 @@ export function getChangedFields(current: Fields, changes: Fields): Fields {
   );
 }
 
-/** Applies `edit` as the server will, so a pending edit shows its result at once. */
+/** Returns the previous value of each changed array, with which the server can merge its elements. */
+export function getBaseFields(current: Fields, changedFields: Fields): Fields | undefined {
+  const entries = Object.entries(current).filter(([name]) => Array.isArray(changedFields[name]));
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+export function createEditItem(edit: Omit<Schemas['RecordEdit'], 'editId'>): OutboxItem {
+  const editId = createId();
+  return { id: editId, type: 'edit', edit: { ...edit, editId } };
+}
+
+/** Replaces the edited fields, so a pending edit shows at once. Only the server merges arrays. */
 export function applyEdit(
   content: RecordContent | undefined,
   edit: Schemas['RecordEdit'],

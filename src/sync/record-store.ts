@@ -1,25 +1,30 @@
 import { createStore } from 'zustand';
 
-import type { Schemas } from '@/api/schemas';
-import { createId } from '@/utils/create-id';
 import { groupBy } from '@/utils/group-by';
 
 import type { AccountStorage } from './account-storage';
 import { ConfirmedRecords, type SyncedRecord } from './confirmed-records';
 import { createMutex } from './create-mutex';
 import type { Outbox, OutboxItem } from './outbox';
-import { type Fields, type RecordContent, applyEdit, getChangedFields } from './record-edits';
+import {
+  type Fields,
+  type RecordContent,
+  applyEdit,
+  createEditItem,
+  getBaseFields,
+  getChangedFields,
+} from './record-edits';
 
 type Row = Fields & { id: string };
+
+interface RecordChange {
+  id: string;
+  fields: Fields;
+}
 
 interface CollectionView {
   rows: readonly Row[];
   rowsById: ReadonlyMap<string, Row>;
-}
-
-export function createEditItem(edit: Omit<Schemas['RecordEdit'], 'editId'>): OutboxItem {
-  const editId = createId();
-  return { id: editId, type: 'edit', edit: { ...edit, editId } };
 }
 
 function getEditedCollections(items: OutboxItem[]): string[] {
@@ -61,24 +66,19 @@ export class RecordStore {
     return this.runExclusive(() => this.ensureView(collection));
   }
 
-  saveMany(collection: string, changes: { id: string; fields: Fields }[]): Promise<void> {
+  saveMany(collection: string, changes: RecordChange[]): Promise<void> {
     return this.runExclusive(async () => {
       await this.ensureView(collection);
-      const contents = this.getContents(collection);
-      const items = changes.flatMap(({ id, fields }) => {
-        const current = contents.get(id);
-        // A row that is saved back carries its `id`, which is not one of its fields.
-        const { id: _rowId, ...changedFields } = getChangedFields(current?.fields ?? {}, fields);
-        const isUnchanged = current && !current.deleted && Object.keys(changedFields).length === 0;
-        if (isUnchanged) return [];
-        return createEditItem({
-          collection,
-          id,
-          fields: changedFields,
-          baseSequence: this.getSequence(collection, id),
-        });
-      });
-      await this.outbox.add(items);
+      await this.enqueueChanges(collection, changes);
+    });
+  }
+
+  /** Saves the fields that `getChanges` derives from the latest row, if the record exists. */
+  update(collection: string, id: string, getChanges: (row: Row) => Fields): Promise<void> {
+    return this.runExclusive(async () => {
+      await this.ensureView(collection);
+      const row = this.store.getState()[collection]?.rowsById.get(id);
+      if (row) await this.enqueueChanges(collection, [{ id, fields: getChanges(row) }]);
     });
   }
 
@@ -119,6 +119,25 @@ export class RecordStore {
         this.publishView(collection);
       }
     });
+  }
+
+  private enqueueChanges(collection: string, changes: RecordChange[]): Promise<void> {
+    const contents = this.getContents(collection);
+    const items = changes.flatMap(({ id, fields }) => {
+      const current = contents.get(id);
+      // A row that is saved back carries its `id`, which is not one of its fields.
+      const { id: _rowId, ...changedFields } = getChangedFields(current?.fields ?? {}, fields);
+      const isUnchanged = current && !current.deleted && Object.keys(changedFields).length === 0;
+      if (isUnchanged) return [];
+      return createEditItem({
+        collection,
+        id,
+        fields: changedFields,
+        baseFields: getBaseFields(current?.fields ?? {}, changedFields),
+        baseSequence: this.getSequence(collection, id),
+      });
+    });
+    return this.outbox.add(items);
   }
 
   private async ensureView(collection: string): Promise<void> {

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { moveItem, putItem, removeItem, updateSection } from '@/features/uploads/rules/edits';
+import { createBlankChecklist, listItems } from '@/features/uploads/rules/own-checklist';
 import { createAttempt, createProfile } from '@/testing/fixtures';
 import { toCalendarDate } from '@/utils/calendar-date';
 
@@ -46,13 +48,28 @@ async function syncInOrder(...devices) {
   for (const device of devices) await device.sync();
 }
 
+/** An even `faultIndex` drops the upload responses; an odd one kills the app at a storage write. */
+async function syncWithFault(device, faultIndex: number) {
+  if (faultIndex % 2 === 0) device.network = 'dropsUploadResponses';
+  else device.remainingWriteCount = Math.floor(faultIndex / 2) % 6;
+  await device.sync();
+  Object.assign(device, { network: 'online', remainingWriteCount: Infinity });
+  await device.launch();
+}
+
+async function restoreServer() {
+  await server.kill();
+  server.runCommand('restore');
+  await server.start();
+}
+
 describe('attempts', () => {
   it('gives both devices 3 attempts and 410 XP after a repeated upload (case B10)', async () => {
     const [first, second] = await createDevices(2);
     await first.account.addAttempt(createLesson(8));
     await first.account.addAttempt(createLesson(8));
     await second.account.addAttempt(createLesson(10));
-    first.network = 'dropsResponses';
+    first.network = 'dropsUploadResponses';
     await syncInOrder(second, first);
     first.network = 'online';
     await syncInOrder(first, second);
@@ -120,6 +137,31 @@ describe('records', () => {
     });
   });
 
+  it('does not apply an edit again after its response was dropped', async () => {
+    const [first, second] = await createDevices(2);
+    await first.save('profile', 'me', { homeAirport: 'KSQL' });
+    first.network = 'dropsUploadResponses';
+    await syncInOrder(first, second);
+    await second.save('profile', 'me', { homeAirport: 'KHAF' });
+    first.network = 'online';
+    await syncInOrder(second, first);
+    expect((await first.readRows('profile')).me.homeAirport).toBe('KHAF');
+  });
+
+  it.each([0, 1, 2])('resumes a download that was killed after %i writes', async (writeCount) => {
+    const [first, second] = await createDevices(2);
+    const lesson = createLesson();
+    await first.account.addAttempt(lesson);
+    await first.save('profile', 'me', { language: 'es' });
+    second.remainingWriteCount = writeCount;
+    await syncInOrder(first, second);
+    second.remainingWriteCount = Infinity;
+    await second.launch();
+    await second.sync();
+    expect(await second.readAttemptIds()).toEqual([lesson.id]);
+    expect((await second.readRows('profile')).me.language).toBe('es');
+  });
+
   it('reports a write to full storage and shows the old value', async () => {
     const [device] = await createDevices(1);
     device.remainingWriteCount = 0;
@@ -127,6 +169,91 @@ describe('records', () => {
       'Storage is full',
     );
     expect((await device.readRows('profile')).me.language).toBe('en');
+  });
+});
+
+describe('own checklists', () => {
+  const ITEM_IDS = ['a', 'b', 'c', 'd', 'e', 'f'];
+  const createItem = (id: string) => ({ id, action: id, response: 'SET' });
+  const readTabs = async (device) => (await device.readRows('ownChecklists')).club.tabs;
+  const editTabs = (device, edit) =>
+    device.account.records.update('ownChecklists', 'club', ({ tabs }) => ({ tabs: edit(tabs) }));
+  const addItem = (device, id: string) =>
+    editTabs(device, (tabs) => putItem(tabs, 'normal', createItem(id)));
+
+  async function createDevicesWithChecklist(deviceCount: number) {
+    const devices = await createDevices(deviceCount);
+    const { title, tabs } = createBlankChecklist();
+    tabs[0].items = ITEM_IDS.map(createItem);
+    await devices[0].save('ownChecklists', 'club', { title, tabs });
+    await syncInOrder(...devices);
+    return devices;
+  }
+
+  it('keeps a pending edit and the edit before it after a server restore', async () => {
+    const [first, second] = await createDevicesWithChecklist(2);
+    server.runCommand('backup');
+    await addItem(first, 'synced');
+    await first.sync();
+    await addItem(first, 'pending');
+    await restoreServer();
+    await syncInOrder(first, second);
+    const itemIds = listItems(await readTabs(second)).map(({ id }) => id);
+    expect(itemIds).toEqual([...ITEM_IDS, 'synced', 'pending']);
+  });
+
+  it('keeps every edit of three devices through random moves and faults', async () => {
+    // Each device writes its own field, so no edit may replace another device's.
+    const fieldNames = ['action', 'response', 'detail'];
+    const operationArbitrary = fc.record({
+      deviceIndex: fc.nat(2),
+      type: fc.constantFrom('edit', 'add', 'delete', 'move', 'changeTab', 'sync', 'faultySync'),
+      value: fc.nat(20),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(operationArbitrary, { minLength: 30, maxLength: 50 }),
+        async (operations) => {
+          const devices = await createDevicesWithChecklist(3);
+          const expectedItems = new Map(ITEM_IDS.map((id) => [id, createItem(id)]));
+          const deletedIds = new Set<string>();
+          for (const [index, { deviceIndex, type, value }] of operations.entries()) {
+            const device = devices[deviceIndex];
+            const tabs = await readTabs(device);
+            const items = listItems(tabs);
+            const item = items[value % items.length];
+            const tabId = tabs[value % tabs.length].id;
+            if (type === 'sync') await device.sync();
+            else if (type === 'faultySync') await syncWithFault(device, value);
+            else if (type === 'add' || !item) {
+              const newItem = createItem(`new-${index}`);
+              expectedItems.set(newItem.id, newItem);
+              await editTabs(device, () => putItem(tabs, tabId, newItem, item?.id));
+            } else if (type === 'edit') {
+              const changes = { [fieldNames[deviceIndex]]: `text ${index}` };
+              expectedItems.set(item.id, { ...expectedItems.get(item.id), ...changes });
+              await editTabs(device, () => putItem(tabs, tabId, { ...item, ...changes }));
+            } else if (type === 'delete') {
+              deletedIds.add(item.id);
+              await editTabs(device, () => removeItem(tabs, item.id));
+            } else if (type === 'move') await editTabs(device, () => moveItem(tabs, item.id, 1));
+            else
+              await editTabs(device, () => updateSection(tabs, [item.id], { heading: '', tabId }));
+          }
+          await syncInOrder(...devices, ...devices);
+
+          const mergedTabs = await readTabs(devices[0]);
+          const listUndeleted = (items) =>
+            items.filter(({ id }) => !deletedIds.has(id)).sort((a, b) => a.id.localeCompare(b.id));
+          expect(listUndeleted(listItems(mergedTabs))).toEqual(
+            listUndeleted([...expectedItems.values()]),
+          );
+          for (const device of devices) expect(await readTabs(device)).toEqual(mergedTabs);
+        },
+      ),
+      { seed: 2027, numRuns: 15 },
+    );
   });
 });
 
@@ -167,9 +294,7 @@ describe('server faults', () => {
     await first.account.addAttempt(lesson);
     await first.save('profile', 'me', { language: 'es' });
     await first.sync();
-    await server.kill();
-    server.runCommand('restore');
-    await server.start();
+    await restoreServer();
     await syncInOrder(first, first, second);
     expect(await second.readAttemptIds()).toEqual([lesson.id]);
     expect((await second.readRows('profile')).me.language).toBe('es');
@@ -179,17 +304,9 @@ describe('server faults', () => {
 it('converges three devices after random edits, kills and network faults', async () => {
   const operationArbitrary = fc.record({
     deviceIndex: fc.nat(2),
-    type: fc.constantFrom(
-      'attempt',
-      'rename',
-      'save',
-      'remove',
-      'sync',
-      'syncDroppingResponses',
-      'killDuringSync',
-    ),
+    type: fc.constantFrom('attempt', 'rename', 'save', 'remove', 'sync', 'faultySync'),
     id: fc.constantFrom('a', 'b'),
-    value: fc.integer({ min: 1, max: 4 }),
+    value: fc.integer({ min: 1, max: 9 }),
   });
 
   await fc.assert(
@@ -209,13 +326,8 @@ it('converges three devices after random edits, kills and network faults', async
           else if (type === 'save')
             await device.save(DELETABLE_COLLECTION, id, createBookmark(value));
           else if (type === 'remove') await device.account.records.remove(DELETABLE_COLLECTION, id);
-          else {
-            if (type === 'syncDroppingResponses') device.network = 'dropsResponses';
-            if (type === 'killDuringSync') device.remainingWriteCount = value - 1;
-            await device.sync();
-            Object.assign(device, { network: 'online', remainingWriteCount: Infinity });
-            if (type === 'killDuringSync') await device.launch();
-          }
+          else if (type === 'sync') await device.sync();
+          else await syncWithFault(device, value);
         }
         await syncInOrder(...devices, ...devices);
 

@@ -65,6 +65,9 @@ export class SyncEngine {
 
   private async exchangeChanges(): Promise<void> {
     const { api, outbox, projections } = this.dependencies;
+    // An edit that reached a restored server before the recovery would hide what the record lost.
+    if (outbox.getPendingItems().some(({ type }) => type === 'edit')) await this.downloadChanges();
+
     const uploadedBatchIds = new Set<string>();
     const rejectedItems: RejectedItem[] = [];
     let uploadError: unknown;

@@ -17,6 +17,8 @@ export interface RecordWriter<Fields> {
   /** Creates the record or changes the given fields. An `undefined` value removes its field. */
   save(id: string, fields: Partial<Fields>): Promise<void>;
   saveMany(changes: { id: string; fields: Partial<Fields> }[]): Promise<void>;
+  /** Like `save`, for fields that depend on the row, which a sync may have changed since the render. */
+  update(id: string, getChanges: (row: Row<Fields>) => Partial<Fields>): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
@@ -63,6 +65,7 @@ export function useRecordWriter<Fields extends object>({
     () => ({
       save: (id, fields) => records.saveMany(name, [{ id, fields }]),
       saveMany: (changes) => records.saveMany(name, changes),
+      update: (id, getChanges) => records.update(name, id, (row) => getChanges(row as Row<Fields>)),
       remove: (id) => records.remove(name, id),
     }),
     [name, records],

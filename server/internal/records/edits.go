@@ -2,7 +2,6 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 
@@ -70,7 +69,8 @@ func (s *Service) applyEdit(tx *database.Tx, session httpapi.Session, edit Recor
 		delete(counts, collection.Name)
 		return s.applyDelete(tx, record, session.ID, edit.BaseSequence)
 	}
-	if record.Fields, err = collection.mergeFields(record, edit.Fields); err != nil {
+	fields, err := collection.mergeFields(record, edit)
+	if err != nil {
 		return err
 	}
 	if !record.isLive() {
@@ -78,7 +78,7 @@ func (s *Service) applyEdit(tx *database.Tx, session httpapi.Session, edit Recor
 			return err
 		}
 	}
-	record.Deleted = false
+	record.Fields, record.Deleted = string(fields), false
 	return s.saveEdit(tx, record, session.ID)
 }
 
@@ -115,30 +115,4 @@ func (counts liveCounts) reserveRecord(tx *database.Tx, userID string, collectio
 	}
 	counts[collection.Name] = recordCount + 1
 	return nil
-}
-
-// mergeFields returns the JSON of the record's fields after the changes.
-func (c Collection) mergeFields(record Record, changedFields map[string]any) (string, error) {
-	fields := map[string]any{}
-	if err := record.DecodeFields(&fields); err != nil {
-		return "", err
-	}
-	for name, value := range changedFields {
-		if value == nil {
-			delete(fields, name)
-		} else {
-			fields[name] = value
-		}
-	}
-	if err := c.schema.Validate(c.Name, fields); err != nil {
-		return "", rejection{err}
-	}
-	encoded, err := json.Marshal(fields)
-	if err != nil {
-		return "", err
-	}
-	if len(encoded) > c.MaxBytes {
-		return "", newRejection("a record of collection %s is limited to %d bytes", c.Name, c.MaxBytes)
-	}
-	return string(encoded), nil
 }

@@ -28,6 +28,8 @@ type Collection struct {
 	MaxBytes int
 	// SingletonID, if set, is the only ID that the collection accepts.
 	SingletonID string
+	// Merge, if set, applies the edits that have BaseFields. By default an edit replaces each field whole.
+	Merge MergeFunc
 
 	schema httpapi.Schema
 }

@@ -52,6 +52,7 @@ func Register(_ context.Context, deps *app.Deps, config Config) error {
 		deps.Jobs.Schedule("@every "+config.RecoveryInterval.String(), recoverTaskType, s.recoverJobs),
 		deps.Records.RegisterCollection(records.Collection{
 			Name: checklistCollection, SchemaName: "OwnChecklist", MaxCount: maxChecklistCount, MaxBytes: maxChecklistBytes,
+			Merge: records.NewMergeFunc(mergeChecklists),
 		}),
 	)
 }

@@ -1,37 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { showSaveError } from '@/components/show-save-error';
 import { showToast } from '@/components/toast';
-import { useServices } from '@/services/services-context';
 import { defineCollection, useRecords, useRecordWriter } from '@/sync';
 import { createId } from '@/utils/create-id';
 
 import { exceedsSizeLimit, MAX_CHECKLIST_COUNT } from './rules/limits';
-import { createBlankChecklist, type OwnChecklist } from './rules/own-checklist';
-import { renderChecklistHtml } from './rules/render-checklist-html';
+import { createBlankChecklist, type OwnChecklist, type Tab } from './rules/own-checklist';
 
 export const ownChecklists = defineCollection<OwnChecklist>('ownChecklists');
 
 export type StoredChecklist = OwnChecklist & { id: string };
 
-/** The function reports its own failures, and resolves to whether `fields` were saved. */
-export function useSaveChecklist(
-  checklist: StoredChecklist,
-): (fields: Partial<OwnChecklist>) => Promise<boolean> {
+class ChecklistFullError extends Error {}
+
+/** Each method reports its own failure, and resolves to whether the change was saved. */
+interface ChecklistEditor {
+  saveFields(fields: Partial<Omit<OwnChecklist, 'tabs'>>): Promise<boolean>;
+  /** `edit` receives the latest tabs, so it keeps what has synced since the last render. */
+  editTabs(edit: (tabs: readonly Tab[]) => Tab[]): Promise<boolean>;
+}
+
+export function useChecklistEditor(checklistId: string): ChecklistEditor {
   const writer = useRecordWriter(ownChecklists);
-  return async (fields) => {
-    if (exceedsSizeLimit({ ...checklist, ...fields })) {
-      showToast({ message: 'This checklist is full. Delete some items first.', tone: 'danger' });
-      return false;
-    }
+
+  async function saveChanges(
+    getChanges: (checklist: OwnChecklist) => Partial<OwnChecklist>,
+  ): Promise<boolean> {
     try {
-      await writer.save(checklist.id, fields);
+      await writer.update(checklistId, (checklist) => {
+        const changes = getChanges(checklist);
+        if (exceedsSizeLimit(checklist, { ...checklist, ...changes }))
+          throw new ChecklistFullError();
+        return changes;
+      });
       return true;
-    } catch {
-      showSaveError();
+    } catch (error) {
+      if (error instanceof ChecklistFullError)
+        showToast({ message: 'This checklist is full. Delete some items first.', tone: 'danger' });
+      else showSaveError();
       return false;
     }
+  }
+
+  return {
+    saveFields: (fields) => saveChanges(() => fields),
+    editTabs: (edit) => saveChanges(({ tabs }) => ({ tabs: edit(tabs) })),
   };
 }
 
@@ -49,16 +63,4 @@ export function useStartBlankChecklist(): () => void {
       .save(checklistId, createBlankChecklist())
       .then(() => navigation.navigate('OwnChecklist', { checklistId }), showSaveError);
   };
-}
-
-export function useExportChecklist(): UseMutationResult<void, Error, OwnChecklist> {
-  const { exporter } = useServices();
-  return useMutation({
-    mutationFn: (checklist) =>
-      exporter.sharePdf({
-        fileName: `${checklist.title}.pdf`,
-        html: renderChecklistHtml(checklist),
-      }),
-    onError: () => showToast({ message: 'Could not make the PDF. Try again.', tone: 'danger' }),
-  });
 }

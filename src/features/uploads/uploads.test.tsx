@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/testing/render-app';
 
@@ -34,6 +34,22 @@ it('clears the mark of an uncertain item that the user corrects', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Confirm and save' }));
 
   expect(await screen.findByRole('button', { name: 'Throttle, 1700 RPM' })).toBeOnTheScreen();
+});
+
+it('keeps a change to another field that syncs while the item form is open', async () => {
+  const { account } = await renderChecklist();
+  fireEvent.press(await screen.findByRole('button', { name: 'Magnetos, CHECK' }));
+  fireEvent.changeText(await screen.findByLabelText('Response'), 'BOTH');
+  const fields = JSON.parse(JSON.stringify(checklist).replace('Magnetos', 'Ignition'));
+  await act(() =>
+    account.records.putConfirmed([
+      { collection: 'ownChecklists', id: 'club', fields, deleted: false, sequence: 2 },
+    ]),
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('button', { name: 'Ignition, BOTH' })).toBeOnTheScreen();
 });
 
 it('opens a section in Recall', async () => {

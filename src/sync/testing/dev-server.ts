@@ -38,13 +38,11 @@ export class DevServer {
   }
 
   runCommand(command: 'backup' | 'restore') {
-    execFileSync(
-      path.join(this.directory, 'server'),
-      [command, path.join(this.directory, 'backup.db')],
-      {
-        env: { DATA_DIR: path.join(this.directory, 'data') },
-      },
-    );
+    const backupPath = path.join(this.directory, 'backup.db');
+    if (command === 'backup') rmSync(backupPath, { force: true });
+    execFileSync(path.join(this.directory, 'server'), [command, backupPath], {
+      env: { DATA_DIR: path.join(this.directory, 'data') },
+    });
   }
 
   async remove() {

@@ -4,7 +4,7 @@ import { createInMemoryStorage } from '@/testing/in-memory-storage';
 
 import { type Account, openAccount } from '../open-account';
 
-type NetworkState = 'online' | 'offline' | 'dropsResponses';
+type NetworkState = 'online' | 'offline' | 'dropsUploadResponses';
 
 /** A phone's storage and network around one open account. */
 export class TestDevice {
@@ -64,10 +64,11 @@ export class TestDevice {
     return attempts.map((attempt) => attempt.id).sort();
   }
 
-  private readonly sendRequest: typeof fetch = async (request) => {
+  private readonly sendRequest = async (request: Request) => {
     if (this.network === 'offline') throw new TypeError('Network request failed');
     const response = await fetch(request);
-    if (this.network === 'dropsResponses') throw new TypeError('Network request failed');
+    if (this.network === 'dropsUploadResponses' && request.method === 'POST')
+      throw new TypeError('Network request failed');
     return response;
   };
 }

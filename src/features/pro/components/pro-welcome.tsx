@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { describePlan } from '../describe-plan';
 import { useEntitlement } from '../use-entitlement';
 import { CrownedMascot } from './crowned-mascot';
-import { RenewalNotice } from './renewal-notice';
+import { LifetimeRenewalNotice } from './renewal-notice';
 
 export function ProWelcome({ onContinue }: { onContinue: () => void }): ReactElement {
   const { entitlement, hasExpired } = useEntitlement();
@@ -30,9 +30,7 @@ export function ProWelcome({ onContinue }: { onContinue: () => void }): ReactEle
       <Text tone="muted" className="text-center">
         {detail}
       </Text>
-      {entitlement.tier === 'lifetime' && (
-        <RenewalNotice message="Your monthly plan still renews. Cancel it so that you do not pay twice." />
-      )}
+      <LifetimeRenewalNotice />
     </Screen>
   );
 }

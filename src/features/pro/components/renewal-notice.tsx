@@ -12,3 +12,11 @@ export function RenewalNotice({ message }: { message: string }): ReactElement | 
   const action = { label: 'Manage', onPress: () => openLink(SUBSCRIPTION_PAGE_URLS[store]) };
   return <Notice tone="warning" message={message} action={action} />;
 }
+
+/** Warns an owner of Lifetime whose monthly plan is not cancelled. */
+export function LifetimeRenewalNotice(): ReactElement | null {
+  if (useEntitlement().entitlement.tier !== 'lifetime') return null;
+  return (
+    <RenewalNotice message="Your monthly plan still renews. Cancel it so that you do not pay twice." />
+  );
+}

@@ -17,7 +17,7 @@ import { formatCount } from '@/utils/format';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { CrownedMascot } from '../components/crowned-mascot';
-import { RenewalNotice } from '../components/renewal-notice';
+import { LifetimeRenewalNotice } from '../components/renewal-notice';
 import { SaverShield } from '../components/saver-shield';
 import { TierComparison } from '../components/tier-comparison';
 import { describePlan } from '../describe-plan';
@@ -66,9 +66,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
           )
         }
       />
-      {tier === 'lifetime' && (
-        <RenewalNotice message="Your monthly plan still renews. Cancel it so that you do not pay twice." />
-      )}
+      <LifetimeRenewalNotice />
       <ListGroup>
         <ListRow
           variant="plain"

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { EmptyView } from '@/components/state-views';
 
-import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
+import { type StoredChecklist, useChecklistEditor } from '../own-checklists';
 import { moveItem } from '../rules/edits';
 import {
   groupSections,
@@ -48,7 +48,7 @@ export function ItemList({
   header,
 }: ItemListProps): ReactElement {
   const navigation = useNavigation();
-  const saveChecklist = useSaveChecklist(checklist);
+  const { editTabs } = useChecklistEditor(checklist.id);
   const [editedSection, setEditedSection] = useState<Section>();
   const entries = listEntries(tab, showsUncertainOnly);
   const tone = TONE_BY_CATEGORY[tab.category];
@@ -91,9 +91,7 @@ export function ItemList({
               name={item.action}
               isFirst={item === tab.items[0]}
               isLast={item === tab.items[tab.items.length - 1]}
-              onMove={(direction) =>
-                void saveChecklist({ tabs: moveItem(checklist.tabs, item.id, direction) })
-              }
+              onMove={(direction) => void editTabs((tabs) => moveItem(tabs, item.id, direction))}
             />
           )
         }

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/chip';
 import { Dialog } from '@/components/dialog';
-import { FieldFrame } from '@/components/field-frame';
 import { useAppForm } from '@/components/form/use-app-form';
 
-import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
+import { type StoredChecklist, useChecklistEditor } from '../own-checklists';
 import { putTab } from '../rules/edits';
 import { tabFormSchema, titleFormSchema } from '../rules/limits';
 import { CATEGORY_OPTIONS, type Tab, TONE_BY_CATEGORY } from '../rules/own-checklist';
+import { ChipField } from './chip-field';
+
+const TYPE_OPTIONS = CATEGORY_OPTIONS.map((option) => ({
+  ...option,
+  tone: TONE_BY_CATEGORY[option.value],
+}));
 
 interface NameDialogProps {
   checklist: StoredChecklist;
@@ -17,12 +20,12 @@ interface NameDialogProps {
 }
 
 export function TitleDialog({ checklist, onClose }: NameDialogProps): ReactElement {
-  const saveChecklist = useSaveChecklist(checklist);
+  const { saveFields } = useChecklistEditor(checklist.id);
   const form = useAppForm({
     defaultValues: { title: checklist.title },
     validators: { onChange: titleFormSchema },
     async onSubmit({ value }) {
-      if (await saveChecklist(titleFormSchema.parse(value))) onClose();
+      if (await saveFields(titleFormSchema.parse(value))) onClose();
     },
   });
   return (
@@ -45,13 +48,13 @@ export function TabDialog({
   tab,
   onClose,
 }: NameDialogProps & { tab: Tab }): ReactElement {
-  const saveChecklist = useSaveChecklist(checklist);
+  const { editTabs } = useChecklistEditor(checklist.id);
   const form = useAppForm({
     defaultValues: { name: tab.name, category: tab.category },
     validators: { onChange: tabFormSchema },
     async onSubmit({ value }) {
-      const tabs = putTab(checklist.tabs, { ...tab, ...tabFormSchema.parse(value) });
-      if (await saveChecklist({ tabs })) onClose();
+      const header = { id: tab.id, ...tabFormSchema.parse(value) };
+      if (await editTabs((tabs) => putTab(tabs, header))) onClose();
     },
   });
   return (
@@ -67,19 +70,12 @@ export function TabDialog({
       </form.AppField>
       <form.AppField name="category">
         {(field) => (
-          <FieldFrame label="Type">
-            <View className="flex-row flex-wrap gap-2">
-              {CATEGORY_OPTIONS.map(({ value, label }) => (
-                <Chip
-                  key={value}
-                  label={label}
-                  tone={TONE_BY_CATEGORY[value]}
-                  selected={value === field.state.value}
-                  onPress={() => field.handleChange(value)}
-                />
-              ))}
-            </View>
-          </FieldFrame>
+          <ChipField
+            label="Type"
+            options={TYPE_OPTIONS}
+            value={field.state.value}
+            onChange={field.handleChange}
+          />
         )}
       </form.AppField>
     </Dialog>

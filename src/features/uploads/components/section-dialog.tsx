@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/chip';
 import { Dialog } from '@/components/dialog';
-import { FieldFrame } from '@/components/field-frame';
 import { useAppForm } from '@/components/form/use-app-form';
 
-import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
+import { type StoredChecklist, useChecklistEditor } from '../own-checklists';
 import { updateSection } from '../rules/edits';
 import { sectionFormSchema } from '../rules/limits';
 import { type Section, TONE_BY_CATEGORY } from '../rules/own-checklist';
+import { ChipField } from './chip-field';
 
 interface SectionDialogProps {
   checklist: StoredChecklist;
@@ -24,13 +22,19 @@ export function SectionDialog({
   section,
   onClose,
 }: SectionDialogProps): ReactElement {
-  const saveChecklist = useSaveChecklist(checklist);
+  const { editTabs } = useChecklistEditor(checklist.id);
+  const tabOptions = checklist.tabs.map(({ id, name, category }) => ({
+    value: id,
+    label: name,
+    tone: TONE_BY_CATEGORY[category],
+  }));
   const form = useAppForm({
     defaultValues: { heading: section.heading, tabId },
     validators: { onChange: sectionFormSchema },
     async onSubmit({ value }) {
-      const tabs = updateSection(checklist.tabs, section, sectionFormSchema.parse(value));
-      if (await saveChecklist({ tabs })) onClose();
+      const itemIds = section.items.map(({ id }) => id);
+      const changes = sectionFormSchema.parse(value);
+      if (await editTabs((tabs) => updateSection(tabs, itemIds, changes))) onClose();
     },
   });
   return (
@@ -44,19 +48,12 @@ export function SectionDialog({
       <form.AppField name="heading">{(field) => <field.TextField label="Heading" />}</form.AppField>
       <form.AppField name="tabId">
         {(field) => (
-          <FieldFrame label="Tab">
-            <View className="flex-row flex-wrap gap-2">
-              {checklist.tabs.map(({ id, name, category }) => (
-                <Chip
-                  key={id}
-                  label={name}
-                  tone={TONE_BY_CATEGORY[category]}
-                  selected={id === field.state.value}
-                  onPress={() => field.handleChange(id)}
-                />
-              ))}
-            </View>
-          </FieldFrame>
+          <ChipField
+            label="Tab"
+            options={tabOptions}
+            value={field.state.value}
+            onChange={field.handleChange}
+          />
         )}
       </form.AppField>
     </Dialog>

@@ -1,4 +1,12 @@
-import { moveItem, moveTab, putItem, removeItem, updateSection } from './edits';
+import {
+  moveItem,
+  moveTab,
+  putItem,
+  putTab,
+  removeItem,
+  restoreItem,
+  updateSection,
+} from './edits';
 import type { Item, Tab } from './own-checklist';
 
 function createItem(id: string, section: string, condition?: string): Item {
@@ -52,12 +60,30 @@ it('passes the condition of a deleted item to the next', () => {
 });
 
 it('moves a renamed section to another tab', () => {
-  const section = { id: 'flaps', heading: 'Taxi', items: [createItem('flaps', 'Taxi')] };
-  expect(listPaths(updateSection(tabs, section, { heading: 'Fire', tabId: 'emergency' }))).toEqual([
+  expect(
+    listPaths(updateSection(tabs, ['flaps'], { heading: 'Fire', tabId: 'emergency' })),
+  ).toEqual(['normal/Start/brakes', 'normal/Start/mixture', 'emergency/Fire/flaps']);
+});
+
+it('keeps a section whose target tab was deleted', () => {
+  expect(updateSection(tabs, ['flaps'], { heading: 'Taxi', tabId: 'deleted' })).toEqual(tabs);
+});
+
+it('returns the condition to a restored item', () => {
+  expect(restoreItem(removeItem(tabs, 'brakes'), tabs[0], 'brakes')).toEqual(tabs);
+});
+
+it('keeps a later deletion when an item is restored', () => {
+  const editedTabs = removeItem(removeItem(tabs, 'mixture'), 'flaps');
+  expect(listPaths(restoreItem(editedTabs, tabs[0], 'mixture'))).toEqual([
     'normal/Start/brakes',
     'normal/Start/mixture',
-    'emergency/Fire/flaps',
   ]);
+});
+
+it('keeps the items of a renamed tab', () => {
+  const [renamedTab] = putTab(tabs, { id: 'normal', name: 'Daily', category: 'normal' });
+  expect(renamedTab).toEqual({ ...tabs[0], name: 'Daily' });
 });
 
 it('reorders tabs', () => {

@@ -9,9 +9,10 @@ export const MAX_PAGE_COUNT = 40;
 export const MAX_TAB_COUNT = 20;
 export const MAX_CHECKLIST_COUNT = 50;
 const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
+export const TOO_LARGE_MESSAGE = 'Uploads can be up to 20 MB.';
 const MAX_ITEM_COUNT = 1500;
-/** Below the server's 256 KB, which counts UTF-8 bytes. */
-const MAX_JSON_LENGTH = 245_000;
+/** Below the server's 256 KB, whose JSON escapes a few more characters. */
+const MAX_JSON_BYTES = 245_000;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use up to ${maxLength} characters.`);
@@ -43,13 +44,18 @@ function sumSizeBytes(files: readonly PickedFile[]): number {
 /** Returns why the server would refuse `files`, in the user's words. */
 export function findSelectionProblem(files: readonly PickedFile[]): string | undefined {
   if (files.length > MAX_PAGE_COUNT) return `Uploads can have up to ${MAX_PAGE_COUNT} pages.`;
-  if (sumSizeBytes(files) > MAX_UPLOAD_BYTES) return 'Uploads can be up to 20 MB.';
+  if (sumSizeBytes(files) > MAX_UPLOAD_BYTES) return TOO_LARGE_MESSAGE;
   return files.some(({ sizeBytes }) => sizeBytes === 0) ? 'That file is empty.' : undefined;
 }
 
-export function exceedsSizeLimit(checklist: OwnChecklist): boolean {
+function countJsonBytes(checklist: OwnChecklist): number {
+  return new TextEncoder().encode(JSON.stringify(checklist)).length;
+}
+
+/** A merge can leave a checklist over a limit, so an edit that does not enlarge it is allowed. */
+export function exceedsSizeLimit(previous: OwnChecklist, edited: OwnChecklist): boolean {
   return (
-    listItems(checklist.tabs).length > MAX_ITEM_COUNT ||
-    JSON.stringify(checklist).length > MAX_JSON_LENGTH
+    listItems(edited.tabs).length > Math.max(MAX_ITEM_COUNT, listItems(previous.tabs).length) ||
+    countJsonBytes(edited) > Math.max(MAX_JSON_BYTES, countJsonBytes(previous))
   );
 }

@@ -14,10 +14,11 @@ import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ChecklistLoader } from '../components/checklist-loader';
 import { OriginalPage } from '../components/original-page';
-import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
-import { putItem, removeItem } from '../rules/edits';
+import { type StoredChecklist, useChecklistEditor } from '../own-checklists';
+import { findItem, putItem, removeItem, restoreItem } from '../rules/edits';
+import { getItemChanges, getItemFormValues } from '../rules/item-form';
 import { itemFormSchema } from '../rules/limits';
-import type { Tab } from '../rules/own-checklist';
+import type { Item, Tab } from '../rules/own-checklist';
 
 interface ItemFormProps {
   checklist: StoredChecklist;
@@ -25,50 +26,46 @@ interface ItemFormProps {
   params: ScreenProps<'OwnChecklistItem'>['route']['params'];
 }
 
+/** A new item, in the section of the item before it. */
+function createItem(
+  { items }: Tab,
+  { action = '', previousItemId }: ItemFormProps['params'],
+): Item {
+  const previousItem = items.find(({ id }) => id === previousItemId) ?? items.at(-1);
+  return { id: createId(), action, response: '', section: previousItem?.section };
+}
+
 function ItemForm({ checklist, tab, params }: ItemFormProps): ReactElement {
   const navigation = useNavigation();
-  const saveChecklist = useSaveChecklist(checklist);
+  const { editTabs } = useChecklistEditor(checklist.id);
   const savedRef = useRef(false);
   // A snapshot, so that a sync or this screen's own deletion does not reset the form.
   const [item] = useState(() => tab.items.find(({ id }) => id === params.itemId));
-  const previousItem =
-    tab.items.find(({ id }) => id === params.previousItemId) ?? tab.items[tab.items.length - 1];
+  const [initialItem] = useState(() => item ?? createItem(tab, params));
 
-  async function saveAndClose(tabs: Tab[]): Promise<boolean> {
-    savedRef.current = await saveChecklist({ tabs });
+  async function saveAndClose(edit: (tabs: readonly Tab[]) => Tab[]): Promise<boolean> {
+    savedRef.current = await editTabs(edit);
     if (savedRef.current) navigation.goBack();
     return savedRef.current;
   }
 
   async function deleteItem(itemId: string): Promise<void> {
-    if (await saveAndClose(removeItem(checklist.tabs, itemId)))
+    if (await saveAndClose((tabs) => removeItem(tabs, itemId)))
       showToast({
         message: 'Item deleted',
-        onUndo: () => void saveChecklist({ tabs: checklist.tabs }),
+        onUndo: () => void editTabs((tabs) => restoreItem(tabs, tab, itemId)),
       });
   }
 
   const form = useAppForm({
-    defaultValues: {
-      action: item?.action ?? params.action ?? '',
-      response: item?.response ?? '',
-      detail: item?.detail ?? '',
-      condition: item?.condition ?? '',
-      section: (item ?? previousItem)?.section ?? '',
-    },
+    defaultValues: getItemFormValues(initialItem),
     validators: { onChange: itemFormSchema },
     async onSubmit({ value }) {
-      const { action, response, detail, condition, section } = itemFormSchema.parse(value);
-      const savedItem = {
-        id: item?.id ?? createId(),
-        pageNumber: item?.pageNumber,
-        action,
-        response,
-        detail: detail || undefined,
-        condition: condition || undefined,
-        section: section || undefined,
-      };
-      await saveAndClose(putItem(checklist.tabs, tab.id, savedItem, params.previousItemId));
+      const changes = getItemChanges(initialItem, itemFormSchema.parse(value));
+      await saveAndClose((tabs) => {
+        const latestItem = findItem(tabs, initialItem.id) ?? initialItem;
+        return putItem(tabs, tab.id, { ...latestItem, ...changes }, params.previousItemId);
+      });
     },
   });
 

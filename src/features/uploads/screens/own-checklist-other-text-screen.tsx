@@ -9,16 +9,17 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { showToast } from '@/components/toast';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ChecklistLoader } from '../components/checklist-loader';
 import { OriginalPage } from '../components/original-page';
-import { type StoredChecklist, useSaveChecklist } from '../own-checklists';
+import { type StoredChecklist, useChecklistEditor } from '../own-checklists';
 import { listItems } from '../rules/own-checklist';
 
 function OtherLineList({ checklist }: { checklist: StoredChecklist }): ReactElement {
   const navigation = useNavigation();
-  const saveChecklist = useSaveChecklist(checklist);
+  const { saveFields } = useChecklistEditor(checklist.id);
   const { id: checklistId, tabs, otherLines = [] } = checklist;
 
   /** Opens the editor for a new item after the last one of the same page. */
@@ -37,7 +38,9 @@ function OtherLineList({ checklist }: { checklist: StoredChecklist }): ReactElem
   }
 
   async function dismissLines(): Promise<void> {
-    if (await saveChecklist({ otherLines: undefined })) navigation.goBack();
+    if (!(await saveFields({ otherLines: undefined }))) return;
+    navigation.goBack();
+    showToast({ message: 'Lines dismissed', onUndo: () => void saveFields({ otherLines }) });
   }
 
   return (

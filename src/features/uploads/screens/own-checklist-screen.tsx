@@ -17,8 +17,9 @@ import { ChecklistLoader } from '../components/checklist-loader';
 import { ItemList } from '../components/item-list';
 import { OriginalPage } from '../components/original-page';
 import { TabStrip } from '../components/tab-strip';
-import { type StoredChecklist, useExportChecklist } from '../own-checklists';
+import type { StoredChecklist } from '../own-checklists';
 import { countUncertainItems, listItems, type Tab } from '../rules/own-checklist';
+import { useExportChecklist } from '../use-export-checklist';
 
 function TabbedChecklist({
   checklist,

@@ -24,22 +24,25 @@ import type { ScreenProps } from '@/utils/navigation-types';
 import { ChecklistLoader } from '../components/checklist-loader';
 import { MoveButtons } from '../components/move-buttons';
 import { TabDialog, TitleDialog } from '../components/name-dialogs';
-import { ownChecklists, type StoredChecklist, useSaveChecklist } from '../own-checklists';
-import { moveTab } from '../rules/edits';
+import { ownChecklists, type StoredChecklist, useChecklistEditor } from '../own-checklists';
+import { moveTab, removeTab, restoreTab } from '../rules/edits';
 import { MAX_TAB_COUNT } from '../rules/limits';
 import { type Tab, TONE_BY_CATEGORY } from '../rules/own-checklist';
 
 function TabsEditor({ checklist }: { checklist: StoredChecklist }): ReactElement {
   const navigation = useNavigation();
   const writer = useRecordWriter(ownChecklists);
-  const saveChecklist = useSaveChecklist(checklist);
+  const { editTabs } = useChecklistEditor(checklist.id);
   const [editedTab, setEditedTab] = useState<Tab>();
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const { tabs } = checklist;
 
-  async function deleteTab(tab: Tab): Promise<void> {
-    if (await saveChecklist({ tabs: tabs.filter((other) => other !== tab) }))
-      showToast({ message: `${tab.name} deleted`, onUndo: () => void saveChecklist({ tabs }) });
+  async function deleteTab(tab: Tab, index: number): Promise<void> {
+    if (await editTabs((latestTabs) => removeTab(latestTabs, tab.id)))
+      showToast({
+        message: `${tab.name} deleted`,
+        onUndo: () => void editTabs((latestTabs) => restoreTab(latestTabs, tab, index)),
+      });
   }
 
   function deleteChecklist(): void {
@@ -76,7 +79,9 @@ function TabsEditor({ checklist }: { checklist: StoredChecklist }): ReactElement
             name={tab.name}
             isFirst={index === 0}
             isLast={index === tabs.length - 1}
-            onMove={(direction) => void saveChecklist({ tabs: moveTab(tabs, tab.id, direction) })}
+            onMove={(direction) =>
+              void editTabs((latestTabs) => moveTab(latestTabs, tab.id, direction))
+            }
           />
           <IconButton
             icon={Pencil}
@@ -88,7 +93,7 @@ function TabsEditor({ checklist }: { checklist: StoredChecklist }): ReactElement
             label={`Delete ${tab.name}`}
             tone="danger"
             disabled={tabs.length === 1}
-            onPress={() => void deleteTab(tab)}
+            onPress={() => void deleteTab(tab, index)}
           />
         </Card>
       ))}

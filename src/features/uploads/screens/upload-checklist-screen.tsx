@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
+import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { GradientBanner } from '@/components/gradient-banner';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
@@ -18,8 +19,8 @@ import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ConversionDrawing } from '../components/conversion-drawing';
 import { SelectedFiles } from '../components/selected-files';
-import { useUpload } from '../queries';
 import { findSelectionProblem, MAX_PAGE_COUNT } from '../rules/limits';
+import { useUpload } from '../use-upload';
 
 const TITLE = 'Upload a checklist';
 
@@ -32,6 +33,7 @@ export function UploadChecklistScreen({
   const isOnline = useIsOnline();
   const { mutation: upload, progress, cancel } = useUpload();
   const [files, setFiles] = useState<readonly PickedFile[]>([]);
+  const isUploadedRef = useRef(false);
   const picker = useMutation({
     async mutationFn(source: Source) {
       if (source === 'camera') return filePicker.takePhoto();
@@ -46,6 +48,14 @@ export function UploadChecklistScreen({
     },
   });
 
+  // A photo from the camera exists only here until it is uploaded.
+  const discardGuard = (
+    <DiscardChangesGuard
+      hasChanges={files.length > 0 && !upload.isPending}
+      savedRef={isUploadedRef}
+    />
+  );
+
   if (picker.data === 'denied') {
     return (
       <Screen title={TITLE} onBack={picker.reset}>
@@ -54,6 +64,7 @@ export function UploadChecklistScreen({
           message="Allow it in Settings to photograph your checklist, or choose photos that you already have."
           alternative={{ label: 'Choose photos', onPress: () => picker.mutate('photos') }}
         />
+        {discardGuard}
       </Screen>
     );
   }
@@ -87,7 +98,10 @@ export function UploadChecklistScreen({
         disabled={files.length === 0 || !isOnline || selectionProblem !== undefined}
         onPress={() =>
           upload.mutate(files, {
-            onSuccess: ({ id }) => navigation.replace('UploadJob', { jobId: id }),
+            onSuccess({ id }) {
+              isUploadedRef.current = true;
+              navigation.replace('UploadJob', { jobId: id });
+            },
           })
         }
       />
@@ -143,6 +157,7 @@ export function UploadChecklistScreen({
           />
         </>
       )}
+      {discardGuard}
     </Screen>
   );
 }

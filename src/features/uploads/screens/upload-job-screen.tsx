@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
+import { Dialog } from '@/components/dialog';
 import { Mascot } from '@/components/mascot';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -45,6 +46,7 @@ export function UploadJobScreen({
   const checklist = useRecord(ownChecklists, jobId);
   const retry = useRetryJob();
   const deletion = useDeleteJob();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isReady = job?.state === 'ready';
 
   // The checklist arrives as a synced record, and the websocket that announces it may be down.
@@ -66,7 +68,7 @@ export function UploadJobScreen({
   const deleteJob = (onSuccess: () => void): void => deletion.mutate(jobId, { onSuccess });
   const footer = (
     <>
-      {!isOnline && !isReady && (
+      {!isOnline && !checklist && (
         <Notice tone="warning" message="Needs connection to show progress." />
       )}
       {isOnline && requestError && <Notice tone="danger" message={getErrorMessage(requestError)} />}
@@ -94,7 +96,7 @@ export function UploadJobScreen({
           tone="danger"
           size="small"
           loading={deletion.isPending}
-          onPress={() => deleteJob(navigation.goBack)}
+          onPress={() => setIsConfirmingDiscard(true)}
         />
       )}
     </>
@@ -134,6 +136,19 @@ export function UploadJobScreen({
           />
         </View>
       )}
+      <Dialog
+        visible={isConfirmingDiscard}
+        title="Discard this upload?"
+        message="Its pages are removed from our server."
+        confirmLabel="Discard"
+        cancelLabel="Keep it"
+        tone="danger"
+        onConfirm={() => {
+          setIsConfirmingDiscard(false);
+          deleteJob(navigation.goBack);
+        }}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
     </Screen>
   );
 }
