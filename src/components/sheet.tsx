@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -27,12 +27,13 @@ import { useSheetTransition } from './use-sheet-transition';
 
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
+const PANEL_SPRING = { ...slideSpring, overshootClamping: true };
 
 interface SheetProps {
   visible: boolean;
   /** Called on a drag down, a backdrop press, the close button and Android back. */
   onClose: () => void;
-  /** Called after the exit animation. Navigate or open another modal from here. */
+  /** Called after the exit animation. Navigate or open a system dialog from here. */
   onDismissed?: () => void;
   title?: string;
   /** Replaces the title and the close button. */
@@ -45,8 +46,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ visible, onDismissed, ...panelProps }: SheetProps): ReactElement | null {
-  const { isMounted, progress } = useSheetTransition(visible, onDismissed);
+export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactElement | null {
+  const { isMounted, progress } = useSheetTransition(panelProps.visible, onDismissed);
   if (!isMounted) return null;
   return (
     <ModalRoot onClose={panelProps.onClose}>
@@ -55,11 +56,12 @@ export function Sheet({ visible, onDismissed, ...panelProps }: SheetProps): Reac
   );
 }
 
-type SheetPanelProps = Omit<SheetProps, 'visible' | 'onDismissed'> & {
+type SheetPanelProps = Omit<SheetProps, 'onDismissed'> & {
   progress: SharedValue<number>;
 };
 
 function SheetPanel({
+  visible,
   progress,
   onClose,
   title,
@@ -72,6 +74,12 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const dragY = useSharedValue(0);
+  // Sliding by its own height shows a short panel from the first frame.
+  const panelHeight = useSharedValue(windowHeight);
+
+  useEffect(() => {
+    if (visible) progress.set(withSpring(1, PANEL_SPRING));
+  }, [visible, progress]);
 
   const drag = Gesture.Pan()
     .activeOffsetY(8)
@@ -80,14 +88,15 @@ function SheetPanel({
       if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY)
         scheduleOnRN(onClose);
       // The offset always resets, because `onClose` may keep the sheet open to ask for confirmation.
-      dragY.set(withSpring(0, { ...slideSpring, overshootClamping: true }));
+      dragY.set(withSpring(0, PANEL_SPRING));
     });
   const backdropStyle = useAnimatedStyle(() => ({ opacity: dimmed ? progress.get() : 0 }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * windowHeight + dragY.get() }],
+    transform: [{ translateY: (1 - progress.get()) * panelHeight.get() + dragY.get() }],
   }));
 
   return (
+    // An edge-to-edge Android dialog is not resized for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView
       behavior="padding"
       style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
@@ -100,7 +109,10 @@ function SheetPanel({
           onPress={onClose}
         />
       </Animated.View>
-      <Animated.View style={[{ flexShrink: 1, flexGrow: scroll ? 0 : 1 }, slideStyle]}>
+      <Animated.View
+        style={[{ flexShrink: 1, flexGrow: scroll ? 0 : 1 }, slideStyle]}
+        onLayout={({ nativeEvent }) => panelHeight.set(nativeEvent.layout.height)}
+      >
         <View
           onAccessibilityEscape={onClose}
           className="w-full max-w-content shrink grow self-center rounded-t-banner border-2 border-b-0 border-border bg-card"

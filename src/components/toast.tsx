@@ -7,6 +7,7 @@ import type { Tone } from '@/theme/colors';
 
 import { Card } from './card';
 import { FadeInSection } from './fade-in-section';
+import { usePresentedModalId } from './modal-queue';
 import { Text } from './text';
 
 const TIMEOUT_MS = 3500;
@@ -34,9 +35,8 @@ function hideToast(): void {
 }
 
 /** Mount once, after the navigator. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -45,7 +45,16 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  return <ToastView />;
+}
+
+/** Each modal has one too, because it covers the app's. Only the topmost one draws the toast. */
+export function ToastView(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  const isCovered = usePresentedModalId() !== undefined;
+  const insets = useSafeAreaInsets();
+
+  if (!toast || isCovered) return null;
   const { message, tone = 'neutral', onUndo } = toast;
   return (
     <View

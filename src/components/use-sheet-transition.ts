@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useSharedValue, withSpring, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { exitTiming, slideSpring } from '@/theme/motion';
+import { exitTiming } from '@/theme/motion';
 
 interface SheetTransition {
   /** Stays true until the exit animation ends. */
   isMounted: boolean;
-  /** 0 when hidden, 1 when open. */
+  /** 0 when hidden. The panel raises it to 1 once its modal is presented. */
   progress: SharedValue<number>;
 }
 
@@ -17,11 +17,7 @@ export function useSheetTransition(visible: boolean, onDismissed?: () => void): 
   if (visible && !isMounted) setIsMounted(true);
 
   useEffect(() => {
-    if (!isMounted) return;
-    if (visible) {
-      progress.set(withSpring(1, { ...slideSpring, overshootClamping: true }));
-      return;
-    }
+    if (!isMounted || visible) return;
     progress.set(
       withTiming(0, exitTiming, (isFinished) => {
         if (isFinished) scheduleOnRN(setIsMounted, false);
