@@ -14,6 +14,21 @@ const colors = Object.fromEntries(
 const spacingSteps = [0.5, 1.5, 2.5, 3.5, ...Array.from({ length: 97 }, (_, step) => step)];
 const spacing = Object.fromEntries(spacingSteps.map((step) => [step, `${step * 4}px`]));
 
+// Each of these plugins sets CSS variables on every element, which slows style resolution.
+const UNUSED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 export default {
   content: {
     relative: true,
@@ -21,6 +36,7 @@ export default {
   },
   darkMode: 'class',
   presets: [nativeWindPreset],
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     spacing: { ...spacing, px: '1px' },

@@ -9,6 +9,10 @@ export function printMeasurement(name: string, result: string) {
   console.log(`${name} (CPU ${CPU_SLOWDOWN}x slower): ${result}`);
 }
 
+export function getMedian(values: number[]) {
+  return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
+}
+
 export async function runThrottled<Result>(page: Page, action: () => Promise<Result>) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
@@ -40,6 +44,35 @@ export async function measureTap(page: Page, name: string, target: Locator, expe
   );
   printMeasurement(name, `${durationMs.toFixed(0)} ms`);
   return durationMs;
+}
+
+/** The time from a navigation to the first frame that shows the new screen without a spinner. */
+export async function measureNavigation(page: Page, target: { name: string; params?: object }) {
+  await page.waitForFunction(() => globalThis.navigationRef?.isReady());
+  await page.waitForTimeout(IDLE_DURATION_MS);
+  return runThrottled(page, () =>
+    page.evaluate(
+      ({ name, params }) =>
+        new Promise<number>((resolve) => {
+          const findSpinners = () => [
+            ...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])'),
+          ];
+          const initialSpinners = findSpinners();
+          const initialText = document.body.textContent;
+          const isOpen = () =>
+            document.body.textContent !== initialText &&
+            findSpinners().every((spinner) => initialSpinners.includes(spinner));
+          const startMs = performance.now();
+          const checkFrame = () =>
+            isOpen()
+              ? setTimeout(() => resolve(performance.now() - startMs))
+              : requestAnimationFrame(checkFrame);
+          globalThis.navigationRef.navigate(name, params);
+          requestAnimationFrame(checkFrame);
+        }),
+      target,
+    ),
+  );
 }
 
 export async function measureFrameRate(page: Page, name: string, action: () => Promise<void>) {
