@@ -24,6 +24,7 @@ import (
 	"runup/server/internal/auth"
 	"runup/server/internal/httpapi"
 	"runup/server/internal/jobs"
+	"runup/server/internal/uploads"
 )
 
 type settings struct {
@@ -32,6 +33,7 @@ type settings struct {
 }
 
 func main() {
+	uploads.RunIfChildProcess()
 	s := settings{redisAddr: os.Getenv("REDIS_ADDR")}
 	flag.StringVar(&s.addr, "addr", ":8080", "listen address; the default lets a phone on the same network connect")
 	flag.StringVar(&s.contentDir, "content-dir", "../generated/server", "directory of the compiled content")

@@ -18,13 +18,10 @@ import (
 func TestDeletionLeavesNoTraceOfSeededUser(t *testing.T) {
 	for _, localPart := range []string{"student", "pro", "instructor"} {
 		t.Run(localPart, func(t *testing.T) {
-			var registrations []app.Feature
-			for _, feature := range features {
-				registrations = append(registrations, feature.register)
-			}
+			t.Setenv("UPLOAD_COMPILE_AT_STARTUP", "false")
 			server := apptest.NewServerWithOptions(t, func(options *app.Options) {
 				apptest.WriteEmptyBotContent(t, options.Config.ContentDir)
-			}, registrations...)
+			}, listRegistrations()...)
 			require.NoError(t, seedDatabase(t.Context(), server.Deps, features))
 			email := localPart + testEmailSuffix
 			client := server.SignIn(email)

@@ -21,10 +21,12 @@ import (
 	"runup/server/internal/database"
 	"runup/server/internal/httpapi"
 	"runup/server/internal/mail"
+	"runup/server/internal/pdfreader"
 	"runup/server/internal/reports"
+	"runup/server/internal/uploads"
 )
 
-var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE | reports | pilot-reports | suspend-pilot ID | restore-pilot ID]")
+var errUsage = errors.New("usage: server [serve | backup FILE | restore FILE | compile-pdfium | reports | pilot-reports | suspend-pilot ID | restore-pilot ID]")
 
 type serveConfig struct {
 	Addr     string     `env:"ADDR" envDefault:":8080"`
@@ -34,6 +36,7 @@ type serveConfig struct {
 }
 
 func main() {
+	uploads.RunIfChildProcess()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runCommand(ctx, os.Args[1:])
 	stop()
@@ -54,6 +57,8 @@ func runCommand(ctx context.Context, args []string) error {
 		return database.Backup(ctx, storage.DatabasePath(), args[1])
 	case len(args) == 2 && args[0] == "restore":
 		return database.Restore(ctx, args[1], storage.DatabasePath())
+	case len(args) == 1 && args[0] == "compile-pdfium":
+		return compilePDFium(storage)
 	case len(args) == 1 && args[0] == "reports":
 		return reports.Print(ctx, storage.DatabasePath(), os.Stdout)
 	case len(args) == 1 && args[0] == "pilot-reports":
@@ -65,6 +70,14 @@ func runCommand(ctx context.Context, args []string) error {
 	default:
 		return errUsage
 	}
+}
+
+func compilePDFium(storage app.StorageConfig) error {
+	config, err := env.ParseAs[uploads.Config]()
+	if err != nil {
+		return err
+	}
+	return pdfreader.Compile(config.ResolveCacheDirectory(storage.DataDir))
 }
 
 func serveAPI(ctx context.Context) (err error) {

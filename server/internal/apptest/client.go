@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -51,6 +52,21 @@ func (c *Client) Get(path string) Response {
 func (c *Client) Post(path string, body any) Response {
 	c.t.Helper()
 	return c.Send(http.MethodPost, path, body)
+}
+
+// PostFiles sends a multipart POST request with each of files in the field "files", named fileName.
+func (c *Client) PostFiles(path, fileName string, files ...[]byte) Response {
+	c.t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	for _, content := range files {
+		part, err := form.CreateFormFile("files", fileName)
+		require.NoError(c.t, err)
+		_, err = part.Write(content)
+		require.NoError(c.t, err)
+	}
+	require.NoError(c.t, form.Close())
+	return c.SendRaw(http.MethodPost, path, http.Header{"Content-Type": {form.FormDataContentType()}}, &body)
 }
 
 // Send sends a request with a JSON body, or with none if body is nil.

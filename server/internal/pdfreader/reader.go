@@ -8,9 +8,6 @@ import (
 	"fmt"
 	"io"
 	"runtime"
-	"runtime/debug"
-	"sync"
-	"time"
 
 	"github.com/klippa-app/go-pdfium"
 	pdfiumerrors "github.com/klippa-app/go-pdfium/errors"
@@ -21,11 +18,8 @@ import (
 	"github.com/tetratelabs/wazero/experimental"
 )
 
-const (
-	idleTimeout = 30 * time.Second
-	// maxMemoryPages limits PDFium to 256 MB, in WebAssembly pages of 64 KB.
-	maxMemoryPages = 4096
-)
+// maxMemoryPages limits PDFium to 256 MB, in WebAssembly pages of 64 KB.
+const maxMemoryPages = 4096
 
 // The reasons for which a file cannot be read.
 var (
@@ -33,14 +27,11 @@ var (
 	ErrCorrupt   = errors.New("PDF is corrupt")
 )
 
-// Reader reads one document at a time. It starts PDFium on demand and releases it after idleTimeout.
+// Reader reads one document at a time. It starts PDFium on demand and is not safe for concurrent use.
 type Reader struct {
 	cacheDirectory string
-
-	mutex     sync.Mutex
-	pool      pdfium.Pool
-	cache     wazero.CompilationCache
-	idleTimer *time.Timer
+	pool           pdfium.Pool
+	cache          wazero.CompilationCache
 }
 
 // NewReader returns a reader that keeps PDFium's compiled code in cacheDirectory.
@@ -48,15 +39,17 @@ func NewReader(cacheDirectory string) *Reader {
 	return &Reader{cacheDirectory: cacheDirectory}
 }
 
+// Compile stores PDFium's compiled code in cacheDirectory, unless it is there already.
+func Compile(cacheDirectory string) error {
+	reader := NewReader(cacheDirectory)
+	return errors.Join(reader.start(), reader.Close())
+}
+
 // Read opens the PDF in content and passes it to use. Cancelling ctx interrupts PDFium.
 func (r *Reader) Read(ctx context.Context, content io.ReadSeeker, sizeBytes int64, use func(*Document) error) error {
-	r.mutex.Lock()
-	defer r.mutex.Unlock()
 	if err := r.start(); err != nil {
 		return err
 	}
-	defer r.idleTimer.Reset(idleTimeout)
-
 	instance, err := r.pool.GetInstanceWithContext(ctx)
 	if err != nil {
 		return fmt.Errorf("create PDFium instance: %w", err)
@@ -83,21 +76,16 @@ func (r *Reader) Read(ctx context.Context, content io.ReadSeeker, sizeBytes int6
 
 // Close releases PDFium. A later Read starts it again.
 func (r *Reader) Close() error {
-	r.mutex.Lock()
-	defer r.mutex.Unlock()
 	if r.pool == nil {
 		return nil
 	}
-	r.idleTimer.Stop()
 	err := errors.Join(r.pool.Close(), r.cache.Close(context.Background()))
 	r.pool, r.cache = nil, nil
-	debug.FreeOSMemory()
 	return err
 }
 
 func (r *Reader) start() (err error) {
 	if r.pool != nil {
-		r.idleTimer.Stop()
 		return nil
 	}
 	if r.cache, err = wazero.NewCompilationCacheWithDir(r.cacheDirectory); err != nil {
@@ -117,6 +105,5 @@ func (r *Reader) start() (err error) {
 	if err != nil {
 		return fmt.Errorf("start PDFium: %w", err)
 	}
-	r.idleTimer = time.AfterFunc(idleTimeout, func() { r.Close() })
 	return nil
 }

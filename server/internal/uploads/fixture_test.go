@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"image"
 	"image/png"
-	"mime/multipart"
-	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -65,17 +63,8 @@ func encodePNG(t testing.TB, content image.Image) []byte {
 	return file.Bytes()
 }
 
-func postFiles(t testing.TB, client *apptest.Client, files ...[]byte) apptest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	for _, content := range files {
-		part, err := form.CreateFormFile("files", "../Club_checklist.pdf")
-		require.NoError(t, err)
-		_, err = part.Write(content)
-		require.NoError(t, err)
-	}
-	require.NoError(t, form.Close())
-	return client.SendRaw(http.MethodPost, "/uploads", http.Header{"Content-Type": {form.FormDataContentType()}}, &body)
+func postFiles(client *apptest.Client, files ...[]byte) apptest.Response {
+	return client.PostFiles("/uploads", "../Club_checklist.pdf", files...)
 }
 
 func waitForJob(t testing.TB, client *apptest.Client, jobID string) (job uploads.UploadJob) {
@@ -87,7 +76,7 @@ func waitForJob(t testing.TB, client *apptest.Client, jobID string) (job uploads
 }
 
 func processFiles(t testing.TB, client *apptest.Client, files ...[]byte) uploads.UploadJob {
-	return waitForJob(t, client, apptest.Decode[uploads.UploadJob](postFiles(t, client, files...)).ID)
+	return waitForJob(t, client, apptest.Decode[uploads.UploadJob](postFiles(client, files...)).ID)
 }
 
 // listItems returns "tab|section|action|response" for each item of a ready job.

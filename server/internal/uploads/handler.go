@@ -18,8 +18,7 @@ type handler struct {
 }
 
 func (h handler) CreateUpload(c *gin.Context) {
-	if err := h.limiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.limiter, httpapi.UserID(c)) {
 		return
 	}
 	parts, err := c.Request.MultipartReader()
@@ -57,8 +56,7 @@ func (h handler) GetUpload(c *gin.Context, id Identifier) {
 }
 
 func (h handler) RetryUpload(c *gin.Context, id Identifier) {
-	if err := h.limiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.limiter, httpapi.UserID(c)) {
 		return
 	}
 	job, err := h.retryJob(c.Request.Context(), httpapi.UserID(c), id)

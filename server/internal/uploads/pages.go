@@ -7,7 +7,6 @@ import (
 	"image"
 	"os"
 	"slices"
-	"sync"
 
 	"runup/server/internal/layout"
 	"runup/server/internal/ocr"
@@ -26,8 +25,6 @@ const (
 type pageReader struct {
 	pdf *pdfreader.Reader
 	ocr ocr.Engine
-	// ocrMutex keeps one decoded photo in memory at a time.
-	ocrMutex sync.Mutex
 }
 
 type sourcePage struct {
@@ -37,15 +34,10 @@ type sourcePage struct {
 }
 
 func (r *pageReader) readPages(ctx context.Context, directory jobDirectory, fileCount int) ([]layout.Page, error) {
-	var sources []sourcePage
-	for fileIndex := range fileCount {
-		filePages, err := r.readFile(ctx, directory, fileIndex, len(sources))
-		if err != nil {
-			return nil, err
-		}
-		if sources = append(sources, filePages...); len(sources) > maxPageCount {
-			return nil, newFailure(UploadErrorCodeTooManyPages)
-		}
+	sources, err := r.readFiles(ctx, directory, fileCount)
+	// Recognition reuses the memory of PDFium.
+	if err := errors.Join(err, r.pdf.Close()); err != nil {
+		return nil, err
 	}
 
 	hasTextLayer := slices.ContainsFunc(sources, func(source sourcePage) bool { return source.imagePath == "" })
@@ -69,6 +61,20 @@ func (r *pageReader) readPages(ctx context.Context, directory jobDirectory, file
 		}
 	}
 	return pages, nil
+}
+
+func (r *pageReader) readFiles(ctx context.Context, directory jobDirectory, fileCount int) ([]sourcePage, error) {
+	var sources []sourcePage
+	for fileIndex := range fileCount {
+		filePages, err := r.readFile(ctx, directory, fileIndex, len(sources))
+		if err != nil {
+			return nil, err
+		}
+		if sources = append(sources, filePages...); len(sources) > maxPageCount {
+			return nil, newFailure(UploadErrorCodeTooManyPages)
+		}
+	}
+	return sources, nil
 }
 
 func (r *pageReader) readFile(ctx context.Context, directory jobDirectory, fileIndex, previousPageCount int) ([]sourcePage, error) {
@@ -116,8 +122,6 @@ func readPDFPage(document *pdfreader.Document, pageIndex int, imagePath string) 
 
 // recognizePage reads the image at sourcePath and writes it upright to pagePath.
 func (r *pageReader) recognizePage(ctx context.Context, sourcePath, pagePath string) (layout.Page, error) {
-	r.ocrMutex.Lock()
-	defer r.ocrMutex.Unlock()
 	if err := ctx.Err(); err != nil {
 		return layout.Page{}, err
 	}

@@ -1,18 +1,16 @@
-// Package uploads turns uploaded PDFs and photos into checklists, in background jobs.
+// Package uploads turns uploaded PDFs and photos into checklists, in background jobs. Each job
+// reads its files in a child process, so the executable must call RunIfChildProcess first.
 package uploads
 
 import (
 	"context"
 	"errors"
-	"os"
 	"path/filepath"
 	"time"
 
 	"runup/server/internal/app"
 	"runup/server/internal/httpapi"
 	"runup/server/internal/jobs"
-	"runup/server/internal/ocr"
-	"runup/server/internal/pdfreader"
 	"runup/server/internal/records"
 )
 
@@ -23,25 +21,17 @@ const (
 	maxUploadsPerHour   = 30
 )
 
-// Config holds the settings of upload processing.
-type Config struct {
-	TesseractPath string `env:"TESSERACT_PATH" envDefault:"tesseract"`
-	// CacheDirectory holds PDFium's compiled code. The default is in the user's cache directory.
-	CacheDirectory string        `env:"UPLOAD_CACHE_DIR"`
-	Timeout        time.Duration `env:"UPLOAD_TIMEOUT" envDefault:"10m"`
-	// RecoveryInterval is how often jobs that Redis does not have are enqueued again.
-	RecoveryInterval time.Duration `env:"UPLOAD_RECOVERY_INTERVAL" envDefault:"15s"`
-}
-
 // Register adds the upload routes, their worker and the collection of own checklists.
-func Register(_ context.Context, deps *app.Deps, config Config) error {
-	pdfReader := pdfreader.NewReader(resolveCacheDirectory(config, deps.DataDir))
-	deps.OnClose(pdfReader.Close)
+func Register(ctx context.Context, deps *app.Deps, config Config) error {
+	launcher := &childLauncher{cacheDirectory: config.ResolveCacheDirectory(deps.DataDir), tesseractPath: config.TesseractPath}
+	if config.CompileAtStartup {
+		deps.OnClose(launcher.startCompilation(ctx, deps.Logger))
+	}
 	s := &service{
-		deps:    deps,
-		timeout: config.Timeout,
-		storage: storage{rootDirectory: filepath.Join(deps.DataDir, "uploads")},
-		pages:   &pageReader{pdf: pdfReader, ocr: ocr.Engine{TesseractPath: config.TesseractPath}},
+		deps:     deps,
+		timeout:  config.Timeout,
+		storage:  storage{rootDirectory: filepath.Join(deps.DataDir, "uploads")},
+		launcher: launcher,
 	}
 	RegisterHandlersWithOptions(deps.API, handler{service: s, limiter: deps.RateLimits.New(maxUploadsPerHour, time.Hour)},
 		GinServerOptions{ErrorHandler: httpapi.FailParameter})
@@ -55,14 +45,4 @@ func Register(_ context.Context, deps *app.Deps, config Config) error {
 			Merge: records.NewMergeFunc(mergeChecklists),
 		}),
 	)
-}
-
-func resolveCacheDirectory(config Config, dataDirectory string) string {
-	if config.CacheDirectory != "" {
-		return config.CacheDirectory
-	}
-	if userDirectory, err := os.UserCacheDir(); err == nil {
-		return filepath.Join(userDirectory, "runup", "pdfium")
-	}
-	return filepath.Join(dataDirectory, "cache")
 }

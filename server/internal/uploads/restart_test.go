@@ -45,7 +45,7 @@ func TestJobSurvivesRestartOfRealRedis(t *testing.T) {
 		app.WithOptions(uploads.Register, newConfig()))
 	client := server.SignIn("pilot@example.com")
 	stopRedis()
-	job := apptest.Decode[uploads.UploadJob](postFiles(t, client, createChecklistPDF()))
+	job := apptest.Decode[uploads.UploadJob](postFiles(client, createChecklistPDF()))
 
 	startRedis(t, address)
 
@@ -56,7 +56,7 @@ func TestJobSurvivesRestartOfRealRedis(t *testing.T) {
 func TestJobSurvivesRestartOfServer(t *testing.T) {
 	first, client := startServer(t, newConfig())
 	first.Redis.SetError("LOADING")
-	job := apptest.Decode[uploads.UploadJob](postFiles(t, client, createChecklistPDF()))
+	job := apptest.Decode[uploads.UploadJob](postFiles(client, createChecklistPDF()))
 	first.Stop()
 
 	second := apptest.NewServerWithOptions(t, func(options *app.Options) { options.Config.DataDir = first.DataDir },

@@ -31,10 +31,10 @@ type uploadJob struct {
 }
 
 type service struct {
-	deps    *app.Deps
-	timeout time.Duration
-	storage storage
-	pages   *pageReader
+	deps     *app.Deps
+	timeout  time.Duration
+	storage  storage
+	launcher *childLauncher
 }
 
 var errJobNotFound = apperror.New(apperror.NotFound, "upload not found")

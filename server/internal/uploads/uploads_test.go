@@ -62,12 +62,12 @@ func TestOnlyOwnerReachesJob(t *testing.T) {
 func TestCreateUploadRefusesInvalidFiles(t *testing.T) {
 	server, client := startServer(t, newConfig())
 
-	postFiles(t, client).RequireError(http.StatusBadRequest, "invalid")
-	postFiles(t, client, nil).RequireError(http.StatusBadRequest, "empty_file")
-	postFiles(t, client, []byte("plain text")).RequireError(http.StatusBadRequest, "unsupported_type")
-	postFiles(t, client, encodePNG(t, image.NewGray(image.Rect(0, 0, 6000, 5000)))).RequireError(http.StatusBadRequest, "image_too_large")
-	postFiles(t, client, slices.Repeat([][]byte{createChecklistPDF()}, 41)...).RequireError(http.StatusBadRequest, "too_many_pages")
-	postFiles(t, client, append(createChecklistPDF(), make([]byte, 20<<20)...)).RequireError(http.StatusRequestEntityTooLarge, "too_large")
+	postFiles(client).RequireError(http.StatusBadRequest, "invalid")
+	postFiles(client, nil).RequireError(http.StatusBadRequest, "empty_file")
+	postFiles(client, []byte("plain text")).RequireError(http.StatusBadRequest, "unsupported_type")
+	postFiles(client, encodePNG(t, image.NewGray(image.Rect(0, 0, 6000, 5000)))).RequireError(http.StatusBadRequest, "image_too_large")
+	postFiles(client, slices.Repeat([][]byte{createChecklistPDF()}, 41)...).RequireError(http.StatusBadRequest, "too_many_pages")
+	postFiles(client, append(createChecklistPDF(), make([]byte, 20<<20)...)).RequireError(http.StatusRequestEntityTooLarge, "too_large")
 	assert.Empty(t, listStoredFiles(t, server))
 }
 

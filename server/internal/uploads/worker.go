@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"runtime/debug"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -15,7 +14,7 @@ import (
 const (
 	processTaskType = "uploads:process"
 	recoverTaskType = "uploads:recover"
-	// maxStartCount stops a file that crashes the server from being processed forever.
+	// maxStartCount ends a job that keeps being interrupted, such as by a host that runs out of memory.
 	maxStartCount = 3
 	// timeoutMargin lets a job record its own timeout before asynq cancels it.
 	timeoutMargin = 30 * time.Second
@@ -66,11 +65,9 @@ func (s *service) processTask(ctx context.Context, payload taskPayload) error {
 		return s.finishJob(ctx, job, OwnChecklist{}, UploadErrorCodeInternal)
 	}
 
-	// Decoded pages and the compilation of PDFium leave a heap that Go would return only slowly.
-	defer debug.FreeOSMemory()
 	readCtx, cancel := context.WithTimeout(ctx, s.timeout)
 	defer cancel()
-	checklist, err := s.readChecklist(readCtx, job)
+	checklist, err := s.launcher.readChecklist(readCtx, jobFiles{Directory: s.storage.locateJob(job), FileCount: job.FileCount, FileName: job.FileName})
 	if ctx.Err() != nil {
 		// The server is stopping, and asynq returns the task to the queue.
 		return ctx.Err()
@@ -82,20 +79,6 @@ func (s *service) processTask(ctx context.Context, payload taskPayload) error {
 		}
 	}
 	return s.finishJob(ctx, job, checklist, errorCode)
-}
-
-func (s *service) readChecklist(ctx context.Context, job uploadJob) (checklist OwnChecklist, err error) {
-	// The input is arbitrary, and a panic would repeat on each of asynq's retries.
-	defer func() {
-		if value := recover(); value != nil {
-			err = fmt.Errorf("panic: %v", value)
-		}
-	}()
-	pages, err := s.pages.readPages(ctx, s.storage.locateJob(job), job.FileCount)
-	if err != nil {
-		return checklist, err
-	}
-	return createChecklist(pages, job.FileName)
 }
 
 func (s *service) startJob(ctx context.Context, payload taskPayload) (job uploadJob, err error) {
