@@ -116,10 +116,7 @@ func listContractRoutes(t *testing.T) []contractRoute {
 }
 
 func newAccessFixture(t *testing.T) accessFixture {
-	f := accessFixture{Server: apptest.NewServerWithOptions(t, func(options *app.Options) {
-		options.Config.RateLimitMultiplier = 1000
-		apptest.WriteEmptyBotContent(t, options.Config.ContentDir)
-	}, features...)}
+	f := accessFixture{Server: startWithFeatures(t, func(*app.Options) {})}
 	f.student, f.instructor = f.SignIn(privateText+"@example.com"), f.createUser("instructor")
 	f.student.PutProfile(apptest.NewProfile())
 	f.studentCode = apptest.SyncRecords[struct{ StudentCode string }](f.student, "account")["me"].StudentCode

@@ -36,10 +36,7 @@ func startOnRelease1(t *testing.T) (*apptest.Server, *apptest.Client) {
 	_, err = pool.ExecContext(t.Context(), string(dump))
 	require.NoError(t, errors.Join(err, pool.Close()))
 
-	server := apptest.NewServerWithOptions(t, func(options *app.Options) {
-		options.Config.StorageConfig = storage
-		apptest.WriteEmptyBotContent(t, options.Config.ContentDir)
-	}, features...)
+	server := startWithFeatures(t, func(options *app.Options) { options.Config.StorageConfig = storage })
 	student := server.NewAnonymousClient()
 	student.Token = release1Token
 	return server, student

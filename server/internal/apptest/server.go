@@ -22,6 +22,9 @@ import (
 	"runup/server/internal/mail"
 )
 
+// AuthSecret signs the tokens of every test server.
+const AuthSecret = "secret-for-automated-tests-only!"
+
 // StartTime is the initial time of the fake clock: noon in the profile's time zone.
 var StartTime = time.Date(2027, time.January, 11, 20, 0, 0, 0, time.UTC)
 
@@ -58,7 +61,7 @@ func NewServerWithOptions(t testing.TB, configure func(*app.Options), features .
 			StorageConfig:       app.StorageConfig{DataDir: t.TempDir()},
 			ContentDir:          WriteContent(t, NewStudy()),
 			RateLimitMultiplier: 1,
-			Auth:                auth.Config{Secret: "secret-for-automated-tests-only!"},
+			Auth:                auth.Config{Secret: AuthSecret},
 			Jobs:                jobs.Config{RedisAddr: server.Redis.Addr(), Concurrency: 2, PollInterval: 10 * time.Millisecond},
 		},
 		Clock:        server.Clock,
