@@ -1,6 +1,6 @@
 title:
   en: Endorsements and instructor duties
-  es: Autorizaciones y deberes del instructor
+  es: Endosos y deberes del instructor
 topic: instructing
 courses:
   instructor-airplane: 240

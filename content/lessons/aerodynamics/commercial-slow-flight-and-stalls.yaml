@@ -27,7 +27,7 @@ notes:
       keyTerms: [reduce the AOA]
   - heading:
       en: The go-around trap
-      es: La trampa al frustrar
+      es: La trampa del motor y al aire
     text:
       en: Full power with landing trim pitches the nose up and left. Push to hold a climb attitude, then retrim.
       es: La potencia máxima con el compensador de aterrizaje lleva la nariz arriba y a la izquierda. Empuja para mantener la actitud de ascenso y luego compensa.

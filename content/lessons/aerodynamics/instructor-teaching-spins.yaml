@@ -24,10 +24,10 @@ notes:
       keyTerms: [Entry Phase]
   - heading:
       en: Your own endorsement
-      es: Tu propia autorización
+      es: Tu propio endoso
     text:
       en: An airplane instructor applicant needs flight training and an endorsement of instructional proficiency in stall awareness and spins.
-      es: El aspirante a instructor de avión necesita instrucción de vuelo y una firma de competencia didáctica en reconocimiento de pérdidas y barrenas.
+      es: El aspirante a instructor de avión necesita instrucción de vuelo y un endoso de competencia didáctica en reconocimiento de pérdidas y barrenas.
     source:
       doc: 14 CFR 61
       locator: '61.183'

@@ -7,7 +7,7 @@ notes:
       es: Observa antes de aterrizar
     text:
       en: From 300 to 500 feet, find the wind, obstacles, touchdown point and way out. Confirm them on the approach, while you can still go around.
-      es: Desde 300 a 500 pies, identifica viento, obstáculos, punto de contacto y salida. Confírmalos en la aproximación, cuando aún puedes abortar.
+      es: Desde 300 a 500 pies, identifica viento, obstáculos, punto de contacto y salida. Confírmalos en la aproximación, cuando aún puedes hacer motor y al aire.
     source:
       doc: FAA-H-8083-21B
       locator: '10-2'

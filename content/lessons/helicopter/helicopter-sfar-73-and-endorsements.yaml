@@ -19,7 +19,7 @@ notes:
       es: La regla de 200 y 50
     text:
       en: A pilot with under 200 helicopter hours or 50 in the model needs 10 hours of training, an endorsement and a yearly flight review.
-      es: Un piloto con menos de 200 horas de helicóptero o 50 en el modelo necesita 10 horas de instrucción, un endoso y un repaso de vuelo anual.
+      es: Un piloto con menos de 200 horas de helicóptero o 50 en el modelo necesita 10 horas de instrucción, un endoso y una revisión de vuelo anual.
     source:
       doc: 14 CFR 61
       locator: SFAR 73

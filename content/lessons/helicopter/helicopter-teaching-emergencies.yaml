@@ -7,7 +7,7 @@ notes:
       es: El control de los 200 pies
     text:
       en: 'By 200 feet, a turning autorotation must be aligned, with rpm and airspeed in limits. If not, recover with power and go around. The ACS is stricter on the turn: roll out by 300 feet.'
-      es: 'A 200 pies, una autorrotación con viraje debe estar alineada, con rpm y velocidad en límites. Si no, recupera con potencia y haz una ida al aire. El ACS es más estricto con el viraje: termínalo a 300 pies o más.'
+      es: 'A 200 pies, una autorrotación con viraje debe estar alineada, con rpm y velocidad en límites. Si no, recupera con potencia y haz motor y al aire. El ACS es más estricto con el viraje: termínalo a 300 pies o más.'
     source:
       doc: FAA-H-8083-21B
       locator: '11-6'

@@ -27,10 +27,10 @@ notes:
         - acceleration or deceleration
   - heading:
       en: Slips and skids
-      es: Deslizamientos y derrapes
+      es: Resbales y derrapes
     text:
       en: In a slip the turn is too slow for the bank, and in a skid it is too fast. Both come from the wrong pedal for the power in use.
-      es: En un deslizamiento el giro es lento para el alabeo; en un derrape, rápido. Ambos vienen de un pedal inadecuado para la potencia usada.
+      es: En un resbale el giro es lento para el alabeo; en un derrape, rápido. Ambos vienen de un pedal inadecuado para la potencia usada.
     source:
       doc: FAA-H-8083-21B
       locator: '9-4'

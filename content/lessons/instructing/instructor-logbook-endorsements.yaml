@@ -1,6 +1,6 @@
 title:
   en: Logbook entries and endorsements
-  es: Anotaciones y autorizaciones en bitácora
+  es: Anotaciones y endosos en bitácora
 notes:
   - heading:
       en: Every lesson
@@ -27,7 +27,7 @@ notes:
       es: Usa los modelos
     text:
       en: Appendix A of AC 61-65 gives recommended wording for each endorsement, together with the rule that requires it.
-      es: El Apéndice A de la AC 61-65 da el texto recomendado de cada autorización, junto con la regla que la exige.
+      es: El Apéndice A de la AC 61-65 da el texto recomendado de cada endoso, junto con la regla que lo exige.
     source:
       doc: AC 61-65K
       locator: A-7

@@ -1,6 +1,6 @@
 title:
   en: Short, soft, slips and go-arounds
-  es: Pista corta, pista blanda, resbales e idas al aire
+  es: Pista corta, pista blanda, resbales y motor y al aire
 notes:
   - heading:
       en: Short or soft
@@ -28,10 +28,10 @@ notes:
         - without increasing airspeed
   - heading:
       en: Going around
-      es: La ida al aire
+      es: El motor y al aire
     text:
       en: A go-around is a normal maneuver, and it is safest when started early. The order is power, attitude, configuration.
-      es: La ida al aire es una maniobra normal, y es más segura si se inicia pronto. El orden es potencia, actitud y configuración.
+      es: El motor y al aire es una maniobra normal, y es más seguro si se inicia pronto. El orden es potencia, actitud y configuración.
     source:
       doc: FAA-H-8083-3C
       locator: '9-10'

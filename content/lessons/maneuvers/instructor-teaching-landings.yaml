@@ -24,7 +24,7 @@ notes:
       keyTerms: [Floating, ballooning]
   - heading:
       en: Going around is normal
-      es: Irse al aire es normal
+      es: El motor y al aire es normal
     text:
       en: Teach early that any approach may end in a go-around. It becomes dangerous only when delayed or badly flown.
       es: Enseña pronto que toda aproximación puede acabar en motor y al aire. Solo es peligroso si se demora o se hace mal.

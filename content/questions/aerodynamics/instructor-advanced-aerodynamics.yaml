@@ -220,7 +220,7 @@
     keyTerms: [Dihedral]
   stem:
     en: A gust drops the left wing and the airplane slips left. How does dihedral restore level flight?
-    es: Una ráfaga baja el ala izquierda y el avión se desliza a la izquierda. ¿Cómo lo nivela el diedro?
+    es: Una ráfaga baja el ala izquierda y el avión resbala a la izquierda. ¿Cómo lo nivela el diedro?
   correctKey: B
   choices:
     - key: A
@@ -243,7 +243,7 @@
         es: El diedro actúa mediante las alas.
   explanation:
     en: The wing that slips into the wind makes more lift and rises.
-    es: El ala que se desliza hacia el viento genera más sustentación y sube.
+    es: El ala que resbala hacia el viento genera más sustentación y sube.
 
 - id: instructor-spiral-instability
   acsCodes: [AI.II.D.K2]
@@ -277,7 +277,7 @@
         es: Estabilidad direccional fuerte y poco diedro
   explanation:
     en: The nose yaws into the slip before dihedral lifts the wing, and the faster outer wing adds bank.
-    es: La nariz guiña hacia el deslizamiento antes de que el diedro suba el ala, y el ala exterior, más rápida, añade alabeo.
+    es: La nariz guiña hacia el resbale antes de que el diedro suba el ala, y el ala exterior, más rápida, añade alabeo.
 
 - id: instructor-torque-on-ground
   acsCodes: [AI.II.D.K3]

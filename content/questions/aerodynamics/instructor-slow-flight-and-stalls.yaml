@@ -189,7 +189,7 @@
         es: Timón derecho, alerón izquierdo, presión atrás
       distractorRationale:
         en: That is a slip, not the overshoot skid.
-        es: Eso es un deslizamiento, no el derrape al pasarse del eje.
+        es: Eso es un resbale, no el derrape al pasarse del eje.
     - key: B
       text:
         en: Left rudder, right aileron, back pressure

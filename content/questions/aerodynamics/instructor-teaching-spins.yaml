@@ -390,7 +390,7 @@
     - key: A
       text:
         en: A new spin endorsement in place of flying them
-        es: Una nueva firma de barrenas en vez de volarlas
+        es: Un nuevo endoso de barrenas en vez de volarlas
       distractorRationale:
         en: The examiner cannot accept that on this retest.
         es: El examinador no puede aceptarla en este caso.
@@ -407,4 +407,4 @@
         es: La competencia debe mostrarse en vuelo.
   explanation:
     en: After more training and an endorsement, the applicant brings an airplane certificated for spins and teaches them.
-    es: Tras más instrucción y una firma, el aspirante lleva un avión certificado para barrenas y las enseña.
+    es: Tras más instrucción y un endoso, el aspirante lleva un avión certificado para barrenas y las enseña.

@@ -303,7 +303,7 @@
         es: La inclinación es excesiva para el régimen
       distractorRationale:
         en: That is a slip, with the ball on the inside.
-        es: Eso es un deslizamiento, con la bola hacia adentro.
+        es: Eso es un resbale, con la bola hacia adentro.
     - key: B
       text:
         en: The turn rate is too high for the bank

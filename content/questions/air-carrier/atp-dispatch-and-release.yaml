@@ -295,7 +295,7 @@
     - key: B
       text:
         en: Only go around at once
-        es: Solo frustrar de inmediato
+        es: Solo hacer motor y al aire de inmediato
       distractorRationale:
         en: The ban applies before the final segment.
         es: La prohibición rige antes del tramo final.

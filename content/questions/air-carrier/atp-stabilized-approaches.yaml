@@ -359,7 +359,7 @@
     - key: A
       text:
         en: Land, since the clearance bars a go-around
-        es: Aterrizar, pues la autorización impide frustrar
+        es: Aterrizar, pues la autorización impide hacer motor y al aire
       distractorRationale:
         en: LAHSO never rules out a rejected landing.
         es: LAHSO nunca impide un aterrizaje abortado.

@@ -104,14 +104,14 @@
     - key: A
       text:
         en: Change from a slip to a crab
-        es: Pasas de deslizar a corregir con rumbo
+        es: Pasas de resbalar a corregir con rumbo
       distractorRationale:
         en: That is the takeoff sequence.
         es: Esa es la secuencia del despegue.
     - key: B
       text:
         en: Change from a crab to a slip
-        es: Pasas de corregir con rumbo a deslizar
+        es: Pasas de corregir con rumbo a resbalar
     - key: C
       text:
         en: Level the disk and accept the drift

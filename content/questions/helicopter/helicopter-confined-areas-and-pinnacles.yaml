@@ -97,7 +97,7 @@
       - prior to decelerating below effective translational lift
   stem:
     en: By when must you decide to land in a clearing or go around?
-    es: ¿Cuándo, a más tardar, debes decidir si aterrizas en un claro o abortas?
+    es: ¿Cuándo, a más tardar, debes decidir si aterrizas en un claro o haces motor y al aire?
   correctKey: B
   choices:
     - key: A
@@ -120,7 +120,7 @@
         es: Te comprometes mucho antes.
   explanation:
     en: After that point, a go-around takes far more power and room.
-    es: Después de ese punto, abortar exige mucha más potencia y espacio.
+    es: Después de ese punto, un motor y al aire exige mucha más potencia y espacio.
 - id: heli-site-wires
   acsCodes:
     - PH.V.F.K2

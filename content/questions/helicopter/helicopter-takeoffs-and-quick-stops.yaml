@@ -19,21 +19,21 @@
     - key: A
       text:
         en: Slip at first, then crab above about 50 feet
-        es: Deslizas al inicio y corriges con rumbo sobre unos 50 pies
+        es: Resbalas al inicio y corriges con rumbo sobre unos 50 pies
     - key: B
       text:
         en: Crab at first, then slip above about 50 feet
-        es: Corriges con rumbo al inicio y deslizas sobre unos 50 pies
+        es: Corriges con rumbo al inicio y resbalas sobre unos 50 pies
       distractorRationale:
         en: That leaves the skids misaligned near the ground.
         es: Eso desalinea los patines cerca del suelo.
     - key: C
       text:
         en: Slip all the way to cruise altitude
-        es: Deslizas hasta la altitud de crucero
+        es: Resbalas hasta la altitud de crucero
       distractorRationale:
         en: A prolonged slip only adds drag.
-        es: Un deslizamiento prolongado solo añade resistencia.
+        es: Un resbale prolongado solo añade resistencia.
   explanation:
     en: Near the ground, cyclic into the wind stops the drift while the pedals keep the heading.
     es: Cerca del suelo, el cíclico hacia el viento frena la deriva y los pedales mantienen el rumbo.

@@ -39,7 +39,7 @@
         es: Ya se cumplen dos criterios para abortar.
   explanation:
     en: Going around is far safer than trying to save the rpm and the alignment.
-    es: Abortar es mucho más seguro que intentar salvar las rpm y la alineación.
+    es: Un motor y al aire es mucho más seguro que intentar salvar las rpm y la alineación.
 - id: heli-teach-emergency-chasing-speed
   acsCodes:
     - HI.X.C.K8

@@ -108,7 +108,7 @@
         es: Una corrección bien hecha mantiene la bola centrada.
   explanation:
     en: 'This is cross-controlling: the two errors cancel in heading but leave a sideslip.'
-    es: 'Son mandos cruzados: los dos errores se anulan en rumbo, pero dejan un deslizamiento.'
+    es: 'Son mandos cruzados: los dos errores se anulan en rumbo, pero dejan un resbale.'
 - id: heli-teach-basic-accelerate
   acsCodes:
     - HI.IX.A.K2
@@ -210,7 +210,7 @@
     - key: B
       text:
         en: Too little left pedal, causing a slip
-        es: 'Poco pedal izquierdo: un deslizamiento'
+        es: 'Poco pedal izquierdo: un resbale'
       distractorRationale:
         en: The ball would fall inside the turn.
         es: La bola caería hacia dentro del viraje.
@@ -220,7 +220,7 @@
         es: Demasiado alabeo para el régimen
       distractorRationale:
         en: That also describes a slip.
-        es: Eso también describe un deslizamiento.
+        es: Eso también describe un resbale.
   explanation:
     en: The ball is outside the turn, so pedal is forcing the nose around.
     es: 'La bola está hacia fuera del viraje: el pedal está forzando la nariz.'

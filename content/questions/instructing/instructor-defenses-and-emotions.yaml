@@ -268,7 +268,7 @@
         es: La segunda opinión debe ser imparcial.
   explanation:
     en: After an unbiased evaluation flight, the two instructors confer. If the concern stands, withhold endorsements.
-    es: Tras un vuelo de evaluación imparcial, ambos instructores deliberan. Si la duda persiste, no se dan autorizaciones.
+    es: Tras un vuelo de evaluación imparcial, ambos instructores deliberan. Si la duda persiste, no se dan endosos.
 
 - id: foi-impatience
   acsCodes: [FI.I.A.K2b]

@@ -91,10 +91,10 @@
     - key: A
       text:
         en: The date when the endorsement expires
-        es: La fecha en que vence la autorización
+        es: La fecha en que vence el endoso
       distractorRationale:
         en: The date describes the instructor, not the endorsement.
-        es: La fecha se refiere al instructor, no a la autorización.
+        es: La fecha se refiere al instructor, no al endoso.
     - key: B
       text:
         en: The end of the instructor's recency period
@@ -153,7 +153,7 @@
     keyTerms: [deficient on the airman knowledge test]
   stem:
     en: Your applicant passed the knowledge test with 85 percent. What must your practical test endorsement say about it?
-    es: Tu aspirante aprobó el examen de conocimientos con 85 por ciento. ¿Qué debe decir al respecto tu recomendación para el examen práctico?
+    es: Tu aspirante aprobó el examen de conocimientos con 85 por ciento. ¿Qué debe decir al respecto tu endoso para el examen práctico?
   correctKey: A
   choices:
     - key: A
@@ -200,14 +200,14 @@
     - key: B
       text:
         en: Solo practice under the first endorsement
-        es: Práctica en vuelo solo con la primera recomendación
+        es: Práctica en vuelo solo con el primer endoso
       distractorRationale:
         en: An instructor must train and endorse again.
         es: Un instructor debe entrenarlo y firmar de nuevo.
     - key: C
       text:
         en: More training and a new endorsement
-        es: Más instrucción y una nueva recomendación
+        es: Más instrucción y un nuevo endoso
   explanation:
     en: The instructor who gives the added training finds the applicant proficient and endorses the retest.
     es: El instructor que da la instrucción adicional lo declara competente y firma para repetir el examen.
@@ -221,7 +221,7 @@
     keyTerms: [Form 8710-1]
   stem:
     en: Besides the retest endorsement, what must you sign for each retake of a practical test?
-    es: Además de la autorización para repetir, ¿qué debes firmar cada vez que se repite un examen práctico?
+    es: Además del endoso para repetir, ¿qué debes firmar cada vez que se repite un examen práctico?
   correctKey: B
   choices:
     - key: A
@@ -272,13 +272,13 @@
     - key: C
       text:
         en: An instructor's endorsement
-        es: La recomendación de un instructor
+        es: El endoso de un instructor
       distractorRationale:
         en: You must attest to knowledge and proficiency.
         es: Debes dar fe del conocimiento y la competencia.
   explanation:
     en: A pilot with an airplane rating at that level needs training, endorsement and a practical test, but no new knowledge test.
-    es: Quien tiene habilitación de avión a ese nivel necesita instrucción, recomendación y examen práctico, pero no otro examen de conocimientos.
+    es: Quien tiene habilitación de avión a ese nivel necesita instrucción, endoso y examen práctico, pero no otro examen de conocimientos.
 
 - id: instructor-rated-pilot-solo
   acsCodes: [AI.II.K.K4c, HI.II.L.K4c, AI.II.K.K3, HI.II.L.K3]
@@ -289,7 +289,7 @@
     keyTerms: [61.31(d)(2)]
   stem:
     en: A private pilot training for a new category is ready to fly it alone. Which endorsement do you give?
-    es: Un piloto privado que entrena para una nueva categoría está listo para volarla solo. ¿Qué autorización le das?
+    es: Un piloto privado que entrena para una nueva categoría está listo para volarla solo. ¿Qué endoso le das?
   correctKey: B
   choices:
     - key: A
@@ -312,7 +312,7 @@
         es: Una revisión no autoriza el solo en otra categoría.
   explanation:
     en: A certificated pilot who lacks the category or class rating solos under this endorsement.
-    es: Un piloto certificado sin la habilitación de categoría o clase vuela solo con esta autorización.
+    es: Un piloto certificado sin la habilitación de categoría o clase vuela solo con este endoso.
 
 - id: instructor-review-unsatisfactory
   acsCodes: [AI.II.K.K5, HI.II.L.K5]
@@ -343,7 +343,7 @@
         es: Firmar la revisión con limitaciones
       distractorRationale:
         en: The endorsement certifies satisfactory completion.
-        es: La firma certifica que se completó satisfactoriamente.
+        es: El endoso certifica que se completó satisfactoriamente.
   explanation:
     en: Withhold the review endorsement. No entry of unsatisfactory performance is needed.
     es: No firmes la revisión. No hace falta anotar el desempeño insatisfactorio.
@@ -400,7 +400,7 @@
         es: La AC 61-65
       distractorRationale:
         en: That gives certification guidance and sample endorsements.
-        es: Esa da orientación de certificación y modelos de autorizaciones.
+        es: Esa da orientación de certificación y modelos de endosos.
     - key: B
       text:
         en: The AIM

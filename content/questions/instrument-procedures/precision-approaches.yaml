@@ -343,7 +343,7 @@
     - key: C
       text:
         en: Unstable, so go around
-        es: Inestable; haz una ida al aire
+        es: Inestable; haz motor y al aire
   explanation:
     en: A stabilized approach descends at less than 1,000 fpm.
     es: Una aproximación estabilizada desciende a menos de 1,000 fpm.

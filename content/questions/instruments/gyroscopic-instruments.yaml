@@ -138,11 +138,11 @@
     - key: B
       text:
         en: A slip; press the right pedal
-        es: Deslizamiento; pisa el pedal derecho
+        es: Resbale; pisa el pedal derecho
     - key: C
       text:
         en: A slip; press the left pedal
-        es: Deslizamiento; pisa el pedal izquierdo
+        es: Resbale; pisa el pedal izquierdo
       distractorRationale:
         en: That pushes the ball farther out.
         es: Eso aleja más la bola.

@@ -338,7 +338,7 @@
     - key: B
       text:
         en: Add full power and go around
-        es: Dar toda la potencia e irte al aire
+        es: Dar toda la potencia y hacer motor y al aire
     - key: C
       text:
         en: Pull up sharply to lose speed
@@ -348,7 +348,7 @@
         es: Eso hace que el avión se eleve de golpe.
   explanation:
     en: If you cannot land in the first third, go around.
-    es: Si no puedes aterrizar en el primer tercio, vete al aire.
+    es: Si no puedes aterrizar en el primer tercio, haz motor y al aire.
 - id: landing-balloon
   acsCodes: [PA.IV.B.K1, CA.IV.B.K1, AI.VII.B.K2]
   difficulty: 2
@@ -383,7 +383,7 @@
         es: El efecto suelo se debilita con la altura.
   explanation:
     en: A balloon leaves you slow and high. Cushion a small one with power; otherwise go around.
-    es: Quedas lento y alto. Si es leve, amortigua con potencia; si no, vete al aire.
+    es: Quedas lento y alto. Si es leve, amortigua con potencia; si no, haz motor y al aire.
 - id: landing-rollout
   acsCodes: [PA.IV.B.K3, CA.IV.B.K3, AI.VII.B.K4]
   difficulty: 2

@@ -420,4 +420,4 @@
         es: Toda la potencia con el compensador de aterrizaje
   explanation:
     en: In a go-around, propwash and nose-up trim raise the nose sharply unless you push.
-    es: En una ida al aire, el flujo de la hélice y la compensación nariz arriba levantan la nariz si no empujas.
+    es: En un motor y al aire, el flujo de la hélice y la compensación nariz arriba levantan la nariz si no empujas.

@@ -68,7 +68,7 @@
         es: Dar potencia mientras subes la nariz
   explanation:
     en: Only added power can flatten the path safely. Go around if in doubt.
-    es: Solo más potencia aplana la trayectoria con seguridad. Si dudas, vete al aire.
+    es: Solo más potencia aplana la trayectoria con seguridad. Si dudas, haz motor y al aire.
 - id: special-landing-short-gusts
   acsCodes: [PA.IV.F.K2, PA.IV.F.K3, CA.IV.F.K2, CA.IV.F.K3, AI.VII.F.K3, AI.VII.F.K4]
   difficulty: 2
@@ -308,7 +308,7 @@
     - key: C
       text:
         en: Announce the go-around
-        es: Anunciar la ida al aire
+        es: Anunciar el motor y al aire
       distractorRationale:
         en: Fly the airplane before you talk.
         es: Vuela el avión antes de hablar.
@@ -326,7 +326,7 @@
       - right rudder
   stem:
     en: Trimmed for landing, you add full power to go around. Which pressures should you expect to need?
-    es: Compensado para aterrizar, das toda la potencia para irte al aire. ¿Qué presiones debes esperar necesitar?
+    es: Compensado para aterrizar, das toda la potencia para hacer motor y al aire. ¿Qué presiones debes esperar necesitar?
   correctKey: A
   choices:
     - key: A
@@ -360,7 +360,7 @@
       - small increments
   stem:
     en: Going around on a hot day with full flaps, you are barely climbing. How do you handle the flaps?
-    es: Al irte al aire en un día caluroso con todos los flaps, apenas asciendes. ¿Cómo manejas los flaps?
+    es: Al hacer motor y al aire en un día caluroso con todos los flaps, apenas asciendes. ¿Cómo manejas los flaps?
   correctKey: B
   choices:
     - key: A
@@ -400,7 +400,7 @@
     - key: A
       text:
         en: Go around and set up again
-        es: Irte al aire e intentarlo de nuevo
+        es: Hacer motor y al aire e intentarlo de nuevo
     - key: B
       text:
         en: Touch down before it gets worse
@@ -417,4 +417,4 @@
         es: Eso gira la nariz sin detener la deriva.
   explanation:
     en: Sideways drift during a float calls for a go-around.
-    es: La deriva lateral mientras flotas exige irse al aire.
+    es: La deriva lateral mientras flotas exige hacer motor y al aire.

@@ -67,7 +67,7 @@
     - key: C
       text:
         en: Go around in coordinated flight
-        es: Irte al aire en vuelo coordinado
+        es: Hacer motor y al aire en vuelo coordinado
   explanation:
     en: Forcing the turn risks a cross-control stall with no height to recover.
     es: Forzar el viraje arriesga una pérdida con mandos cruzados sin altura para recuperar.

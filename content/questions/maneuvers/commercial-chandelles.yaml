@@ -411,7 +411,7 @@
         es: Una pérdida por compensador
       distractorRationale:
         en: That arises from nose-up trim in a go-around.
-        es: Esa surge del compensador nariz arriba al frustrar.
+        es: Esa surge del compensador nariz arriba al hacer motor y al aire.
   explanation:
     en: Turning and pulling raise the load factor, so the wing stalls at a higher speed.
     es: Virar y tirar aumentan el factor de carga, y el ala entra en pérdida a mayor velocidad.

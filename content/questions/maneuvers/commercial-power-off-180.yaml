@@ -416,7 +416,7 @@
     - key: C
       text:
         en: Go around
-        es: Frustrar el aterrizaje
+        es: Hacer motor y al aire
   explanation:
     en: Deciding early to go around removes the stall and spin risk.
-    es: Decidir pronto frustrar elimina el riesgo de pérdida y barrena.
+    es: Decidir pronto hacer motor y al aire elimina el riesgo de pérdida y barrena.

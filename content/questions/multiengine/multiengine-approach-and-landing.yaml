@@ -163,7 +163,7 @@
     - key: A
       text:
         en: Go around at full power
-        es: Frustrar con toda la potencia
+        es: Hacer motor y al aire con toda la potencia
       distractorRationale:
         en: Cleaning up takes more height than you have.
         es: Limpiar el avión exige más altura de la que tienes.
@@ -191,7 +191,7 @@
     keyTerms: [500 feet or more]
   stem:
     en: How much height may a light twin lose while cleaning up for a single-engine go-around?
-    es: ¿Cuánta altura puede perder un bimotor ligero al limpiarse para frustrar con un motor?
+    es: ¿Cuánta altura puede perder un bimotor ligero al limpiarse para hacer motor y al aire con un motor?
   correctKey: B
   choices:
     - key: A

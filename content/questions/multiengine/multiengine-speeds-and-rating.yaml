@@ -305,10 +305,10 @@
     - key: C
       text:
         en: A flight review in a twin
-        es: Un repaso de vuelo en bimotor
+        es: Una revisión de vuelo en bimotor
       distractorRationale:
         en: A review cannot add a rating.
-        es: Un repaso no añade habilitaciones.
+        es: Una revisión no añade habilitaciones.
   explanation:
     en: An added class takes an endorsement and a practical test.
     es: Añadir una clase exige un endoso y un examen práctico.

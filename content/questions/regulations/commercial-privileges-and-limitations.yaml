@@ -294,7 +294,7 @@
         es: Venció a los 24 meses
       distractorRationale:
         en: That is the flight review interval.
-        es: Ese es el intervalo del repaso de vuelo.
+        es: Ese es el intervalo de la revisión de vuelo.
     - key: B
       text:
         en: It has not expired
