@@ -51,6 +51,23 @@ test('a test that expires while the app is closed is submitted at launch', async
   await expect(app.getText('1 of 60 correct')).toBeVisible();
 });
 
+test("setting the phone's clock back adds no time to a test, also after a relaunch", async ({
+  app,
+}) => {
+  await app.signIn();
+  await app.page.clock.install();
+  await app.open('TestBriefing', { kind: 'knowledge' });
+  await app.getButton('Start test').click();
+  await expect(app.getText('Question 1 of 60')).toBeVisible();
+  await app.page.clock.fastForward('01:00:30');
+  await app.page.clock.runFor('00:10');
+
+  await app.page.clock.setSystemTime(Date.now());
+  await app.open('TimedTest');
+
+  await expect(app.page.getByLabel(/^5\d:\d\d left$/).last()).toBeVisible();
+});
+
 test('acceptance 11: a drill works in airplane mode', async ({ app }) => {
   await app.signIn();
   await app.open();

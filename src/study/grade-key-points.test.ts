@@ -2,7 +2,7 @@ import { createKeyPointGrader } from './grade-key-points';
 
 const gradeAnswer = createKeyPointGrader([['AOA', 'angle of attack']]);
 
-const isHit = (answer: string, phrase: string) =>
+const matchesPhrase = (answer: string, phrase: string) =>
   gradeAnswer(answer, [{ text: '', phrases: [phrase] }])[0];
 
 describe('createKeyPointGrader', () => {
@@ -18,7 +18,7 @@ describe('createKeyPointGrader', () => {
     ['a required negation', 'you can’t land there', 'not land'],
     ['a point after a negated clause', 'not the throttle, the collective', 'collective'],
   ])('accepts %s', (_, answer, phrase) => {
-    expect(isHit(answer, phrase)).toBe(true);
+    expect(matchesPhrase(answer, phrase)).toBe(true);
   });
 
   it.each([
@@ -32,6 +32,6 @@ describe('createKeyPointGrader', () => {
     ['a word inside another', 'the air is unstable', 'stable'],
     ['an empty answer', '', 'drag'],
   ])('rejects %s', (_, answer, phrase) => {
-    expect(isHit(answer, phrase)).toBe(false);
+    expect(matchesPhrase(answer, phrase)).toBe(false);
   });
 });

@@ -4,7 +4,7 @@ import { convertSpokenNumbers } from '@/utils/spoken-numbers';
 const NEGATION = 'not';
 const NEGATION_PATTERN = /\b(?:no|never|cannot|without|nor|neither|\w+n['’]t|dont|cant)\b/g;
 /** How many words before a match a negation still applies to it. */
-const NEGATION_REACH = 3;
+const NEGATION_WINDOW_SIZE = 3;
 /** The most words between the first and last word of a phrase. */
 const MAX_PHRASE_SPAN = 10;
 const SENTENCE_BREAK_PATTERN = /[;!?\n]|\.(?!\d)/;
@@ -70,7 +70,7 @@ function findNearestIndex(tokens: Token[], stem: string, anchorIndex: number): n
 
 function isNegated(tokens: Token[], index: number): boolean {
   return tokens
-    .slice(Math.max(0, index - NEGATION_REACH), index)
+    .slice(Math.max(0, index - NEGATION_WINDOW_SIZE), index)
     .some(
       ({ stem, clauseIndex }) => stem === NEGATION && clauseIndex === tokens[index]?.clauseIndex,
     );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import { type GameCategory, gameCategorySchema } from '@/content/game-schema';
 import { choiceKeySchema } from '@/content/study-schema';
 import { useSaveAttempt } from '@/features/progress';
@@ -72,7 +72,7 @@ export function useGameProgress({ date, category, rounds }: DailyGame): GameProg
       if (nextProgress.chosenIndexes.length === rounds.length) await saveGame(nextProgress);
       setStored(nextProgress);
     } catch {
-      showToast({ message: 'Could not save. Free up some storage and try again.', tone: 'danger' });
+      showSaveError();
     }
   }
 

@@ -31,7 +31,7 @@ describe('the placement test', () => {
     expect(takePlacement(course, knowsQuestion).skippedIds).toEqual(['unit-0', 'unit-1', 'unit-4']);
   });
 
-  it('lets a unit recover from one slip with 4 of 5', () => {
+  it('skips a unit at 4 of 5 after a first miss', () => {
     expect(takePlacement(course, (_question, index) => index !== 0).skippedIds).toContain('unit-0');
   });
 

@@ -23,6 +23,7 @@ const placementSession = defineLocalValue({
 });
 
 interface PlacementTest {
+  isLoading: boolean;
   /** `undefined` until the test is started. A test in progress survives a kill. */
   step?: { question: CourseQuestion; questionIndex: number; attemptId: string };
   submission: UseMutationResult<SavedAttempt, Error, PlacementSession>;
@@ -83,5 +84,5 @@ export function usePlacementTest({ course, history }: LoadedCourse): PlacementTe
     session && question
       ? { question, questionIndex: session.answers.length, attemptId: session.attemptId }
       : undefined;
-  return { step, submission, startTest, answerQuestion };
+  return { isLoading: session === undefined, step, submission, startTest, answerQuestion };
 }

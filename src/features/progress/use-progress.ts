@@ -1,3 +1,4 @@
+import { computeStreak, findSavableDate, type StreakHistory } from '@/study/streak';
 import { defineCollection, defineProjection, useProjection, useRecords } from '@/sync';
 import type { CalendarDate } from '@/utils/calendar-date';
 import { useToday } from '@/utils/use-today';
@@ -10,7 +11,6 @@ import {
   listActiveDates,
   type ProgressState,
 } from './progress-state';
-import { computeStreak, findSavableDate, type StreakHistory } from '@/study/streak';
 
 const progressProjection = defineProjection({
   name: 'progress',

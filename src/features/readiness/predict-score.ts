@@ -1,7 +1,7 @@
 import { type ResultsByArea, scoreResults } from './readiness-state';
 
 export const MIN_PREDICTION_ANSWER_COUNT = 30;
-/** Each area starts with this many imagined answers at the overall rate, which steadies a small sample. */
+/** The pseudo-count that shrinks each area's rate toward the overall rate. */
 const PRIOR_ANSWER_COUNT = 5;
 /** The normal quantile of a central 80% interval. */
 const RANGE_Z_SCORE = 1.282;

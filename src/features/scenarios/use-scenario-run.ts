@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import type { Scenario } from '@/content/scenario-schema';
 import { choiceKeySchema } from '@/content/study-schema';
 import { useSaveAttempt } from '@/features/progress';
@@ -23,7 +23,7 @@ interface ScenarioSession {
   /** Undefined while the stored run loads. */
   run: ScenarioRun | undefined;
   makeChoice: (choiceIndex: number) => Promise<void>;
-  restart: () => void;
+  restartRun: () => void;
 }
 
 /** An unfinished run survives a kill. A finished one becomes an attempt. */
@@ -63,7 +63,7 @@ export function useScenarioRun(scenario: Scenario): ScenarioSession {
         details: { title: scenario.title, endingId: nextRun.ending.id },
       });
     } catch {
-      showToast({ message: 'Could not save. Free up some storage and try again.', tone: 'danger' });
+      showSaveError();
       return;
     }
     setFinishedRun(nextRun);
@@ -73,7 +73,7 @@ export function useScenarioRun(scenario: Scenario): ScenarioSession {
   return {
     run: storedRuns === undefined ? undefined : run,
     makeChoice,
-    restart: () => {
+    restartRun: () => {
       setFinishedRun(undefined);
       setStoredRuns(otherRuns);
     },

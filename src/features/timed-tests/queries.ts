@@ -12,20 +12,6 @@ const testHistoryProjection = defineProjection<TestHistory>({
   applyAttempt: applyAttemptToTestHistory,
 });
 
-/** The device runs one test at a time. It is `undefined` while it loads and `null` without one. */
-export function useRunningTest(): [
-  test: RunningTest | null | undefined,
-  setTest: (test: RunningTest | null) => void,
-] {
-  return useLocalValue(runningTest);
-}
-
-/** Oldest first. */
-export function useTestHistory(courseId: string): TestSummary[] | undefined {
-  const history = useProjection(testHistoryProjection);
-  return history && (history[courseId] ?? []);
-}
-
 /** With the test being drawn, five knowledge tests in a row share no question. */
 const RECENT_TEST_COUNT = 4;
 
@@ -39,6 +25,20 @@ const recentKnowledgeTestsProjection = defineProjection<string[][]>({
     if (tests.length > RECENT_TEST_COUNT) tests.shift();
   },
 });
+
+/** The device runs one test at a time. It is `undefined` while it loads and `null` without one. */
+export function useRunningTest(): [
+  test: RunningTest | null | undefined,
+  setTest: (test: RunningTest | null) => void,
+] {
+  return useLocalValue(runningTest);
+}
+
+/** Oldest first. */
+export function useTestHistory(courseId: string): TestSummary[] | undefined {
+  const history = useProjection(testHistoryProjection);
+  return history && (history[courseId] ?? []);
+}
 
 /** The question IDs of each of the last knowledge tests. */
 export function useRecentKnowledgeTests(): string[][] | undefined {

@@ -58,6 +58,14 @@ export function planKnowledgeTest(course: Course, format: TestFormat): TestPlan 
   };
 }
 
+/** The units with a finished lesson, or the first unit when there is none. */
+export function listDefaultStageUnitIds(course: Course, finishedLessonIds: string[]): string[] {
+  const startedUnits = course.units.filter(({ lessonIds }) =>
+    lessonIds.some((id) => finishedLessonIds.includes(id)),
+  );
+  return (startedUnits.length > 0 ? startedUnits : course.units.slice(0, 1)).map(({ id }) => id);
+}
+
 export function planStageCheck(course: Course, unitIds: readonly string[]): TestPlan {
   const pools = course.units
     .filter((unit) => unitIds.includes(unit.id))

@@ -2,17 +2,18 @@ import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-q
 import { useEffect } from 'react';
 
 import { useSaveAttempt } from '@/features/progress';
+import { useClock } from '@/utils/use-clock';
 
 import { useRunningTest } from './queries';
 import { gradeTest, isTestOver, type RunningTest } from './running-test';
-import { useClock } from './use-clock';
+import { readTestClock } from './test-clock';
 
 const SUBMIT_TEST = { mutationKey: ['submit-test'] };
 
 interface TestSubmission {
   isOver: boolean;
   hasFailed: boolean;
-  retry: () => void;
+  retrySubmission: () => void;
 }
 
 /**
@@ -23,7 +24,7 @@ export function useTestSubmission(test: RunningTest): TestSubmission {
   const queryClient = useQueryClient();
   const saveAttempt = useSaveAttempt();
   const [, setTest] = useRunningTest();
-  const isOver = useClock((nowMs) => isTestOver(test, nowMs));
+  const isOver = useClock(() => isTestOver(test, readTestClock(test.attemptId)));
   const statuses = useMutationState({ filters: SUBMIT_TEST, select: ({ state }) => state.status });
   const { mutate: submitTest } = useMutation({
     ...SUBMIT_TEST,
@@ -37,5 +38,9 @@ export function useTestSubmission(test: RunningTest): TestSubmission {
     if (isUnsaved && queryClient.isMutating(SUBMIT_TEST) === 0) submitTest(test);
   }, [isOver, queryClient, submitTest, test]);
 
-  return { isOver, hasFailed: statuses.at(-1) === 'error', retry: () => submitTest(test) };
+  return {
+    isOver,
+    hasFailed: statuses.at(-1) === 'error',
+    retrySubmission: () => submitTest(test),
+  };
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { hasStatus } from '@/api/errors';
@@ -8,13 +8,15 @@ import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { formatClockDuration } from '@/utils/format';
+import { useClock } from '@/utils/use-clock';
 import { useHardwareBack } from '@/utils/use-hardware-back';
+import { useIsKeyboardVisible } from '@/utils/use-is-keyboard-visible';
 
 import { useSignIn } from '../use-sign-in';
 import { CODE_LENGTH, CodeInput } from './code-input';
 import { RequestError } from './request-error';
 
-const RESEND_DELAY_SEC = 30;
+const RESEND_DELAY_MS = 30_000;
 
 interface CodeStepProps {
   email: string;
@@ -24,7 +26,12 @@ interface CodeStepProps {
 export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const { requestCode, verifyCode } = useSignIn();
   const [code, setCode] = useState('');
-  const [resendDelaySec, setResendDelaySec] = useState(RESEND_DELAY_SEC);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Timers stop while the user is in the mail app, so the countdown reads the clock.
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const resendDelaySec = useClock((nowMs) =>
+    Math.ceil((sentAtMs + RESEND_DELAY_MS - nowMs) / 1000),
+  );
   const verification = useMutation({
     mutationFn: (enteredCode: string) => verifyCode(email, enteredCode),
     onError(error) {
@@ -35,16 +42,10 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     mutationFn: () => requestCode(email),
     onSuccess() {
       verification.reset();
-      setResendDelaySec(RESEND_DELAY_SEC);
+      setSentAtMs(Date.now());
     },
   });
   useHardwareBack(onBack);
-
-  useEffect(() => {
-    if (resendDelaySec === 0) return;
-    const timer = setTimeout(() => setResendDelaySec(resendDelaySec - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [resendDelaySec]);
 
   function changeCode(newCode: string): void {
     if (verification.isPending) return;
@@ -65,11 +66,11 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
       }
     >
       <View className="items-center gap-1 pb-2">
-        <Mascot pose="reading" size={110} />
+        {!isKeyboardVisible && <Mascot pose="reading" size={110} halo />}
         <Text role="heading" variant="title" className="text-center">
           Check your email
         </Text>
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" className="self-stretch text-center">
           Enter the code that we sent to <Text variant="strong">{email}</Text>. It works for 10
           minutes.
         </Text>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 
 import { useSession } from '@/api/session';
@@ -12,10 +12,13 @@ import { Mascot } from '@/components/mascot';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useIsKeyboardVisible } from '@/utils/use-is-keyboard-visible';
 
 import { useSignIn } from '../use-sign-in';
 import { GoogleButton } from './google-button';
 import { RequestError } from './request-error';
+
+const SHORT_SCREEN_HEIGHT = 740;
 
 const emailFormSchema = z.object({
   email: z.string().trim().pipe(z.email('Enter an email address, like you@example.com.')),
@@ -29,6 +32,8 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, footer, onCodeSent }: EmailStepProps): ReactElement {
   const { hasExpired } = useSession();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const { requestCode, signInWithGoogle } = useSignIn();
   const codeRequest = useMutation({
     mutationFn: requestCode,
@@ -46,15 +51,17 @@ export function EmailStep({ initialEmail, footer, onCodeSent }: EmailStepProps):
     <Screen header="none" contentClassName="justify-center">
       <FadeInSection index={0} className="items-center gap-3 pt-4">
         <Logo />
-        <Mascot pose="wave" size={190} halo />
-        <View className="gap-1 pb-2">
-          <Text role="heading" variant="title" className="text-center">
-            From first lesson to checkride
-          </Text>
-          <Text tone="muted" className="text-center">
-            A few minutes a day, built on FAA material.
-          </Text>
-        </View>
+        {!isKeyboardVisible && (
+          <View className="items-center gap-1 pb-2">
+            <Mascot pose="wave" size={isShortScreen ? 100 : 190} halo />
+            <Text role="heading" variant="title" className="pt-2 text-center">
+              From first lesson to checkride
+            </Text>
+            <Text tone="muted" className="text-center">
+              A few minutes a day, built on FAA material.
+            </Text>
+          </View>
+        )}
       </FadeInSection>
       {hasExpired && (
         <Notice

@@ -59,7 +59,9 @@ export function GameResult({ game, play, plays }: GameResultProps): ReactElement
         <Text role="heading" variant="score">
           {correctCount} of {ROUND_COUNT}
         </Text>
-        <Text tone="muted">Five new rounds arrive at midnight.</Text>
+        <Text tone="muted" className="text-center">
+          Five new rounds arrive at midnight.
+        </Text>
       </View>
       <RoundMarks results={play.results} />
       <GameStreakCard plays={plays} today={game.date} />
@@ -67,7 +69,7 @@ export function GameResult({ game, play, plays }: GameResultProps): ReactElement
       {game.rounds.map(({ item, choices, correctIndex }, index) => (
         <Card key={item.id} padding="compact" className="gap-2">
           <Text variant="strong">{item.prompt}</Text>
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <Pill label={choices[correctIndex] ?? ''} tone="primary" />
             <Pill
               label={play.results[index] ? 'You got it' : 'Missed'}

@@ -46,7 +46,7 @@ export function RoundView({
   const isAnswered = chosenIndex !== undefined;
   const resultTone = chosenIndex === correctIndex ? 'success' : 'danger';
 
-  async function answer(choiceIndex: number): Promise<void> {
+  async function submitAnswer(choiceIndex: number): Promise<void> {
     haptics.play(choiceIndex === correctIndex ? 'success' : 'error');
     setIsSaving(true);
     await onAnswer(choiceIndex);
@@ -92,7 +92,7 @@ export function RoundView({
             title={choice}
             result={getResult(choiceIndex)}
             disabled={isAnswered || isSaving}
-            onPress={() => void answer(choiceIndex)}
+            onPress={() => void submitAnswer(choiceIndex)}
           />
         ))}
       </View>

@@ -47,6 +47,7 @@ export function DocumentDownloads({
     return (
       <Notice
         tone="danger"
+        title="Downloads did not load"
         message={getErrorMessage(catalog.error)}
         action={{ label: 'Retry', onPress: () => void catalog.refetch() }}
       />

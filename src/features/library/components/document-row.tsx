@@ -5,10 +5,10 @@ import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import type { LibraryDocument } from '@/content/document-schema';
 
+import { describeDownload } from '../downloads/download-labels';
 import { useDownload } from '../downloads/use-download';
 import { formatEdition } from '../shelves';
 import { DocumentCover } from './document-cover';
-import { describeDownload } from './download-row';
 
 export function DocumentRow({
   libraryDocument,

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -10,7 +11,8 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { ProgressBar } from '@/components/progress-bar';
 
-import { formatFileSize, type DownloadStatus, type FileKind } from '../downloads/stored-files';
+import { describeDownload } from '../downloads/download-labels';
+import type { FileKind } from '../downloads/stored-files';
 import type { Download } from '../downloads/use-download';
 
 const FILE_KINDS = {
@@ -18,18 +20,12 @@ const FILE_KINDS = {
   pdf: { title: 'Original PDF', noun: 'PDF', icon: 'page-facing-up' },
 } as const;
 
-export function describeDownload({ state, receivedBytes, sizeBytes }: DownloadStatus): string {
-  const size = formatFileSize(sizeBytes);
-  const descriptions: Record<DownloadStatus['state'], string> = {
-    unavailable: 'Not available',
-    available: `${size} to download`,
-    downloading: `${formatFileSize(receivedBytes)} of ${size}`,
-    paused: `Paused · ${Math.floor((100 * receivedBytes) / sizeBytes)}% of ${size}`,
-    complete: `On this phone · ${size}`,
-    outdated: `New edition · ${size}`,
-  };
-  return descriptions[state];
-}
+const ACTIONS: Partial<Record<Download['state'], { verb: string; icon: LucideIcon }>> = {
+  available: { verb: 'Download', icon: DownloadIcon },
+  outdated: { verb: 'Download', icon: DownloadIcon },
+  downloading: { verb: 'Pause', icon: Pause },
+  paused: { verb: 'Resume', icon: Play },
+};
 
 export function DownloadRow({
   kind,
@@ -41,6 +37,7 @@ export function DownloadRow({
   const [isConfirming, setIsConfirming] = useState(false);
   const { title, noun, icon } = FILE_KINDS[kind];
   const { state, receivedBytes, sizeBytes } = download;
+  const action = ACTIONS[state];
   const isStored = state === 'paused' || state === 'complete' || state === 'outdated';
 
   function removeDownload(): void {
@@ -65,31 +62,13 @@ export function DownloadRow({
                 onPress={() => setIsConfirming(true)}
               />
             )}
-            {(state === 'available' || state === 'outdated') && (
+            {action && (
               <IconButton
-                icon={DownloadIcon}
-                label={`Download ${noun}`}
+                icon={action.icon}
+                label={`${action.verb} ${noun}`}
                 variant="tinted"
                 tone="primary"
-                onPress={download.start}
-              />
-            )}
-            {state === 'downloading' && (
-              <IconButton
-                icon={Pause}
-                label={`Pause ${noun}`}
-                variant="tinted"
-                tone="primary"
-                onPress={download.pause}
-              />
-            )}
-            {state === 'paused' && (
-              <IconButton
-                icon={Play}
-                label={`Resume ${noun}`}
-                variant="tinted"
-                tone="primary"
-                onPress={download.start}
+                onPress={state === 'downloading' ? download.pause : download.start}
               />
             )}
           </View>

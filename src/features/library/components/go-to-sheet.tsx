@@ -29,7 +29,7 @@ export function GoToSheet({
   const { locatorKind, shortTitle } = libraryDocument;
   const exampleLocator = contents[Math.floor(contents.length / 3)]?.locator;
 
-  function submit(): void {
+  function submitLocator(): void {
     selectedLocator.current = findContentsEntry(libraryDocument, contents, text)?.locator;
     if (selectedLocator.current) onClose();
     else setError(`No such ${locatorKind} in ${shortTitle}. Try one like ${exampleLocator}.`);
@@ -48,7 +48,7 @@ export function GoToSheet({
       title={`Go to ${locatorKind}`}
       onClose={onClose}
       onDismissed={handleDismissed}
-      footer={<Button label="Go" disabled={text.trim() === ''} onPress={submit} />}
+      footer={<Button label="Go" disabled={text.trim() === ''} onPress={submitLocator} />}
     >
       <TextField
         autoFocus
@@ -64,7 +64,7 @@ export function GoToSheet({
           setText(value);
           setError(undefined);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitLocator}
       />
     </Sheet>
   );

@@ -11,6 +11,8 @@ import { HighlightedText } from './highlighted-text';
 const INDENT_WIDTH = 14;
 const MAX_HANGING_MARKER_LENGTH = 7;
 const MIN_CELL_WIDTH = 72;
+/** A larger scale breaks words in a table of three columns. */
+const MAX_CELL_FONT_SCALE = 1.2;
 
 interface BlockProps<Block = PageBlock> {
   block: Block;
@@ -71,6 +73,7 @@ function TableRow({
           <Text
             key={index}
             weight={isFirst || isSubheading ? 'extrabold' : 'semibold'}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             className="flex-1 px-1.5 pb-2"
             style={{ fontSize: fontSize - 2, lineHeight: fontSize + 3, minWidth: MIN_CELL_WIDTH }}
           >

@@ -3,7 +3,6 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import { Notice } from '@/components/notice';
 import { ErrorView, LoadingView, OfflineView } from '@/components/state-views';
 import { Text } from '@/components/text';
 import { formatCitationLabel } from '@/content/citations';
@@ -15,11 +14,12 @@ import { useProfile } from '@/features/profile';
 
 import { listCitingQuestions } from '../citing-questions';
 import { useReaderFontSize } from '../text-size';
-import type { LibraryPage, PageText } from '../use-library-page';
+import type { LibraryPage } from '../use-library-page';
 import { getDocumentTone } from './document-cover';
 import { PageBlockView } from './page-block-view';
 import { PageLinks } from './page-links';
 import { CitingQuestions, StudyNotes } from './page-study-material';
+import { TextAbsenceNotice } from './text-absence-notice';
 
 interface PageContentProps {
   libraryDocument: LibraryDocument;
@@ -27,14 +27,6 @@ interface PageContentProps {
   title: string | undefined;
   libraryPage: LibraryPage;
   keyTerms: string[];
-}
-
-function describeTextAbsence(text: PageText, hasStudyMaterial: boolean): string {
-  if (!hasStudyMaterial)
-    return 'The official text of this page is not in the app. You can read it in the official copy below.';
-  return text.status === 'missing'
-    ? 'The official text is not in the app. These are our own notes on it, with a link to the official copy.'
-    : 'The official text is not on this phone. These are our own notes on it, with a link to the official copy.';
 }
 
 function describePageRange({ locator, endLocator }: DocumentPage): string | undefined {
@@ -68,7 +60,13 @@ export function PageContent({
   if (!hasStudyMaterial) {
     if (text.status === 'loading') return <LoadingView />;
     if (text.status === 'error')
-      return <ErrorView message={getErrorMessage(text.error)} onRetry={text.retry} />;
+      return (
+        <ErrorView
+          title="This page did not load"
+          message={getErrorMessage(text.error)}
+          onRetry={text.retry}
+        />
+      );
     if (text.status === 'offline') {
       return (
         <OfflineView message="This page is not on your phone. Connect to read it, and download the document to keep it offline." />
@@ -110,7 +108,9 @@ export function PageContent({
       ListFooterComponent={
         showsFooter ? (
           <View className="gap-3">
-            {!page && <Notice message={describeTextAbsence(text, hasStudyMaterial)} />}
+            {text.status !== 'ready' && (
+              <TextAbsenceNotice text={text} hasStudyMaterial={hasStudyMaterial} />
+            )}
             <StudyNotes notes={notes} keyTerms={page ? [] : keyTerms} fontSize={fontSize} />
             <CitingQuestions
               questions={questions}

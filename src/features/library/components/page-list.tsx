@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/section-label';
 import { formatCitationLabel } from '@/content/citations';
 import { findDocument } from '@/content/documents';
 
-import type { PageReference } from '../reading-history';
+import type { PageReference } from '../recent-pages';
 import { DocumentCover } from './document-cover';
 
 const COLLAPSED_PAGE_COUNT = 2;

@@ -23,7 +23,8 @@ function Book({ libraryDocument }: { libraryDocument: LibraryDocument }): ReactE
       onPress={() => navigation.navigate('LibraryDocument', { doc })}
     >
       <DocumentCover libraryDocument={libraryDocument} width={COVER_WIDTH} />
-      <Text variant="small" weight="extrabold" numberOfLines={3}>
+      {/* A larger size breaks words such as "Aeronautical" at the cover's width. */}
+      <Text variant="small" weight="extrabold" numberOfLines={3} maxFontSizeMultiplier={1.2}>
         {shelf === 'acs' ? shortTitle : title}
       </Text>
     </Pressable>

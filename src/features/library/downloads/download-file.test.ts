@@ -13,7 +13,7 @@ const fetchRange = async (start: number, end: number) =>
 const createFailingFetch = () =>
   jest.fn().mockImplementationOnce(fetchRange).mockRejectedValue(new Error('offline'));
 
-function setUp() {
+function createDownloadFixture() {
   const documentFiles = createFakeDocumentFiles();
   const options = {
     documentFiles,
@@ -37,7 +37,7 @@ function setUp() {
 }
 
 it('reports a failed download as paused at the bytes received', async () => {
-  const { download, getStatus } = setUp();
+  const { download, getStatus } = createDownloadFixture();
   await expect(download({ fetchRange: createFailingFetch() })).rejects.toThrow('offline');
   expect(await getStatus(REMOTE_FILE)).toMatchObject({
     state: 'paused',
@@ -46,7 +46,7 @@ it('reports a failed download as paused at the bytes received', async () => {
 });
 
 it('resumes from the bytes received', async () => {
-  const { download, documentFiles } = setUp();
+  const { download, documentFiles } = createDownloadFixture();
   await expect(download({ fetchRange: createFailingFetch() })).rejects.toThrow();
   const resumedFetch = jest.fn(fetchRange);
   await download({ fetchRange: resumedFetch });
@@ -55,7 +55,7 @@ it('resumes from the bytes received', async () => {
 });
 
 it('rejects a response that ignores the range', async () => {
-  const { download, documentFiles } = setUp();
+  const { download, documentFiles } = createDownloadFixture();
   await expect(download({ fetchRange: () => fetchRange(0, TEXT.length) })).rejects.toThrow(
     'expected',
   );
@@ -63,30 +63,32 @@ it('rejects a response that ignores the range', async () => {
 });
 
 it('stores nothing after it is aborted', async () => {
-  const { download, documentFiles } = setUp();
+  const { download, documentFiles } = createDownloadFixture();
   await download({ signal: AbortSignal.abort() });
   expect(await documentFiles.listFiles()).toEqual([]);
 });
 
 describe('with an earlier edition', () => {
-  async function setUpEarlierEdition() {
-    const fixture = setUp();
+  async function createEarlierEditionFixture() {
+    const fixture = createDownloadFixture();
     await fixture.documentFiles.appendBytes(EARLIER_FILE_NAME, Buffer.from('old'));
     return fixture;
   }
 
   it('reports the download as outdated', async () => {
-    expect((await (await setUpEarlierEdition()).getStatus(REMOTE_FILE)).state).toBe('outdated');
+    expect((await (await createEarlierEditionFixture()).getStatus(REMOTE_FILE)).state).toBe(
+      'outdated',
+    );
   });
 
   it('keeps it readable offline when the update fails', async () => {
-    const { download, getStatus } = await setUpEarlierEdition();
+    const { download, getStatus } = await createEarlierEditionFixture();
     await expect(download({ fetchRange: createFailingFetch() })).rejects.toThrow();
     expect((await getStatus(undefined)).state).toBe('complete');
   });
 
   it('deletes it once the update is whole', async () => {
-    const { download, documentFiles } = await setUpEarlierEdition();
+    const { download, documentFiles } = await createEarlierEditionFixture();
     await download();
     expect(await documentFiles.listFiles()).toHaveLength(1);
   });

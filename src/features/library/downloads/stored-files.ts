@@ -84,9 +84,3 @@ export function computeDownloadStatus(
     sizeBytes: remoteFile.sizeBytes,
   };
 }
-
-export function formatFileSize(sizeBytes: number): string {
-  return sizeBytes < 1_000_000
-    ? `${Math.ceil(sizeBytes / 1000)} KB`
-    : `${(sizeBytes / 1_000_000).toFixed(1)} MB`;
-}

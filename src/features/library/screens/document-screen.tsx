@@ -110,7 +110,7 @@ function DocumentContents({ libraryDocument }: { libraryDocument: LibraryDocumen
             <View className="flex-row items-center gap-4">
               <DocumentCover libraryDocument={libraryDocument} width={88} />
               <View className="flex-1 gap-1">
-                <Text role="heading" variant="heading">
+                <Text role="heading" variant="subheading">
                   {title}
                 </Text>
                 <Text variant="caption" tone="muted">

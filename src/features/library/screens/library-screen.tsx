@@ -7,21 +7,21 @@ import { ListRow } from '@/components/list-row';
 import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
-import { formatCitationLabel } from '@/content/citations';
 import { useCourse } from '@/content/courses';
 import { findDocument } from '@/content/documents';
 import { useProfile } from '@/features/profile';
 import { formatCount } from '@/utils/format';
 import type { ScreenProps } from '@/utils/navigation-types';
 
+import { useBookmarks } from '../bookmarks';
 import { rankCourseDocuments } from '../citing-questions';
 import { DocumentRow } from '../components/document-row';
 import { PageList } from '../components/page-list';
 import { SearchButton } from '../components/search-button';
 import { Shelf } from '../components/shelf';
-import { formatFileSize } from '../downloads/stored-files';
+import { formatFileSize } from '../downloads/download-labels';
 import { useDownloadedFiles } from '../queries';
-import { useBookmarks, useRecentPages } from '../reading-history';
+import { useRecentPages } from '../recent-pages';
 import { listShelfDocuments } from '../shelves';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
@@ -55,8 +55,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             <GradientBanner
               tone="teal"
               overline="Continue reading"
-              title={formatCitationLabel(latestDocument, latestPage.locator)}
-              subtitle={latestPage.heading}
+              title={latestDocument.shortTitle}
+              subtitle={`${latestPage.locator} · ${latestPage.heading}`}
               illustration={mascot}
             />
           </Pressable>

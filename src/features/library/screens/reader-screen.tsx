@@ -7,16 +7,16 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
-
 import type { LibraryDocument } from '@/content/document-schema';
 import { findDocument } from '@/content/documents';
 import type { ScreenProps } from '@/utils/navigation-types';
 
+import { useBookmark } from '../bookmarks';
 import { PageContent } from '../components/page-content';
 import { ReaderToolbar } from '../components/reader-toolbar';
 import { TextSizeSheet } from '../components/text-size-sheet';
 import { getPageTitles } from '../page-titles';
-import { useBookmark, useRecordRecentPage } from '../reading-history';
+import { useRecordRecentPage } from '../recent-pages';
 import { useLibraryPage } from '../use-library-page';
 import { UnknownDocumentScreen } from './unknown-document-screen';
 
@@ -60,7 +60,7 @@ function Reader({ libraryDocument, locator, keyTerms }: ReaderProps): ReactEleme
             label={bookmark.isBookmarked ? 'Remove bookmark' : 'Add bookmark'}
             variant={bookmark.isBookmarked ? 'tinted' : 'plain'}
             tone={bookmark.isBookmarked ? 'primary' : undefined}
-            onPress={bookmark.toggle}
+            onPress={bookmark.toggleBookmark}
           />
         </View>
       }

@@ -1,16 +1,17 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Mascot } from '@/components/mascot';
+import { Mascot, type MascotPose } from '@/components/mascot';
 import { Text } from '@/components/text';
+import { useIsKeyboardVisible } from '@/utils/use-is-keyboard-visible';
 
 import type { OnboardingStep } from '../onboarding-steps';
 
 interface Heading {
   title: string;
   subtitle: string;
-  pose: ComponentProps<typeof Mascot>['pose'];
-  /** A step with a keyboard or a long list gives the mascot less room. */
+  pose: MascotPose;
+  /** Set for a step with a text field or a long list, to draw the mascot smaller. */
   isCompact?: boolean;
 }
 
@@ -57,9 +58,10 @@ const HEADINGS: Record<OnboardingStep, Heading> = {
 
 export function StepHeading({ step }: { step: OnboardingStep }): ReactElement {
   const { title, subtitle, pose, isCompact } = HEADINGS[step];
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View className="items-center gap-1 pb-2">
-      <Mascot pose={pose} size={isCompact ? 110 : 180} halo />
+      {!isKeyboardVisible && <Mascot pose={pose} size={isCompact ? 110 : 180} halo />}
       <Text role="heading" variant="title" className="pt-2 text-center">
         {title}
       </Text>

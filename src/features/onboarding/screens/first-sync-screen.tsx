@@ -16,7 +16,13 @@ function FirstSyncState(): ReactElement {
   if (!isOnline)
     return <OfflineView message="Runup loads your account once. After that it works offline." />;
   if (error && !isSyncing)
-    return <ErrorView message={getErrorMessage(error)} onRetry={() => void sync.run()} />;
+    return (
+      <ErrorView
+        title="Your account did not load"
+        message={getErrorMessage(error)}
+        onRetry={() => void sync.run()}
+      />
+    );
   return <LoadingView label="Loading your account" />;
 }
 

@@ -13,7 +13,7 @@ import { type DailyGoal, useDailyGoal } from '../use-daily-goal';
 
 function describeCheckride({ daysToCheckride }: DailyGoal): string {
   if (daysToCheckride === undefined) return 'Daily goal';
-  if (daysToCheckride < 0) return 'Set a new checkride date';
+  if (daysToCheckride < 0) return 'Update checkride date';
   if (daysToCheckride === 0) return 'Checkride today';
   return `Checkride in ${formatCount(daysToCheckride, 'day')}`;
 }
@@ -21,7 +21,7 @@ function describeCheckride({ daysToCheckride }: DailyGoal): string {
 function describeGoal({ goalCount, finishedCount }: DailyGoal): string {
   const remainingCount = goalCount - finishedCount;
   if (remainingCount <= 0) return 'Goal reached!';
-  return remainingCount === 1 ? 'One lesson to go' : `${remainingCount} lessons to go`;
+  return `${formatCount(remainingCount, 'lesson')} to go`;
 }
 
 export function GoalBanner({ course }: { course: Course }): ReactElement | null {

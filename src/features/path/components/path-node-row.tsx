@@ -33,7 +33,7 @@ function describeNode(
     return `${bestScore.correctCount} of ${bestScore.questionCount} correct`;
   if (bestScore) return `Best ${toPercent(bestScore)}% · pass at ${UNIT_CHECKRIDE_PASS_PERCENT}%`;
   if (!isCurrent) return `${questionCount} questions`;
-  return `Up next · ${questionCount} questions · ${Math.round(questionCount * MINUTES_PER_QUESTION)}\u00a0min`;
+  return `Up next · ${questionCount}\u00a0questions\u00a0· ${Math.round(questionCount * MINUTES_PER_QUESTION)}\u00a0min`;
 }
 
 interface PathNodeRowProps {

@@ -39,12 +39,7 @@ export function PlacementQuestion({
       footer={
         <View className="flex-row items-center gap-3">
           <ReportButton key={question.id} questionId={question.id} />
-          <Button
-            label="Not sure"
-            variant="outline"
-            className="flex-1"
-            onPress={() => submitAnswer(null)}
-          />
+          <Button label="Not sure" variant="outline" onPress={() => submitAnswer(null)} />
           <Button
             label="Next"
             className="flex-1"

@@ -69,9 +69,7 @@ export function PlacementResult({
       footer={<Button label="Go to my path" onPress={onContinue} />}
     >
       <GradientBanner
-        overline={
-          start ? `You start at unit ${placements.indexOf(start) + 1}` : 'Every unit skipped'
-        }
+        overline={start ? `Start at unit ${placements.indexOf(start) + 1}` : 'Every unit skipped'}
         title={start ? start.unit.title.en : 'Ready for timed tests'}
         subtitle={`${correctCount} of ${questionCount} correct · ${formatCount(skippedCount, 'unit')} skipped`}
         illustration={<Mascot pose="celebrate" size={112} />}

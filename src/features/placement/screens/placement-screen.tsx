@@ -1,6 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Screen } from '@/components/screen';
+import { LoadingView } from '@/components/state-views';
 import { CourseLoader, type LoadedCourse, SavingScreen } from '@/features/questions';
 
 import { PlacementIntro } from '../components/placement-intro';
@@ -10,7 +12,7 @@ import { usePlacementTest } from '../use-placement-test';
 
 function PlacementTest(loadedCourse: LoadedCourse): ReactElement {
   const navigation = useNavigation();
-  const { step, submission, startTest, answerQuestion } = usePlacementTest(loadedCourse);
+  const { isLoading, step, submission, startTest, answerQuestion } = usePlacementTest(loadedCourse);
 
   if (submission.isSuccess) {
     return (
@@ -27,6 +29,13 @@ function PlacementTest(loadedCourse: LoadedCourse): ReactElement {
         hasFailed={submission.isError}
         onRetry={() => submission.mutate(submission.variables)}
       />
+    );
+  }
+  if (isLoading) {
+    return (
+      <Screen header="close">
+        <LoadingView />
+      </Screen>
     );
   }
   if (!step) return <PlacementIntro onStart={startTest} onDecline={() => navigation.goBack()} />;

@@ -9,8 +9,9 @@ import { countSlots } from '@/study/question-slots';
 import { formatCount } from '@/utils/format';
 import { groupBy } from '@/utils/group-by';
 
-import { countMastery, type DrillContext, listDrillCandidates } from '../drill-filters';
+import { type DrillContext, listDrillCandidates } from '../drill-filters';
 import { DRILL_MODES } from '../drill-modes';
+import { countMastery } from '../mastery';
 
 const COLLAPSED_TOPIC_COUNT = 4;
 const TILE_MODES = ['missed', 'bookmarked', 'unseen', 'figures'] as const;

@@ -9,7 +9,7 @@ import { CourseLoader } from '@/features/questions';
 import { groupBy } from '@/utils/group-by';
 import type { ScreenProps } from '@/utils/navigation-types';
 
-import { countMastery } from '../drill-filters';
+import { countMastery } from '../mastery';
 
 const TITLE = 'Drill an ACS area';
 

@@ -55,7 +55,7 @@ function Drill({ params, context }: { params: DrillParams; context: DrillContext
         <EmptyView
           title={mode?.emptyTitle ?? 'No questions here'}
           message={mode?.emptyMessage ?? 'This course has no questions for this drill.'}
-          action={{ label: 'Back to practice', onPress: () => navigation.goBack() }}
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );

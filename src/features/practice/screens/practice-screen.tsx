@@ -103,7 +103,7 @@ function OtherTestRows(): ReactElement {
 function PracticeHub(loadedCourse: LoadedCourse): ReactElement {
   const context = useDrillContext(loadedCourse);
   return (
-    <Screen header="large" title="Practice" headerRight={<ProgressPills />}>
+    <Screen header="large" title="Practice" headerRight={<ProgressPills showsXp={false} />}>
       <RunningTestCard />
       <ReadinessCard course={loadedCourse.course} />
       <ReviewDueCard showsWhenEmpty />

@@ -7,9 +7,10 @@ import { GradientBanner } from '@/components/gradient-banner';
 import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
 import { LoadingView } from '@/components/state-views';
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import { CourseLoader, type LoadedCourse } from '@/features/questions';
 import { useRecordWriter } from '@/sync';
+import { useIsKeyboardVisible } from '@/utils/use-is-keyboard-visible';
 
 import { ReportCodes } from '../components/report-codes';
 import { testReports, useTestReportCodes } from '../queries';
@@ -24,6 +25,7 @@ function TestReportForm({
   savedCodes,
 }: LoadedCourse & { savedCodes: string[] }): ReactElement {
   const navigation = useNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const writer = useRecordWriter(testReports);
   const textSchema = z
     .string()
@@ -42,7 +44,7 @@ function TestReportForm({
           acsCodes: [...coveredCodes, ...uncoveredCodes].slice(0, MAX_REPORT_CODE_COUNT),
         });
       } catch {
-        showToast({ message: "Couldn't save your codes. Try again.", tone: 'danger' });
+        showSaveError();
         return;
       }
       const questionIds = drawReportQuestions(course, coveredCodes, history, Math.random).map(
@@ -61,12 +63,14 @@ function TestReportForm({
         </form.AppForm>
       }
     >
-      <GradientBanner
-        tone="violet"
-        title="Fix what you missed"
-        subtitle="Your examiner will ask about each code on your report."
-        illustration={<Mascot pose="reading" size={96} />}
-      />
+      {!isKeyboardVisible && (
+        <GradientBanner
+          tone="violet"
+          title="Fix what you missed"
+          subtitle="Your examiner will ask about each code on your report."
+          illustration={<Mascot pose="reading" size={96} />}
+        />
+      )}
       <form.AppField name="text">
         {(field) => (
           <>

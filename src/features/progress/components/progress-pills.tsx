@@ -8,7 +8,7 @@ import { useProgress } from '../use-progress';
 import { StreakSheet } from './streak-sheet';
 
 /** The streak and XP of a tab's header. Either one opens the streak sheet. */
-export function ProgressPills(): ReactElement | null {
+export function ProgressPills({ showsXp = true }: { showsXp?: boolean }): ReactElement | null {
   const progress = useProgress();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!progress) return null;
@@ -23,14 +23,16 @@ export function ProgressPills(): ReactElement | null {
         aria-label={`Streak: ${formatCount(progress.streak, 'day')}`}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Pill
-        size="large"
-        tone="warning"
-        icon="high-voltage"
-        label={formatInteger(progress.xp)}
-        aria-label={`${formatInteger(progress.xp)} XP`}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {showsXp && (
+        <Pill
+          size="large"
+          tone="warning"
+          icon="high-voltage"
+          label={formatInteger(progress.xp)}
+          aria-label={`${formatInteger(progress.xp)} XP`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       <StreakSheet
         progress={progress}
         visible={isSheetOpen}

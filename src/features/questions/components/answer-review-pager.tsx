@@ -41,12 +41,7 @@ export function AnswerReviewPager({
       footer={
         <View className="flex-row gap-3">
           {index > 0 && (
-            <Button
-              label="Previous"
-              variant="outline"
-              className="flex-1"
-              onPress={() => setIndex(index - 1)}
-            />
+            <Button label="Previous" variant="outline" onPress={() => setIndex(index - 1)} />
           )}
           <Button
             label={isLast ? 'Done' : 'Next'}

@@ -3,7 +3,7 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/icon-button';
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import { useRecord, useRecordWriter } from '@/sync';
 
 import { questionBookmarks } from '../queries';
@@ -16,9 +16,7 @@ export function BookmarkButton({ questionId }: { questionId: string }): ReactEle
     const write = isBookmarked
       ? writer.remove(questionId)
       : writer.save(questionId, { createdAt: new Date().toISOString() });
-    write.catch(() =>
-      showToast({ message: "Couldn't save the bookmark. Try again.", tone: 'danger' }),
-    );
+    write.catch(showSaveError);
   }
 
   return isBookmarked ? (

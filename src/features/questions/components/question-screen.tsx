@@ -1,11 +1,12 @@
-import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 
 import { QuestionToolsContext } from '../question-tools-context';
+import { useQuestionScroll } from '../use-question-scroll';
 
 interface QuestionScreenProps {
   questionIndex: number;
@@ -26,13 +27,8 @@ export function QuestionScreen({
   ...screenProps
 }: QuestionScreenProps): ReactElement {
   const tools = useContext(QuestionToolsContext);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useQuestionScroll(questionIndex, scrollsToEnd);
   const questionNumber = questionIndex + 1;
-
-  useEffect(() => {
-    if (scrollsToEnd) scrollRef.current?.scrollToEnd();
-    else scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [questionIndex, scrollsToEnd]);
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { showToast } from '@/components/toast';
 import { useRecordWriter } from '@/sync';
 import { createId } from '@/utils/create-id';
+import { useIsKeyboardVisible } from '@/utils/use-is-keyboard-visible';
 
 import { problemReports } from '../queries';
 
@@ -41,6 +42,7 @@ interface ReportSheetProps {
 /** A report is a synced record, so one written offline reaches the server later. */
 export function ReportSheet({ questionId, visible, onClose }: ReportSheetProps): ReactElement {
   const writer = useRecordWriter(problemReports);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const form = useAppForm({
     defaultValues: DEFAULT_VALUES,
@@ -74,7 +76,8 @@ export function ReportSheet({ questionId, visible, onClose }: ReportSheetProps):
       {hasSaveFailed && <Notice tone="danger" message="Couldn't save your report. Try again." />}
       <form.Field name="reason">
         {(field) =>
-          reasonSchema.options.map((reason) => (
+          // The other reasons would push the text field under the keyboard.
+          (isKeyboardVisible ? [field.state.value] : reasonSchema.options).map((reason) => (
             <OptionCard
               key={reason}
               title={REASON_TITLES[reason]}

@@ -42,7 +42,7 @@ function SummaryIllustration({ isCelebration }: { isCelebration: boolean }): Rea
   return (
     <View className="items-center justify-center" style={{ height, paddingTop: height * 0.12 }}>
       <View>
-        {isCelebration && <Confetti radius={height * 0.54} />}
+        {isCelebration && <Confetti radius={height * 0.5} />}
         <Mascot pose={isCelebration ? 'celebrate' : 'thinking'} size={height * 0.8} halo />
       </View>
     </View>

@@ -58,7 +58,7 @@ function ReadinessReport({ course }: { course: Course }): ReactElement {
       ))}
       <SectionLabel title="By ACS area" />
       <Text variant="caption" tone="muted">
-        Your last {READINESS_WINDOW_SIZE} answers in each area. Tap one to drill it.
+        Your last {READINESS_WINDOW_SIZE} answers in each. Tap to drill.
       </Text>
       <ListGroup>
         {[...readiness.ratedAreas, ...readiness.unratedAreas].map((area) => (

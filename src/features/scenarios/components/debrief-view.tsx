@@ -99,7 +99,7 @@ export function DebriefView({
       title="Debrief"
       footer={
         <View className="flex-row gap-2">
-          <Button label="Fly again" variant="outline" className="flex-1" onPress={onRestart} />
+          <Button label="Fly again" variant="outline" onPress={onRestart} />
           <Button label="Done" className="flex-1" onPress={() => navigation.goBack()} />
         </View>
       }

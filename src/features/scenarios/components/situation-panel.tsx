@@ -38,7 +38,7 @@ interface ReadingProps {
 
 function Reading({ label, value, icon, isCritical }: ReadingProps): ReactElement {
   return (
-    <View accessible aria-label={`${label}, ${value}`} className="shrink gap-0.5">
+    <View accessible aria-label={`${label}, ${value}`} className="max-w-full gap-0.5">
       <View className="flex-row items-center gap-1">
         <Icon icon={icon} size={16} />
         <Text variant="label" tone="muted">
@@ -65,24 +65,20 @@ export function SituationPanel({
   return (
     <Card padding="none" className="w-full max-w-[520px] self-center">
       <ScenarioDrawing scenario={scenario} situation={situation} />
-      <View className="flex-row justify-between gap-3 px-3 py-2">
-        <View>
-          <Reading
-            label={isDrone ? 'Battery' : 'Fuel'}
-            icon={isDrone ? 'battery' : 'fuel-pump'}
-            value={formatMinutes(enduranceMin)}
-            isCritical={enduranceMin <= (isDrone ? LOW_BATTERY_MIN : LOW_FUEL_MIN)}
-          />
-        </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1 px-3 py-2">
+        <Reading
+          label={isDrone ? 'Battery' : 'Fuel'}
+          icon={isDrone ? 'battery' : 'fuel-pump'}
+          value={formatMinutes(enduranceMin)}
+          isCritical={enduranceMin <= (isDrone ? LOW_BATTERY_MIN : LOW_FUEL_MIN)}
+        />
+        <Reading
+          label="Daylight"
+          icon={isAfterSunset ? 'crescent-moon' : 'sunrise'}
+          value={isAfterSunset ? 'Sun is down' : formatMinutes(daylightMin)}
+          isCritical={daylightMin <= LOW_DAYLIGHT_MIN}
+        />
         <Reading label="Weather" icon={SKY_ICONS[sky]} value={weather} />
-        <View>
-          <Reading
-            label="Daylight"
-            icon={isAfterSunset ? 'crescent-moon' : 'sunrise'}
-            value={isAfterSunset ? 'Sun is down' : formatMinutes(daylightMin)}
-            isCritical={daylightMin <= LOW_DAYLIGHT_MIN}
-          />
-        </View>
       </View>
     </Card>
   );

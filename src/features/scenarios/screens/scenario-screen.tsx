@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen';
-import { ErrorView, LoadingView } from '@/components/state-views';
+import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
 import type { Scenario } from '@/content/scenario-schema';
 import type { ScreenProps } from '@/utils/navigation-types';
 
@@ -11,10 +11,15 @@ import { useScenarios } from '../queries';
 import { useScenarioRun } from '../use-scenario-run';
 
 function ScenarioPlayer({ scenario }: { scenario: Scenario }): ReactElement {
-  const { run, makeChoice, restart } = useScenarioRun(scenario);
+  const { run, makeChoice, restartRun } = useScenarioRun(scenario);
   if (run?.ending)
     return (
-      <DebriefView scenario={scenario} steps={run.steps} ending={run.ending} onRestart={restart} />
+      <DebriefView
+        scenario={scenario}
+        steps={run.steps}
+        ending={run.ending}
+        onRestart={restartRun}
+      />
     );
   if (!run?.decision) {
     return (
@@ -30,21 +35,28 @@ function ScenarioPlayer({ scenario }: { scenario: Scenario }): ReactElement {
       decision={run.decision}
       decisionNumber={run.steps.length + 1}
       onDecide={(choiceIndex) => void makeChoice(choiceIndex)}
-      onRestart={restart}
+      onRestart={restartRun}
     />
   );
 }
 
-export function ScenarioScreen({ route }: ScreenProps<'Scenario'>): ReactElement {
-  const { data: scenarios, isPending, refetch } = useScenarios();
-  const scenario = scenarios?.find(({ id }) => id === route.params.scenarioId);
+export function ScenarioScreen({ route, navigation }: ScreenProps<'Scenario'>): ReactElement {
+  const { data: scenarios, isPending, isError, refetch } = useScenarios();
+  const scenario = scenarios?.find(({ id }) => id === route.params?.scenarioId);
   if (scenario) return <ScenarioPlayer key={scenario.id} scenario={scenario} />;
   return (
     <Screen header="close">
-      {isPending ? (
-        <LoadingView />
-      ) : (
+      {isPending && <LoadingView />}
+      {isError && (
         <ErrorView message="This scenario did not load." onRetry={() => void refetch()} />
+      )}
+      {scenarios && (
+        <EmptyView
+          pose="thinking"
+          title="Scenario not found"
+          message="The link may be wrong, or it may need a newer version of Runup."
+          action={{ label: 'See all scenarios', onPress: () => navigation.replace('Scenarios') }}
+        />
       )}
     </Screen>
   );

@@ -38,7 +38,8 @@ function NavigatorCell({
       role="button"
       aria-label={`Question ${questionNumber}, ${isAnswered ? 'answered' : 'unanswered'}${item.isFlagged ? ', flagged' : ''}`}
       aria-selected={isCurrent}
-      className="w-1/6 p-1 active:opacity-60"
+      // Six cells of `w-1/6` (16.666667%) exceed a row in Yoga, which wraps the last one.
+      className="w-[16.66%] p-1 active:opacity-60"
       onPress={onPress}
     >
       <View

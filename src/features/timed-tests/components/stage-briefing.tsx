@@ -2,13 +2,15 @@ import { type ReactElement, useState } from 'react';
 
 import { OptionCard } from '@/components/option-card';
 import { SectionLabel } from '@/components/section-label';
+import { useCourseProgress } from '@/features/progress';
 import { type LoadedCourse, TOPICS } from '@/features/questions';
 
-import { planStageCheck } from '../test-plan';
+import { listDefaultStageUnitIds, planStageCheck } from '../test-plan';
 import { TestBriefing } from './test-briefing';
 
 interface StageBriefingProps extends LoadedCourse {
-  initialUnitIds: readonly string[];
+  /** Defaults to the units that the student has started. */
+  initialUnitIds?: readonly string[];
 }
 
 export function StageBriefing({
@@ -16,7 +18,10 @@ export function StageBriefing({
   history,
   initialUnitIds,
 }: StageBriefingProps): ReactElement {
-  const [unitIds, setUnitIds] = useState(initialUnitIds);
+  const progress = useCourseProgress(course.id);
+  const [chosenUnitIds, setUnitIds] = useState(initialUnitIds);
+  const unitIds =
+    chosenUnitIds ?? listDefaultStageUnitIds(course, Object.keys(progress?.lessons ?? {}));
 
   function toggleUnit(unitId: string): void {
     setUnitIds(

@@ -5,21 +5,21 @@ import { Pill } from '@/components/pill';
 import type { Tone } from '@/theme/colors';
 import { formatClockDuration } from '@/utils/format';
 
-import { useClock } from '../use-clock';
+import type { RunningTest } from '../running-test';
+import { useRemainingSeconds } from '../use-remaining-seconds';
 
 function getTimerTone(remainingSec: number): Tone {
   if (remainingSec <= 60) return 'danger';
   return remainingSec <= 5 * 60 ? 'warning' : 'primary';
 }
 
-export function TimerPill({
-  deadlineMs,
-  className,
-}: {
-  deadlineMs: number;
+interface TimerPillProps {
+  test: RunningTest;
   className?: string;
-}): ReactElement {
-  const remainingSec = useClock((nowMs) => Math.max(0, Math.ceil((deadlineMs - nowMs) / 1000)));
+}
+
+export function TimerPill({ test, className }: TimerPillProps): ReactElement {
+  const remainingSec = useRemainingSeconds(test);
   const label = formatClockDuration(remainingSec);
   return (
     <Pill

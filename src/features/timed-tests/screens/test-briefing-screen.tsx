@@ -14,7 +14,9 @@ export function TestBriefingScreen({ route }: ScreenProps<'TestBriefing'>): Reac
     <CourseLoader courseId={courseId}>
       {(loadedCourse) => {
         if (kind === 'stage')
-          return <StageBriefing {...loadedCourse} initialUnitIds={parseIdList(unitIds ?? [])} />;
+          return (
+            <StageBriefing {...loadedCourse} initialUnitIds={unitIds && parseIdList(unitIds)} />
+          );
         if (kind === 'checkride') {
           return (
             <TestBriefing

@@ -5,7 +5,7 @@ import { EmptyView, LoadingView } from '@/components/state-views';
 import { CourseLoader, SavingScreen } from '@/features/questions';
 import type { ScreenProps } from '@/utils/navigation-types';
 
-import { TestRoom } from '../components/test-room';
+import { RunningTestView } from '../components/running-test-view';
 import { useRunningTest } from '../queries';
 import type { RunningTest } from '../running-test';
 import { useTestSubmission } from '../use-test-submission';
@@ -16,11 +16,11 @@ interface OpenTestProps {
 }
 
 function OpenTest({ test, onChange }: OpenTestProps): ReactElement {
-  const { isOver, hasFailed, retry } = useTestSubmission(test);
-  if (isOver) return <SavingScreen hasFailed={hasFailed} onRetry={retry} />;
+  const { isOver, hasFailed, retrySubmission } = useTestSubmission(test);
+  if (isOver) return <SavingScreen hasFailed={hasFailed} onRetry={retrySubmission} />;
   return (
     <CourseLoader header="close" courseId={test.courseId}>
-      {({ course }) => <TestRoom course={course} test={test} onChange={onChange} />}
+      {({ course }) => <RunningTestView course={course} test={test} onChange={onChange} />}
     </CourseLoader>
   );
 }

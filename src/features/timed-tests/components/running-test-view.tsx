@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { type ReactElement, useContext, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ReactElement, useContext, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
@@ -13,7 +13,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import type { Course } from '@/content/course-schema';
-import { QuestionToolsContext, QuestionView } from '@/features/questions';
+import { QuestionToolsContext, QuestionView, useQuestionScroll } from '@/features/questions';
 
 import {
   countUnanswered,
@@ -21,22 +21,22 @@ import {
   type RunningTest,
   updateCurrentItem,
 } from '../running-test';
+import { readTestClock } from '../test-clock';
 import { NavigatorSheet } from './navigator-sheet';
 import { TimerPill } from './timer-pill';
 
 type Overlay = 'navigator' | 'submit' | 'leave';
 
-interface TestRoomProps {
+interface RunningTestViewProps {
   course: Course;
   test: RunningTest;
   onChange: (test: RunningTest) => void;
 }
 
 /** One question at a time, in English, with no feedback. */
-export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElement {
+export function RunningTestView({ course, test, onChange }: RunningTestViewProps): ReactElement {
   const navigation = useNavigation();
   const tools = useContext(QuestionToolsContext);
-  const scrollRef = useRef<ScrollView>(null);
   const [overlay, setOverlay] = useState<Overlay>();
   const closeOverlay = (): void => setOverlay(undefined);
   // Android back and the iOS back swipe get the same warning as the close button.
@@ -47,11 +47,12 @@ export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElemen
   const question = item && course.questions[item.questionId];
   const isLast = currentIndex === items.length - 1;
   const unansweredCount = countUnanswered(test);
+  const flaggedCount = listFlaggedIndexes(test).length;
+  const scrollRef = useQuestionScroll(currentIndex);
 
   function showQuestion(questionIndex: number): void {
     closeOverlay();
     onChange({ ...test, currentIndex: questionIndex });
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (
@@ -59,7 +60,7 @@ export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElemen
       header="close"
       scrollRef={scrollRef}
       onBack={() => setOverlay('leave')}
-      headerCenter={<TimerPill deadlineMs={test.deadlineMs} className="self-start" />}
+      headerCenter={<TimerPill test={test} className="self-start" />}
       headerRight={
         <View className="flex-row gap-1">
           {tools}
@@ -69,7 +70,13 @@ export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElemen
             variant={item?.isFlagged ? 'filled' : 'plain'}
             tone={item?.isFlagged ? 'warning' : 'neutral'}
             onPress={() =>
-              onChange(updateCurrentItem(test, { isFlagged: !item?.isFlagged }, Date.now()))
+              onChange(
+                updateCurrentItem(
+                  test,
+                  { isFlagged: !item?.isFlagged },
+                  readTestClock(test.attemptId),
+                ),
+              )
             }
           />
         </View>
@@ -115,7 +122,9 @@ export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElemen
           language="en"
           shuffleSeed={test.attemptId}
           chosenKey={item.chosenKey}
-          onChoose={(chosenKey) => onChange(updateCurrentItem(test, { chosenKey }, Date.now()))}
+          onChoose={(chosenKey) =>
+            onChange(updateCurrentItem(test, { chosenKey }, readTestClock(test.attemptId)))
+          }
         />
       ) : (
         <Notice message="An update withdrew this question. Go on to the next one." />
@@ -131,10 +140,14 @@ export function TestRoom({ course, test, onChange }: TestRoomProps): ReactElemen
         visible={overlay === 'submit'}
         pose="thinking"
         title="Submit your test?"
-        message={`${unansweredCount} unanswered and ${listFlaggedIndexes(test).length} flagged. An unanswered question counts as wrong.`}
+        message={
+          unansweredCount > 0
+            ? `${unansweredCount} unanswered and ${flaggedCount} flagged. An unanswered question counts as wrong.`
+            : `You answered every question and flagged ${flaggedCount || 'none'}.`
+        }
         confirmLabel="Submit"
         cancelLabel="Keep working"
-        onConfirm={() => onChange({ ...test, submittedAtMs: Date.now() })}
+        onConfirm={() => onChange({ ...test, submittedAtMs: readTestClock(test.attemptId) })}
         onCancel={closeOverlay}
       />
       <Dialog

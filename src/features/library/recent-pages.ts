@@ -1,17 +1,7 @@
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import type { Schemas } from '@/api/schemas';
-import { showToast } from '@/components/toast';
-import {
-  defineCollection,
-  defineLocalValue,
-  useLocalValue,
-  useRecord,
-  useRecords,
-  useRecordWriter,
-} from '@/sync';
-import { hashText } from '@/utils/hash-text';
+import { defineLocalValue, useLocalValue } from '@/sync';
 
 const MAX_RECENT_PAGE_COUNT = 6;
 
@@ -23,7 +13,6 @@ const recentPagesValue = defineLocalValue({
   name: 'libraryRecentPages',
   schema: z.array(pageReferenceSchema),
 });
-const bookmarks = defineCollection<Schemas['LibraryBookmark']>('libraryBookmarks');
 
 /** The last page read in each document, most recent first. */
 export function useRecentPages(): PageReference[] {
@@ -40,23 +29,4 @@ export function useRecordRecentPage(page: PageReference | undefined): void {
     const otherPages = (recentPages ?? []).filter(({ doc }) => doc !== page.doc);
     setRecentPages([page, ...otherPages].slice(0, MAX_RECENT_PAGE_COUNT));
   }, [page, recentPages, setRecentPages]);
-}
-
-/** Newest first. */
-export function useBookmarks(): PageReference[] {
-  return [...(useRecords(bookmarks) ?? [])].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-}
-
-export function useBookmark(page: PageReference): { isBookmarked: boolean; toggle(): void } {
-  // The ID derives from the page, so two devices that bookmark it write the same record.
-  const id = `bookmark-${hashText(page.doc)}-${hashText(page.locator)}`;
-  const isBookmarked = Boolean(useRecord(bookmarks, id));
-  const writer = useRecordWriter(bookmarks);
-  function toggle(): void {
-    const write = isBookmarked
-      ? writer.remove(id)
-      : writer.save(id, { ...page, createdAt: new Date().toISOString() });
-    write.catch(() => showToast({ message: 'Could not save the bookmark.', tone: 'danger' }));
-  }
-  return { isBookmarked, toggle };
 }
