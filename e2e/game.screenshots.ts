@@ -1,8 +1,9 @@
 import { test } from './support/fixtures';
+import { captureAssetStates, scrollToEnd } from './support/study-states';
 
 test('daily regulations game', async ({ app, page }) => {
   await app.signIn();
-  await app.open('RegulationsGame');
+  await captureAssetStates(app, 'RegulationsGame', 'game.{1,3}airplane', 'game');
   await app.getButton('Play').waitFor();
   await app.capture('game');
   await app.getButton('Play').click();
@@ -13,4 +14,6 @@ test('daily regulations game', async ({ app, page }) => {
     await app.getButton(/Next round|See result/).click();
   }
   await app.capture('game-result');
+  await scrollToEnd(app);
+  await app.capture('game-result-rules');
 });

@@ -50,11 +50,27 @@ test('library reader', async ({ app }) => {
   await app.open('Library');
   await expect(app.getText('Continue reading')).toBeVisible();
   await app.capture('library-home-returning');
+});
 
+test('library without the server', async ({ app }) => {
+  await app.signIn();
+  await app.stallRequests('/library/**');
+  await app.open('LibraryReader', { doc: '14 CFR 121', locator: '121.1' });
+  await app.getButton('Add bookmark').waitFor();
+  await app.capture('library-reader-loading');
+  await app.failRequests('/library/**');
+  await app.open('LibraryReader', { doc: '14 CFR 121', locator: '121.1' });
+  await app.getButton('Retry').waitFor();
+  await app.capture('library-reader-error');
+  await app.getButton('Contents').click();
+  await app.getButton('Retry').waitFor();
+  await app.capture('library-document-error');
   await app.setOffline(true);
   await app.open('LibraryReader', { doc: '14 CFR 121', locator: '121.1' });
   await expect(app.getText('Needs connection')).toBeVisible();
   await app.capture('library-reader-offline');
+  await app.getButton('Contents').click();
+  await app.capture('library-document-offline');
 });
 
 test('library search', async ({ app }) => {

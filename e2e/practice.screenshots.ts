@@ -1,7 +1,8 @@
 import { createAttempt } from '@/testing/fixtures';
 
-import { chooseAnswer, course, createAnswers, createPathAttempts, getDate } from './support/study';
+import { course, createAnswers, createPathAttempts, getDate } from './support/study';
 import { test } from './support/fixtures';
+import { captureAssetStates, scrollToEnd } from './support/study-states';
 
 function createTestAttempts() {
   const questions = Object.values(course.questions);
@@ -28,6 +29,8 @@ test('practice with Pro', async ({ app }) => {
   await app.capture('practice');
   await app.getButton(/^Search the bank/).scrollIntoViewIfNeeded();
   await app.capture('practice-drills');
+  await scrollToEnd(app);
+  await app.capture('practice-tests');
   for (const [buttonName, imageName] of [
     [/^Readiness/, 'readiness'],
     [/^Checkride countdown/, 'countdown'],
@@ -49,23 +52,32 @@ test('practice with Pro', async ({ app }) => {
     .getByRole('radio', { name: /^Missed/ })
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await app.capture('test-result-review');
+  await app
+    .getButton(/^Question \d+, Missed/)
+    .first()
+    .click();
+  await app.capture('test-review');
 });
 
 test('practice for a new free account', async ({ app }) => {
   await app.signIn({ profile: { checkrideDate: getDate(-3) } });
-  await app.open('Practice');
+  await captureAssetStates(app, 'Practice', course.id, 'practice');
   await app.getButton(/^Readiness/).waitFor();
   await app.capture('practice-new');
   for (const [buttonName, imageName] of [
     [/^Readiness/, 'readiness-locked'],
     [/^Checkride countdown/, 'countdown-passed'],
     [/^Bookmarked/, 'drill-empty'],
+    [/^Test history/, 'test-history-empty'],
   ] as const) {
     await app.getButton(buttonName).click();
     await app.capture(imageName);
     await app.getButton(/^(Back|Close)$/).click();
   }
   await app.getButton(/^Search the bank/).click();
+  await app.capture('question-search-start');
+  await app.page.getByRole('textbox').fill('zeppelin');
+  await app.capture('question-search-empty');
   await app.page.getByRole('textbox').fill('class b');
   await app.capture('question-search');
   await app.getButton(/^Back$/).click();
@@ -74,38 +86,12 @@ test('practice for a new free account', async ({ app }) => {
   await app.capture('test-report');
 });
 
-test('timed test', async ({ app }) => {
-  await app.signIn();
-  await app.open('TestBriefing', { kind: 'knowledge' });
-  await app.getButton('Start test').waitFor();
-  await app.capture('test-briefing');
-  await app.getButton('Start test').click();
-  await chooseAnswer(app);
-  await app.getButton('Next').click();
-  await chooseAnswer(app);
-  await app.getButton('Flag for review').click();
-  await app.capture('test-question');
-  await app.getButton('All questions').click();
-  await app.capture('test-navigator');
-  await app.getButton('Finish test').click();
-  await app.getButton(/^Submit$/).waitFor();
-  await app.capture('test-submit');
-  await app.getButton(/^Submit$/).click();
-  await app.getText('Not passed').waitFor();
-  await app.capture('test-result-failed');
-});
-
-test('placement', async ({ app }) => {
-  await app.signIn();
-  await app.open('Placement');
-  await app.getButton('Take the placement test').waitFor();
-  await app.capture('placement-intro');
-  await app.getButton('Take the placement test').click();
-  await app.capture('placement-question');
-  for (let index = 0; index < 20; index += 1) {
-    await chooseAnswer(app, { isCorrect: index < 4 || index % 4 !== 0 });
-    await app.getButton(/^Next$/).click();
-  }
-  await app.getButton('Go to my path').waitFor();
-  await app.capture('placement-result');
+test('readiness and the countdown of a new Pro account', async ({ app }) => {
+  await app.signIn({ tier: 'pro' });
+  await app.open('Practice');
+  await app.getButton(/^Readiness, Not enough/).click();
+  await app.capture('readiness-empty');
+  await app.getButton(/^Back$/).click();
+  await app.getButton(/^Checkride countdown/).click();
+  await app.capture('countdown-no-date');
 });

@@ -1,8 +1,9 @@
 import { test } from './support/fixtures';
+import { captureAssetStates, scrollToEnd } from './support/study-states';
 
 test('scenarios', async ({ app, page }) => {
   await app.signIn();
-  await app.open('Scenarios');
+  await captureAssetStates(app, 'Scenarios', 'scenarios', 'scenarios');
   await app.getButton(/The lowering ceiling/).waitFor();
   await app.capture('scenarios');
   for (const track of ['Helicopter', 'IFR', 'Drone']) {
@@ -17,4 +18,10 @@ test('scenarios', async ({ app, page }) => {
     await app.getButton('Decide').click();
   }
   await app.capture('scenario-debrief');
+  await scrollToEnd(app);
+  await app.capture('scenario-debrief-end');
+
+  await app.open('Scenario', { scenarioId: 'unknown' });
+  await app.getText('Scenario not found').waitFor();
+  await app.capture('scenario-missing');
 });
