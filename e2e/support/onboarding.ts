@@ -23,13 +23,16 @@ export async function completeOnboarding(
   onStep?: (stepIndex: number) => Promise<void>,
 ) {
   await app.page.getByLabel('Your name').fill('Bessie Cole');
-  for (let stepIndex = 0; !(await app.getButton(/^Start$/i).isVisible()); stepIndex += 1) {
+  let stepIndex = 0;
+  while (!(await app.getButton(/^Start$/i).isVisible())) {
     if (await app.getText('Where is your home airport?').isVisible()) {
       await app.page.getByLabel('Identifier, name or city').fill('palo');
       await app.page.getByRole('radio', { name: /KPAO/ }).click();
     }
     await onStep?.(stepIndex);
     await app.getButton('Continue').click();
+    stepIndex += 1;
   }
+  await onStep?.(stepIndex);
   await app.getButton(/^Start$/i).click();
 }
