@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"runup/server/internal/app"
 	"runup/server/internal/apptest"
 )
 
@@ -17,11 +18,15 @@ func TestServeRefusesToStartWithoutSecret(t *testing.T) {
 
 func TestBackupRestoresIntoEmptyDataDirectory(t *testing.T) {
 	backupPath, dataDir := filepath.Join(t.TempDir(), "backup.db"), filepath.Join(t.TempDir(), "data")
-	t.Setenv("DATA_DIR", apptest.NewServer(t).DataDir)
+	original := apptest.NewServer(t)
+	attempt := original.NewLessonAttempt("lesson-1", 8)
+	original.SignIn("pilot@example.com").PostAttempts(attempt)
+	t.Setenv("DATA_DIR", original.DataDir)
 	require.NoError(t, runCommand(t.Context(), []string{"backup", backupPath}))
 
 	t.Setenv("DATA_DIR", dataDir)
 	require.NoError(t, runCommand(t.Context(), []string{"restore", backupPath}))
 
-	require.FileExists(t, filepath.Join(dataDir, "runup.db"))
+	restored := apptest.NewServerWithOptions(t, func(options *app.Options) { options.Config.DataDir = dataDir })
+	require.Equal(t, attempt.ID, restored.SignIn("pilot@example.com").Sync("").Attempts[0].ID)
 }

@@ -36,7 +36,7 @@ func (h handler) sendCode(c *gin.Context, body CodeRequest) error {
 	if err != nil {
 		return err
 	}
-	if err := h.codesByIP.Take(c.ClientIP()); err != nil {
+	if err := h.codesByIP.Take(httpapi.ClientNetwork(c)); err != nil {
 		return err
 	}
 	if err := h.codesByEmail.Take(email); err != nil {
@@ -47,7 +47,7 @@ func (h handler) sendCode(c *gin.Context, body CodeRequest) error {
 
 func (h handler) VerifyCode(c *gin.Context) {
 	var body CodeVerification
-	if !httpapi.BindJSON(c, &body) || !httpapi.AllowRequest(c, h.signInsByIP, c.ClientIP()) {
+	if !httpapi.BindJSON(c, &body) || !httpapi.AllowRequest(c, h.signInsByIP, httpapi.ClientNetwork(c)) {
 		return
 	}
 	email, err := NormalizeEmail(body.Email)
@@ -61,7 +61,7 @@ func (h handler) VerifyCode(c *gin.Context) {
 
 func (h handler) SignInWithGoogle(c *gin.Context) {
 	var body GoogleSignIn
-	if !httpapi.BindJSON(c, &body) || !httpapi.AllowRequest(c, h.signInsByIP, c.ClientIP()) {
+	if !httpapi.BindJSON(c, &body) || !httpapi.AllowRequest(c, h.signInsByIP, httpapi.ClientNetwork(c)) {
 		return
 	}
 	session, err := h.service.SignInWithGoogle(c.Request.Context(), body.IDToken)

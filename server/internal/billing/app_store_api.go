@@ -4,13 +4,17 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"io"
 	"net/http"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 )
 
-const appStoreTokenLifetime = 5 * time.Minute
+const (
+	appStoreTokenLifetime    = 5 * time.Minute
+	maxAppStoreResponseBytes = 1 << 20
+)
 
 // Statuses of a subscription in the App Store Server API.
 const (
@@ -74,7 +78,7 @@ func (a *appStore) getJSON(ctx context.Context, purchase Purchase, path string, 
 	if response.StatusCode != http.StatusOK {
 		return fmt.Errorf("GET %s: status %d", request.URL, response.StatusCode)
 	}
-	return json.NewDecoder(response.Body).Decode(target)
+	return json.NewDecoder(io.LimitReader(response.Body, maxAppStoreResponseBytes)).Decode(target)
 }
 
 func (a *appStore) signAPIToken() (string, error) {

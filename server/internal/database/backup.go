@@ -49,7 +49,15 @@ func stageBackup(ctx context.Context, backupPath, stagingPath string) error {
 }
 
 func copyDatabase(ctx context.Context, sourcePath, destinationPath string) error {
-	return execOnFile(ctx, sourcePath, "VACUUM INTO ?", destinationPath)
+	// SQLite would create a file that every user of the host can read.
+	destination, err := os.OpenFile(destinationPath, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	if err != nil {
+		return err
+	}
+	if err := errors.Join(destination.Close(), execOnFile(ctx, sourcePath, "VACUUM INTO ?", destinationPath)); err != nil {
+		return errors.Join(err, removeFiles(destinationPath))
+	}
+	return nil
 }
 
 func execOnFile(ctx context.Context, path, statement string, args ...any) error {

@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"errors"
+	"io/fs"
 	"os"
 	"path/filepath"
 	"sync"
@@ -15,7 +16,12 @@ import (
 
 func openDatabase(t *testing.T) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), filepath.Join(t.TempDir(), "test.db"), clockwork.NewFakeClock())
+	return openDatabaseAt(t, filepath.Join(t.TempDir(), "test.db"))
+}
+
+func openDatabaseAt(t *testing.T, path string) *database.DB {
+	t.Helper()
+	db, err := database.Open(t.Context(), path, clockwork.NewFakeClock())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, db.Close()) })
 	return db
@@ -45,14 +51,33 @@ func TestRollbackDiscardsAfterCommitCallbacks(t *testing.T) {
 	require.ErrorIs(t, actual, expected)
 }
 
-func TestEveryUserIDColumnCascadesOnDelete(t *testing.T) {
-	var columns []string
-	require.NoError(t, openDatabase(t).Read(t.Context()).Raw(`
-		SELECT t.name || '.' || c.name FROM sqlite_schema t, pragma_table_info(t.name) c
-		WHERE t.type = 'table' AND c.name LIKE '%user_id' AND NOT EXISTS (
-			SELECT 1 FROM pragma_foreign_key_list(t.name) k WHERE k."from" = c.name AND k.on_delete = 'CASCADE')`).Scan(&columns).Error)
+func TestBackupIsReadableOnlyByOwner(t *testing.T) {
+	path, backupPath := filepath.Join(t.TempDir(), "test.db"), filepath.Join(t.TempDir(), "backup.db")
+	openDatabaseAt(t, path)
 
-	require.Empty(t, columns)
+	require.NoError(t, database.Backup(t.Context(), path, backupPath))
+
+	info, err := os.Stat(backupPath)
+	require.NoError(t, err)
+	require.Equal(t, fs.FileMode(0o600), info.Mode().Perm())
+}
+
+func TestFailedBackupLeavesNoFile(t *testing.T) {
+	backupPath := filepath.Join(t.TempDir(), "backup.db")
+
+	require.Error(t, database.Backup(t.Context(), filepath.Join(t.TempDir(), "missing.db"), backupPath))
+
+	require.NoFileExists(t, backupPath)
+}
+
+func TestBackupKeepsEarlierBackupAtItsPath(t *testing.T) {
+	path, backupPath := filepath.Join(t.TempDir(), "test.db"), filepath.Join(t.TempDir(), "backup.db")
+	openDatabaseAt(t, path)
+	require.NoError(t, database.Backup(t.Context(), path, backupPath))
+
+	require.ErrorIs(t, database.Backup(t.Context(), path, backupPath), fs.ErrExist)
+
+	require.FileExists(t, backupPath)
 }
 
 func TestRestoreKeepsDatabaseWhenBackupIsInvalid(t *testing.T) {

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"net/http"
+	"net/netip"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -15,6 +16,9 @@ const (
 	maxWritesPerHour    = 2000
 	maxBatchBytesPerDay = 128 << 20
 )
+
+// ipv6NetworkBits is the prefix within which one subscriber can choose any address.
+const ipv6NetworkBits = 64
 
 // LimitWrites returns middleware that limits each user's requests other than GET. It must follow
 // Contract.Enforce, which sets the session.
@@ -30,6 +34,15 @@ func LimitWrites(rateLimits ratelimit.Factory) gin.HandlerFunc {
 // NewBatchByteLimiter returns a Batch.ByteLimiter.
 func NewBatchByteLimiter(rateLimits ratelimit.Factory) *ratelimit.Limiter {
 	return rateLimits.New(maxBatchBytesPerDay, 24*time.Hour)
+}
+
+// ClientNetwork returns the key for a limit per IP address: an IPv4 address, or an IPv6 network.
+func ClientNetwork(c *gin.Context) string {
+	address, err := netip.ParseAddr(c.ClientIP())
+	if err != nil || address.Unmap().Is4() {
+		return c.ClientIP()
+	}
+	return netip.PrefixFrom(address, ipv6NetworkBits).Masked().String()
 }
 
 // AllowRequest consumes one action of key. Over the limit, it responds and returns false.

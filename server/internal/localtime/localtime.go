@@ -2,6 +2,7 @@
 package localtime
 
 import (
+	"path"
 	"sync"
 	"time"
 )
@@ -16,7 +17,8 @@ func Convert(instant time.Time, timeZone string) time.Time {
 		return instant.In(location.(*time.Location))
 	}
 	location, err := time.LoadLocation(timeZone)
-	if err != nil {
+	// LoadLocation opens the name as a path, so one zone has endless spellings that would fill the cache.
+	if err != nil || timeZone != path.Clean(timeZone) {
 		return instant.UTC()
 	}
 	locationsByName.Store(timeZone, location)

@@ -1,11 +1,15 @@
 package settings
 
 import (
+	"bufio"
 	"database/sql"
 	"encoding/json"
 	"fmt"
+	"io"
+	"maps"
 	"slices"
 	"strings"
+	"time"
 
 	"gorm.io/gorm"
 )
@@ -13,26 +17,50 @@ import (
 // internalTables hold only credentials and sync bookkeeping.
 var internalTables = []string{"sessions", "applied_edits"}
 
-func exportTables(db *gorm.DB, userID string) (map[string][]map[string]any, error) {
+// writeExport writes the AccountExport schema to output, one row at a time.
+func writeExport(output io.Writer, db *gorm.DB, userID string, exportedAt time.Time) error {
 	conditions, err := ListUserConditions(db)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	tables := map[string][]map[string]any{}
-	for table, condition := range conditions {
-		if slices.Contains(internalTables, table) {
-			continue
-		}
-		rows := []map[string]any{}
-		if err := db.Table(table).Where(condition, sql.Named("userID", userID)).Find(&rows).Error; err != nil {
-			return nil, fmt.Errorf("export table %s of user %s: %w", table, userID, err)
-		}
-		for _, row := range rows {
-			formatRow(row)
-		}
-		tables[table] = rows
+	for _, table := range internalTables {
+		delete(conditions, table)
 	}
-	return tables, nil
+	// Flush reports the first error of any write.
+	buffered := bufio.NewWriter(output)
+	fmt.Fprintf(buffered, `{"exportedAt":%q,"tables":{`, exportedAt.Format(time.RFC3339))
+	separator := ""
+	for _, table := range slices.Sorted(maps.Keys(conditions)) {
+		fmt.Fprintf(buffered, "%s%q:[", separator, table)
+		if err := writeRows(buffered, db.Table(table).Where(conditions[table], sql.Named("userID", userID))); err != nil {
+			return fmt.Errorf("export table %s of user %s: %w", table, userID, err)
+		}
+		fmt.Fprint(buffered, "]")
+		separator = ","
+	}
+	fmt.Fprint(buffered, "}}")
+	return buffered.Flush()
+}
+
+// writeRows writes the rows of query as JSON objects, separated by commas.
+func writeRows(output *bufio.Writer, query *gorm.DB) error {
+	rows, err := query.Rows()
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for separator := ""; rows.Next(); separator = "," {
+		row := map[string]any{}
+		if err := query.ScanRows(rows, &row); err != nil {
+			return err
+		}
+		formatRow(row)
+		fmt.Fprint(output, separator)
+		if err := json.NewEncoder(output).Encode(row); err != nil {
+			return err
+		}
+	}
+	return rows.Err()
 }
 
 // formatRow drops session IDs, and embeds JSON columns as JSON instead of as escaped strings.

@@ -5,11 +5,8 @@ import (
 	"context"
 	"time"
 
-	"github.com/gin-gonic/gin"
-
 	"runup/server/internal/app"
 	"runup/server/internal/httpapi"
-	"runup/server/internal/ratelimit"
 	"runup/server/internal/records"
 )
 
@@ -22,21 +19,4 @@ func Register(_ context.Context, deps *app.Deps) error {
 	return deps.Records.RegisterCollection(records.Collection{
 		Name: "reminderPreferences", SchemaName: "ReminderPreferences", MaxCount: 1, SingletonID: records.SingletonID,
 	})
-}
-
-type handler struct {
-	deps          *app.Deps
-	exportLimiter *ratelimit.Limiter
-}
-
-func (h handler) DeleteAccount(c *gin.Context) {
-	httpapi.RespondNoContent(c, h.deps.Auth.DeleteUser(c.Request.Context(), httpapi.UserID(c)))
-}
-
-func (h handler) ExportAccount(c *gin.Context) {
-	if !httpapi.AllowRequest(c, h.exportLimiter, httpapi.UserID(c)) {
-		return
-	}
-	tables, err := exportTables(h.deps.DB.Read(c.Request.Context()), httpapi.UserID(c))
-	httpapi.Respond(c, AccountExport{ExportedAt: h.deps.Clock.Now().UTC(), Tables: tables}, err)
 }
