@@ -15,10 +15,7 @@ import (
 	"runup/server/internal/httpapi"
 )
 
-var (
-	billingFeature = feature{register: registerBilling, seed: seedBilling}
-	billingOptions = billing.Options{Stores: map[billing.StoreName]billing.Store{billing.StoreNameAppStore: fakeStore{}}}
-)
+var billingOptions = billing.Options{Stores: map[billing.StoreName]billing.Store{billing.StoreNameAppStore: fakeStore{}}}
 
 // billingTierRequest is the body of POST /dev/entitlement. ExpiresAt defaults to a month from now.
 type billingTierRequest struct {

@@ -6,15 +6,7 @@ import (
 
 	"runup/server/internal/app"
 	"runup/server/internal/community"
-	"runup/server/internal/inbox"
 )
-
-var communityFeature = feature{
-	register: func(ctx context.Context, deps *app.Deps) error {
-		return errors.Join(inbox.Register(ctx, deps), community.Register(ctx, deps))
-	},
-	seed: seedCommunity,
-}
 
 var rankedPilots = []struct {
 	name, bio string

@@ -17,8 +17,6 @@ import (
 	"runup/server/internal/instructor"
 )
 
-var instructorFeature = feature{register: instructor.Register, seed: seedInstructor}
-
 var rosterStudents = []struct {
 	name               string
 	history            history

@@ -7,11 +7,8 @@ import (
 
 	"runup/server/internal/app"
 	"runup/server/internal/database"
-	"runup/server/internal/logbook"
 	"runup/server/internal/records"
 )
-
-var logbookFeature = feature{register: logbook.Register, seed: seedLogbook}
 
 // seedLogbook gives the Pro user two years of flying and a flight review that is due soon.
 func seedLogbook(ctx context.Context, deps *app.Deps, users seededUsers) error {

@@ -27,24 +27,24 @@ import (
 	"runup/server/internal/uploads"
 )
 
-type settings struct {
+type serverOptions struct {
 	addr, contentDir, dataDir, redisAddr string
 	isInMemory                           bool
 }
 
 func main() {
 	uploads.RunIfChildProcess()
-	s := settings{redisAddr: os.Getenv("REDIS_ADDR")}
-	flag.StringVar(&s.addr, "addr", ":8080", "listen address; the default lets a phone on the same network connect")
-	flag.StringVar(&s.contentDir, "content-dir", "../generated/server", "directory of the compiled content")
-	flag.StringVar(&s.dataDir, "data-dir", "var/dev", "directory of the database and uploads")
-	flag.BoolVar(&s.isInMemory, "in-memory", false, "start from the seed data and keep nothing after exit")
+	options := serverOptions{redisAddr: os.Getenv("REDIS_ADDR")}
+	flag.StringVar(&options.addr, "addr", ":8080", "listen address; the default lets a phone on the same network connect")
+	flag.StringVar(&options.contentDir, "content-dir", "../generated/server", "directory of the compiled content")
+	flag.StringVar(&options.dataDir, "data-dir", "var/dev", "directory of the database and uploads")
+	flag.BoolVar(&options.isInMemory, "in-memory", false, "start from the seed data and keep nothing after exit")
 	flag.Parse()
 
 	gin.SetMode(gin.ReleaseMode)
 	app.ConfigureGarbageCollector()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runServer(ctx, s)
+	err := runServer(ctx, options)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -52,26 +52,26 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, s settings) (err error) {
-	if s.isInMemory {
+func runServer(ctx context.Context, options serverOptions) (err error) {
+	if options.isInMemory {
 		// Each connection to SQLite's :memory: is a separate database, so the pools need a file.
-		if s.dataDir, err = os.MkdirTemp("", "runup-dev-"); err != nil {
+		if options.dataDir, err = os.MkdirTemp("", "runup-dev-"); err != nil {
 			return err
 		}
-		defer func() { err = errors.Join(err, os.RemoveAll(s.dataDir)) }()
+		defer func() { err = errors.Join(err, os.RemoveAll(options.dataDir)) }()
 	}
-	if s.redisAddr == "" {
+	if options.redisAddr == "" {
 		redis, err := miniredis.Run()
 		if err != nil {
 			return fmt.Errorf("start miniredis: %w", err)
 		}
 		defer redis.Close()
-		s.redisAddr = redis.Addr()
+		options.redisAddr = redis.Addr()
 	}
 
 	mailer := newConsoleMailer(os.Stdout)
 	server, err := app.New(ctx, app.Options{
-		Config:       newConfig(s),
+		Config:       newConfig(options),
 		Clock:        clockwork.NewRealClock(),
 		Logger:       slog.Default(),
 		Mailer:       mailer,
@@ -82,10 +82,10 @@ func runServer(ctx context.Context, s settings) (err error) {
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
 	if err := seedDatabase(ctx, server.Deps, features); err != nil {
-		return fmt.Errorf("seed database in %s: %w", s.dataDir, err)
+		return fmt.Errorf("seed database in %s: %w", options.dataDir, err)
 	}
 
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", s.addr)
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", options.addr)
 	if err != nil {
 		return err
 	}
@@ -93,23 +93,15 @@ func runServer(ctx context.Context, s settings) (err error) {
 	return httpapi.Serve(ctx, listener, newHandler(server.Deps, mailer))
 }
 
-func newConfig(s settings) app.Config {
+func newConfig(options serverOptions) app.Config {
 	return app.Config{
-		StorageConfig:       app.StorageConfig{DataDir: s.dataDir},
-		ContentDir:          s.contentDir,
+		StorageConfig:       app.StorageConfig{DataDir: options.dataDir},
+		ContentDir:          options.contentDir,
 		RateLimitMultiplier: 1000,
 		Auth: auth.Config{
 			Secret:          cmp.Or(os.Getenv("AUTH_SECRET"), "secret-for-local-development-only"),
 			GoogleClientIDs: strings.Split(os.Getenv("GOOGLE_CLIENT_IDS"), ","),
 		},
-		Jobs: jobs.Config{RedisAddr: s.redisAddr, Concurrency: 2, PollInterval: 200 * time.Millisecond},
+		Jobs: jobs.Config{RedisAddr: options.redisAddr, Concurrency: 2, PollInterval: 200 * time.Millisecond},
 	}
-}
-
-func listRegistrations() []app.Feature {
-	registrations := make([]app.Feature, len(features))
-	for index, feature := range features {
-		registrations[index] = feature.register
-	}
-	return registrations
 }

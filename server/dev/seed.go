@@ -15,14 +15,6 @@ const (
 	seedAccountAgeYears = 10
 )
 
-// feature is the dev wiring of one package.
-type feature struct {
-	// register calls the package's Register function with its stand-ins.
-	register app.Feature
-	// seed, if set, runs once on a new database, after every feature is registered.
-	seed func(ctx context.Context, deps *app.Deps, users seededUsers) error
-}
-
 type seededUsers struct {
 	student, pro, instructor auth.User
 }

@@ -20,8 +20,6 @@ import (
 	"runup/server/internal/weather"
 )
 
-var weatherFeature = feature{register: registerSampleWeather}
-
 type weatherAirport struct {
 	Ident, Kind string
 	Lat, Lon    float64
@@ -97,14 +95,14 @@ func (s sampleWeather) FindChart(_ context.Context, id weather.WeatherChartID) (
 		color.RGBA{0xff, 0xf4, 0xd6, 0xff}, color.RGBA{0xff, 0xdf, 0xb8, 0xff},
 	}
 	phase := float64(hashSampleKey(string(id)) % 100)
-	picture := image.NewPaletted(image.Rect(0, 0, 900, 600), palette)
-	for y := range picture.Rect.Dy() {
-		for x := range picture.Rect.Dx() {
+	chart := image.NewPaletted(image.Rect(0, 0, 900, 600), palette)
+	for y := range chart.Rect.Dy() {
+		for x := range chart.Rect.Dx() {
 			value := math.Sin(float64(x)/140+float64(y)/400+phase) + math.Cos(float64(y)/110+phase)
-			picture.SetColorIndex(x, y, uint8(min(4, (value+2)*1.25)))
+			chart.SetColorIndex(x, y, uint8(min(4, (value+2)*1.25)))
 		}
 	}
 	var encoded bytes.Buffer
-	err := png.Encode(&encoded, picture)
+	err := png.Encode(&encoded, chart)
 	return weather.WeatherChart{IsSample: true, ContentType: "image/png", Image: encoded.Bytes(), FetchedAt: s.clock.Now()}, err
 }

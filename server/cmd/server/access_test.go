@@ -70,7 +70,7 @@ func TestEveryRouteRefusesCallerWithoutSession(t *testing.T) {
 func TestEveryRouteWithholdsOtherUsersData(t *testing.T) {
 	// Each route gets a new caller, because some routes end the session.
 	for name, createCaller := range map[string]func(f accessFixture) *apptest.Client{
-		"stranger":            func(f accessFixture) *apptest.Client { return f.createUser("student") },
+		"unrelated user":      func(f accessFixture) *apptest.Client { return f.createUser("student") },
 		"unlinked instructor": accessFixture.createUnlinkedInstructor,
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -119,7 +119,7 @@ func newAccessFixture(t *testing.T) accessFixture {
 	f := accessFixture{Server: startWithFeatures(t, func(*app.Options) {})}
 	f.student, f.instructor = f.SignIn(privateText+"@example.com"), f.createUser("instructor")
 	f.student.PutProfile(apptest.NewProfile())
-	f.studentCode = apptest.SyncRecords[struct{ StudentCode string }](f.student, "account")["me"].StudentCode
+	f.studentCode = f.student.ReadStudentCode()
 	f.linkID = f.linkStudent(f.instructor)
 	f.instructor.Post("/homework", f.newAssignment(privateText)).RequireStatus(http.StatusNoContent)
 

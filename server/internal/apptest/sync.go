@@ -78,6 +78,12 @@ func (c *Client) PutProfile(profile records.Profile) {
 	c.server.Write(func(tx *database.Tx) error { return c.server.Records.Put(tx, records.ProfileKey(c.UserID), profile) })
 }
 
+// ReadStudentCode returns the user's current student code.
+func (c *Client) ReadStudentCode() string {
+	c.t.Helper()
+	return SyncRecords[struct{ StudentCode string }](c, "account")[records.SingletonID].StudentCode
+}
+
 // DialEvents opens the websocket and sends the client's token.
 func (c *Client) DialEvents() *websocket.Conn {
 	c.t.Helper()

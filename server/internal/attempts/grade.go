@@ -66,8 +66,8 @@ func gradeAttempt(attempt Attempt, catalog *content.Catalog) Graded {
 	if passPercent, ok := passPercentByKind[attempt.Kind]; ok {
 		graded.Passed = percentCorrect >= passPercent
 	}
-	correctCount := countCorrect(graded.Answers)
-	if attempt.ScorePercent != nil && correctCount != countCorrect(attempt.Answers) {
+	correctCount := CountCorrect(graded.Answers)
+	if attempt.ScorePercent != nil && correctCount != CountCorrect(attempt.Answers) {
 		graded.ScorePercent = new(math.Round(percentCorrect))
 	}
 	graded.XP = ComputeXP(graded.Kind, graded.Passed, correctCount)

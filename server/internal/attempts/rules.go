@@ -76,7 +76,8 @@ func ExtractArea(acsCode string) string {
 	return strings.Join(parts[:min(2, len(parts))], ".")
 }
 
-func countCorrect(answers []Answer) int {
+// CountCorrect returns the number of correct answers.
+func CountCorrect(answers []Answer) int {
 	correctCount := 0
 	for _, answer := range answers {
 		if answer.Correct {
@@ -90,5 +91,5 @@ func computePercentCorrect(answers []Answer) float64 {
 	if len(answers) == 0 {
 		return 0
 	}
-	return float64(100*countCorrect(answers)) / float64(len(answers))
+	return float64(100*CountCorrect(answers)) / float64(len(answers))
 }

@@ -12,15 +12,15 @@ import (
 	"runup/server/internal/billing"
 )
 
-var weekEnd = apptest.StartTime.Add(7 * day)
+var subscriptionExpiry = apptest.StartTime.Add(7 * day)
 
 func TestAppStoreTrialReachesSync(t *testing.T) {
 	f := newFixture(t)
 
-	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: weekEnd, isTrial: true}))
+	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: subscriptionExpiry, isTrial: true}))
 
 	expected := billing.Entitlement{
-		Tier: billing.EntitlementTierPro, Trial: true, HasUsedTrial: true, WillRenew: true, ExpiresAt: &weekEnd, Store: new(billing.StoreNameAppStore),
+		Tier: billing.EntitlementTierPro, Trial: true, HasUsedTrial: true, WillRenew: true, ExpiresAt: &subscriptionExpiry, Store: new(billing.StoreNameAppStore),
 	}
 	require.Equal(t, expected, apptest.SyncRecords[billing.Entitlement](f.client, "entitlement")["me"])
 }
@@ -99,15 +99,15 @@ func TestCheckFollowsAppStoreSubscription(t *testing.T) {
 		delay         time.Duration
 		expectedIsPro bool
 	}{
-		"renewed":       {appStoreSubscription{status: 1, expiresAt: weekEnd.Add(30 * day)}, 7 * day, true},
-		"expired":       {appStoreSubscription{status: 2, expiresAt: weekEnd}, 7 * day, false},
-		"billing retry": {appStoreSubscription{status: 3, expiresAt: weekEnd}, 7 * day, false},
-		"grace period":  {appStoreSubscription{status: 4, expiresAt: weekEnd, gracePeriodEndAt: weekEnd.Add(3 * day)}, 8 * day, true},
-		"refunded":      {appStoreSubscription{status: 5, expiresAt: weekEnd}, day, false},
+		"renewed":       {appStoreSubscription{status: 1, expiresAt: subscriptionExpiry.Add(30 * day)}, 7 * day, true},
+		"expired":       {appStoreSubscription{status: 2, expiresAt: subscriptionExpiry}, 7 * day, false},
+		"billing retry": {appStoreSubscription{status: 3, expiresAt: subscriptionExpiry}, 7 * day, false},
+		"grace period":  {appStoreSubscription{status: 4, expiresAt: subscriptionExpiry, gracePeriodEndAt: subscriptionExpiry.Add(3 * day)}, 8 * day, true},
+		"refunded":      {appStoreSubscription{status: 5, expiresAt: subscriptionExpiry}, day, false},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: weekEnd}))
+			f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: subscriptionExpiry}))
 			f.appStore.putSubscription(test.state)
 
 			f.runChecksAfter(test.delay)
@@ -129,8 +129,8 @@ func TestCheckKeepsPlanDuringOutage(t *testing.T) {
 
 func TestTrialStaysUsedAfterRenewal(t *testing.T) {
 	f := newFixture(t)
-	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: weekEnd, isTrial: true}))
-	f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: weekEnd.Add(30 * day)})
+	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: subscriptionExpiry, isTrial: true}))
+	f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: subscriptionExpiry.Add(30 * day)})
 
 	entitlement := apptest.Decode[billing.Entitlement](f.client.Get("/billing/entitlement"))
 

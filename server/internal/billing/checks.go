@@ -80,7 +80,7 @@ func (s *Service) checkPurchase(ctx context.Context, purchase Purchase) error {
 	defer cancel()
 	current, err := s.stores[purchase.Store].Reread(storeContext, purchase)
 	if err != nil {
-		s.deps.Logger.WarnContext(ctx, "re-read purchase", "store", purchase.Store, "userId", purchase.UserID, "error", err)
+		s.deps.Logger.WarnContext(ctx, "re-read purchase", "store", purchase.Store, "userID", purchase.UserID, "error", err)
 		return s.postponeCheck(ctx, purchase, err)
 	}
 	if err := s.updatePurchase(ctx, purchase, func(Purchase) Purchase { return current }); err != nil {

@@ -1,5 +1,3 @@
-// Package billing verifies store purchases and derives each user's entitlement and streak-savers
-// from them.
 package billing
 
 import (

@@ -24,7 +24,7 @@ func (g *fakeGooglePlay) putSubscription(state string) billing.PurchaseReceipt {
 		"subscriptionState":    "SUBSCRIPTION_STATE_" + state,
 		"acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
 		"lineItems": []any{map[string]any{
-			"productId": "runup.pro.monthly", "expiryTime": weekEnd.Format(time.RFC3339), "offerPhase": map[string]any{"freeTrial": struct{}{}},
+			"productId": "runup.pro.monthly", "expiryTime": subscriptionExpiry.Format(time.RFC3339), "offerPhase": map[string]any{"freeTrial": struct{}{}},
 		}},
 	})
 	return newPlayReceipt(billing.ProductMonthly)

@@ -15,12 +15,12 @@ import (
 
 func TestRequireProRefusesFromExpiry(t *testing.T) {
 	f := newFixture(t)
-	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: weekEnd}))
+	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: subscriptionExpiry}))
 	db := f.DB.Read(t.Context())
 
-	require.NoError(t, billing.RequirePro(db, f.client.UserID, weekEnd.Add(-time.Second)))
+	require.NoError(t, billing.RequirePro(db, f.client.UserID, subscriptionExpiry.Add(-time.Second)))
 	var refusal *apperror.Error
-	require.ErrorAs(t, billing.RequirePro(db, f.client.UserID, weekEnd), &refusal)
+	require.ErrorAs(t, billing.RequirePro(db, f.client.UserID, subscriptionExpiry), &refusal)
 	require.Equal(t, apperror.PaymentRequired, refusal.Kind)
 }
 
@@ -63,9 +63,9 @@ func TestPurchaseWithoutBuyerBelongsToFirstAccount(t *testing.T) {
 
 func TestSubscriptionMovesToAccountThatBuysItAgain(t *testing.T) {
 	f := newFixture(t)
-	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{buyerID: f.client.UserID, status: 1, expiresAt: weekEnd}))
+	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{buyerID: f.client.UserID, status: 1, expiresAt: subscriptionExpiry}))
 	other := f.SignIn("other@example.com")
-	receipt := f.appStore.putSubscription(appStoreSubscription{buyerID: other.UserID, status: 1, expiresAt: weekEnd})
+	receipt := f.appStore.putSubscription(appStoreSubscription{buyerID: other.UserID, status: 1, expiresAt: subscriptionExpiry})
 
 	other.Post("/billing/purchases", receipt).RequireStatus(http.StatusOK)
 
@@ -93,7 +93,7 @@ func TestSaverCannotBeClaimedAgainAfterAccountDeletion(t *testing.T) {
 
 func TestLifetimeReportsSubscriptionThatStillRenews(t *testing.T) {
 	f := newFixture(t)
-	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: weekEnd}))
+	f.submitReceipt(f.appStore.putSubscription(appStoreSubscription{status: 1, expiresAt: subscriptionExpiry}))
 
 	entitlement := f.buyProduct("2", billing.ProductLifetime)
 

@@ -15,10 +15,6 @@ import (
 	"runup/server/internal/instructor"
 )
 
-func readStudentCode(client *apptest.Client) string {
-	return apptest.SyncRecords[struct{ StudentCode string }](client, "account")["me"].StudentCode
-}
-
 func blockPilot(client, blocked *apptest.Client) {
 	client.Send(http.MethodPut, "/blocks/"+blocked.UserID, nil).RequireStatus(http.StatusNoContent)
 }
@@ -36,7 +32,7 @@ func TestFriendCodeMakesBothFriendsAndNotifies(t *testing.T) {
 func TestStudentCodeIsNotFriendCode(t *testing.T) {
 	f := newFixture(t)
 
-	f.amy.Post("/friends", community.FriendRequest{Code: readStudentCode(f.ben)}).RequireError(http.StatusNotFound, "not_found")
+	f.amy.Post("/friends", community.FriendRequest{Code: f.ben.ReadStudentCode()}).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestRemovalEndsFriendshipForBoth(t *testing.T) {
@@ -65,7 +61,7 @@ func TestBlockHidesPilotsFromEachOther(t *testing.T) {
 func TestBlockRemovesAndPreventsInstructorLink(t *testing.T) {
 	f := newFixture(t)
 	f.amy.EditRecord("profile", "me", map[string]string{"role": "instructor"})
-	request := instructor.LinkRequest{Code: readStudentCode(f.ben)}
+	request := instructor.LinkRequest{Code: f.ben.ReadStudentCode()}
 	f.amy.Post("/links", request).RequireStatus(http.StatusOK)
 
 	blockPilot(f.ben, f.amy)

@@ -1,9 +1,6 @@
-// Package inbox tells a user what another user did. A notification is a server-owned record, so
-// the websocket announces it and the app keeps it offline.
 package inbox
 
 import (
-	"context"
 	"fmt"
 	"time"
 
@@ -51,15 +48,6 @@ type indexRow struct {
 }
 
 func (indexRow) TableName() string { return "notifications" }
-
-// Register lets clients store their read position, and removes a deleted user's notifications
-// from other inboxes.
-func Register(_ context.Context, deps *app.Deps) error {
-	deps.Auth.OnUserDeleted(func(tx *database.Tx, userID string) error {
-		return removeWhere(tx, deps, "actor_user_id = ?", userID)
-	})
-	return deps.Records.RegisterCollection(records.Collection{Name: "inboxState", SchemaName: "InboxState", MaxCount: 1, SingletonID: records.SingletonID})
-}
 
 // Send adds a notification to the user's inbox. It replaces an earlier one with the same actor,
 // kind and subject, so that repeating an action cannot fill the inbox.

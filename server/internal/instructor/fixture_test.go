@@ -44,7 +44,7 @@ func (f fixture) createUser(name, role string) *apptest.Client {
 
 func (f fixture) createLinkedStudent(name string) *apptest.Client {
 	student := f.createUser(name, "student")
-	f.postLink(readStudentCode(student)).RequireStatus(http.StatusOK)
+	f.postLink(student.ReadStudentCode()).RequireStatus(http.StatusOK)
 	return student
 }
 
@@ -74,10 +74,6 @@ func (f fixture) loadAssignmentStudent() instructor.AssignmentStudent {
 
 func newLessonItem(lessonID string) instructor.HomeworkItem {
 	return instructor.HomeworkItem{Kind: instructor.HomeworkItemKindLesson, Title: "Title of " + lessonID, CourseID: apptest.CourseID, SubjectID: lessonID}
-}
-
-func readStudentCode(client *apptest.Client) string {
-	return apptest.SyncRecords[struct{ StudentCode string }](client, "account")["me"].StudentCode
 }
 
 func listRecords[Fields any](client *apptest.Client, collection string) (rows []Fields) {

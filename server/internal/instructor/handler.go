@@ -1,8 +1,6 @@
 package instructor
 
 import (
-	"cmp"
-
 	"github.com/gin-gonic/gin"
 
 	"runup/server/internal/httpapi"
@@ -19,8 +17,8 @@ func (h handler) CreateLink(c *gin.Context) {
 	if !httpapi.BindJSON(c, &body) {
 		return
 	}
-	if err := cmp.Or(h.userCodeLimiter.Take(httpapi.UserID(c)), h.addressCodeLimiter.Take(c.ClientIP())); err != nil {
-		httpapi.Fail(c, err)
+	// A user over their own limit must not use up the limit of a school's shared address.
+	if !httpapi.AllowRequest(c, h.userCodeLimiter, httpapi.UserID(c)) || !httpapi.AllowRequest(c, h.addressCodeLimiter, httpapi.ClientNetwork(c)) {
 		return
 	}
 	student, err := h.service.LinkStudent(c.Request.Context(), httpapi.UserID(c), body.Code)

@@ -17,7 +17,7 @@ type linkRecord struct{ DisplayName string }
 func TestLinkIgnoresCaseOfCode(t *testing.T) {
 	f := newFixture(t)
 
-	student := apptest.Decode[instructor.LinkedStudent](f.postLink(strings.ToLower(readStudentCode(f.createUser("Lee", "student")))))
+	student := apptest.Decode[instructor.LinkedStudent](f.postLink(strings.ToLower(f.createUser("Lee", "student").ReadStudentCode())))
 
 	require.Equal(t, "Lee", student.DisplayName)
 }
@@ -29,13 +29,13 @@ func TestLinkNotifiesStudentAndNamesInstructor(t *testing.T) {
 	require.Equal(t, []linkRecord{{"Dana"}}, listRecords[linkRecord](f.student, "instructorLinks"))
 }
 
-func TestLinkRefusals(t *testing.T) {
+func TestLinkRefusesInvalidRequests(t *testing.T) {
 	f := newFixture(t)
 
 	f.postLink("000000").RequireError(http.StatusNotFound, "not_found")
-	f.postLink(readStudentCode(f.instructor)).RequireError(http.StatusBadRequest, "invalid")
-	f.postLink(readStudentCode(f.student)).RequireError(http.StatusConflict, "conflict")
-	f.student.Post("/links", instructor.LinkRequest{Code: readStudentCode(f.instructor)}).RequireError(http.StatusForbidden, "forbidden")
+	f.postLink(f.instructor.ReadStudentCode()).RequireError(http.StatusBadRequest, "invalid")
+	f.postLink(f.student.ReadStudentCode()).RequireError(http.StatusConflict, "conflict")
+	f.student.Post("/links", instructor.LinkRequest{Code: f.instructor.ReadStudentCode()}).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestCodeTriesAreLimitedTo30PerHour(t *testing.T) {
@@ -47,15 +47,26 @@ func TestCodeTriesAreLimitedTo30PerHour(t *testing.T) {
 	f.postLink("000000").RequireError(http.StatusTooManyRequests, "rate_limited")
 }
 
+func TestRefusedCodeTriesDoNotCountAgainstAddress(t *testing.T) {
+	f := newFixture(t)
+	for range 100 {
+		f.postLink("000000")
+	}
+
+	response := f.createUser("Kim", "instructor").Post("/links", instructor.LinkRequest{Code: f.student.ReadStudentCode()})
+
+	response.RequireStatus(http.StatusOK)
+}
+
 func TestRotationInvalidatesOldCode(t *testing.T) {
 	f := newFixture(t)
 	student := f.createUser("Lee", "student")
-	oldCode := readStudentCode(student)
+	oldCode := student.ReadStudentCode()
 
 	student.Post("/student-code", nil).RequireStatus(http.StatusNoContent)
 
 	f.postLink(oldCode).RequireStatus(http.StatusNotFound)
-	f.postLink(readStudentCode(student)).RequireStatus(http.StatusOK)
+	f.postLink(student.ReadStudentCode()).RequireStatus(http.StatusOK)
 }
 
 func TestUnlinkEndsAccessAndRemovesHomework(t *testing.T) {

@@ -49,17 +49,7 @@ func computeScorePercent(attempt attempts.Graded) int {
 	if attempt.ScorePercent != nil {
 		return int(math.Round(*attempt.ScorePercent))
 	}
-	return int(math.Round(float64(100*countCorrect(attempt.Answers)) / float64(max(1, len(attempt.Answers)))))
-}
-
-func countCorrect(answers []attempts.Answer) int {
-	correctCount := 0
-	for _, answer := range answers {
-		if answer.Correct {
-			correctCount++
-		}
-	}
-	return correctCount
+	return int(math.Round(float64(100*attempts.CountCorrect(attempt.Answers)) / float64(max(1, len(attempt.Answers)))))
 }
 
 func listBankAnswers(history []attempts.Graded) []attempts.Answer {
@@ -118,7 +108,7 @@ func summarizeAreas(answers []attempts.Answer, areas []content.Area) []StudentAr
 	for index, area := range areas {
 		areaAnswers := answersByArea[area.Code]
 		recentAnswers := areaAnswers[max(0, len(areaAnswers)-readinessWindowSize):]
-		summaries[index] = StudentArea{Code: area.Code, Title: area.Title, AnswerCount: len(recentAnswers), CorrectCount: countCorrect(recentAnswers)}
+		summaries[index] = StudentArea{Code: area.Code, Title: area.Title, AnswerCount: len(recentAnswers), CorrectCount: attempts.CountCorrect(recentAnswers)}
 	}
 	return summaries
 }
@@ -131,7 +121,7 @@ func listMostMissed(answers []attempts.Answer, catalog *content.Catalog) []Misse
 	missedQuestions := []MissedQuestion{}
 	for questionID, questionAnswers := range answersByQuestionID {
 		question, isKnown := catalog.FindQuestion(questionID)
-		if missCount := len(questionAnswers) - countCorrect(questionAnswers); isKnown && missCount > 0 {
+		if missCount := len(questionAnswers) - attempts.CountCorrect(questionAnswers); isKnown && missCount > 0 {
 			missedQuestions = append(missedQuestions, MissedQuestion{
 				ID: questionID, Stem: question.StemEn, CorrectAnswer: findCorrectText(question), MissCount: missCount, AnswerCount: len(questionAnswers),
 			})

@@ -14,7 +14,7 @@ import (
 	"runup/server/internal/instructor"
 )
 
-func TestStudentSlipsAfterFiveDaysWithoutActivity(t *testing.T) {
+func TestStudentIsInactiveAfterFiveDaysWithoutActivity(t *testing.T) {
 	f := newFixture(t)
 	f.student.PostAttempts(f.NewLessonAttempt("lesson-1", 8))
 
@@ -26,7 +26,7 @@ func TestStudentSlipsAfterFiveDaysWithoutActivity(t *testing.T) {
 	require.Equal(t, "2027-01-11", f.listStudents()[0].LastActiveDate)
 }
 
-func TestRosterListsSlippingStudentsFirst(t *testing.T) {
+func TestRosterListsInactiveStudentsFirst(t *testing.T) {
 	f := newFixture(t)
 	f.Clock.Advance(6 * day)
 	f.createLinkedStudent("Abe")
@@ -80,7 +80,7 @@ func BenchmarkRoster(b *testing.B) {
 	service := instructor.NewService(f.Deps)
 	draft := instructor.AssignmentDraft{StudentIds: []string{f.student.UserID}, Items: []instructor.HomeworkItem{newLessonItem("lesson-1")}, DueDate: dueDate}
 	for index := range 199 {
-		student, err := service.LinkStudent(b.Context(), f.instructor.UserID, readStudentCode(f.createUser(fmt.Sprint("Student", index), "student")))
+		student, err := service.LinkStudent(b.Context(), f.instructor.UserID, f.createUser(fmt.Sprint("Student", index), "student").ReadStudentCode())
 		require.NoError(b, err)
 		draft.StudentIds = append(draft.StudentIds, student.ID)
 	}

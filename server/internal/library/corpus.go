@@ -153,7 +153,7 @@ func (c *Corpus) findDocument(documentID string) (document, error) {
 func readDocuments(contentDir string) ([]document, error) {
 	directory := filepath.Join(contentDir, "library")
 	path := filepath.Join(directory, "documents.json")
-	data, err := os.ReadFile(filepath.Clean(path))
+	data, err := os.ReadFile(path)
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, nil
 	}

@@ -1,8 +1,6 @@
 package library
 
 import (
-	"net/http"
-
 	"github.com/gin-gonic/gin"
 
 	"runup/server/internal/httpapi"
@@ -15,7 +13,7 @@ type handler struct {
 }
 
 func (h handler) ListLibraryDocuments(c *gin.Context) {
-	c.JSON(http.StatusOK, h.corpus.Catalog())
+	httpapi.Respond(c, h.corpus.Catalog(), nil)
 }
 
 func (h handler) GetLibraryPage(c *gin.Context, documentID Identifier, params GetLibraryPageParams) {
@@ -36,8 +34,7 @@ func (h handler) DownloadLibraryFile(c *gin.Context, documentID Identifier, kind
 }
 
 func (h handler) SearchLibrary(c *gin.Context, params SearchLibraryParams) {
-	if err := h.searchLimiter.Take(httpapi.UserID(c)); err != nil {
-		httpapi.Fail(c, err)
+	if !httpapi.AllowRequest(c, h.searchLimiter, httpapi.UserID(c)) {
 		return
 	}
 	documentID := ""

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"fmt"
 	"os"
-	"path/filepath"
 	"strings"
 )
 
@@ -38,7 +37,7 @@ func newPage(source LibraryPage, fileRange byteRange) page {
 
 // decodePages calls visit with each element of the JSON array at path.
 func decodePages(path string, visit func(LibraryPage, byteRange)) error {
-	data, err := os.ReadFile(filepath.Clean(path))
+	data, err := os.ReadFile(path)
 	if err != nil {
 		return fmt.Errorf("read library file: %w", err)
 	}
@@ -65,7 +64,7 @@ func decodePages(path string, visit func(LibraryPage, byteRange)) error {
 
 // readPage reads the original of indexed from path. It fails if the page has moved since decodePages.
 func readPage(path string, indexed *page) (LibraryPage, error) {
-	file, err := os.Open(filepath.Clean(path))
+	file, err := os.Open(path)
 	if err != nil {
 		return LibraryPage{}, fmt.Errorf("open library file: %w", err)
 	}

@@ -11,8 +11,8 @@ import (
 )
 
 const (
-	maxBookmarkCount  = 2000
-	searchesPerMinute = 120
+	maxBookmarkCount     = 2000
+	maxSearchesPerMinute = 120
 )
 
 // Register adds the library's routes and the bookmark collection.
@@ -21,7 +21,7 @@ func Register(_ context.Context, deps *app.Deps) error {
 	if err != nil {
 		return err
 	}
-	routes := handler{corpus: corpus, searchLimiter: deps.RateLimits.New(searchesPerMinute, time.Minute)}
+	routes := handler{corpus: corpus, searchLimiter: deps.RateLimits.New(maxSearchesPerMinute, time.Minute)}
 	RegisterHandlersWithOptions(deps.API, routes, GinServerOptions{ErrorHandler: httpapi.FailParameter})
 	return deps.Records.RegisterCollection(records.Collection{
 		Name:       "libraryBookmarks",

@@ -15,7 +15,7 @@ func Register(_ context.Context, deps *app.Deps) error {
 		deps.Records.RegisterCollection(records.Collection{Name: "logEntries", SchemaName: "LogEntry", MaxCount: 30_000}),
 		deps.Records.RegisterCollection(records.Collection{Name: "logAircraft", SchemaName: "LogAircraft", MaxCount: 2_000}),
 		deps.Records.RegisterCollection(records.Collection{
-			Name: "pilotCredentials", SchemaName: "PilotCredentials", MaxCount: 1, SingletonID: "me",
+			Name: "pilotCredentials", SchemaName: "PilotCredentials", MaxCount: 1, SingletonID: records.SingletonID,
 		}),
 	)
 }

@@ -1,5 +1,3 @@
-// Package reports receives the problems that students report on questions, and lists them for an
-// operator. A report is a synced record, so the app can write one offline.
 package reports
 
 import (
@@ -12,14 +10,8 @@ import (
 
 	"gorm.io/gorm"
 
-	"runup/server/internal/app"
 	"runup/server/internal/database"
 	"runup/server/internal/records"
-)
-
-const (
-	collection        = "problemReports"
-	maxReportsPerUser = 2000
 )
 
 // Report is the schema ProblemReport with the ID of its author.
@@ -29,11 +21,6 @@ type Report struct {
 	Reason     string    `json:"reason"`
 	Comment    string    `json:"comment"`
 	UserID     string    `json:"userId"`
-}
-
-// Register makes the collection of reports writable by clients.
-func Register(_ context.Context, deps *app.Deps) error {
-	return deps.Records.RegisterCollection(records.Collection{Name: collection, SchemaName: "ProblemReport", MaxCount: maxReportsPerUser})
 }
 
 // List returns the reports of all users, newest first.

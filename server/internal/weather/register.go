@@ -15,8 +15,8 @@ import (
 )
 
 const (
-	startupTaskType   = "weather:startup"
-	requestsPerMinute = 120
+	startupTaskType      = "weather:startup"
+	maxRequestsPerMinute = 120
 )
 
 // Config locates the feeds. A feed whose URL is empty is not read.
@@ -48,7 +48,7 @@ func Register(_ context.Context, deps *app.Deps, options Options) error {
 		provider: options.Provider,
 		db:       deps.DB,
 		clock:    deps.Clock,
-		limiter:  deps.RateLimits.New(requestsPerMinute, time.Minute),
+		limiter:  deps.RateLimits.New(maxRequestsPerMinute, time.Minute),
 	}
 	RegisterHandlersWithOptions(deps.API, routes, GinServerOptions{ErrorHandler: httpapi.FailParameter})
 	return nil

@@ -110,7 +110,7 @@ func TestStartupJobFillsTheCache(t *testing.T) {
 	}, 30*time.Second, 300*time.Millisecond)
 }
 
-func TestBadFeedKeepsTheLastReport(t *testing.T) {
+func TestInvalidFeedKeepsTheLastReport(t *testing.T) {
 	bodiesByName := map[string]string{
 		"empty":        "",
 		"error page":   "<html><body>Bad gateway</body></html>",

@@ -15,7 +15,7 @@ import (
 )
 
 // The seeded users have data in every feature, including links to each other.
-func TestDeletionLeavesNoTraceOfSeededUser(t *testing.T) {
+func TestDeletionRemovesAllDataOfSeededUser(t *testing.T) {
 	for _, localPart := range []string{"student", "pro", "instructor"} {
 		t.Run(localPart, func(t *testing.T) {
 			t.Setenv("UPLOAD_COMPILE_AT_STARTUP", "false")

@@ -1,5 +1,0 @@
-package main
-
-import "runup/server/internal/bot"
-
-var botFeature = feature{register: bot.Register}

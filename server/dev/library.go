@@ -1,5 +1,0 @@
-package main
-
-import "runup/server/internal/library"
-
-var libraryFeature = feature{register: library.Register}

@@ -1,5 +1,0 @@
-package main
-
-import accountsettings "runup/server/internal/settings"
-
-var settingsFeature = feature{register: accountsettings.Register}
