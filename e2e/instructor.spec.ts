@@ -4,14 +4,8 @@ import { createAttempt } from '@/testing/fixtures';
 
 import { course, firstLesson, getDate } from './support/study';
 import { expect, test } from './support/fixtures';
+import { INSTRUCTOR_PROFILE, readStudentCode } from './support/people';
 import { TestAccount } from './support/test-account';
-
-const INSTRUCTOR_PROFILE = { role: 'instructor', displayName: 'Dana Reed' } as const;
-
-async function readStudentCode(account: TestAccount) {
-  const { records } = await account.readChanges();
-  return String(records.find(({ collection }) => collection === 'account').fields.studentCode);
-}
 
 test('acceptance 10 an instructor adds a student by code, and homework shows on their path', async ({
   app,
