@@ -4,7 +4,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'output/release';
-const MAXIMUM_BUNDLE_BYTES = 15_000_000;
+const MAX_BUNDLE_BYTES = 15_000_000;
 const DEV_SOURCE_PATTERN = /^\/?(dev|e2e|src(\/.+)?\/testing)\//;
 
 interface ExportMetadata {
@@ -27,10 +27,8 @@ function checkBundle(platform: string, bundlePath: string): void {
     throw new Error(`The ${platform} bundle holds a test login`);
 
   const { size } = statSync(bundlePath);
-  if (size > MAXIMUM_BUNDLE_BYTES)
-    throw new Error(
-      `The ${platform} bundle is ${size} bytes; the limit is ${MAXIMUM_BUNDLE_BYTES}`,
-    );
+  if (size > MAX_BUNDLE_BYTES)
+    throw new Error(`The ${platform} bundle is ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
   console.log(
     `${platform}: ${(size / 1e6).toFixed(1)} MB, ${sources.length} modules, none from dev/`,
   );

@@ -65,10 +65,10 @@ describeWithFaaData('the PDF of an ACS', () => {
     expect(listLabels(`${dataDirectory}/faa`)).toEqual(listLabels(referenceDirectory));
   });
 
-  it('yields every element code', () => {
+  it('yields every element code with its page', () => {
     const listCodes = (directory: string) =>
-      JSON.parse(readFileSync(`${directory}/acs-codes.json`, 'utf8')).flatMap(({ doc, code }) =>
-        doc === 'FAA-S-ACS-8C' ? [code] : [],
+      JSON.parse(readFileSync(`${directory}/acs-codes.json`, 'utf8')).flatMap(
+        ({ doc, code, page_label }) => (doc === 'FAA-S-ACS-8C' ? [`${code} ${page_label}`] : []),
       );
     expect(listCodes(`${dataDirectory}/faa`)).toEqual(listCodes(referenceDirectory));
   });

@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 const TASK_NAME = 'runup-sync';
-const MINIMUM_INTERVAL_MINUTES = 30;
+const MIN_INTERVAL_MINUTES = 30;
 
 export interface BackgroundSync {
   /** Call while the bundle loads: the system can start the task without mounting any screen. */
@@ -17,6 +17,6 @@ export const deviceBackgroundSync: BackgroundSync = {
         () => BackgroundTaskResult.Failed,
       ),
     );
-    return registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+    return registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
   },
 };

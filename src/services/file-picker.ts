@@ -1,6 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   type ImagePickerAsset,
   launchCameraAsync,
@@ -8,10 +7,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-/** The server reads photos at this size, so more pixels only slow the upload. */
-const MAX_PHOTO_SIZE_PX = 2800;
-const JPEG_QUALITY = 0.8;
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+import { convertToJpeg } from './convert-to-jpeg';
+import { type FormRequest, type FormResponse, sendForm } from './send-form';
 
 export interface PickedFile {
   uri: string;
@@ -20,13 +17,9 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
-interface UploadRequest {
-  url: string;
-  headers: Record<string, string>;
+interface UploadRequest extends FormRequest {
   fieldName: string;
   files: readonly PickedFile[];
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
 }
 
 export interface FilePicker {
@@ -38,45 +31,13 @@ export interface FilePicker {
   takePhoto(): Promise<PickedFile[] | 'denied'>;
   readText(file: PickedFile): Promise<string>;
   /** Posts `files` as multipart/form-data. Rejects only when there is no response. */
-  uploadFiles(request: UploadRequest): Promise<{ status: number; body: string }>;
+  uploadFiles(request: UploadRequest): Promise<FormResponse>;
 }
 
 interface FileAccess {
   readText(uri: string): Promise<string>;
   getSizeBytes(uri: string): Promise<number>;
   appendFile(form: FormData, fieldName: string, file: PickedFile): Promise<void>;
-}
-
-/** Re-encoding converts HEIC, applies the EXIF orientation and removes the location. */
-async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_PHOTO_SIZE_PX)
-    context.resize(width > height ? { width: MAX_PHOTO_SIZE_PX } : { height: MAX_PHOTO_SIZE_PX });
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
-  return result.uri;
-}
-
-/** Uses XMLHttpRequest because `fetch` reports no upload progress. */
-function sendForm(
-  form: FormData,
-  { url, headers, signal, onProgress }: UploadRequest,
-): ReturnType<FilePicker['uploadFiles']> {
-  return new Promise((resolve, reject) => {
-    const request = new XMLHttpRequest();
-    request.open('POST', url);
-    request.timeout = UPLOAD_TIMEOUT_MS;
-    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
-    request.onload = () => resolve({ status: request.status, body: request.responseText });
-    request.onerror = () => reject(new Error(`POST ${url} got no response`));
-    request.ontimeout = () => reject(new Error(`POST ${url} exceeded ${UPLOAD_TIMEOUT_MS} ms`));
-    request.onabort = () => reject(new Error(`POST ${url} was aborted`));
-    signal.addEventListener('abort', () => request.abort());
-    request.send(form);
-  });
 }
 
 export function createFilePicker(access: FileAccess): FilePicker {

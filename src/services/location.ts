@@ -10,14 +10,14 @@ export interface LocationProvider {
   getPosition(): Promise<{ lat: number; lon: number } | 'denied'>;
 }
 
-const MAXIMUM_POSITION_AGE_MS = 10 * 60_000;
+const MAX_POSITION_AGE_MS = 10 * 60_000;
 
 export const deviceLocation: LocationProvider = {
   async getPosition() {
     const permission = await requestForegroundPermissionsAsync();
     if (!permission.granted) return 'denied';
     const { coords } =
-      (await getLastKnownPositionAsync({ maxAge: MAXIMUM_POSITION_AGE_MS })) ??
+      (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await getCurrentPositionAsync({ accuracy: Accuracy.Low }));
     return { lat: coords.latitude, lon: coords.longitude };
   },

@@ -48,13 +48,21 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** Android 13 reports `denied` before it has ever asked, so `canAskAgain` tells the two apart. */
+function toPermission({
+  status,
+  canAskAgain,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 export const deviceNotifications: Notifications = {
   async getPermission() {
-    return (await ExpoNotifications.getPermissionsAsync()).status;
+    return toPermission(await ExpoNotifications.getPermissionsAsync());
   },
   async requestPermission() {
     await ensureChannel();
-    return (await ExpoNotifications.requestPermissionsAsync()).status;
+    return toPermission(await ExpoNotifications.requestPermissionsAsync());
   },
   async schedule(notification) {
     const { id, title, body, url } = notification;

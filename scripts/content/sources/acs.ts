@@ -12,6 +12,8 @@ const elementRecordSchema = z.object({
   kind: z.enum(['knowledge', 'risk_management', 'skill']),
   text: z.string(),
   archived: z.boolean(),
+  doc: z.string().optional(),
+  page_label: z.string().nullish(),
 });
 
 export type ElementRecord = z.infer<typeof elementRecordSchema>;
@@ -35,16 +37,21 @@ function loadAtpHelicopterTasks(context: ContentContext): AcsEntry[] {
   }));
 }
 
-/** Every task and unarchived element by code. Empty without FAA data. */
-export const loadAcsEntries = memoizeByContext((context): Map<string, AcsEntry> => {
+/** The unarchived elements of every standard. Empty without FAA data. */
+export const loadAcsElements = memoizeByContext((context): ElementRecord[] => {
   const filePath = context.findReferenceFile('faa/acs-codes.json');
   const records = filePath ? readJsonFile(filePath, z.array(elementRecordSchema)) : [];
-  const entries = records
-    .filter((record) => !record.archived)
-    .flatMap(({ code, kind, text, task_title: taskTitle }): AcsEntry[] => [
+  return records.filter((record) => !record.archived);
+});
+
+/** Every task and unarchived element by code. Empty without FAA data. */
+export const loadAcsEntries = memoizeByContext((context): Map<string, AcsEntry> => {
+  const entries = loadAcsElements(context).flatMap(
+    ({ code, kind, text, task_title: taskTitle }): AcsEntry[] => [
       { code: getAcsTaskCode(code), kind: 'task', text: taskTitle },
       { code, kind, text },
-    ]);
+    ],
+  );
   return new Map(
     [...entries, ...loadAtpHelicopterTasks(context)].map((entry) => [entry.code, entry]),
   );

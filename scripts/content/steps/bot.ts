@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { getAcsTaskCode } from '@/content/acs-codes';
 import { handbookSchema, type Handbook } from '@/content/aircraft-schema';
 import type { Citation } from '@/content/study-schema';
@@ -7,7 +5,7 @@ import type { Citation } from '@/content/study-schema';
 import { GLOSSARY_FILE, loadGlossary } from '../bot/glossary';
 import { listPassages } from '../bot/passages';
 import type { ContentContext, ContentStep } from '../context';
-import { readJsonFile } from '../files';
+import { loadAcsElements } from '../sources/acs';
 
 interface AcsLookupEntry {
   taskTitle: string;
@@ -21,23 +19,12 @@ interface AircraftEntry extends Pick<Handbook['knowledge'], 'speeds' | 'limits'>
   aliases: string[];
 }
 
-const elementSchema = z.object({
-  code: z.string(),
-  doc: z.string(),
-  kind: z.string(),
-  task_title: z.string(),
-  text: z.string(),
-  page_label: z.string().nullish(),
-  archived: z.boolean(),
-});
-
 /** Each element by its code, and each task with its top-level knowledge elements. */
 function buildAcsEntries(context: ContentContext): Record<string, AcsLookupEntry> {
-  const filePath = context.findReferenceFile('faa/acs-codes.json');
   const entries: Record<string, AcsLookupEntry> = {};
-  for (const element of filePath ? readJsonFile(filePath, z.array(elementSchema)) : []) {
+  for (const element of loadAcsElements(context)) {
     const { code, doc, text, task_title: taskTitle, page_label: locator } = element;
-    if (element.archived || !locator) continue;
+    if (!doc || !locator) continue;
     const source = { doc, locator, keyTerms: [code] };
     entries[code] = { taskTitle, text, source };
     const task = (entries[getAcsTaskCode(code)] ??= { taskTitle, text, source });

@@ -20,7 +20,7 @@ async function importPdf(context: JobContext, document: DocumentEntry): Promise<
     [`faa/${getPdfFile(document)}`]: data,
   };
   if (!document.doc.startsWith('FAA-S-ACS-')) return outputs;
-  const elements = parseAcsElements(records.map(({ text }) => text));
+  const elements = parseAcsElements(records);
   return {
     ...outputs,
     ...replaceDocumentRecords(context, 'faa/acs-codes.json', document.doc, elements),

@@ -8,4 +8,3 @@ export { QueryFallback, QueryState } from './components/query-state';
 export { usePeopleMutation, usePeopleQuery, usePullToRefresh } from './people-queries';
 export { raiseInboxAlerts } from './raise-inbox-alerts';
 export { type CommunityParamList, communityScreens } from './routes';
-export { toggleValue } from './toggle-value';

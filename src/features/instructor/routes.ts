@@ -1,9 +1,10 @@
 import type { ScreenMap } from '@/utils/navigation-types';
 
 import { AssignmentScreen } from './screens/assignment-screen';
-import { EditAssignmentScreen, NewAssignmentScreen } from './screens/assignment-form-screens';
+import { EditAssignmentScreen } from './screens/edit-assignment-screen';
 import { HomeworkScreen } from './screens/homework-screen';
 import { MyInstructorsScreen } from './screens/my-instructors-screen';
+import { NewAssignmentScreen } from './screens/new-assignment-screen';
 import { RosterScreen } from './screens/roster-screen';
 import { StudentScreen } from './screens/student-screen';
 

@@ -1,12 +1,12 @@
 import type { ScreenMap } from '@/utils/navigation-types';
 
-import { CanIFlyScreen } from './screens/can-i-fly-screen';
-import { CredentialsScreen } from './screens/credentials-screen';
-import { EntryScreen } from './screens/entry-screen';
-import { FleetScreen } from './screens/fleet-screen';
-import { ImportScreen } from './screens/import-screen';
+import { FlightCheckScreen } from './screens/flight-check-screen';
+import { PilotCredentialsScreen } from './screens/pilot-credentials-screen';
+import { LogEntryScreen } from './screens/log-entry-screen';
+import { LogbookAircraftScreen } from './screens/logbook-aircraft-screen';
+import { LogbookImportScreen } from './screens/logbook-import-screen';
 import { LogbookScreen } from './screens/logbook-screen';
-import { TotalsScreen } from './screens/totals-screen';
+import { LogbookTotalsScreen } from './screens/logbook-totals-screen';
 
 export type LogbookParamList = {
   Logbook: undefined;
@@ -20,10 +20,10 @@ export type LogbookParamList = {
 
 export const logbookScreens: ScreenMap<LogbookParamList> = {
   Logbook: () => LogbookScreen,
-  LogEntry: () => EntryScreen,
-  LogbookAircraft: () => FleetScreen,
-  LogbookImport: () => ImportScreen,
-  LogbookTotals: () => TotalsScreen,
-  PilotCredentials: () => CredentialsScreen,
-  FlightCheck: () => CanIFlyScreen,
+  LogEntry: () => LogEntryScreen,
+  LogbookAircraft: () => LogbookAircraftScreen,
+  LogbookImport: () => LogbookImportScreen,
+  LogbookTotals: () => LogbookTotalsScreen,
+  PilotCredentials: () => PilotCredentialsScreen,
+  FlightCheck: () => FlightCheckScreen,
 };

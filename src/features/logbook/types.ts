@@ -9,5 +9,3 @@ export type LogAircraft = AircraftFields & { id: string };
 
 /** A log entry joined with its aircraft. */
 export type Flight = EntryFields & { id: string; aircraft?: LogAircraft };
-
-export const MAXIMUM_ENTRY_COUNT = 30_000;

@@ -13,9 +13,9 @@ import type { EntryFields } from './types';
 export type EntryErrors = Partial<Record<LabelledField | 'date', string>>;
 
 const EARLIEST_DATE = '1930-01-01';
-const MAXIMUM_DAILY_HOURS = 24;
-const MAXIMUM_DAILY_COUNT = 200;
-const MAXIMUM_BROUGHT_FORWARD = 50_000;
+const MAX_DAILY_HOURS = 24;
+const MAX_DAILY_COUNT = 200;
+const MAX_BROUGHT_FORWARD = 50_000;
 /** Other logbooks round each column by itself, to a tenth of an hour. */
 const ROUNDING_TOLERANCE_HOURS = 0.051;
 
@@ -25,8 +25,8 @@ const INDEPENDENT_HOUR_FIELDS: HourField[] = ['hours', 'simulatorHours', 'ground
 function validateHours(entry: EntryFields, field: HourField): string | undefined {
   const hours = entry[field] ?? 0;
   if (!Number.isFinite(hours) || hours < 0) return 'Enter hours, like 1.3.';
-  if (hours > MAXIMUM_BROUGHT_FORWARD) return 'At most 50,000 hours.';
-  if (hours > MAXIMUM_DAILY_HOURS && !entry.isBroughtForward)
+  if (hours > MAX_BROUGHT_FORWARD) return 'At most 50,000 hours.';
+  if (hours > MAX_DAILY_HOURS && !entry.isBroughtForward)
     return 'More than 24 hours. Log earlier totals as “Brought forward”.';
 
   const sessionHours = Math.max(entry.hours, entry.simulatorHours ?? 0);
@@ -46,7 +46,7 @@ export function validateEntry(entry: EntryFields, today: CalendarDate): EntryErr
     if (message) errors[field] = message;
   }
 
-  const maximumCount = entry.isBroughtForward ? MAXIMUM_BROUGHT_FORWARD : MAXIMUM_DAILY_COUNT;
+  const maximumCount = entry.isBroughtForward ? MAX_BROUGHT_FORWARD : MAX_DAILY_COUNT;
   for (const field of COUNT_FIELDS) {
     const count = entry[field] ?? 0;
     if (!Number.isInteger(count) || count < 0 || count > maximumCount)

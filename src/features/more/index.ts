@@ -1,1 +1,1 @@
-export { MoreScreen } from './more-screen';
+export { MoreScreen } from './screens/more-screen';

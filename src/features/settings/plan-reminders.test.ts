@@ -16,6 +16,10 @@ it('reminds of homework on the day before and on the morning that it is due', ()
   expect(dates).toEqual([new Date('2027-01-12T18:30'), new Date('2027-01-13T09:00')]);
 });
 
+it('opens the homework from its reminder', () => {
+  expect(planReminders(PREFERENCES, [HOMEWORK], NOW)[0].url).toBe('runup://homework?homeworkId=a');
+});
+
 it.each([
   ['completed', { completedAt: '2027-01-10T10:00:00Z' }],
   ['overdue', { dueDate: '2027-01-10' }],

@@ -6,7 +6,7 @@ import { addCalendarDays, type CalendarDate } from '@/utils/calendar-date';
 import type { ReminderPreferences } from './reminder-preferences';
 
 /** iOS holds at most 64 pending notifications for an app. */
-const MAXIMUM_HOMEWORK_REMINDER_COUNT = 40;
+const MAX_HOMEWORK_REMINDER_COUNT = 40;
 const DUE_DATE_REMINDER_TIME = '09:00';
 const PATH_URL = 'runup://';
 
@@ -46,12 +46,12 @@ function listHomeworkReminders(
     ])
     .filter(({ date }) => date > now)
     .sort((first, second) => first.date.getTime() - second.date.getTime())
-    .slice(0, MAXIMUM_HOMEWORK_REMINDER_COUNT)
+    .slice(0, MAX_HOMEWORK_REMINDER_COUNT)
     .map(({ id, body, dueDay, date }) => ({
       id: `homework-${id}-${dueDay}`,
       title: `Homework due ${dueDay}`,
       body,
-      url: PATH_URL,
+      url: `runup://homework?homeworkId=${id}`,
       trigger: { type: 'date', date },
     }));
 }

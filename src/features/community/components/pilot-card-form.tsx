@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/schemas';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { FieldFrame } from '@/components/field-frame';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { AIRCRAFT } from '@/features/aircraft';
+import { toggleValue } from '@/utils/toggle-value';
 
 import { usePeopleMutation } from '../people-queries';
 import { RATING_LABELS, RATINGS } from '../ratings';
-import { toggleValue } from '../toggle-value';
 
 type CardDraft = Schemas['PilotCardDraft'];
 
@@ -85,37 +84,33 @@ export function PilotCardForm({ card }: { card: CardDraft }): ReactElement {
       </form.AppField>
       <form.AppField name="ratings">
         {({ state, handleChange }) => (
-          <FieldFrame label="Certificates and ratings">
-            <View className="flex-row flex-wrap gap-2">
-              {RATINGS.map((rating) => (
-                <Chip
-                  key={rating}
-                  label={RATING_LABELS[rating]}
-                  selected={state.value.includes(rating)}
-                  onPress={() => handleChange(toggleValue(state.value, rating))}
-                />
-              ))}
-            </View>
-          </FieldFrame>
+          <ChipGroup label="Certificates and ratings">
+            {RATINGS.map((rating) => (
+              <Chip
+                key={rating}
+                label={RATING_LABELS[rating]}
+                selected={state.value.includes(rating)}
+                onPress={() => handleChange(toggleValue(state.value, rating))}
+              />
+            ))}
+          </ChipGroup>
         )}
       </form.AppField>
       <form.AppField name="aircraftIds">
         {({ state, handleChange }) => (
-          <FieldFrame
+          <ChipGroup
             label={`Aircraft you fly (up to ${MAX_AIRCRAFT_COUNT})`}
             error={state.meta.errors[0]?.message}
           >
-            <View className="flex-row flex-wrap gap-2">
-              {AIRCRAFT.map(({ id, name }) => (
-                <Chip
-                  key={id}
-                  label={name}
-                  selected={state.value.includes(id)}
-                  onPress={() => handleChange(toggleValue(state.value, id))}
-                />
-              ))}
-            </View>
-          </FieldFrame>
+            {AIRCRAFT.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                selected={state.value.includes(id)}
+                onPress={() => handleChange(toggleValue(state.value, id))}
+              />
+            ))}
+          </ChipGroup>
         )}
       </form.AppField>
       <DiscardChangesGuard hasChanges={hasChanges} savedRef={savedRef} />

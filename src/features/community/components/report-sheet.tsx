@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/schemas';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
@@ -49,7 +50,7 @@ export function ReportSheet({ visible, pilot, onClose }: ReportSheetProps): Reac
       <View className="gap-3">
         <form.AppField name="reason">
           {(field) => (
-            <View className="flex-row flex-wrap gap-2">
+            <ChipGroup label="Reason">
               {REASONS.map(({ reason, label }) => (
                 <Chip
                   key={reason}
@@ -58,7 +59,7 @@ export function ReportSheet({ visible, pilot, onClose }: ReportSheetProps): Reac
                   onPress={() => field.handleChange(reason)}
                 />
               ))}
-            </View>
+            </ChipGroup>
           )}
         </form.AppField>
         <form.AppField name="comment">

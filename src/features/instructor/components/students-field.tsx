@@ -9,20 +9,11 @@ import { useFieldBinding } from '@/components/form/form-context';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { getCourseSummary } from '@/content/courses';
-import { toggleValue } from '@/features/community';
 import { formatCount } from '@/utils/format';
+import { summarizeList } from '@/utils/summarize-list';
+import { toggleValue } from '@/utils/toggle-value';
 
 import { OptionList } from './option-list';
-
-const MAX_SHOWN_NAME_COUNT = 3;
-
-function formatNames(names: string[]): string {
-  const hiddenCount = names.length - MAX_SHOWN_NAME_COUNT;
-  return (
-    names.slice(0, MAX_SHOWN_NAME_COUNT).join(', ') +
-    (hiddenCount > 0 ? ` and ${hiddenCount} more` : '')
-  );
-}
 
 export function StudentsField({
   students,
@@ -43,7 +34,7 @@ export function StudentsField({
         icon="graduation-cap"
         tone="violet"
         title={names.length > 0 ? formatCount(names.length, 'student') : 'Choose students'}
-        subtitle={formatNames(names)}
+        subtitle={summarizeList(names)}
         onPress={() => setIsPicking(true)}
       />
       <Sheet

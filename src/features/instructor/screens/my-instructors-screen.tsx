@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { Schemas } from '@/api/schemas';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { EmptyView, LoadingView } from '@/components/state-views';
 import { ActionDialog, CodeCard } from '@/features/community';
-import { defineCollection, useRecord, useRecords } from '@/sync';
+import { useAccountRecord } from '@/features/profile';
+import { useRecords } from '@/sync';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { HomeworkRow } from '../components/homework-row';
@@ -16,10 +16,8 @@ import { InstructorRow } from '../components/instructor-row';
 import { countDoneTasks } from '../homework-progress';
 import { instructorLinks, useHomework } from '../use-homework';
 
-const accountCollection = defineCollection<Schemas['Account']>('account');
-
 export function MyInstructorsScreen({ navigation }: ScreenProps<'MyInstructors'>): ReactElement {
-  const account = useRecord(accountCollection, 'me');
+  const account = useAccountRecord();
   const links = useRecords(instructorLinks);
   const homework = useHomework();
   const [isChangingCode, setIsChangingCode] = useState(false);

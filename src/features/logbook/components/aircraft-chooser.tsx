@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 
 import { listFlownAircraft } from '../flights';
 import type { Logbook } from '../use-logbook';
 import { AircraftSheet } from './aircraft-sheet';
-import { ChipGroup } from './chip-group';
 
 const COLLAPSED_COUNT = 4;
 

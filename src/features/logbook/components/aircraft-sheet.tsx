@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
@@ -13,7 +14,6 @@ import { createId } from '@/utils/create-id';
 import { CATEGORY_CLASSES, CLASS_LABELS, normalizeDesignator } from '../aircraft-classes';
 import type { AircraftFields, LogAircraft } from '../types';
 import { logAircraft } from '../use-logbook';
-import { ChipGroup } from './chip-group';
 
 interface AircraftSheetProps {
   /** Absent for a new aircraft. */

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
+import { toggleValue } from '@/utils/toggle-value';
 
 import { CATEGORY_CLASSES, CLASS_LABELS } from '../aircraft-classes';
 import type { Credentials } from '../types';
-import { ChipGroup } from './chip-group';
 
 const LEVELS = [
   { value: 'student', label: 'Student' },
@@ -24,12 +25,8 @@ interface CertificateFieldsProps {
   onChange(changes: Credentials): void;
 }
 
-function toggleItem<Item>(items: Item[] = [], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
-
 export function CertificateFields({ credentials, onChange }: CertificateFieldsProps): ReactElement {
-  const { certificateLevel, ratedClasses, instrumentCategories } = credentials;
+  const { certificateLevel, ratedClasses = [], instrumentCategories = [] } = credentials;
   return (
     <Card className="gap-3">
       <ChipGroup label="Certificate that you hold">
@@ -48,17 +45,17 @@ export function CertificateFields({ credentials, onChange }: CertificateFieldsPr
             <Chip
               key={value}
               label={CLASS_LABELS[value]}
-              selected={ratedClasses?.includes(value)}
-              onPress={() => onChange({ ratedClasses: toggleItem(ratedClasses, value) })}
+              selected={ratedClasses.includes(value)}
+              onPress={() => onChange({ ratedClasses: toggleValue(ratedClasses, value) })}
             />
           ))}
           {INSTRUMENT_CATEGORIES.map(({ value, label }) => (
             <Chip
               key={value}
               label={label}
-              selected={instrumentCategories?.includes(value)}
+              selected={instrumentCategories.includes(value)}
               onPress={() =>
-                onChange({ instrumentCategories: toggleItem(instrumentCategories, value) })
+                onChange({ instrumentCategories: toggleValue(instrumentCategories, value) })
               }
             />
           ))}

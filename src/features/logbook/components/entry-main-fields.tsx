@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { withForm } from '@/components/form/use-app-form';
 import { NumberField } from '@/components/number-field';
 import { Stepper } from '@/components/stepper';
@@ -13,7 +14,6 @@ import { WHOLE_FLIGHT_FIELDS, entryFormOptions } from '../entry-form';
 import type { Flight } from '../types';
 import type { Logbook } from '../use-logbook';
 import { AircraftChooser } from './aircraft-chooser';
-import { ChipGroup } from './chip-group';
 
 type WholeFlightField = (typeof WHOLE_FLIGHT_FIELDS)[number];
 

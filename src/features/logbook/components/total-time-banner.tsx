@@ -10,7 +10,7 @@ import { useToday } from '@/utils/use-today';
 import { computeMonthlyHours, formatHours, getFlightHours, sumFlights } from '../flights';
 import type { Flight } from '../types';
 
-const MINIMUM_BAR_HEIGHT = 6;
+const MIN_BAR_HEIGHT = 6;
 const BAR_HEIGHT_RANGE = 48;
 
 export function TotalTimeBanner({ flights }: { flights: Flight[] }): ReactElement {
@@ -44,7 +44,7 @@ export function TotalTimeBanner({ flights }: { flights: Flight[] }): ReactElemen
                   'rounded-md',
                   today.startsWith(month) ? 'bg-warning' : 'bg-on-violet opacity-40',
                 )}
-                style={{ height: MINIMUM_BAR_HEIGHT + (BAR_HEIGHT_RANGE * hours) / maximumHours }}
+                style={{ height: MIN_BAR_HEIGHT + (BAR_HEIGHT_RANGE * hours) / maximumHours }}
               />
               <Text variant="small" onFill="violet" className="text-center">
                 {monthName[0]}

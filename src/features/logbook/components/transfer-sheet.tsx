@@ -37,6 +37,7 @@ export function TransferSheet({ visible, flights, onClose }: TransferSheetProps)
         : exporter.sharePdf({
             fileName: `${fileName}.pdf`,
             html: formatLogbookHtml(flights, displayName),
+            isLandscape: true,
           }),
   });
 

@@ -2,7 +2,7 @@ import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/services/services-context';
 
-const MAXIMUM_FILE_BYTES = 20 * 1024 * 1024;
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
 // Android labels a CSV with any of these, depending on the app that saved it.
 const MIME_TYPES = [
   'text/*',
@@ -24,7 +24,7 @@ export function useLogbookFile(): UseMutationResult<
     async mutationFn() {
       const file = await filePicker.pickDocument(MIME_TYPES);
       if (!file) return null;
-      if (file.sizeBytes > MAXIMUM_FILE_BYTES)
+      if (file.sizeBytes > MAX_FILE_BYTES)
         throw new FileTooLargeError(`${file.name} has ${file.sizeBytes} bytes`);
       return { name: file.name, text: await filePicker.readText(file) };
     },

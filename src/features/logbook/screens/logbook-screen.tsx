@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useIsFocused } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -13,6 +13,7 @@ import { SearchField } from '@/components/search-field';
 import { SectionLabel } from '@/components/section-label';
 import { EmptyView } from '@/components/state-views';
 import { formatCalendarDate } from '@/utils/calendar-date';
+import { useHardwareBack } from '@/utils/use-hardware-back';
 
 import { FlightRow } from '../components/flight-row';
 import { LogbookGate } from '../components/logbook-gate';
@@ -51,6 +52,8 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
   const flights = useMemo(() => searchFlights(logbook.flights, searchText), [logbook, searchText]);
   const isSearching = query !== undefined;
   const hasFlights = logbook.flights.length > 0;
+  const isFocused = useIsFocused();
+  useHardwareBack(isSearching && isFocused ? () => setQuery(undefined) : undefined);
 
   const emptyView = isSearching ? (
     <EmptyView
@@ -118,6 +121,7 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
         initialNumToRender={2}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
       />
       <TransferSheet

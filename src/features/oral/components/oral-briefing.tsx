@@ -13,6 +13,7 @@ import { useTestReportCodes, useWeakAreas } from '@/features/practice';
 import { useProjection } from '@/sync';
 import { createId } from '@/utils/create-id';
 import { createSeededRandom } from '@/utils/random';
+import { summarizeList } from '@/utils/summarize-list';
 
 import { createTurn, type OralSession } from '../oral-session';
 import { selectQuestions } from '../select-questions';
@@ -20,18 +21,11 @@ import { oralHistory } from '../stored-state';
 import { ExaminerDrawing } from './examiner-drawing';
 
 const LENGTH_OPTIONS = ['5', '10', '20'].map((value) => ({ value, label: `${value} questions` }));
-const MAX_LISTED_COUNT = 3;
 
 interface OralBriefingProps {
   courseId: string;
   bank: OralBank;
   onStart: (session: OralSession) => void;
-}
-
-function summarizeList(items: string[], emptyText: string): string {
-  const hiddenCount = items.length - MAX_LISTED_COUNT;
-  const text = items.slice(0, MAX_LISTED_COUNT).join(' · ') || emptyText;
-  return hiddenCount > 0 ? `${text} and ${hiddenCount} more` : text;
 }
 
 export function OralBriefing({ courseId, bank, onStart }: OralBriefingProps): ReactElement {
@@ -88,17 +82,19 @@ export function OralBriefing({ courseId, bank, onStart }: OralBriefingProps): Re
           icon="memo"
           tone="violet"
           title="Your test report"
-          subtitle={summarizeList(reportCodes, 'Add its codes in Practice and I ask those first')}
+          subtitle={summarizeList(reportCodes) || 'Add its codes in Practice and I ask those first'}
         />
         <ListRow
           variant="plain"
           icon="bullseye"
           tone="danger"
           title="Weak areas"
-          subtitle={summarizeList(
-            weakAreas.map(({ title }) => title),
-            'None so far, so I ask across the course',
-          )}
+          subtitle={
+            summarizeList(
+              weakAreas.map(({ title }) => title),
+              ' · ',
+            ) || 'None so far, so I ask across the course'
+          }
         />
         {lastPercent !== undefined && (
           <ListRow

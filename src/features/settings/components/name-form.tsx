@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { useAppForm } from '@/components/form/use-app-form';
 
-const MAXIMUM_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 const nameSchema = z.object({ name: z.string().trim().min(1, 'Enter your name.') });
 
 interface NameFormProps {
@@ -26,7 +26,7 @@ export function NameForm({ currentName, onSave }: NameFormProps): ReactElement {
             hint="Your instructor and other pilots see it."
             autoComplete="name"
             autoCapitalize="words"
-            maxLength={MAXIMUM_NAME_LENGTH}
+            maxLength={MAX_NAME_LENGTH}
             returnKeyType="done"
             onSubmitEditing={() => void form.handleSubmit()}
           />

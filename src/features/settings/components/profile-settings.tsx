@@ -1,23 +1,19 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Schemas } from '@/api/schemas';
 import { Avatar } from '@/components/avatar';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
 import { COURSES } from '@/content/courses';
-import { useProfile } from '@/features/profile';
-import { defineCollection, useRecord } from '@/sync';
+import { useProfile, useAccountRecord } from '@/features/profile';
 import { US_STATE_NAMES } from '@/utils/us-states';
 
 import { LANGUAGE_OPTIONS, ROLE_OPTIONS } from '../profile-options';
 import { type ProfileField, ProfileSheets } from './profile-sheets';
 
-const accounts = defineCollection<Schemas['Account']>('account');
-
 export function ProfileSettings(): ReactElement {
   const { displayName, language, courseId, homeAirport, state, role } = useProfile();
-  const email = useRecord(accounts, 'me')?.email;
+  const email = useAccountRecord()?.email;
   const [editedField, setEditedField] = useState<ProfileField>();
   const courseTitle = COURSES.find(({ id }) => id === courseId)?.title;
 

@@ -11,7 +11,7 @@ import { InboxButton, PilotSummaryCard } from '@/features/community';
 import { useTotalTimeLabel } from '@/features/logbook';
 import { useProfile } from '@/features/profile';
 
-import { FEATURED_ITEMS, MENU_SECTIONS, type MenuItem, ROSTER_ITEM } from './menu-sections';
+import { FEATURED_ITEMS, MENU_SECTIONS, type MenuItem, ROSTER_ITEM } from '../menu-sections';
 
 export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement {
   const navigation = useNavigation();

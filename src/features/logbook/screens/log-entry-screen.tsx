@@ -130,7 +130,7 @@ function EntryForm({ logbook, entryId }: { logbook: Logbook; entryId?: string })
   );
 }
 
-export function EntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
+export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
   return (
     <LogbookGate title="Log a flight">
       {(logbook) => <EntryForm logbook={logbook} entryId={route.params?.entryId} />}

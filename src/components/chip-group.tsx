@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FieldFrame } from '@/components/field-frame';
+import { FieldFrame } from './field-frame';
 
 interface ChipGroupProps {
   label: string;

@@ -18,10 +18,10 @@ import type { DateOrder } from '../import/parse-date';
 import { parseLogbookFile } from '../import/parse-logbook-file';
 import { planImport } from '../import/plan-import';
 import { FileTooLargeError, useLogbookFile } from '../import/use-logbook-file';
-import { MAXIMUM_ENTRY_COUNT } from '../types';
 import { type Logbook, logAircraft, logEntries } from '../use-logbook';
 
 const TITLE = 'Import a logbook';
+const MAX_ENTRY_COUNT = 30_000;
 
 interface FileReviewProps {
   file: { name: string; text: string };
@@ -40,7 +40,7 @@ function FileReview({ file, logbook, onChooseFile }: FileReviewProps): ReactElem
     [logbook, parsed],
   );
   const entryCount = plan.newEntries.length;
-  const exceedsLimit = logbook.flights.length + entryCount > MAXIMUM_ENTRY_COUNT;
+  const exceedsLimit = logbook.flights.length + entryCount > MAX_ENTRY_COUNT;
   const importRequest = useMutation({
     async mutationFn() {
       await aircraftWriter.saveMany(plan.newAircraft);
@@ -93,7 +93,7 @@ function FileReview({ file, logbook, onChooseFile }: FileReviewProps): ReactElem
       {exceedsLimit && (
         <Notice
           tone="danger"
-          message={`A logbook holds up to ${formatInteger(MAXIMUM_ENTRY_COUNT)} entries. Bring older flights forward as totals.`}
+          message={`A logbook holds up to ${formatInteger(MAX_ENTRY_COUNT)} entries. Bring older flights forward as totals.`}
         />
       )}
       <ImportPreview parsed={parsed} plan={plan} existingAircraft={logbook.aircraft} />
@@ -126,6 +126,6 @@ function ImportView({ logbook }: { logbook: Logbook }): ReactElement {
   );
 }
 
-export function ImportScreen(): ReactElement {
+export function LogbookImportScreen(): ReactElement {
   return <LogbookGate title={TITLE}>{(logbook) => <ImportView logbook={logbook} />}</LogbookGate>;
 }

@@ -53,7 +53,7 @@ function AircraftRow({
   );
 }
 
-function FleetView({ logbook }: { logbook: Logbook }): ReactElement {
+function LogbookAircraftView({ logbook }: { logbook: Logbook }): ReactElement {
   const writer = useRecordWriter(logAircraft);
   const [editor, setEditor] = useState<{ aircraft?: LogAircraft }>();
   const flightsByAircraft = useMemo(
@@ -115,8 +115,10 @@ function FleetView({ logbook }: { logbook: Logbook }): ReactElement {
   );
 }
 
-export function FleetScreen(): ReactElement {
+export function LogbookAircraftScreen(): ReactElement {
   return (
-    <LogbookGate title="My aircraft">{(logbook) => <FleetView logbook={logbook} />}</LogbookGate>
+    <LogbookGate title="My aircraft">
+      {(logbook) => <LogbookAircraftView logbook={logbook} />}
+    </LogbookGate>
   );
 }

@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/utils/navigation-types';
 import { useToday } from '@/utils/use-today';
 
 import { AssignmentForm } from '../components/assignment-form';
-import { useAssignment, useRoster } from '../queries';
+import { useRoster } from '../queries';
 
 const DEFAULT_DUE_DAY_COUNT = 7;
 
@@ -40,32 +40,6 @@ export function NewAssignmentScreen({ route }: ScreenProps<'NewAssignment'>): Re
         note: '',
       }}
       request={(api, draft) => api.POST('/homework', { body: { id, ...draft } })}
-    />
-  );
-}
-
-export function EditAssignmentScreen({ route }: ScreenProps<'EditAssignment'>): ReactElement {
-  const { assignmentId } = route.params;
-  const rosterQuery = useRoster();
-  const assignmentQuery = useAssignment(assignmentId);
-  if (!rosterQuery.data || !assignmentQuery.data) {
-    return (
-      <Screen title="Edit homework" header="close">
-        <QueryFallback query={rosterQuery.data ? assignmentQuery : rosterQuery} />
-      </Screen>
-    );
-  }
-
-  const { students, items, dueDate, note } = assignmentQuery.data;
-  return (
-    <AssignmentForm
-      title="Edit homework"
-      submitLabel="Save"
-      students={rosterQuery.data.students}
-      initialDraft={{ studentIds: students.map(({ id }) => id), items, dueDate, note }}
-      request={(api, body) =>
-        api.PUT('/homework/{assignmentId}', { params: { path: { assignmentId } }, body })
-      }
     />
   );
 }

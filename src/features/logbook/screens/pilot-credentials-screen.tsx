@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { DateField } from '@/components/date-field';
 import { GradientBanner } from '@/components/gradient-banner';
 import { Mascot } from '@/components/mascot';
@@ -9,11 +11,10 @@ import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { showSaveError } from '@/components/show-save-error';
 import { SwitchRow } from '@/components/switch-row';
-import { Text } from '@/components/text';
 import { useRecordWriter } from '@/sync';
 
+import { AircraftSheet } from '../components/aircraft-sheet';
 import { CertificateFields } from '../components/certificate-fields';
-import { ChipGroup } from '../components/chip-group';
 import { LogbookGate } from '../components/logbook-gate';
 import type { Credentials } from '../types';
 import { CREDENTIALS_ID, type Logbook, pilotCredentials } from '../use-logbook';
@@ -32,6 +33,7 @@ function CredentialsView({
   logbook: Logbook;
 }): ReactElement {
   const writer = useRecordWriter(pilotCredentials);
+  const [isAddingAircraft, setIsAddingAircraft] = useState(false);
   const aircraftTypes = [
     ...new Set(aircraft.filter(({ isSimulator }) => !isSimulator).map(({ type }) => type)),
   ].filter(Boolean);
@@ -96,11 +98,7 @@ function CredentialsView({
               onPress={() => saveChanges({ soloAircraftType: type })}
             />
           ))}
-          {aircraftTypes.length === 0 && (
-            <Text variant="caption" tone="muted">
-              Add the aircraft under My aircraft first.
-            </Text>
-          )}
+          <Chip label="Add aircraft" icon={Plus} onPress={() => setIsAddingAircraft(true)} />
         </ChipGroup>
       </Card>
       <SectionLabel title="Tests" />
@@ -115,11 +113,12 @@ function CredentialsView({
           onChange={(isAtpMultiengineTest) => saveChanges({ isAtpMultiengineTest })}
         />
       )}
+      {isAddingAircraft && <AircraftSheet onDismissed={() => setIsAddingAircraft(false)} />}
     </Screen>
   );
 }
 
-export function CredentialsScreen(): ReactElement {
+export function PilotCredentialsScreen(): ReactElement {
   return (
     <LogbookGate title="Ratings and medical">
       {(logbook) => <CredentialsView logbook={logbook} />}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { DateField } from '@/components/date-field';
 import { GradientBanner } from '@/components/gradient-banner';
 import { ListGroup } from '@/components/list-group';
@@ -15,7 +16,6 @@ import { formatCalendarDate } from '@/utils/calendar-date';
 import { useToday } from '@/utils/use-today';
 
 import { AircraftChooser } from '../components/aircraft-chooser';
-import { ChipGroup } from '../components/chip-group';
 import { LogbookGate } from '../components/logbook-gate';
 import { checkFlight } from '../currency/check-flight';
 import type { Logbook } from '../use-logbook';
@@ -37,7 +37,7 @@ const CONDITIONS = [
   { name: 'isIfr', label: 'IFR' },
 ] as const;
 
-function CanIFlyView({ logbook }: { logbook: Logbook }): ReactElement {
+function FlightCheckView({ logbook }: { logbook: Logbook }): ReactElement {
   const navigation = useNavigation();
   const [date, setDate] = useState(useToday());
   const [aircraftId, setAircraftId] = useState(
@@ -108,10 +108,10 @@ function CanIFlyView({ logbook }: { logbook: Logbook }): ReactElement {
   );
 }
 
-export function CanIFlyScreen(): ReactElement {
+export function FlightCheckScreen(): ReactElement {
   return (
     <LogbookGate title="Can I fly on…">
-      {(logbook) => <CanIFlyView logbook={logbook} />}
+      {(logbook) => <FlightCheckView logbook={logbook} />}
     </LogbookGate>
   );
 }

@@ -76,6 +76,6 @@ function TotalsView({ logbook: { flights, isStudent } }: { logbook: Logbook }): 
   );
 }
 
-export function TotalsScreen(): ReactElement {
+export function LogbookTotalsScreen(): ReactElement {
   return <LogbookGate title="Totals">{(logbook) => <TotalsView logbook={logbook} />}</LogbookGate>;
 }
