@@ -21,7 +21,7 @@ test('each kind of bot answer', async ({ app }) => {
 
   await askBot(app, '14 CFR 91.151');
   await app.getText('1 left today').waitFor();
-  await app.capture('bot-quotation');
+  await app.capture('bot-regulation');
 
   await app.getButton('Clear chat').click();
   await app.capture('bot-clear');

@@ -50,11 +50,11 @@ test('a full logbook', async ({ app }) => {
   await app.capture('logbook-search');
   await app.page.getByLabel('Search flights').fill('KJFK');
   await app.capture('logbook-search-empty');
-  await app.getButton('Close search').click();
+  await app.getButton('Back').click();
 
   await app.getButton('Log a flight').click();
   await app.capture('logbook-entry');
-  await app.getButton('More').click();
+  await app.getButton('Night, IFR and more').click();
   await app.page.getByLabel('Approaches').scrollIntoViewIfNeeded();
   await app.capture('logbook-entry-more');
 });

@@ -19,7 +19,7 @@ test('acceptance 09: a flight review 23 months ago shows as due within 30 days',
   await app.page.getByLabel('Type', { exact: true }).fill('C172S');
   await app.getText('Single-engine land').click();
   await app.getButton('Save aircraft').click();
-  await app.getButton('More').click();
+  await app.getButton('Night, IFR and more').click();
   await app.page.getByRole('switch', { name: /^Flight review/ }).click();
   await app.getButton(/^Save$/).click();
 

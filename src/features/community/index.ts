@@ -3,6 +3,7 @@ export { CodeCard } from './components/code-card';
 export { CodeSheet } from './components/code-sheet';
 export { InboxAlerts } from './components/inbox-alerts';
 export { InboxButton } from './components/inbox-button';
+export { PilotBanner } from './components/pilot-banner';
 export { PilotSummaryCard } from './components/pilot-summary-card';
 export { QueryFallback, QueryState } from './components/query-state';
 export { usePeopleMutation, usePeopleQuery, usePullToRefresh } from './people-queries';

@@ -1,15 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { Dialog } from '@/components/dialog';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
-import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { LoadingView } from '@/components/state-views';
+import { Text } from '@/components/text';
 import { useProfile } from '@/features/profile';
 import type { ScreenProps } from '@/utils/navigation-types';
 
@@ -42,26 +41,30 @@ export function BotScreen({ navigation, route }: ScreenProps<'Bot'>): ReactEleme
 
   return (
     <Screen
-      title="Study bot"
       scroll={false}
       padded={false}
-      headerRight={
-        <View className="flex-row items-center gap-1">
+      headerCenter={
+        <>
+          <Text role="heading" variant="heading">
+            Study bot
+          </Text>
           {remainingCount !== undefined && (
-            <Pill
-              label={`${remainingCount} left today`}
-              tone={remainingCount === 0 ? 'warning' : 'primary'}
-            />
+            <Text
+              variant="small"
+              tone={remainingCount === 0 ? 'warning' : 'muted'}
+            >{`${remainingCount} left today`}</Text>
           )}
-          {exchanges.length > 0 && (
-            <IconButton
-              icon={Trash}
-              label="Clear chat"
-              disabled={chat.isPending}
-              onPress={() => setIsClearing(true)}
-            />
-          )}
-        </View>
+        </>
+      }
+      headerRight={
+        exchanges.length > 0 && (
+          <IconButton
+            icon={Trash}
+            label="Clear chat"
+            disabled={chat.isPending}
+            onPress={() => setIsClearing(true)}
+          />
+        )
       }
       footer={
         <>

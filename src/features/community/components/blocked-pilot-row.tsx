@@ -20,16 +20,16 @@ export function BlockedPilotRow({ pilot }: { pilot: Schemas['PilotName'] }): Rea
       leading={<Avatar name={displayName} tone="neutral" size={40} />}
       title={displayName}
       subtitle={error ? getErrorMessage(error) : undefined}
-      trailing={
-        <Button
-          label="Unblock"
-          aria-label={`Unblock ${displayName}`}
-          size="small"
-          variant="outline"
-          loading={isPending}
-          onPress={() => unblockPilot()}
-        />
-      }
-    />
+    >
+      <Button
+        label="Unblock"
+        aria-label={`Unblock ${displayName}`}
+        size="small"
+        variant="outline"
+        loading={isPending}
+        className="mt-2 self-start"
+        onPress={() => unblockPilot()}
+      />
+    </ListRow>
   );
 }

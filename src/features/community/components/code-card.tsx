@@ -48,7 +48,7 @@ export function CodeCard({ name, code, description, tone }: CodeCardProps): Reac
       >
         {characters.map((character, index) => (
           <View key={index} className="max-w-12 flex-1 items-center rounded-lg bg-card py-2">
-            <Text variant="title" weight="black" tone={tone}>
+            <Text variant="heading" weight="black" tone={tone}>
               {character}
             </Text>
           </View>

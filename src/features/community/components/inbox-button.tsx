@@ -27,7 +27,7 @@ export function InboxButton(): ReactElement {
           pointerEvents="none"
           className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-danger px-1"
         >
-          <Text variant="small" weight="black" onFill="danger">
+          <Text variant="small" weight="black" onFill="danger" allowFontScaling={false}>
             {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
           </Text>
         </View>

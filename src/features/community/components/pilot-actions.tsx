@@ -66,7 +66,7 @@ export function PilotActions({ card }: { card: Schemas['PilotCard'] }): ReactEle
           navigation.goBack();
         }}
       />
-      <ReportSheet visible={openAction === 'report'} pilot={card} onClose={closeAction} />
+      <ReportSheet visible={openAction === 'report'} userId={userId} onClose={closeAction} />
     </>
   );
 }

@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
-import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
-import { GradientBanner } from '@/components/gradient-banner';
+import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
 import { StatTile } from '@/components/stat-tile';
@@ -15,6 +15,7 @@ import { US_STATE_NAMES } from '@/utils/us-states';
 
 import { RATING_LABELS } from '../ratings';
 import { BadgeGrid } from './badge-grid';
+import { PilotBanner } from './pilot-banner';
 
 interface PilotCardViewProps {
   card: Schemas['PilotCard'];
@@ -22,22 +23,17 @@ interface PilotCardViewProps {
 }
 
 export function PilotCardView({ card, isOwn }: PilotCardViewProps): ReactElement {
+  const navigation = useNavigation();
   const { displayName, state, stateRank, bio, ratings, badges } = card;
   const stateName = US_STATE_NAMES[state] ?? state;
   const aircraft = AIRCRAFT.filter(({ id }) => card.aircraftIds.includes(id));
-  const bioText = bio || (isOwn ? 'Add a bio, your ratings and the aircraft you fly.' : '');
 
   return (
     <>
-      <GradientBanner
+      <PilotBanner
         overline={card.isFriend ? 'Friend' : 'Pilot'}
-        title={displayName}
+        displayName={displayName}
         subtitle={stateName}
-        illustration={
-          <View className="m-3 rounded-full bg-card p-1">
-            <Avatar name={displayName} size={84} />
-          </View>
-        }
       >
         {stateRank !== undefined && (
           <Pill
@@ -47,10 +43,12 @@ export function PilotCardView({ card, isOwn }: PilotCardViewProps): ReactElement
             label={`#${stateRank} in ${stateName}`}
           />
         )}
-      </GradientBanner>
+      </PilotBanner>
       <View className="flex-row gap-2">
         <StatTile label="Streak" icon="fire" tone="streak" value={formatInteger(card.streak)} />
-        <StatTile label="XP" icon="high-voltage" tone="warning" value={formatInteger(card.xp)} />
+        <View className="flex-[1.4] flex-row">
+          <StatTile label="XP" icon="high-voltage" tone="warning" value={formatInteger(card.xp)} />
+        </View>
         <StatTile
           label="Badges"
           icon="sports-medal"
@@ -58,9 +56,18 @@ export function PilotCardView({ card, isOwn }: PilotCardViewProps): ReactElement
           value={formatInteger(badges.length)}
         />
       </View>
-      {(bioText !== '' || ratings.length > 0) && (
+      {isOwn && bio === '' && (
+        <ListRow
+          icon="pencil"
+          tone="primary"
+          title="Add a bio"
+          subtitle="And your ratings and aircraft"
+          onPress={() => navigation.navigate('EditPilotCard')}
+        />
+      )}
+      {(bio !== '' || ratings.length > 0) && (
         <Card className="gap-3">
-          {bioText !== '' && <Text tone={bio ? undefined : 'muted'}>{bioText}</Text>}
+          {bio !== '' && <Text>{bio}</Text>}
           {ratings.length > 0 && (
             <View className="flex-row flex-wrap gap-2">
               {ratings.map((rating) => (

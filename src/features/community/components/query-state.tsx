@@ -12,7 +12,10 @@ export function QueryFallback({ query }: { query: UseQueryResult }): ReactElemen
   if (hasStatus(error, 404)) return <EmptyView pose="thinking" title={getErrorMessage(error)} />;
   if (isPaused || (error instanceof ConnectionError && !error.isTimeout))
     return <OfflineView onRetry={retryQuery} />;
-  if (error) return <ErrorView message={getErrorMessage(error)} onRetry={retryQuery} />;
+  if (error)
+    return (
+      <ErrorView title="This didn’t load" message={getErrorMessage(error)} onRetry={retryQuery} />
+    );
   return <LoadingView />;
 }
 

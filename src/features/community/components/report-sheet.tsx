@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/schemas';
@@ -26,13 +25,13 @@ const REASONS: { reason: ReportDraft['reason']; label: string }[] = [
 
 interface ReportSheetProps {
   visible: boolean;
-  pilot: Schemas['PilotName'];
+  userId: string;
   onClose: () => void;
 }
 
-export function ReportSheet({ visible, pilot, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({ visible, userId, onClose }: ReportSheetProps): ReactElement {
   const { mutateAsync: sendReport, error } = usePeopleMutation((api, body: ReportDraft) =>
-    api.POST('/pilots/{userId}/reports', { params: { path: { userId: pilot.userId } }, body }),
+    api.POST('/pilots/{userId}/reports', { params: { path: { userId } }, body }),
   );
   const form = useAppForm({
     defaultValues: EMPTY_REPORT,
@@ -46,37 +45,41 @@ export function ReportSheet({ visible, pilot, onClose }: ReportSheetProps): Reac
   });
 
   return (
-    <Sheet visible={visible} title={`Report ${pilot.displayName}`} onClose={onClose}>
-      <View className="gap-3">
-        <form.AppField name="reason">
-          {(field) => (
-            <ChipGroup label="Reason">
-              {REASONS.map(({ reason, label }) => (
-                <Chip
-                  key={reason}
-                  label={label}
-                  selected={field.state.value === reason}
-                  onPress={() => field.handleChange(reason)}
-                />
-              ))}
-            </ChipGroup>
-          )}
-        </form.AppField>
-        <form.AppField name="comment">
-          {(field) => (
-            <field.TextField
-              label="Details (optional)"
-              hint="They are not told who reported them."
-              multiline
-              maxLength={MAX_COMMENT_LENGTH}
-            />
-          )}
-        </form.AppField>
-        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+    <Sheet
+      visible={visible}
+      title="Report this pilot"
+      onClose={onClose}
+      footer={
         <form.AppForm>
+          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
           <form.SubmitButton label="Send report" />
         </form.AppForm>
-      </View>
+      }
+    >
+      <form.AppField name="reason">
+        {(field) => (
+          <ChipGroup label="Reason">
+            {REASONS.map(({ reason, label }) => (
+              <Chip
+                key={reason}
+                label={label}
+                selected={field.state.value === reason}
+                onPress={() => field.handleChange(reason)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </form.AppField>
+      <form.AppField name="comment">
+        {(field) => (
+          <field.TextField
+            label="Details (optional)"
+            hint="They are not told who reported them."
+            multiline
+            maxLength={MAX_COMMENT_LENGTH}
+          />
+        )}
+      </form.AppField>
     </Sheet>
   );
 }

@@ -15,6 +15,8 @@ interface HomeworkRowProps {
   state: Schemas['HomeworkState'];
   doneCount: number;
   totalCount: number;
+  /** Who it is assigned to. */
+  studentNames?: string;
   onPress: () => void;
 }
 
@@ -24,6 +26,7 @@ export function HomeworkRow({
   state,
   doneCount,
   totalCount,
+  studentNames,
   onPress,
 }: HomeworkRowProps): ReactElement {
   const today = useToday();
@@ -37,6 +40,11 @@ export function HomeworkRow({
       subtitle={state === 'assigned' ? dueText : `${label} · ${dueText}`}
       onPress={onPress}
     >
+      {studentNames ? (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {studentNames}
+        </Text>
+      ) : null}
       <View className="mt-1 flex-row items-center gap-2">
         <ProgressBar
           label="Progress"

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
 import { Avatar } from '@/components/avatar';
-import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { ActionDialog } from '@/features/community';
 import type { Row } from '@/sync';
@@ -30,11 +31,9 @@ export function InstructorRow({ link }: { link: Row<Schemas['InstructorLink']> }
           </Pressable>
         }
         trailing={
-          <Button
-            label="Unlink"
-            aria-label={`Unlink ${displayName}`}
-            size="small"
-            variant="outline"
+          <IconButton
+            icon={UserMinus}
+            label={`Unlink ${displayName}`}
             tone="danger"
             onPress={() => setIsConfirming(true)}
           />

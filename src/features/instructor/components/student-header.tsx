@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
-import { Avatar } from '@/components/avatar';
-import { GradientBanner } from '@/components/gradient-banner';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { getCourseSummary } from '@/content/courses';
+import { PilotBanner } from '@/features/community';
 import { formatCalendarDate } from '@/utils/calendar-date';
 
 import { describeLastActivity, isSlipping, listSlippingReasons } from '../labels';
@@ -15,16 +13,11 @@ export function StudentHeader({ student }: { student: Schemas['RosterStudent'] }
   const { displayName, courseId, checkrideDate } = student;
   return (
     <>
-      <GradientBanner
+      <PilotBanner
         tone="violet"
         overline={getCourseSummary(courseId)?.title}
-        title={displayName}
+        displayName={displayName}
         subtitle={describeLastActivity(student)}
-        illustration={
-          <View className="m-3 rounded-full bg-card p-1">
-            <Avatar name={displayName} size={76} />
-          </View>
-        }
       >
         <Pill
           icon="spiral-calendar"
@@ -34,7 +27,7 @@ export function StudentHeader({ student }: { student: Schemas['RosterStudent'] }
             checkrideDate ? `Checkride ${formatCalendarDate(checkrideDate)}` : 'No checkride date'
           }
         />
-      </GradientBanner>
+      </PilotBanner>
       {isSlipping(student) && (
         <Notice tone="danger" title="Slipping" message={listSlippingReasons(student).join(' · ')} />
       )}

@@ -23,7 +23,7 @@ export function CurrencyRow({
       {...KIND_STYLES[kind]}
       title={title}
       subtitle={summarizeCurrency(currency)}
-      trailing={<Pill label={statusLabel} tone={STATUS_TONES[status]} />}
+      trailing={<Pill label={statusLabel} tone={STATUS_TONES[status]} className="max-w-24" />}
       onPress={onPress}
     >
       {status === 'dueSoon' && shortfall && (

@@ -64,14 +64,14 @@ export const EntryMainFields = withForm({
         <View className="flex-row gap-3">
           <form.AppField name="date">
             {(field) => (
-              <field.DateField label="Date" maximumDate={new Date()} className="flex-1" />
+              <field.DateField label="Date" maximumDate={new Date()} className="flex-[1.4]" />
             )}
           </form.AppField>
           <form.Field name="hours">
             {(field) => (
               <NumberField
                 label="Total time"
-                suffix="hours"
+                suffix="h"
                 value={field.state.value}
                 error={wasSubmitted ? field.state.meta.errors[0] : undefined}
                 onChange={changeTotalHours}

@@ -6,7 +6,6 @@ import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 
 import {
-  COUNT_FIELDS,
   ENTRY_LABELS,
   type FlagField,
   HOUR_FIELDS,
@@ -23,6 +22,15 @@ const FLAG_DESCRIPTIONS: Partial<Record<FlagField, string>> = {
 };
 
 const HALF_WIDTH_CLASSES = 'grow basis-2/5';
+/** In pairs, so that day fills the left column and night the right. */
+const DAY_AND_NIGHT_FIELDS = [
+  'dayTakeoffs',
+  'nightTakeoffs',
+  'dayLandings',
+  'nightLandings',
+  'dayFullStopLandings',
+  'nightFullStopLandings',
+] as const;
 
 export const EntryMoreFields = withForm({
   ...entryFormOptions,
@@ -54,7 +62,7 @@ export const EntryMoreFields = withForm({
     return (
       <>
         <SectionLabel title="Time" />
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap items-end gap-3">
           {HOUR_FIELDS.filter((name) => name !== 'hours').map((name) => (
             <form.AppField key={name} name={name}>
               {(field) => (
@@ -72,8 +80,8 @@ export const EntryMoreFields = withForm({
           Night here is from 1 hour after sunset to 1 hour before sunrise. Landings include the full
           stops.
         </Text>
-        <View className="flex-row flex-wrap gap-3">
-          {COUNT_FIELDS.filter((name) => name !== 'approaches').map((name) => (
+        <View className="flex-row flex-wrap items-end gap-3">
+          {DAY_AND_NIGHT_FIELDS.map((name) => (
             <form.AppField key={name} name={name}>
               {(field) => (
                 <field.NumberField

@@ -39,7 +39,7 @@ export function ImportPreview({
   return (
     <>
       <View className="flex-row gap-2">
-        <StatTile label="New entries" value={formatInteger(flights.length)} tone="primary" />
+        <StatTile label="Entries" value={formatInteger(flights.length)} tone="primary" />
         <StatTile
           label="Hours"
           value={formatHours(sumFlights(flights, ({ hours }) => hours))}

@@ -51,9 +51,12 @@ export function PrivateProgress({ flights }: { flights: Flight[] }): ReactElemen
       <Card tone="warning" className="gap-1">
         <Text variant="strong">Confirm with your instructor</Text>
         {UNTRACKED_REQUIREMENTS[category].map((text) => (
-          <Text key={text} variant="caption">
-            • {text}
-          </Text>
+          <View key={text} className="flex-row gap-2">
+            <Text variant="caption">•</Text>
+            <Text variant="caption" className="flex-1">
+              {text}
+            </Text>
+          </View>
         ))}
       </Card>
       <SourceLink citation={citePart61('61.109')} />

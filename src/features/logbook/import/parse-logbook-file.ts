@@ -20,6 +20,8 @@ export interface ParsedLogbook {
   entries: ImportedEntry[];
   rejectedRows: RejectedRow[];
   assumptions: string[];
+  /** Why the file holds no table of flights. */
+  fileError?: string;
   /** A date that reads both ways. Nothing is imported until the caller passes `dateOrder`. */
   ambiguousDate?: string;
 }
@@ -29,9 +31,7 @@ interface ParseOptions {
   today?: CalendarDate;
 }
 
-function rejectFile(rowNumber: number, cause: string): ParsedLogbook {
-  return { entries: [], rejectedRows: [{ rowNumber, cause }], assumptions: [] };
-}
+const EMPTY_LOGBOOK: ParsedLogbook = { entries: [], rejectedRows: [], assumptions: [] };
 
 function indexAircraft(table: Table | undefined): Map<string, AircraftFields> {
   const aircraft =
@@ -72,27 +72,16 @@ export function parseLogbookFile(text: string, options: ParseOptions = {}): Pars
   const tables = readTables(text);
   if (!tables) {
     const isPlainText = !text.includes('\0');
-    return rejectFile(
-      1,
-      isPlainText
-        ? 'No header row names both a Date and a Total time column.'
-        : 'This is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
-    );
+    const fileError = isPlainText
+      ? 'No header row names both a Date and a Total time column.'
+      : 'This is not UTF-8 text. Save it as “CSV UTF-8” and try again.';
+    return { ...EMPTY_LOGBOOK, fileError };
   }
 
   const { layout, rows } = tables.flights;
   const dateCells = rows.map(({ cells }) => readCell(layout, cells, 'date'));
   const dateOrder = options.dateOrder ?? detectDateOrder(dateCells);
-  if (typeof dateOrder === 'object') {
-    const rowNumber = rows[dateCells.indexOf(dateOrder.ambiguousDate)]?.rowNumber ?? 1;
-    return {
-      ...rejectFile(
-        rowNumber,
-        `Date: “${dateOrder.ambiguousDate}” is ambiguous. Choose whether the day or the month comes first.`,
-      ),
-      ...dateOrder,
-    };
-  }
+  if (typeof dateOrder === 'object') return { ...EMPTY_LOGBOOK, ...dateOrder };
 
   const today = options.today ?? toCalendarDate(new Date());
   const listedAircraft = indexAircraft(tables.aircraft);

@@ -27,7 +27,7 @@ it('starts a new entry from the last flight', async () => {
 
 it('refuses more night than total time at that field', async () => {
   await renderApp({ route: 'LogEntry', params: { entryId: 'last' }, records });
-  fireEvent.press(await screen.findByRole('button', { name: 'More' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Night, IFR and more' }));
   fireEvent.changeText(screen.getByLabelText('Night'), '2');
   pressButton('Save');
   expect(await screen.findByText('More than the total time.')).toBeOnTheScreen();

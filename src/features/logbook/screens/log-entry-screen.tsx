@@ -118,7 +118,7 @@ function EntryForm({ logbook, entryId }: { logbook: Logbook; entryId?: string })
         <EntryMoreFields form={form} />
       ) : (
         <Button
-          label="More"
+          label="Night, IFR and more"
           icon={ChevronDown}
           variant="outline"
           size="small"

@@ -82,24 +82,26 @@ function LogbookAircraftView({ logbook }: { logbook: Logbook }): ReactElement {
       padded={false}
       footer={<Button label="Add aircraft" icon={Plus} onPress={() => setEditor({})} />}
     >
-      <FlashList
-        data={aircraft}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <AircraftRow
-            aircraft={item}
-            hours={sumFlights(flightsByAircraft.get(item.id) ?? [], ({ hours }) => hours)}
-            onPress={() => setEditor({ aircraft: item })}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyView
-            title="No aircraft yet"
-            message="Add the aircraft that you fly. Its class decides what each flight counts for."
-          />
-        }
-        contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
-      />
+      {aircraft.length === 0 ? (
+        <EmptyView
+          title="No aircraft yet"
+          message="Add the aircraft that you fly. Its class decides what each flight counts for."
+        />
+      ) : (
+        <FlashList
+          data={aircraft}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <AircraftRow
+              aircraft={item}
+              hours={sumFlights(flightsByAircraft.get(item.id) ?? [], ({ hours }) => hours)}
+              onPress={() => setEditor({ aircraft: item })}
+            />
+          )}
+
+          contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
+        />
+      )}
       {editor && (
         <AircraftSheet
           aircraft={editor.aircraft}

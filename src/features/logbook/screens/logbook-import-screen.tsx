@@ -54,6 +54,19 @@ function FileReview({ file, logbook, onChooseFile }: FileReviewProps): ReactElem
     onError: showSaveError,
   });
 
+  if (parsed.fileError) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyView
+          pose="sad"
+          title="No flights in this file"
+          message={parsed.fileError}
+          action={{ label: 'Choose another file', onPress: onChooseFile }}
+        />
+      </Screen>
+    );
+  }
+
   if (parsed.ambiguousDate) {
     return (
       <Screen title={TITLE}>

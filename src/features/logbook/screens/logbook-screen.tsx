@@ -2,7 +2,6 @@ import { useNavigation, useIsFocused } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
@@ -53,7 +52,8 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
   const isSearching = query !== undefined;
   const hasFlights = logbook.flights.length > 0;
   const isFocused = useIsFocused();
-  useHardwareBack(isSearching && isFocused ? () => setQuery(undefined) : undefined);
+  const closeSearch = isSearching ? () => setQuery(undefined) : undefined;
+  useHardwareBack(isFocused ? closeSearch : undefined);
 
   const emptyView = isSearching ? (
     <EmptyView
@@ -76,6 +76,7 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
   return (
     <Screen
       title="Logbook"
+      onBack={closeSearch}
       scroll={false}
       padded={false}
       headerCenter={
@@ -84,9 +85,7 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
         ) : undefined
       }
       headerRight={
-        isSearching ? (
-          <IconButton icon={X} label="Close search" onPress={() => setQuery(undefined)} />
-        ) : (
+        !isSearching && (
           <View className="flex-row">
             {hasFlights && <IconButton icon={Search} label="Search" onPress={() => setQuery('')} />}
             <IconButton

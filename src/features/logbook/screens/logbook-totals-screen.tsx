@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { ListGroup } from '@/components/list-group';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
-import { Stat } from '@/components/stat';
 import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { formatCalendarDate } from '@/utils/calendar-date';
@@ -17,6 +17,19 @@ import { PrivateProgress } from '../components/private-progress';
 import { HOUR_FIELDS, HOUR_LABELS, countLandings } from '../entry-fields';
 import { computeMonthlyHours, formatHours, getFlightHours, sumFlights } from '../flights';
 import type { Logbook } from '../use-logbook';
+
+function TotalRow({ label, total }: { label: string; total: string }): ReactElement {
+  return (
+    <View accessible className="flex-row items-center gap-3 px-4 py-2">
+      <Text variant="caption" weight="bold" className="flex-1">
+        {label}
+      </Text>
+      <Text variant="strong" tone="violet" tabular>
+        {total}
+      </Text>
+    </View>
+  );
+}
 
 function TotalsView({ logbook: { flights, isStudent } }: { logbook: Logbook }): ReactElement {
   const months = computeMonthlyHours(flights, useToday()).reverse();
@@ -35,24 +48,23 @@ function TotalsView({ logbook: { flights, isStudent } }: { logbook: Logbook }): 
           value={formatInteger(sumFlights(flights, countLandings))}
           tone="success"
         />
-        <StatTile
-          label="Approaches"
-          value={formatInteger(sumFlights(flights, ({ approaches }) => approaches))}
-          tone="primary"
-        />
+        <StatTile label="Entries" value={formatInteger(flights.length)} tone="primary" />
       </View>
       {isStudent && <PrivateProgress flights={flights} />}
-      <SectionLabel title="Hours by kind" />
-      <Card className="flex-row flex-wrap gap-y-3">
+      <SectionLabel title="By kind" />
+      <ListGroup>
         {HOUR_FIELDS.filter((field) => field !== 'hours').map((field) => (
-          <Stat
+          <TotalRow
             key={field}
             label={HOUR_LABELS[field]}
-            value={formatHours(sumFlights(flights, (flight) => flight[field]))}
-            className="w-1/2 pr-2"
+            total={formatHours(sumFlights(flights, (flight) => flight[field]))}
           />
         ))}
-      </Card>
+        <TotalRow
+          label="Approaches"
+          total={formatInteger(sumFlights(flights, ({ approaches }) => approaches))}
+        />
+      </ListGroup>
       <SectionLabel title="Hours by month" />
       <Card className="gap-2">
         {months.map(({ month, hours }) => (

@@ -20,7 +20,7 @@ import { selectQuestions } from '../select-questions';
 import { oralHistory } from '../stored-state';
 import { ExaminerDrawing } from './examiner-drawing';
 
-const LENGTH_OPTIONS = ['5', '10', '20'].map((value) => ({ value, label: `${value} questions` }));
+const QUESTION_COUNT_OPTIONS = [5, 10, 20].map((value) => ({ value, label: String(value) }));
 
 interface OralBriefingProps {
   courseId: string;
@@ -29,7 +29,7 @@ interface OralBriefingProps {
 }
 
 export function OralBriefing({ courseId, bank, onStart }: OralBriefingProps): ReactElement {
-  const [length, setLength] = useState('10');
+  const [questionCount, setQuestionCount] = useState(10);
   const weakAreas = useWeakAreas();
   const reportCodes = useTestReportCodes();
   const history = useProjection(oralHistory);
@@ -50,12 +50,7 @@ export function OralBriefing({ courseId, bank, onStart }: OralBriefingProps): Re
 
   function startSession(): void {
     const id = createId();
-    const questions = selectQuestions(
-      bank.questions,
-      focus,
-      Number(length),
-      createSeededRandom(id),
-    );
+    const questions = selectQuestions(bank.questions, focus, questionCount, createSeededRandom(id));
     const turns = questions.map((question) => createTurn(question.id));
     onStart({ id, courseId, startedAt: new Date().toISOString(), turns, turnIndex: 0 });
   }
@@ -69,11 +64,12 @@ export function OralBriefing({ courseId, bank, onStart }: OralBriefingProps): Re
       <Text tone="muted" className="text-center">
         I ask out loud and you answer by voice or text. Leave something out and I’ll follow up.
       </Text>
+      <SectionLabel title="Questions" />
       <SegmentedControl
-        label="Length"
-        options={LENGTH_OPTIONS}
-        value={length}
-        onChange={setLength}
+        label="Number of questions"
+        options={QUESTION_COUNT_OPTIONS}
+        value={questionCount}
+        onChange={setQuestionCount}
       />
       <SectionLabel title="Where we start" />
       <ListGroup>

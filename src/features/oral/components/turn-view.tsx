@@ -17,7 +17,7 @@ import { AnswerForm } from './answer-form';
 import { ExaminerDrawing } from './examiner-drawing';
 import { KeyPointList } from './key-point-list';
 
-/** On a shorter screen the drawing would push the answer's buttons out of view. */
+/** On a shorter screen, or with larger text, the drawing would push the answer's buttons out of view. */
 const MIN_DRAWING_WINDOW_HEIGHT = 760;
 
 interface TurnViewProps {
@@ -45,7 +45,8 @@ export function TurnView({
   const { keyPoints, acsCode } = question;
   const { phase, answers, hits } = turn;
   const gradeAnswer = useMemo(() => createKeyPointGrader(bank.equivalents), [bank]);
-  const isTallWindow = useWindowDimensions().height >= MIN_DRAWING_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_DRAWING_WINDOW_HEIGHT;
   const examinerLine = getExaminerLine(question, turn);
   const repeatLine = useExaminerVoice(examinerLine, isSpoken);
   const area = bank.areas.find(({ code }) => code === getAcsAreaCode(acsCode));

@@ -32,7 +32,7 @@ export function SyncStatusScreen(): ReactElement {
       title="Sync status"
       footer={
         <Button
-          label="Sync now"
+          label={isOnline ? 'Sync now' : 'Needs connection'}
           loading={isSyncing}
           disabled={!isOnline}
           onPress={() => void sync.run()}
@@ -44,7 +44,7 @@ export function SyncStatusScreen(): ReactElement {
         title={title}
         subtitle={
           lastSyncedAt
-            ? `Last synced ${format(lastSyncedAt, "MMM d 'at' h:mm a")}`
+            ? `Last synced\n${format(lastSyncedAt, "MMM d 'at' h:mm a")}`
             : 'Not synced yet'
         }
         illustration={<Mascot pose={pose} size={112} />}
