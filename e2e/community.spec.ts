@@ -50,7 +50,7 @@ test('a pilot writes a bio and leaves the rankings', async ({ app }) => {
 
   await app.getButton(/^Not ranked, You/).click();
   await app.getButton('Edit card').click();
-  await app.page.getByLabel('Bio').fill('Learning in a 152');
+  await app.page.getByLabel('Bio', { exact: true }).fill('Learning in a 152');
   await app.page.getByRole('switch', { name: 'Appear in rankings' }).click();
   await app.getButton('Save').click();
   await expect(app.getButton('Edit card')).toBeVisible();

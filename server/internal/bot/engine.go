@@ -118,7 +118,14 @@ func (e *Engine) Answer(ctx context.Context, question string, profile records.Pr
 			return reply, nil
 		}
 	}
-	return e.search(ctx, parsed)
+	reply, err := e.search(ctx, parsed)
+	// A question without stop words, such as "efecto suelo", is detected as English.
+	if reply.Kind == BotReplyKindDeclined && parsed.language == english && language(profile.Language) == spanish {
+		parsed = e.parser.parseIn(question, spanish)
+		parsed.profile = profile
+		return e.search(ctx, parsed)
+	}
+	return reply, err
 }
 
 func (e *Engine) search(ctx context.Context, parsed query) (BotReply, error) {

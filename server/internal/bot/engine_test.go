@@ -65,6 +65,12 @@ func TestAnswerPrefersTheUsersCategory(t *testing.T) {
 	assert.Equal(t, "Rotorcraft need 20 minutes at night.", reply.Answer)
 }
 
+func TestAnswerSearchesBareTermsInTheProfilesLanguage(t *testing.T) {
+	reply := answerQuestion(t, "reserva combustible", records.Profile{Language: "es"})
+
+	assert.Equal(t, "Los aviones necesitan 45 minutos de noche.", reply.Answer)
+}
+
 func TestAnswerCitesEachLocatorOnce(t *testing.T) {
 	reply := answerQuestion(t, "fuel reserve", records.Profile{})
 	assert.Equal(t, []bot.BotCitation{{Doc: "14 CFR 91", Locator: "91.151"}}, reply.Citations)

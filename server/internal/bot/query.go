@@ -84,8 +84,12 @@ func newQueryParser(source knowledge) queryParser {
 }
 
 func (p queryParser) parse(text string) query {
+	return p.parseIn(text, p.detectLanguage(text))
+}
+
+func (p queryParser) parseIn(text string, in language) query {
 	words := splitWords(text)
-	parsed := query{text: text, language: p.detectLanguage(text, words)}
+	parsed := query{text: text, language: in}
 	for len(words) > 0 && len(parsed.terms) < maxTermCount {
 		next, wordCount := p.readTerm(words)
 		words = words[wordCount:]
@@ -116,9 +120,9 @@ func (p queryParser) readTerm(words []string) (next term, wordCount int) {
 	return term{text: words[0]}, 1
 }
 
-func (p queryParser) detectLanguage(text string, words []string) language {
+func (p queryParser) detectLanguage(text string) language {
 	spanishScore := strings.Count(text, "¿")
-	for _, word := range words {
+	for _, word := range splitWords(text) {
 		if slices.Contains(p.stopWords[spanish], word) {
 			spanishScore++
 		}
