@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/app';
-import { navigationRef } from '@/app/navigation-ref';
 import { registerBackgroundSync } from '@/app/register-background-sync';
 import { createDeviceServices } from '@/services/create-device-services';
 import type { Services } from '@/services/services';
@@ -11,6 +10,7 @@ import { BillingPanel, createFakeBilling } from './billing';
 import { createBrowserServices } from './browser/create-browser-services';
 import { PdfViewerStandIn } from './browser/pdf-viewer';
 import { getPreviewSetting } from './browser/preview-settings';
+import { setUpPreview } from './browser/set-up-preview';
 import { getDevServerUrl } from './get-dev-server-url';
 import { TestLogins } from './test-logins';
 
@@ -27,8 +27,6 @@ const extensions = hidesDevTools
   ? {}
   : { signInFooter: <TestLogins />, moreFooter: <BillingPanel /> };
 
-// The screen benchmark opens each route through this global.
-if (isPreview) Object.assign(globalThis, { navigationRef });
-
+if (isPreview) setUpPreview();
 registerBackgroundSync(services);
 registerRootComponent(() => <App services={services} extensions={extensions} />);

@@ -6,11 +6,13 @@ export interface ScreenEntry {
   /** The screen that users open this one from. */
   parent: string;
   params?: Record<string, string>;
+  /** The content comes from the server, so the screen opens with a loading state. */
+  needsServer?: boolean;
   /** The screen belongs to an instructor's account. */
   isInstructor?: boolean;
 }
 
-export const TAB_NAMES = ['Practice', 'Checklists', 'Fly', 'More'];
+export const TAB_NAMES = ['Path', 'Practice', 'Checklists', 'Fly', 'More'];
 
 /** Routes that only a flow can open; practice.bench.ts times `TimedTest`. */
 export const UNLISTED_ROUTE_NAMES = ['Tabs', 'TimedTest'];
@@ -40,7 +42,7 @@ export function createScreenCatalog(ids: Partial<SampleIds>): Record<string, Scr
     TestHistory: { parent: 'Practice' },
     TestResult: { parent: 'TestHistory', params: { attemptId, localDate } },
     TestReview: { parent: 'TestResult', params: { attemptId, localDate } },
-    WeatherDrill: { parent: 'Practice' },
+    WeatherDrill: { parent: 'Practice', needsServer: true },
 
     AircraftPicker: { parent: 'Checklists' },
     AircraftKnowledge: { parent: 'Checklists', params: { aircraftId } },
@@ -49,11 +51,15 @@ export function createScreenCatalog(ids: Partial<SampleIds>): Record<string, Scr
     ChecklistRun: { parent: 'Checklist', params: ENGINE_FAILURE },
     SurpriseDrill: { parent: 'Checklists', params: { aircraftId } },
     UploadChecklist: { parent: 'Checklists' },
-    UploadJob: { parent: 'UploadChecklist', params: { jobId: checklistId } },
+    UploadJob: { parent: 'UploadChecklist', params: { jobId: checklistId }, needsServer: true },
     OwnChecklist: { parent: 'Checklists', params: { checklistId } },
     OwnChecklistTabs: { parent: 'OwnChecklist', params: { checklistId } },
-    OwnChecklistOtherText: { parent: 'OwnChecklist', params: { checklistId } },
-    OwnChecklistItem: { parent: 'OwnChecklist', params: { checklistId, tabId, itemId } },
+    OwnChecklistOtherText: { parent: 'OwnChecklist', params: { checklistId }, needsServer: true },
+    OwnChecklistItem: {
+      parent: 'OwnChecklist',
+      params: { checklistId, tabId, itemId },
+      needsServer: true,
+    },
     OwnChecklistPractice: { parent: 'OwnChecklist', params: { checklistId, itemId } },
 
     PlanEditor: { parent: 'Fly' },
@@ -73,8 +79,8 @@ export function createScreenCatalog(ids: Partial<SampleIds>): Record<string, Scr
     VorRadials: { parent: 'VorTrainer' },
     VorTracking: { parent: 'VorTrainer' },
     ArcTrainer: { parent: 'Approaches' },
-    Weather: { parent: 'More' },
-    WeatherChart: { parent: 'Weather', params: { chartId: 'surface' } },
+    Weather: { parent: 'More', needsServer: true },
+    WeatherChart: { parent: 'Weather', params: { chartId: 'surface' }, needsServer: true },
 
     Countdown: { parent: 'More' },
     MockOral: { parent: 'More' },
@@ -106,15 +112,25 @@ export function createScreenCatalog(ids: Partial<SampleIds>): Record<string, Scr
 
     PilotCard: { parent: 'More' },
     EditPilotCard: { parent: 'PilotCard' },
-    Friends: { parent: 'More' },
-    Leaderboard: { parent: 'More' },
+    Friends: { parent: 'More', needsServer: true },
+    Leaderboard: { parent: 'More', needsServer: true },
     Inbox: { parent: 'More' },
     MyInstructors: { parent: 'More' },
-    Roster: { parent: 'More', isInstructor: true },
-    Student: { parent: 'Roster', params: { studentId }, isInstructor: true },
-    Assignment: { parent: 'Roster', params: { assignmentId }, isInstructor: true },
+    Roster: { parent: 'More', isInstructor: true, needsServer: true },
+    Student: { parent: 'Roster', params: { studentId }, isInstructor: true, needsServer: true },
+    Assignment: {
+      parent: 'Roster',
+      params: { assignmentId },
+      isInstructor: true,
+      needsServer: true,
+    },
     NewAssignment: { parent: 'Roster', isInstructor: true },
-    EditAssignment: { parent: 'Assignment', params: { assignmentId }, isInstructor: true },
+    EditAssignment: {
+      parent: 'Assignment',
+      params: { assignmentId },
+      isInstructor: true,
+      needsServer: true,
+    },
 
     Subscription: { parent: 'More' },
     Paywall: { parent: 'Subscription' },

@@ -16,6 +16,7 @@ import { OwnChecklistsSection } from '@/features/uploads';
 import { ExtensionsContext } from './extensions';
 import { OfflineBanner } from './offline-banner';
 import type { TabParamList } from './routes';
+import { TabContent, TabPreloader } from './tab-preloading';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -58,6 +59,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
     <>
       <OfflineBanner />
       <TabBar {...props} />
+      <TabPreloader {...props} />
     </>
   );
 }
@@ -66,6 +68,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarIcon: ({ size }) => <ColorIcon name={TAB_ICONS[route.name]} size={size} />,

@@ -3,7 +3,10 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { installIdleCallbacks } from './idle-callbacks';
+
 setUpTests();
+installIdleCallbacks();
 // The first test of a file also compiles the screens that it opens.
 configure({ asyncUtilTimeout: 20_000 });
 

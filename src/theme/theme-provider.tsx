@@ -18,10 +18,9 @@ const variablesByScheme = {
 
 const SchemeContext = createContext<ColorScheme | undefined>(undefined);
 
-/** Returns the scheme of the nearest ThemeProvider, or the system's outside of one. */
+/** Returns the scheme of the nearest ThemeProvider. */
 export function useThemeScheme(): ColorScheme {
-  const systemScheme = useColorScheme();
-  return useContext(SchemeContext) ?? (systemScheme === 'dark' ? 'dark' : 'light');
+  return useContext(SchemeContext) ?? 'light';
 }
 
 export function useThemeColors(): ThemeColors {
@@ -36,8 +35,9 @@ interface ThemeProviderProps {
 
 /** Fills its parent and defines the colour variables. Repeat it inside a Modal, which is a new root. */
 export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactElement {
-  const inheritedScheme = useThemeScheme();
-  const activeScheme = scheme ?? inheritedScheme;
+  const inheritedScheme = useContext(SchemeContext);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const activeScheme = scheme ?? inheritedScheme ?? systemScheme;
   return (
     <SchemeContext value={activeScheme}>
       <View className="flex-1" style={variablesByScheme[activeScheme]}>
