@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { type PlaywrightTestConfig, defineConfig } from '@playwright/test';
 
-import type { FixtureOptions } from './e2e/support/fixtures';
+import type { FixtureOptions } from './e2e/support/fixture-options';
 import { API_URL, APP_URL, USES_RUNNING_SERVERS } from './e2e/support/urls';
 
 const chromiumPath =

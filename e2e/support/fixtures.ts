@@ -1,11 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
+import type { FixtureOptions } from './fixture-options';
 import { simulateLargeText } from './large-text';
-
-export interface FixtureOptions {
-  hasLargeText: boolean;
-}
 
 interface Fixtures {
   app: AppDriver;
