@@ -1,8 +1,8 @@
-import { computeFuelFlowGph } from '@/aviation';
+import { computeFuelFlowGph, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -20,12 +20,12 @@ const template: QuestionTemplate = {
     const extraMin = random.drawInteger(20, 50, 5);
     const fuelGal = random.drawInteger(12, 22);
     const fuelFlowGph = computeFuelFlowGph({ fuelGal, timeMin: 60 + extraMin });
-    const working = `${formatNumber(fuelGal)} ÷ ${formatNumber(60 + extraMin)} × 60 = ${formatNumber(fuelFlowGph, 1)} gph.`;
+    const working = `${formatDecimal(fuelGal)} ÷ ${formatDecimal(60 + extraMin)} × 60 = ${formatDecimal(fuelFlowGph, 1)} gph.`;
 
     return buildVariant({
       stem: {
-        en: `After a flight of 1 hour ${formatNumber(extraMin)} minutes, refilling takes ${formatNumber(fuelGal)} gallons. What was the average fuel flow?`,
-        es: `Tras un vuelo de 1 hora y ${formatNumber(extraMin)} minutos, repones ${formatNumber(fuelGal)} galones. ¿Cuál fue el consumo promedio?`,
+        en: `After a flight of 1 hour ${formatDecimal(extraMin)} minutes, refilling takes ${formatDecimal(fuelGal)} gallons. What was the average fuel flow?`,
+        es: `Tras un vuelo de 1 hora y ${formatDecimal(extraMin)} minutos, repones ${formatDecimal(fuelGal)} galones. ¿Cuál fue el consumo promedio?`,
       },
       unit: UNITS.gallonsPerHour,
       answer: fuelFlowGph,

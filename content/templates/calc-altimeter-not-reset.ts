@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -20,12 +21,12 @@ const template: QuestionTemplate = {
     const settingInHg = random.drawInteger(2995, 3030, 5) / 100;
     const errorFt = random.drawInteger(200, 500, 50);
     const actualFt = indicatedFt - errorFt;
-    const working = `${formatNumber(indicatedFt)} − ${formatNumber(errorFt)} = ${formatNumber(actualFt)} ft.`;
+    const working = `${formatDecimal(indicatedFt)} − ${formatDecimal(errorFt)} = ${formatDecimal(actualFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `You hold ${formatNumber(indicatedFt)} feet with ${formatNumber(settingInHg, 2)} still set, but the local altimeter setting is ${formatNumber(settingInHg - errorFt / 1000, 2)}. About how high are you?`,
-        es: `Mantienes ${formatNumber(indicatedFt)} pies con ${formatNumber(settingInHg, 2)} aún ajustado, pero el ajuste altimétrico local es ${formatNumber(settingInHg - errorFt / 1000, 2)}. ¿A qué altitud estás, aproximadamente?`,
+        en: `You hold ${formatDecimal(indicatedFt)} feet with ${formatDecimal(settingInHg, 2)} still set, but the local altimeter setting is ${formatDecimal(settingInHg - errorFt / 1000, 2)}. About how high are you?`,
+        es: `Mantienes ${formatDecimal(indicatedFt)} pies con ${formatDecimal(settingInHg, 2)} aún ajustado, pero el ajuste altimétrico local es ${formatDecimal(settingInHg - errorFt / 1000, 2)}. ¿A qué altitud estás, aproximadamente?`,
       },
       figure: { type: 'altimeter', altitudeFt: indicatedFt, settingInHg },
       unit: UNITS.feetMsl,
@@ -43,8 +44,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The pressure is ${formatNumber(errorFt / 1000, 2)} inch lower, at about 1,000 feet an inch: ${working}`,
-        es: `La presión es ${formatNumber(errorFt / 1000, 2)} pulgadas menor, a unos 1,000 pies por pulgada: ${working}`,
+        en: `The pressure is ${formatDecimal(errorFt / 1000, 2)} inch lower, at about 1,000 feet an inch: ${working}`,
+        es: `La presión es ${formatDecimal(errorFt / 1000, 2)} pulgadas menor, a unos 1,000 pies por pulgada: ${working}`,
       },
     });
   },

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatClockTime, formatNumber } from './support/units';
+import { UNITS, formatClockTime } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K3b', 'PH.I.D.K3b', 'CA.I.D.K3b', 'CH.I.D.K3b', 'AI.II.I.K5b', 'HI.II.J.K5b'],
@@ -16,8 +17,8 @@ const template: QuestionTemplate = {
 
     return buildVariant({
       stem: {
-        en: `You leave at ${formatClockTime(departureMin)} Central Standard Time and fly ${formatNumber(flightMin)} minutes to an airport on Mountain Standard Time. What is the local time when you land?`,
-        es: `Sales a las ${formatClockTime(departureMin)}, hora estándar del Centro, y vuelas ${formatNumber(flightMin)} minutos a un aeropuerto con hora estándar de la Montaña. ¿Cuál es la hora local al aterrizar?`,
+        en: `You leave at ${formatClockTime(departureMin)} Central Standard Time and fly ${formatDecimal(flightMin)} minutes to an airport on Mountain Standard Time. What is the local time when you land?`,
+        es: `Sales a las ${formatClockTime(departureMin)}, hora estándar del Centro, y vuelas ${formatDecimal(flightMin)} minutos a un aeropuerto con hora estándar de la Montaña. ¿Cuál es la hora local al aterrizar?`,
       },
       unit: UNITS.localTime,
       answer: arrivalMin,

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatClockTime, formatNumber } from './support/units';
+import { UNITS, formatClockTime } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K3b', 'PH.I.D.K3b', 'CA.I.D.K3b', 'CH.I.D.K3b', 'AI.II.I.K5b', 'HI.II.J.K5b'],
@@ -16,8 +17,8 @@ const template: QuestionTemplate = {
 
     return buildVariant({
       stem: {
-        en: `You depart at ${formatClockTime(departureMin)} Central Daylight Time on a ${formatNumber(flightMin)}-minute flight. When do you arrive, in UTC?`,
-        es: `Despegas a las ${formatClockTime(departureMin)}, horario de verano del Centro, en un vuelo de ${formatNumber(flightMin)} minutos. ¿A qué hora UTC llegas?`,
+        en: `You depart at ${formatClockTime(departureMin)} Central Daylight Time on a ${formatDecimal(flightMin)}-minute flight. When do you arrive, in UTC?`,
+        es: `Despegas a las ${formatClockTime(departureMin)}, horario de verano del Centro, en un vuelo de ${formatDecimal(flightMin)} minutos. ¿A qué hora UTC llegas?`,
       },
       unit: UNITS.zuluTime,
       answer: arrivalMin,

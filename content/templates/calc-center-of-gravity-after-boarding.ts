@@ -1,8 +1,8 @@
-import { computeWeightAndBalance } from '@/aviation';
+import { computeWeightAndBalance, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PH.I.F.K3', 'CH.I.F.K2e', 'HI.II.G.K2d'],
@@ -16,12 +16,12 @@ const template: QuestionTemplate = {
     };
     const passenger = { weightLb: random.drawInteger(140, 220, 10), armIn: 50 };
     const { weightLb, momentLbIn, cgIn } = computeWeightAndBalance([loaded, passenger]);
-    const working = `${formatNumber(momentLbIn)} ÷ ${formatNumber(weightLb)} = ${formatNumber(cgIn, 1)} in.`;
+    const working = `${formatDecimal(momentLbIn)} ÷ ${formatDecimal(weightLb)} = ${formatDecimal(cgIn, 1)} in.`;
 
     return buildVariant({
       stem: {
-        en: `A helicopter weighs ${formatNumber(loaded.weightLb)} pounds with its CG at ${formatNumber(loaded.armIn)} inches. Where is the CG after a ${formatNumber(passenger.weightLb)}-pound passenger boards at station 50?`,
-        es: `Un helicóptero pesa ${formatNumber(loaded.weightLb)} libras con el CG en ${formatNumber(loaded.armIn)} pulgadas. ¿Dónde queda el CG al subir un pasajero de ${formatNumber(passenger.weightLb)} libras en la estación 50?`,
+        en: `A helicopter weighs ${formatDecimal(loaded.weightLb)} pounds with its CG at ${formatDecimal(loaded.armIn)} inches. Where is the CG after a ${formatDecimal(passenger.weightLb)}-pound passenger boards at station 50?`,
+        es: `Un helicóptero pesa ${formatDecimal(loaded.weightLb)} libras con el CG en ${formatDecimal(loaded.armIn)} pulgadas. ¿Dónde queda el CG al subir un pasajero de ${formatDecimal(passenger.weightLb)} libras en la estación 50?`,
       },
       unit: UNITS.inches,
       answer: cgIn,

@@ -1,8 +1,8 @@
-import { computeWeightAndBalance } from '@/aviation';
+import { computeWeightAndBalance, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2f', 'AI.II.F.K2e'],
@@ -16,12 +16,12 @@ const template: QuestionTemplate = {
       { weightLb: random.drawInteger(140, 320, 20), armIn: 73 },
     ];
     const { weightLb, momentLbIn, cgIn } = computeWeightAndBalance(items);
-    const working = `${formatNumber(momentLbIn)} ÷ ${formatNumber(weightLb)} = ${formatNumber(cgIn, 1)} in.`;
+    const working = `${formatDecimal(momentLbIn)} ÷ ${formatDecimal(weightLb)} = ${formatDecimal(cgIn, 1)} in.`;
 
     return buildVariant({
       stem: {
-        en: `This loading totals ${formatNumber(weightLb)} pounds. How far aft of the datum is the center of gravity?`,
-        es: `Esta carga suma ${formatNumber(weightLb)} libras. ¿A qué distancia detrás del datum está el centro de gravedad?`,
+        en: `This loading totals ${formatDecimal(weightLb)} pounds. How far aft of the datum is the center of gravity?`,
+        es: `Esta carga suma ${formatDecimal(weightLb)} libras. ¿A qué distancia detrás del datum está el centro de gravedad?`,
       },
       figure: {
         type: 'coded-text',

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['AA.I.B.K2h'],
@@ -13,12 +14,12 @@ const template: QuestionTemplate = {
     const chordIn = random.drawInteger(130, 180, 10);
     const offsetIn = random.drawInteger(24, 48, 2);
     const percent = (offsetIn / chordIn) * 100;
-    const working = `${formatNumber(offsetIn)} ÷ ${formatNumber(chordIn)} × 100 = ${formatNumber(percent, 1)}%.`;
+    const working = `${formatDecimal(offsetIn)} ÷ ${formatDecimal(chordIn)} × 100 = ${formatDecimal(percent, 1)}%.`;
 
     return buildVariant({
       stem: {
-        en: `LEMAC is at station ${formatNumber(leadingEdgeIn)} and the MAC is ${formatNumber(chordIn)} inches long. With the CG at station ${formatNumber(leadingEdgeIn + offsetIn)}, what is the CG in percent of MAC?`,
-        es: `El LEMAC está en la estación ${formatNumber(leadingEdgeIn)} y la MAC mide ${formatNumber(chordIn)} pulgadas. Con el CG en la estación ${formatNumber(leadingEdgeIn + offsetIn)}, ¿cuál es el CG en porcentaje de la MAC?`,
+        en: `LEMAC is at station ${formatDecimal(leadingEdgeIn)} and the MAC is ${formatDecimal(chordIn)} inches long. With the CG at station ${formatDecimal(leadingEdgeIn + offsetIn)}, what is the CG in percent of MAC?`,
+        es: `El LEMAC está en la estación ${formatDecimal(leadingEdgeIn)} y la MAC mide ${formatDecimal(chordIn)} pulgadas. Con el CG en la estación ${formatDecimal(leadingEdgeIn + offsetIn)}, ¿cuál es el CG en porcentaje de la MAC?`,
       },
       unit: UNITS.percent,
       answer: percent,

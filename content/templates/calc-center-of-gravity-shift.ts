@@ -1,8 +1,8 @@
-import { computeCgShiftIn } from '@/aviation';
+import { computeCgShiftIn, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2f', 'AI.II.F.K2e'],
@@ -15,12 +15,12 @@ const template: QuestionTemplate = {
     const fromIn = random.drawInteger(95, 125, 10);
     const toIn = random.drawInteger(37, 73, 12);
     const shiftIn = computeCgShiftIn({ shiftedWeightLb, distanceIn: fromIn - toIn, totalWeightLb });
-    const working = `${formatNumber(shiftedWeightLb)} × ${formatNumber(fromIn - toIn)} ÷ ${formatNumber(totalWeightLb)} = ${formatNumber(shiftIn, 1)} in.`;
+    const working = `${formatDecimal(shiftedWeightLb)} × ${formatDecimal(fromIn - toIn)} ÷ ${formatDecimal(totalWeightLb)} = ${formatDecimal(shiftIn, 1)} in.`;
 
     return buildVariant({
       stem: {
-        en: `In a ${formatNumber(totalWeightLb)}-pound airplane you move a ${formatNumber(shiftedWeightLb)}-pound bag from station ${formatNumber(fromIn)} to station ${formatNumber(toIn)}. How far forward does the CG move?`,
-        es: `En un avión de ${formatNumber(totalWeightLb)} libras pasas una maleta de ${formatNumber(shiftedWeightLb)} libras de la estación ${formatNumber(fromIn)} a la ${formatNumber(toIn)}. ¿Cuánto se adelanta el CG?`,
+        en: `In a ${formatDecimal(totalWeightLb)}-pound airplane you move a ${formatDecimal(shiftedWeightLb)}-pound bag from station ${formatDecimal(fromIn)} to station ${formatDecimal(toIn)}. How far forward does the CG move?`,
+        es: `En un avión de ${formatDecimal(totalWeightLb)} libras pasas una maleta de ${formatDecimal(shiftedWeightLb)} libras de la estación ${formatDecimal(fromIn)} a la ${formatDecimal(toIn)}. ¿Cuánto se adelanta el CG?`,
       },
       unit: UNITS.inches,
       answer: shiftIn,

@@ -1,8 +1,8 @@
-import { computeVerticalSpeedFpm } from '@/aviation';
+import { computeVerticalSpeedFpm, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.V.B.K1', 'IH.V.B.K1', 'AA.VI.B.K1', 'ATH.III.E'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const groundSpeedKt = random.drawInteger(80, 140, 10);
     const headwindKt = random.drawInteger(10, 25, 5);
     const rateFpm = computeVerticalSpeedFpm({ gradientFtPerNm, groundSpeedKt });
-    const working = `${formatNumber(gradientFtPerNm)} × ${formatNumber(groundSpeedKt)} ÷ 60 = ${formatNumber(rateFpm)} fpm.`;
+    const working = `${formatDecimal(gradientFtPerNm)} × ${formatDecimal(groundSpeedKt)} ÷ 60 = ${formatDecimal(rateFpm)} fpm.`;
 
     return buildVariant({
       stem: {
-        en: `A procedure requires ${formatNumber(gradientFtPerNm)} feet per NM. You climb at ${formatNumber(groundSpeedKt + headwindKt)} KTAS into a ${formatNumber(headwindKt)}-knot headwind. What rate of climb just meets it?`,
-        es: `Un procedimiento exige ${formatNumber(gradientFtPerNm)} pies por NM. Asciendes a ${formatNumber(groundSpeedKt + headwindKt)} KTAS con ${formatNumber(headwindKt)} nudos de frente. ¿Qué régimen de ascenso lo cumple justo?`,
+        en: `A procedure requires ${formatDecimal(gradientFtPerNm)} feet per NM. You climb at ${formatDecimal(groundSpeedKt + headwindKt)} KTAS into a ${formatDecimal(headwindKt)}-knot headwind. What rate of climb just meets it?`,
+        es: `Un procedimiento exige ${formatDecimal(gradientFtPerNm)} pies por NM. Asciendes a ${formatDecimal(groundSpeedKt + headwindKt)} KTAS con ${formatDecimal(headwindKt)} nudos de frente. ¿Qué régimen de ascenso lo cumple justo?`,
       },
       unit: UNITS.feetPerMinute,
       answer: rateFpm,

@@ -1,8 +1,8 @@
-import { convertTrueToMagnetic, formatHeading } from '@/aviation';
+import { convertTrueToMagnetic, formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.VI.A.K2', 'PH.VII.A.K2', 'IR.II.B.K1d', 'IH.II.B.K1d', 'AI.II.I.K9', 'HI.II.J.K9'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const variationDeg = random.drawInteger(5, 16);
     const deviationDeg = random.drawInteger(2, 4);
     const headingDeg = convertTrueToMagnetic(trueHeadingDeg, -variationDeg) - deviationDeg;
-    const working = `${formatNumber(trueHeadingDeg)} + ${formatNumber(variationDeg)} − ${formatNumber(deviationDeg)} = ${formatHeading(headingDeg)}°.`;
+    const working = `${formatDecimal(trueHeadingDeg)} + ${formatDecimal(variationDeg)} − ${formatDecimal(deviationDeg)} = ${formatHeading(headingDeg)}°.`;
 
     return buildVariant({
       stem: {
-        en: `You need a true heading of ${formatHeading(trueHeadingDeg)}°. Variation is ${formatNumber(variationDeg)}° west and the compass card shows a correction of −${formatNumber(deviationDeg)}°. What do you steer?`,
-        es: `Necesitas un rumbo verdadero de ${formatHeading(trueHeadingDeg)}°. La variación es de ${formatNumber(variationDeg)}° oeste y la tarjeta de la brújula indica una corrección de −${formatNumber(deviationDeg)}°. ¿Qué rumbo de brújula vuelas?`,
+        en: `You need a true heading of ${formatHeading(trueHeadingDeg)}°. Variation is ${formatDecimal(variationDeg)}° west and the compass card shows a correction of −${formatDecimal(deviationDeg)}°. What do you steer?`,
+        es: `Necesitas un rumbo verdadero de ${formatHeading(trueHeadingDeg)}°. La variación es de ${formatDecimal(variationDeg)}° oeste y la tarjeta de la brújula indica una corrección de −${formatDecimal(deviationDeg)}°. ¿Qué rumbo de brújula vuelas?`,
       },
       unit: UNITS.heading,
       answer: headingDeg,

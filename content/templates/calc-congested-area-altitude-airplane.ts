@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K2', 'AI.II.I.K2'],
@@ -12,12 +13,12 @@ const template: QuestionTemplate = {
     const groundFt = random.drawInteger(300, 1900, 50);
     const towerFt = random.drawInteger(200, 450, 10);
     const altitudeFt = groundFt + towerFt + 1000;
-    const working = `${formatNumber(groundFt)} + ${formatNumber(towerFt)} + 1,000 = ${formatNumber(altitudeFt)} ft.`;
+    const working = `${formatDecimal(groundFt)} + ${formatDecimal(towerFt)} + 1,000 = ${formatDecimal(altitudeFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `A town lies at ${formatNumber(groundFt)} feet MSL. Your airplane will pass 1,500 feet to the side of its tallest tower, ${formatNumber(towerFt)} feet high. What is the lowest legal altitude?`,
-        es: `Un pueblo está a ${formatNumber(groundFt)} pies MSL. Tu avión pasará a 1,500 pies a un lado de su torre más alta, de ${formatNumber(towerFt)} pies. ¿Cuál es la menor altitud legal?`,
+        en: `A town lies at ${formatDecimal(groundFt)} feet MSL. Your airplane will pass 1,500 feet to the side of its tallest tower, ${formatDecimal(towerFt)} feet high. What is the lowest legal altitude?`,
+        es: `Un pueblo está a ${formatDecimal(groundFt)} pies MSL. Tu avión pasará a 1,500 pies a un lado de su torre más alta, de ${formatDecimal(towerFt)} pies. ¿Cuál es la menor altitud legal?`,
       },
       unit: UNITS.feetMsl,
       answer: altitudeFt,

@@ -1,8 +1,8 @@
-import { computeWindComponents, formatHeading } from '@/aviation';
+import { computeWindComponents, formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K1', 'AI.II.F.K1'],
@@ -22,12 +22,12 @@ const template: QuestionTemplate = {
       windDirectionDeg: windAngleDeg,
       windSpeedKt,
     });
-    const working = `${formatNumber(windSpeedKt)} × sin ${formatNumber(windAngleDeg)}° = ${formatNumber(crosswindKt)} kt.`;
+    const working = `${formatDecimal(windSpeedKt)} × sin ${formatDecimal(windAngleDeg)}° = ${formatDecimal(crosswindKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `The tower reports wind ${formatHeading(runway * 10 + windAngleDeg)}° at ${formatNumber(windSpeedKt)} knots. What is the crosswind component on runway ${formatNumber(runway)}?`,
-        es: `La torre informa viento de ${formatHeading(runway * 10 + windAngleDeg)}° a ${formatNumber(windSpeedKt)} nudos. ¿Cuál es la componente cruzada en la pista ${formatNumber(runway)}?`,
+        en: `The tower reports wind ${formatHeading(runway * 10 + windAngleDeg)}° at ${formatDecimal(windSpeedKt)} knots. What is the crosswind component on runway ${formatDecimal(runway)}?`,
+        es: `La torre informa viento de ${formatHeading(runway * 10 + windAngleDeg)}° a ${formatDecimal(windSpeedKt)} nudos. ¿Cuál es la componente cruzada en la pista ${formatDecimal(runway)}?`,
       },
       figure: { type: 'crosswind-chart', windAngleDeg, windSpeedKt },
       unit: UNITS.knots,
@@ -45,8 +45,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The wind is ${formatNumber(windAngleDeg)}° off the runway. Read down from the point: ${working}`,
-        es: `El viento está a ${formatNumber(windAngleDeg)}° de la pista. Lee hacia abajo desde el punto: ${working}`,
+        en: `The wind is ${formatDecimal(windAngleDeg)}° off the runway. Read down from the point: ${working}`,
+        es: `El viento está a ${formatDecimal(windAngleDeg)}° de la pista. Lee hacia abajo desde el punto: ${working}`,
       },
     });
   },

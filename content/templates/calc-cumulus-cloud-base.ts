@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -25,12 +26,12 @@ const template: QuestionTemplate = {
     const spreadF = random.drawItem([11, 22, 33]);
     const elevationFt = random.drawInteger(600, 2400, 100);
     const heightFt = (spreadF / 4.4) * 1000;
-    const working = `${formatNumber(spreadF)} ÷ 4.4 × 1,000 + ${formatNumber(elevationFt)} = ${formatNumber(heightFt + elevationFt)} ft.`;
+    const working = `${formatDecimal(spreadF)} ÷ 4.4 × 1,000 + ${formatDecimal(elevationFt)} = ${formatDecimal(heightFt + elevationFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `At an airport ${formatNumber(elevationFt)} feet above sea level, it is ${formatNumber(temperatureF)} °F with a dew point of ${formatNumber(temperatureF - spreadF)} °F. Where will cumulus bases form?`,
-        es: `En un aeropuerto a ${formatNumber(elevationFt)} pies sobre el nivel del mar hay ${formatNumber(temperatureF)} °F y un punto de rocío de ${formatNumber(temperatureF - spreadF)} °F. ¿Dónde se formarán las bases de los cúmulos?`,
+        en: `At an airport ${formatDecimal(elevationFt)} feet above sea level, it is ${formatDecimal(temperatureF)} °F with a dew point of ${formatDecimal(temperatureF - spreadF)} °F. Where will cumulus bases form?`,
+        es: `En un aeropuerto a ${formatDecimal(elevationFt)} pies sobre el nivel del mar hay ${formatDecimal(temperatureF)} °F y un punto de rocío de ${formatDecimal(temperatureF - spreadF)} °F. ¿Dónde se formarán las bases de los cúmulos?`,
       },
       unit: UNITS.feetMsl,
       answer: heightFt + elevationFt,

@@ -1,8 +1,8 @@
-import { computeDistanceFlownNm, computeEnduranceMin } from '@/aviation';
+import { computeDistanceFlownNm, computeEnduranceMin, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K3c', 'CA.I.D.K3c', 'AI.II.I.K5c'],
@@ -15,12 +15,12 @@ const template: QuestionTemplate = {
     const groundSpeedKt = random.drawInteger(90, 130, 10);
     const enduranceMin = computeEnduranceMin({ fuelGal, fuelFlowGph });
     const distanceNm = computeDistanceFlownNm({ groundSpeedKt, timeMin: enduranceMin - 30 });
-    const working = `(${formatNumber(fuelGal)} ÷ ${formatNumber(fuelFlowGph)} − 0.5) × ${formatNumber(groundSpeedKt)} = ${formatNumber(distanceNm, 1)} NM.`;
+    const working = `(${formatDecimal(fuelGal)} ÷ ${formatDecimal(fuelFlowGph)} − 0.5) × ${formatDecimal(groundSpeedKt)} = ${formatDecimal(distanceNm, 1)} NM.`;
 
     return buildVariant({
       stem: {
-        en: `Your airplane has ${formatNumber(fuelGal)} usable gallons, burns ${formatNumber(fuelFlowGph)} an hour and makes ${formatNumber(groundSpeedKt)} knots over the ground. Ignoring taxi and climb, how long a day VFR leg may you plan?`,
-        es: `Tu avión tiene ${formatNumber(fuelGal)} galones utilizables, consume ${formatNumber(fuelFlowGph)} por hora y avanza a ${formatNumber(groundSpeedKt)} nudos respecto al suelo. Sin contar rodaje ni ascenso, ¿de qué longitud puedes planear un tramo VFR diurno?`,
+        en: `Your airplane has ${formatDecimal(fuelGal)} usable gallons, burns ${formatDecimal(fuelFlowGph)} an hour and makes ${formatDecimal(groundSpeedKt)} knots over the ground. Ignoring taxi and climb, how long a day VFR leg may you plan?`,
+        es: `Tu avión tiene ${formatDecimal(fuelGal)} galones utilizables, consume ${formatDecimal(fuelFlowGph)} por hora y avanza a ${formatDecimal(groundSpeedKt)} nudos respecto al suelo. Sin contar rodaje ni ascenso, ¿de qué longitud puedes planear un tramo VFR diurno?`,
       },
       unit: UNITS.nauticalMiles,
       answer: distanceNm,

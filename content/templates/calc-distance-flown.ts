@@ -1,8 +1,8 @@
-import { METERS_PER_NM, METERS_PER_SM, computeDistanceFlownNm } from '@/aviation';
+import { computeDistanceFlownNm, formatDecimal, METERS_PER_NM, METERS_PER_SM } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -20,12 +20,12 @@ const template: QuestionTemplate = {
     const groundSpeedKt = random.drawInteger(84, 150, 6);
     const extraMin = random.drawInteger(15, 50, 5);
     const distanceNm = computeDistanceFlownNm({ groundSpeedKt, timeMin: 60 + extraMin });
-    const working = `${formatNumber(groundSpeedKt)} × ${formatNumber(60 + extraMin)} ÷ 60 = ${formatNumber(distanceNm, 1)} NM.`;
+    const working = `${formatDecimal(groundSpeedKt)} × ${formatDecimal(60 + extraMin)} ÷ 60 = ${formatDecimal(distanceNm, 1)} NM.`;
 
     return buildVariant({
       stem: {
-        en: `How far do you travel in 1 hour ${formatNumber(extraMin)} minutes at a groundspeed of ${formatNumber(groundSpeedKt)} knots?`,
-        es: `¿Qué distancia recorres en 1 hora y ${formatNumber(extraMin)} minutos a ${formatNumber(groundSpeedKt)} nudos respecto al suelo?`,
+        en: `How far do you travel in 1 hour ${formatDecimal(extraMin)} minutes at a groundspeed of ${formatDecimal(groundSpeedKt)} knots?`,
+        es: `¿Qué distancia recorres en 1 hora y ${formatDecimal(extraMin)} minutos a ${formatDecimal(groundSpeedKt)} nudos respecto al suelo?`,
       },
       unit: UNITS.nauticalMiles,
       answer: distanceNm,

@@ -1,8 +1,8 @@
-import { computeDistanceFlownNm, computeTimeToStationMin } from '@/aviation';
+import { computeDistanceFlownNm, computeTimeToStationMin, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.VI.B.K1', 'PH.VII.B.K1', 'CA.VI.B.K1', 'CH.VII.B.K1', 'AI.II.H.K1', 'HI.II.I.K1'],
@@ -15,12 +15,12 @@ const template: QuestionTemplate = {
     const bearingChangeDeg = random.drawItem([5, 10, 15]);
     const timeMin = computeTimeToStationMin({ elapsedSec: elapsedMin * 60, bearingChangeDeg });
     const distanceNm = computeDistanceFlownNm({ groundSpeedKt: trueAirspeedKt, timeMin });
-    const working = `${formatNumber(trueAirspeedKt)} × ${formatNumber(elapsedMin)} ÷ ${formatNumber(bearingChangeDeg)} = ${formatNumber(distanceNm, 1)} NM.`;
+    const working = `${formatDecimal(trueAirspeedKt)} × ${formatDecimal(elapsedMin)} ÷ ${formatDecimal(bearingChangeDeg)} = ${formatDecimal(distanceNm, 1)} NM.`;
 
     return buildVariant({
       stem: {
-        en: `At ${formatNumber(trueAirspeedKt)} KTAS in calm air, the wingtip bearing to a station changes ${formatNumber(bearingChangeDeg)}° in ${formatNumber(elapsedMin)} minutes. What is its distance?`,
-        es: `A ${formatNumber(trueAirspeedKt)} KTAS y sin viento, la marcación lateral a una estación cambia ${formatNumber(bearingChangeDeg)}° en ${formatNumber(elapsedMin)} minutos. ¿A qué distancia está?`,
+        en: `At ${formatDecimal(trueAirspeedKt)} KTAS in calm air, the wingtip bearing to a station changes ${formatDecimal(bearingChangeDeg)}° in ${formatDecimal(elapsedMin)} minutes. What is its distance?`,
+        es: `A ${formatDecimal(trueAirspeedKt)} KTAS y sin viento, la marcación lateral a una estación cambia ${formatDecimal(bearingChangeDeg)}° en ${formatDecimal(elapsedMin)} minutos. ¿A qué distancia está?`,
       },
       unit: UNITS.nauticalMiles,
       answer: distanceNm,

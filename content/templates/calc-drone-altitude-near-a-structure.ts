@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['UA.I.B.K21b'],
@@ -12,12 +13,12 @@ const template: QuestionTemplate = {
     const groundFt = random.drawInteger(200, 1500, 50);
     const towerFt = random.drawInteger(250, 900, 50);
     const altitudeFt = groundFt + towerFt + 400;
-    const working = `${formatNumber(groundFt)} + ${formatNumber(towerFt)} + 400 = ${formatNumber(altitudeFt)} ft.`;
+    const working = `${formatDecimal(groundFt)} + ${formatDecimal(towerFt)} + 400 = ${formatDecimal(altitudeFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `You inspect a ${formatNumber(towerFt)}-foot tower on ground ${formatNumber(groundFt)} feet above sea level, staying within 400 feet of it. Airspace permitting, how high may the drone go?`,
-        es: `Inspeccionas una torre de ${formatNumber(towerFt)} pies en un terreno a ${formatNumber(groundFt)} pies sobre el nivel del mar, sin alejarte más de 400 pies. Si el espacio aéreo lo permite, ¿hasta dónde puede subir el dron?`,
+        en: `You inspect a ${formatDecimal(towerFt)}-foot tower on ground ${formatDecimal(groundFt)} feet above sea level, staying within 400 feet of it. Airspace permitting, how high may the drone go?`,
+        es: `Inspeccionas una torre de ${formatDecimal(towerFt)} pies en un terreno a ${formatDecimal(groundFt)} pies sobre el nivel del mar, sin alejarte más de 400 pies. Si el espacio aéreo lo permite, ¿hasta dónde puede subir el dron?`,
       },
       unit: UNITS.feetMsl,
       answer: altitudeFt,

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['UA.I.B.K21d'],
@@ -12,12 +13,12 @@ const template: QuestionTemplate = {
     const ceilingHundreds = random.drawInteger(6, 8);
     const elevationFt = random.drawInteger(600, 1900, 50);
     const altitudeFt = elevationFt + ceilingHundreds * 100 - 500;
-    const working = `${formatNumber(elevationFt)} + ${formatNumber(ceilingHundreds * 100)} − 500 = ${formatNumber(altitudeFt)} ft.`;
+    const working = `${formatDecimal(elevationFt)} + ${formatDecimal(ceilingHundreds * 100)} − 500 = ${formatDecimal(altitudeFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `You fly a drone over open ground at ${formatNumber(elevationFt)} feet MSL, the elevation of the station that reports OVC00${ceilingHundreds}. What is the highest that you may fly?`,
-        es: `Vuelas un dron sobre terreno abierto a ${formatNumber(elevationFt)} pies MSL, la elevación de la estación que reporta OVC00${ceilingHundreds}. ¿Cuál es la mayor altitud permitida?`,
+        en: `You fly a drone over open ground at ${formatDecimal(elevationFt)} feet MSL, the elevation of the station that reports OVC00${ceilingHundreds}. What is the highest that you may fly?`,
+        es: `Vuelas un dron sobre terreno abierto a ${formatDecimal(elevationFt)} pies MSL, la elevación de la estación que reporta OVC00${ceilingHundreds}. ¿Cuál es la mayor altitud permitida?`,
       },
       figure: {
         type: 'coded-text',
@@ -38,8 +39,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `Stay 500 feet below the ${formatNumber(ceilingHundreds * 100)}-foot ceiling: ${working}`,
-        es: `Mantente 500 pies bajo el techo de ${formatNumber(ceilingHundreds * 100)} pies: ${working}`,
+        en: `Stay 500 feet below the ${formatDecimal(ceilingHundreds * 100)}-foot ceiling: ${working}`,
+        es: `Mantente 500 pies bajo el techo de ${formatDecimal(ceilingHundreds * 100)} pies: ${working}`,
       },
     });
   },

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -23,12 +24,12 @@ const template: QuestionTemplate = {
     const temperatureC = random.drawInteger(6, 18, 3);
     const elevationFt = random.drawInteger(500, 2300, 50);
     const altitudeFt = elevationFt + (temperatureC / 2) * 1000;
-    const working = `${formatNumber(elevationFt)} + ${formatNumber(temperatureC)} ÷ 2 × 1,000 = ${formatNumber(altitudeFt)} ft.`;
+    const working = `${formatDecimal(elevationFt)} + ${formatDecimal(temperatureC)} ÷ 2 × 1,000 = ${formatDecimal(altitudeFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `It is ${formatNumber(temperatureC)} °C at a field elevation of ${formatNumber(elevationFt)} feet. With the standard lapse rate, where is the freezing level?`,
-        es: `Hay ${formatNumber(temperatureC)} °C en un campo con ${formatNumber(elevationFt)} pies de elevación. Con el gradiente estándar, ¿dónde está el nivel de congelación?`,
+        en: `It is ${formatDecimal(temperatureC)} °C at a field elevation of ${formatDecimal(elevationFt)} feet. With the standard lapse rate, where is the freezing level?`,
+        es: `Hay ${formatDecimal(temperatureC)} °C en un campo con ${formatDecimal(elevationFt)} pies de elevación. Con el gradiente estándar, ¿dónde está el nivel de congelación?`,
       },
       unit: UNITS.feetMsl,
       answer: altitudeFt,

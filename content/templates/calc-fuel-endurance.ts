@@ -1,8 +1,8 @@
-import { computeEnduranceMin } from '@/aviation';
+import { computeEnduranceMin, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K3c', 'PH.I.D.K3c', 'CA.I.D.K3c', 'CH.I.D.K3c', 'AI.II.I.K5c', 'HI.II.J.K5c'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const unusableGal = random.drawInteger(2, 4);
     const fuelFlowGph = random.drawInteger(16, 28) / 2;
     const enduranceMin = computeEnduranceMin({ fuelGal: usableGal, fuelFlowGph });
-    const working = `${formatNumber(usableGal)} ÷ ${formatNumber(fuelFlowGph, 1)} × 60 = ${formatNumber(enduranceMin)} min.`;
+    const working = `${formatDecimal(usableGal)} ÷ ${formatDecimal(fuelFlowGph, 1)} × 60 = ${formatDecimal(enduranceMin)} min.`;
 
     return buildVariant({
       stem: {
-        en: `The tanks hold ${formatNumber(usableGal + unusableGal)} gallons, of which ${formatNumber(unusableGal)} are unusable. At ${formatNumber(fuelFlowGph, 1)} gallons per hour, how long until the engine runs out of fuel?`,
-        es: `Los tanques contienen ${formatNumber(usableGal + unusableGal)} galones, de los cuales ${formatNumber(unusableGal)} no son utilizables. A ${formatNumber(fuelFlowGph, 1)} galones por hora, ¿cuánto tarda el motor en quedarse sin combustible?`,
+        en: `The tanks hold ${formatDecimal(usableGal + unusableGal)} gallons, of which ${formatDecimal(unusableGal)} are unusable. At ${formatDecimal(fuelFlowGph, 1)} gallons per hour, how long until the engine runs out of fuel?`,
+        es: `Los tanques contienen ${formatDecimal(usableGal + unusableGal)} galones, de los cuales ${formatDecimal(unusableGal)} no son utilizables. A ${formatDecimal(fuelFlowGph, 1)} galones por hora, ¿cuánto tarda el motor en quedarse sin combustible?`,
       },
       unit: UNITS.minutes,
       answer: enduranceMin,

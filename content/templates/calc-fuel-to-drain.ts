@@ -1,8 +1,8 @@
-import { AVGAS_POUNDS_PER_GALLON } from '@/aviation';
+import { AVGAS_POUNDS_PER_GALLON, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2f', 'AI.II.F.K2e'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const maximumLb = random.drawInteger(2300, 2550, 50);
     const excessLb = random.drawInteger(36, 120, 3);
     const fuelGal = excessLb / AVGAS_POUNDS_PER_GALLON;
-    const working = `${formatNumber(excessLb)} ÷ 6 = ${formatNumber(fuelGal, 1)} gal.`;
+    const working = `${formatDecimal(excessLb)} ÷ 6 = ${formatDecimal(fuelGal, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `Loaded, your airplane weighs ${formatNumber(maximumLb + excessLb)} pounds. Its maximum is ${formatNumber(maximumLb)}. How much avgas must come out?`,
-        es: `Cargado, tu avión pesa ${formatNumber(maximumLb + excessLb)} libras. Su máximo es de ${formatNumber(maximumLb)}. ¿Cuánto avgas debes sacar?`,
+        en: `Loaded, your airplane weighs ${formatDecimal(maximumLb + excessLb)} pounds. Its maximum is ${formatDecimal(maximumLb)}. How much avgas must come out?`,
+        es: `Cargado, tu avión pesa ${formatDecimal(maximumLb + excessLb)} libras. Su máximo es de ${formatDecimal(maximumLb)}. ¿Cuánto avgas debes sacar?`,
       },
       unit: UNITS.gallons,
       answer: fuelGal,

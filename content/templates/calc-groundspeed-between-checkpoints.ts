@@ -1,8 +1,8 @@
-import { METERS_PER_NM, METERS_PER_SM, computeGroundSpeedKt } from '@/aviation';
+import { computeGroundSpeedKt, formatDecimal, METERS_PER_NM, METERS_PER_SM } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatClockTime, formatNumber } from './support/units';
+import { UNITS, formatClockTime } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -21,12 +21,12 @@ const template: QuestionTemplate = {
     const distanceNm = random.drawInteger(Math.ceil(timeMin * 1.4), Math.floor(timeMin * 2.2));
     const startMin = random.drawInteger(540, 900, 7);
     const groundSpeedKt = computeGroundSpeedKt({ distanceNm, timeMin });
-    const working = `${formatNumber(distanceNm)} ÷ ${formatNumber(timeMin)} × 60 = ${formatNumber(groundSpeedKt)} kt.`;
+    const working = `${formatDecimal(distanceNm)} ÷ ${formatDecimal(timeMin)} × 60 = ${formatDecimal(groundSpeedKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `You cross one checkpoint at ${formatClockTime(startMin)} and the next, ${formatNumber(distanceNm)} NM farther, at ${formatClockTime(startMin + timeMin)}. What is your groundspeed?`,
-        es: `Cruzas un punto de referencia a las ${formatClockTime(startMin)} y el siguiente, ${formatNumber(distanceNm)} NM después, a las ${formatClockTime(startMin + timeMin)}. ¿Cuál es tu velocidad respecto al suelo?`,
+        en: `You cross one checkpoint at ${formatClockTime(startMin)} and the next, ${formatDecimal(distanceNm)} NM farther, at ${formatClockTime(startMin + timeMin)}. What is your groundspeed?`,
+        es: `Cruzas un punto de referencia a las ${formatClockTime(startMin)} y el siguiente, ${formatDecimal(distanceNm)} NM después, a las ${formatClockTime(startMin + timeMin)}. ¿Cuál es tu velocidad respecto al suelo?`,
       },
       unit: UNITS.knots,
       answer: groundSpeedKt,
@@ -43,8 +43,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The leg took ${formatNumber(timeMin)} minutes: ${working}`,
-        es: `El tramo tomó ${formatNumber(timeMin)} minutos: ${working}`,
+        en: `The leg took ${formatDecimal(timeMin)} minutes: ${working}`,
+        es: `El tramo tomó ${formatDecimal(timeMin)} minutos: ${working}`,
       },
     });
   },

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.IV.B.K2', 'CA.IV.B.K2', 'AI.VII.B.K3'],
@@ -12,12 +13,12 @@ const template: QuestionTemplate = {
     const approachKt = random.drawInteger(60, 80, 5);
     const windKt = random.drawInteger(8, 16, 2);
     const gustFactorKt = random.drawInteger(6, 14, 2);
-    const working = `${formatNumber(approachKt)} + ${formatNumber(gustFactorKt / 2)} = ${formatNumber(approachKt + gustFactorKt / 2)} kt.`;
+    const working = `${formatDecimal(approachKt)} + ${formatDecimal(gustFactorKt / 2)} = ${formatDecimal(approachKt + gustFactorKt / 2)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `Your normal approach speed is ${formatNumber(approachKt)} knots. The wind is ${formatNumber(windKt)}, gusting ${formatNumber(windKt + gustFactorKt)}. Unless the handbook says otherwise, what speed do you fly?`,
-        es: `Tu velocidad normal de aproximación es de ${formatNumber(approachKt)} nudos. El viento es de ${formatNumber(windKt)} con ráfagas de ${formatNumber(windKt + gustFactorKt)}. Si el manual no indica otra cosa, ¿qué velocidad vuelas?`,
+        en: `Your normal approach speed is ${formatDecimal(approachKt)} knots. The wind is ${formatDecimal(windKt)}, gusting ${formatDecimal(windKt + gustFactorKt)}. Unless the handbook says otherwise, what speed do you fly?`,
+        es: `Tu velocidad normal de aproximación es de ${formatDecimal(approachKt)} nudos. El viento es de ${formatDecimal(windKt)} con ráfagas de ${formatDecimal(windKt + gustFactorKt)}. Si el manual no indica otra cosa, ¿qué velocidad vuelas?`,
       },
       unit: UNITS.knots,
       answer: approachKt + gustFactorKt / 2,
@@ -34,8 +35,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `Add half of the ${formatNumber(gustFactorKt)}-knot gust factor: ${working}`,
-        es: `Suma la mitad del factor de ráfaga de ${formatNumber(gustFactorKt)} nudos: ${working}`,
+        en: `Add half of the ${formatDecimal(gustFactorKt)}-knot gust factor: ${working}`,
+        es: `Suma la mitad del factor de ráfaga de ${formatDecimal(gustFactorKt)} nudos: ${working}`,
       },
     });
   },

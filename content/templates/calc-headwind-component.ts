@@ -1,8 +1,8 @@
-import { computeWindComponents, formatHeading } from '@/aviation';
+import { computeWindComponents, formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K1', 'AI.II.F.K1'],
@@ -22,12 +22,12 @@ const template: QuestionTemplate = {
       windDirectionDeg: windAngleDeg,
       windSpeedKt,
     });
-    const working = `${formatNumber(windSpeedKt)} × cos ${formatNumber(windAngleDeg)}° = ${formatNumber(headwindKt)} kt.`;
+    const working = `${formatDecimal(windSpeedKt)} × cos ${formatDecimal(windAngleDeg)}° = ${formatDecimal(headwindKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `For a takeoff on runway ${formatNumber(runway)}, the ATIS gives ${formatHeading(runway * 10 - windAngleDeg)}° at ${formatNumber(windSpeedKt)} knots. How much headwind may you use in the distance chart?`,
-        es: `Para despegar de la pista ${formatNumber(runway)}, el ATIS da ${formatHeading(runway * 10 - windAngleDeg)}° a ${formatNumber(windSpeedKt)} nudos. ¿Cuánto viento de frente puedes usar en la tabla de distancias?`,
+        en: `For a takeoff on runway ${formatDecimal(runway)}, the ATIS gives ${formatHeading(runway * 10 - windAngleDeg)}° at ${formatDecimal(windSpeedKt)} knots. How much headwind may you use in the distance chart?`,
+        es: `Para despegar de la pista ${formatDecimal(runway)}, el ATIS da ${formatHeading(runway * 10 - windAngleDeg)}° a ${formatDecimal(windSpeedKt)} nudos. ¿Cuánto viento de frente puedes usar en la tabla de distancias?`,
       },
       figure: { type: 'crosswind-chart', windAngleDeg, windSpeedKt },
       unit: UNITS.knots,
@@ -45,8 +45,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The wind is ${formatNumber(windAngleDeg)}° off the runway. Read across from the point: ${working}`,
-        es: `El viento está a ${formatNumber(windAngleDeg)}° de la pista. Lee en horizontal desde el punto: ${working}`,
+        en: `The wind is ${formatDecimal(windAngleDeg)}° off the runway. Read across from the point: ${working}`,
+        es: `El viento está a ${formatDecimal(windAngleDeg)}° de la pista. Lee en horizontal desde el punto: ${working}`,
       },
     });
   },

@@ -1,8 +1,8 @@
-import { AVGAS_POUNDS_PER_GALLON } from '@/aviation';
+import { AVGAS_POUNDS_PER_GALLON, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PH.I.F.K3', 'CH.I.F.K2e', 'HI.II.G.K2d'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const maximumLb = 2400;
     const payloadLb = random.drawInteger(660, 800, 10);
     const fuelLb = maximumLb - emptyLb - payloadLb;
-    const working = `${formatNumber(fuelLb)} ÷ 6 = ${formatNumber(fuelLb / 6, 1)} gal.`;
+    const working = `${formatDecimal(fuelLb)} ÷ 6 = ${formatDecimal(fuelLb / 6, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `Your helicopter weighs ${formatNumber(emptyLb)} pounds empty and is limited to ${formatNumber(maximumLb)}. With ${formatNumber(payloadLb)} pounds of people and bags, how much avgas can it take?`,
-        es: `Tu helicóptero pesa ${formatNumber(emptyLb)} libras vacío y su límite es de ${formatNumber(maximumLb)}. Con ${formatNumber(payloadLb)} libras de personas y equipaje, ¿cuánto avgas puede llevar?`,
+        en: `Your helicopter weighs ${formatDecimal(emptyLb)} pounds empty and is limited to ${formatDecimal(maximumLb)}. With ${formatDecimal(payloadLb)} pounds of people and bags, how much avgas can it take?`,
+        es: `Tu helicóptero pesa ${formatDecimal(emptyLb)} libras vacío y su límite es de ${formatDecimal(maximumLb)}. Con ${formatDecimal(payloadLb)} libras de personas y equipaje, ¿cuánto avgas puede llevar?`,
       },
       unit: UNITS.gallons,
       answer: fuelLb / AVGAS_POUNDS_PER_GALLON,
@@ -36,8 +36,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `${formatNumber(fuelLb)} pounds remain, at 6 pounds a gallon: ${working}`,
-        es: `Quedan ${formatNumber(fuelLb)} libras, a 6 libras por galón: ${working}`,
+        en: `${formatDecimal(fuelLb)} pounds remain, at 6 pounds a gallon: ${working}`,
+        es: `Quedan ${formatDecimal(fuelLb)} libras, a 6 libras por galón: ${working}`,
       },
     });
   },

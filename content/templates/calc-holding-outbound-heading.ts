@@ -1,8 +1,8 @@
-import { formatHeading } from '@/aviation';
+import { formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.III.B.K1', 'IH.III.B.K1', 'AA.VI.J.K1', 'ATH.V.B'],
@@ -13,7 +13,7 @@ const template: QuestionTemplate = {
     const inboundCourseDeg = random.drawInteger(30, 150, 10);
     const correctionDeg = random.drawInteger(4, 9);
     const outboundDeg = inboundCourseDeg + 180;
-    const working = `${formatNumber(outboundDeg)} + ${formatNumber(3 * correctionDeg)} = ${formatHeading(outboundDeg + 3 * correctionDeg)}°.`;
+    const working = `${formatDecimal(outboundDeg)} + ${formatDecimal(3 * correctionDeg)} = ${formatHeading(outboundDeg + 3 * correctionDeg)}°.`;
 
     return buildVariant({
       stem: {
@@ -36,8 +36,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `Triple the ${formatNumber(correctionDeg)}° correction and apply it to the other side: ${working}`,
-        es: `Triplica la corrección de ${formatNumber(correctionDeg)}° y aplícala al lado contrario: ${working}`,
+        en: `Triple the ${formatDecimal(correctionDeg)}° correction and apply it to the other side: ${working}`,
+        es: `Triplica la corrección de ${formatDecimal(correctionDeg)}° y aplícala al lado contrario: ${working}`,
       },
     });
   },

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2d', 'AI.II.F.K2d'],
@@ -15,12 +16,12 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const pressurePsi = random.drawInteger(24, 60);
     const speedKt = 9 * Math.sqrt(pressurePsi);
-    const working = `9 × √${formatNumber(pressurePsi)} = ${formatNumber(speedKt)} kt.`;
+    const working = `9 × √${formatDecimal(pressurePsi)} = ${formatDecimal(speedKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `Your main tires are inflated to ${formatNumber(pressurePsi)} psi. From about what speed can they hydroplane on standing water?`,
-        es: `Tus neumáticos principales tienen ${formatNumber(pressurePsi)} psi. ¿Desde qué velocidad aproximada pueden hidroplanear sobre agua estancada?`,
+        en: `Your main tires are inflated to ${formatDecimal(pressurePsi)} psi. From about what speed can they hydroplane on standing water?`,
+        es: `Tus neumáticos principales tienen ${formatDecimal(pressurePsi)} psi. ¿Desde qué velocidad aproximada pueden hidroplanear sobre agua estancada?`,
       },
       unit: UNITS.knots,
       answer: speedKt,

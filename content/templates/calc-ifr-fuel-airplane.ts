@@ -1,8 +1,8 @@
-import { computeFuelGal } from '@/aviation';
+import { computeFuelGal, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.I.C.K3c'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const alternateMin = random.drawInteger(20, 40, 5);
     const fuelFlowGph = random.drawInteger(9, 15);
     const fuelGal = computeFuelGal({ fuelFlowGph, timeMin: tripMin + alternateMin + 45 });
-    const working = `(${formatNumber(tripMin)} + ${formatNumber(alternateMin)} + 45) ÷ 60 × ${formatNumber(fuelFlowGph)} = ${formatNumber(fuelGal, 1)} gal.`;
+    const working = `(${formatDecimal(tripMin)} + ${formatDecimal(alternateMin)} + 45) ÷ 60 × ${formatDecimal(fuelFlowGph)} = ${formatDecimal(fuelGal, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `An IFR airplane flight takes ${formatNumber(tripMin)} minutes, and the required alternate is ${formatNumber(alternateMin)} minutes farther. At ${formatNumber(fuelFlowGph)} gallons per hour, what is the minimum fuel?`,
-        es: `Un vuelo IFR en avión dura ${formatNumber(tripMin)} minutos y el alterno requerido está ${formatNumber(alternateMin)} minutos más allá. A ${formatNumber(fuelFlowGph)} galones por hora, ¿cuál es el combustible mínimo?`,
+        en: `An IFR airplane flight takes ${formatDecimal(tripMin)} minutes, and the required alternate is ${formatDecimal(alternateMin)} minutes farther. At ${formatDecimal(fuelFlowGph)} gallons per hour, what is the minimum fuel?`,
+        es: `Un vuelo IFR en avión dura ${formatDecimal(tripMin)} minutos y el alterno requerido está ${formatDecimal(alternateMin)} minutos más allá. A ${formatDecimal(fuelFlowGph)} galones por hora, ¿cuál es el combustible mínimo?`,
       },
       unit: UNITS.gallons,
       answer: fuelGal,

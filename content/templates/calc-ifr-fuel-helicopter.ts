@@ -1,8 +1,8 @@
-import { computeFuelGal } from '@/aviation';
+import { computeFuelGal, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IH.I.C.K3c'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const alternateMin = random.drawInteger(10, 25, 5);
     const fuelFlowGph = random.drawInteger(30, 60, 6);
     const fuelGal = computeFuelGal({ fuelFlowGph, timeMin: tripMin + alternateMin + 30 });
-    const working = `(${formatNumber(tripMin)} + ${formatNumber(alternateMin)} + 30) ÷ 60 × ${formatNumber(fuelFlowGph)} = ${formatNumber(fuelGal, 1)} gal.`;
+    const working = `(${formatDecimal(tripMin)} + ${formatDecimal(alternateMin)} + 30) ÷ 60 × ${formatDecimal(fuelFlowGph)} = ${formatDecimal(fuelGal, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `Your helicopter burns ${formatNumber(fuelFlowGph)} gallons an hour. Under IFR it needs ${formatNumber(tripMin)} minutes to the destination and ${formatNumber(alternateMin)} more to a required alternate. How much fuel must it carry?`,
-        es: `Tu helicóptero consume ${formatNumber(fuelFlowGph)} galones por hora. En IFR necesita ${formatNumber(tripMin)} minutos al destino y ${formatNumber(alternateMin)} más a un alterno requerido. ¿Cuánto combustible debe llevar?`,
+        en: `Your helicopter burns ${formatDecimal(fuelFlowGph)} gallons an hour. Under IFR it needs ${formatDecimal(tripMin)} minutes to the destination and ${formatDecimal(alternateMin)} more to a required alternate. How much fuel must it carry?`,
+        es: `Tu helicóptero consume ${formatDecimal(fuelFlowGph)} galones por hora. En IFR necesita ${formatDecimal(tripMin)} minutos al destino y ${formatDecimal(alternateMin)} más a un alterno requerido. ¿Cuánto combustible debe llevar?`,
       },
       unit: UNITS.gallons,
       answer: fuelGal,

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -24,12 +25,12 @@ const template: QuestionTemplate = {
     const deviationC = random.drawInteger(4, 18);
     const standardC = 15 - 2 * thousands;
     const temperatureC = standardC + deviationC;
-    const working = `${formatNumber(deviationC)} °C.`;
+    const working = `${formatDecimal(deviationC)} °C.`;
 
     return buildVariant({
       stem: {
-        en: `The outside air is ${formatNumber(temperatureC)} °C at a pressure altitude of ${formatNumber(thousands * 1000)} feet. How far above standard is that?`,
-        es: `El aire exterior está a ${formatNumber(temperatureC)} °C a una altitud de presión de ${formatNumber(thousands * 1000)} pies. ¿Cuánto supera la temperatura estándar?`,
+        en: `The outside air is ${formatDecimal(temperatureC)} °C at a pressure altitude of ${formatDecimal(thousands * 1000)} feet. How far above standard is that?`,
+        es: `El aire exterior está a ${formatDecimal(temperatureC)} °C a una altitud de presión de ${formatDecimal(thousands * 1000)} pies. ¿Cuánto supera la temperatura estándar?`,
       },
       unit: UNITS.celsius,
       answer: deviationC,
@@ -46,8 +47,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `Standard at that altitude is ${formatNumber(standardC)} °C, so the air is warmer by ${working}`,
-        es: `El estándar a esa altitud es ${formatNumber(standardC)} °C, así que el aire lo supera en ${working}`,
+        en: `Standard at that altitude is ${formatDecimal(standardC)} °C, so the air is warmer by ${working}`,
+        es: `El estándar a esa altitud es ${formatDecimal(standardC)} °C, así que el aire lo supera en ${working}`,
       },
     });
   },

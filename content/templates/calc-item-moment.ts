@@ -1,8 +1,8 @@
-import { AVGAS_POUNDS_PER_GALLON } from '@/aviation';
+import { AVGAS_POUNDS_PER_GALLON, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2f', 'AI.II.F.K2e'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const fuelGal = random.drawInteger(20, 50, 2);
     const armIn = random.drawInteger(42, 96, 6);
     const weightLb = fuelGal * AVGAS_POUNDS_PER_GALLON;
-    const working = `${formatNumber(weightLb)} × ${formatNumber(armIn)} = ${formatNumber(weightLb * armIn)} lb-in.`;
+    const working = `${formatDecimal(weightLb)} × ${formatDecimal(armIn)} = ${formatDecimal(weightLb * armIn)} lb-in.`;
 
     return buildVariant({
       stem: {
-        en: `What moment do ${formatNumber(fuelGal)} gallons of avgas produce at an arm of ${formatNumber(armIn)} inches?`,
-        es: `¿Qué momento producen ${formatNumber(fuelGal)} galones de avgas con un brazo de ${formatNumber(armIn)} pulgadas?`,
+        en: `What moment do ${formatDecimal(fuelGal)} gallons of avgas produce at an arm of ${formatDecimal(armIn)} inches?`,
+        es: `¿Qué momento producen ${formatDecimal(fuelGal)} galones de avgas con un brazo de ${formatDecimal(armIn)} pulgadas?`,
       },
       unit: UNITS.poundInches,
       answer: weightLb * armIn,

@@ -1,8 +1,8 @@
-import { METERS_PER_NM, METERS_PER_SM } from '@/aviation';
+import { formatDecimal, METERS_PER_NM, METERS_PER_SM } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -23,12 +23,12 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const speedKt = random.drawInteger(30, 130, 2);
     const speedMph = (speedKt * METERS_PER_NM) / METERS_PER_SM;
-    const working = `${formatNumber(speedMph)} mph.`;
+    const working = `${formatDecimal(speedMph)} mph.`;
 
     return buildVariant({
       stem: {
-        en: `Your airspeed indicator reads in miles per hour. What reading equals ${formatNumber(speedKt)} knots?`,
-        es: `Tu velocímetro indica millas por hora. ¿Qué lectura equivale a ${formatNumber(speedKt)} nudos?`,
+        en: `Your airspeed indicator reads in miles per hour. What reading equals ${formatDecimal(speedKt)} knots?`,
+        es: `Tu velocímetro indica millas por hora. ¿Qué lectura equivale a ${formatDecimal(speedKt)} nudos?`,
       },
       unit: UNITS.milesPerHour,
       answer: speedMph,
@@ -45,8 +45,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `A nautical mile is about 1.15 statute miles, so ${formatNumber(speedKt)} knots is ${working}`,
-        es: `Una milla náutica equivale a unas 1.15 millas terrestres, así que ${formatNumber(speedKt)} nudos son ${working}`,
+        en: `A nautical mile is about 1.15 statute miles, so ${formatDecimal(speedKt)} knots is ${working}`,
+        es: `Una milla náutica equivale a unas 1.15 millas terrestres, así que ${formatDecimal(speedKt)} nudos son ${working}`,
       },
     });
   },

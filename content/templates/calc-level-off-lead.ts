@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.IV.A.K1', 'IH.IV.A.K1'],
@@ -16,12 +17,12 @@ const template: QuestionTemplate = {
     const targetFt = random.drawInteger(3000, 9000, 1000);
     const rateFpm = random.drawInteger(500, 1000, 100);
     const startFt = targetFt + rateFpm / 10;
-    const working = `${formatNumber(targetFt)} + ${formatNumber(rateFpm / 10)} = ${formatNumber(startFt)} ft.`;
+    const working = `${formatDecimal(targetFt)} + ${formatDecimal(rateFpm / 10)} = ${formatDecimal(startFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `You are descending to ${formatNumber(targetFt)} feet at the rate shown. At what altitude do you begin to level off?`,
-        es: `Desciendes a ${formatNumber(targetFt)} pies con el régimen mostrado. ¿A qué altitud empiezas a nivelar?`,
+        en: `You are descending to ${formatDecimal(targetFt)} feet at the rate shown. At what altitude do you begin to level off?`,
+        es: `Desciendes a ${formatDecimal(targetFt)} pies con el régimen mostrado. ¿A qué altitud empiezas a nivelar?`,
       },
       figure: { type: 'vertical-speed-indicator', verticalSpeedFpm: -rateFpm },
       unit: UNITS.feet,
@@ -39,8 +40,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `Lead by 10 percent of ${formatNumber(rateFpm)} fpm: ${working}`,
-        es: `Anticipa el 10 por ciento de ${formatNumber(rateFpm)} fpm: ${working}`,
+        en: `Lead by 10 percent of ${formatDecimal(rateFpm)} fpm: ${working}`,
+        es: `Anticipa el 10 por ciento de ${formatDecimal(rateFpm)} fpm: ${working}`,
       },
     });
   },

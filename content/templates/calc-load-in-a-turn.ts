@@ -1,8 +1,8 @@
-import { computeLoadFactor } from '@/aviation';
+import { computeLoadFactor, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.V.A.K2d', 'AI.IX.A.K3d'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const weightLb = random.drawInteger(1600, 3400, 100);
     const bankDeg = random.drawItem([30, 45, 60]);
     const loadFactor = computeLoadFactor(bankDeg);
-    const working = `${formatNumber(weightLb)} × ${formatNumber(loadFactor, 2)} ≈ ${formatNumber(weightLb * loadFactor)} lb.`;
+    const working = `${formatDecimal(weightLb)} × ${formatDecimal(loadFactor, 2)} ≈ ${formatDecimal(weightLb * loadFactor)} lb.`;
 
     return buildVariant({
       stem: {
-        en: `What load does the structure of a ${formatNumber(weightLb)}-pound airplane carry in a level turn at ${formatNumber(bankDeg)}° of bank?`,
-        es: `¿Qué carga soporta la estructura de un avión de ${formatNumber(weightLb)} libras en un viraje nivelado con ${formatNumber(bankDeg)}° de inclinación?`,
+        en: `What load does the structure of a ${formatDecimal(weightLb)}-pound airplane carry in a level turn at ${formatDecimal(bankDeg)}° of bank?`,
+        es: `¿Qué carga soporta la estructura de un avión de ${formatDecimal(weightLb)} libras en un viraje nivelado con ${formatDecimal(bankDeg)}° de inclinación?`,
       },
       figure: { type: 'load-factor-graph', bankDeg },
       unit: UNITS.pounds,

@@ -1,8 +1,8 @@
-import { convertTrueToMagnetic, formatHeading } from '@/aviation';
+import { convertTrueToMagnetic, formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -22,12 +22,12 @@ const template: QuestionTemplate = {
     const variationDeg = random.drawInteger(4, 16);
     const trueHeadingDeg = trueCourseDeg + correctionDeg;
     const headingDeg = convertTrueToMagnetic(trueHeadingDeg, variationDeg);
-    const working = `${formatNumber(trueCourseDeg)} + ${formatNumber(correctionDeg)} − ${formatNumber(variationDeg)} = ${formatHeading(headingDeg)}°.`;
+    const working = `${formatDecimal(trueCourseDeg)} + ${formatDecimal(correctionDeg)} − ${formatDecimal(variationDeg)} = ${formatHeading(headingDeg)}°.`;
 
     return buildVariant({
       stem: {
-        en: `True course is ${formatHeading(trueCourseDeg)}°, the wind correction is ${formatNumber(correctionDeg)}° right and variation is ${formatNumber(variationDeg)}° east. What is the magnetic heading?`,
-        es: `El curso verdadero es ${formatHeading(trueCourseDeg)}°, la corrección por viento es de ${formatNumber(correctionDeg)}° a la derecha y la variación es de ${formatNumber(variationDeg)}° este. ¿Cuál es el rumbo magnético?`,
+        en: `True course is ${formatHeading(trueCourseDeg)}°, the wind correction is ${formatDecimal(correctionDeg)}° right and variation is ${formatDecimal(variationDeg)}° east. What is the magnetic heading?`,
+        es: `El curso verdadero es ${formatHeading(trueCourseDeg)}°, la corrección por viento es de ${formatDecimal(correctionDeg)}° a la derecha y la variación es de ${formatDecimal(variationDeg)}° este. ¿Cuál es el rumbo magnético?`,
       },
       unit: UNITS.heading,
       answer: headingDeg,

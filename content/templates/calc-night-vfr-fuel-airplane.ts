@@ -1,8 +1,8 @@
-import { computeFuelGal, getFuelReserveMin } from '@/aviation';
+import { computeFuelGal, formatDecimal, getFuelReserveMin } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K3c', 'CA.I.D.K3c', 'AI.II.I.K5c'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const fuelFlowGph = random.drawInteger(8, 14);
     const reserveMin = getFuelReserveMin({ category: 'airplane', rules: 'VFR', isNight: true });
     const fuelGal = computeFuelGal({ fuelFlowGph, timeMin: timeMin + reserveMin });
-    const working = `(${formatNumber(timeMin)} + 45) ÷ 60 × ${formatNumber(fuelFlowGph)} = ${formatNumber(fuelGal, 1)} gal.`;
+    const working = `(${formatDecimal(timeMin)} + 45) ÷ 60 × ${formatDecimal(fuelFlowGph)} = ${formatDecimal(fuelGal, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `A night VFR airplane flight will take ${formatNumber(timeMin)} minutes at ${formatNumber(fuelFlowGph)} gallons per hour. What is the least usable fuel that you may depart with?`,
-        es: `Un vuelo VFR nocturno en avión durará ${formatNumber(timeMin)} minutos a ${formatNumber(fuelFlowGph)} galones por hora. ¿Con cuánto combustible utilizable, como mínimo, puedes salir?`,
+        en: `A night VFR airplane flight will take ${formatDecimal(timeMin)} minutes at ${formatDecimal(fuelFlowGph)} gallons per hour. What is the least usable fuel that you may depart with?`,
+        es: `Un vuelo VFR nocturno en avión durará ${formatDecimal(timeMin)} minutos a ${formatDecimal(fuelFlowGph)} galones por hora. ¿Con cuánto combustible utilizable, como mínimo, puedes salir?`,
       },
       unit: UNITS.gallons,
       answer: fuelGal,

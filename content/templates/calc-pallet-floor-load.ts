@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['AA.I.B.K2h'],
@@ -15,12 +16,12 @@ const template: QuestionTemplate = {
     const tareLb = random.drawInteger(70, 130, 5);
     const areaSquareFt = (widthIn * lengthIn) / 144;
     const grossLb = areaSquareFt * limitPsf;
-    const working = `${formatNumber(areaSquareFt)} × ${formatNumber(limitPsf)} − ${formatNumber(tareLb)} = ${formatNumber(grossLb - tareLb)} lb.`;
+    const working = `${formatDecimal(areaSquareFt)} × ${formatDecimal(limitPsf)} − ${formatDecimal(tareLb)} = ${formatDecimal(grossLb - tareLb)} lb.`;
 
     return buildVariant({
       stem: {
-        en: `A ${formatNumber(widthIn)} by ${formatNumber(lengthIn)} inch pallet weighs ${formatNumber(tareLb)} pounds with its tiedowns. The floor limit is ${formatNumber(limitPsf)} pounds per square foot. How much cargo can it hold?`,
-        es: `Una tarima de ${formatNumber(widthIn)} por ${formatNumber(lengthIn)} pulgadas pesa ${formatNumber(tareLb)} libras con sus amarres. El límite del piso es de ${formatNumber(limitPsf)} libras por pie cuadrado. ¿Cuánta carga admite?`,
+        en: `A ${formatDecimal(widthIn)} by ${formatDecimal(lengthIn)} inch pallet weighs ${formatDecimal(tareLb)} pounds with its tiedowns. The floor limit is ${formatDecimal(limitPsf)} pounds per square foot. How much cargo can it hold?`,
+        es: `Una tarima de ${formatDecimal(widthIn)} por ${formatDecimal(lengthIn)} pulgadas pesa ${formatDecimal(tareLb)} libras con sus amarres. El límite del piso es de ${formatDecimal(limitPsf)} libras por pie cuadrado. ¿Cuánta carga admite?`,
       },
       unit: UNITS.pounds,
       answer: grossLb - tareLb,
@@ -37,8 +38,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The pallet covers ${formatNumber(areaSquareFt)} square feet: ${working}`,
-        es: `La tarima cubre ${formatNumber(areaSquareFt)} pies cuadrados: ${working}`,
+        en: `The pallet covers ${formatDecimal(areaSquareFt)} square feet: ${working}`,
+        es: `La tarima cubre ${formatDecimal(areaSquareFt)} pies cuadrados: ${working}`,
       },
     });
   },

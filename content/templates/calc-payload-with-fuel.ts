@@ -1,8 +1,8 @@
-import { AVGAS_POUNDS_PER_GALLON } from '@/aviation';
+import { AVGAS_POUNDS_PER_GALLON, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2f', 'AI.II.F.K2e'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const maximumLb = random.drawInteger(2400, 2550, 50);
     const fuelGal = random.drawInteger(30, 52, 2);
     const payloadLb = maximumLb - emptyLb - fuelGal * AVGAS_POUNDS_PER_GALLON;
-    const working = `${formatNumber(maximumLb)} − ${formatNumber(emptyLb)} − ${formatNumber(fuelGal)} × 6 = ${formatNumber(payloadLb)} lb.`;
+    const working = `${formatDecimal(maximumLb)} − ${formatDecimal(emptyLb)} − ${formatDecimal(fuelGal)} × 6 = ${formatDecimal(payloadLb)} lb.`;
 
     return buildVariant({
       stem: {
-        en: `Basic empty weight is ${formatNumber(emptyLb)} pounds and maximum weight is ${formatNumber(maximumLb)}. With ${formatNumber(fuelGal)} gallons of avgas aboard, how much is left for people and bags?`,
-        es: `El peso vacío básico es de ${formatNumber(emptyLb)} libras y el máximo de ${formatNumber(maximumLb)}. Con ${formatNumber(fuelGal)} galones de avgas a bordo, ¿cuánto queda para personas y equipaje?`,
+        en: `Basic empty weight is ${formatDecimal(emptyLb)} pounds and maximum weight is ${formatDecimal(maximumLb)}. With ${formatDecimal(fuelGal)} gallons of avgas aboard, how much is left for people and bags?`,
+        es: `El peso vacío básico es de ${formatDecimal(emptyLb)} libras y el máximo de ${formatDecimal(maximumLb)}. Con ${formatDecimal(fuelGal)} galones de avgas a bordo, ¿cuánto queda para personas y equipaje?`,
       },
       unit: UNITS.pounds,
       answer: payloadLb,

@@ -1,8 +1,8 @@
-import { computePivotalAltitudeFt } from '@/aviation';
+import { computePivotalAltitudeFt, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['CA.V.E.K3', 'AI.IX.F.K3'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const groundSpeedKt = random.drawInteger(85, 115, 5);
     const elevationFt = random.drawInteger(400, 1600, 100);
     const heightFt = computePivotalAltitudeFt(groundSpeedKt);
-    const working = `${formatNumber(groundSpeedKt)}² ÷ 11.3 + ${formatNumber(elevationFt)} = ${formatNumber(heightFt + elevationFt)} ft.`;
+    const working = `${formatDecimal(groundSpeedKt)}² ÷ 11.3 + ${formatDecimal(elevationFt)} = ${formatDecimal(heightFt + elevationFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `Your groundspeed is ${formatNumber(groundSpeedKt)} knots and the pylons stand at ${formatNumber(elevationFt)} feet MSL. What is the pivotal altitude?`,
-        es: `Tu velocidad respecto al suelo es de ${formatNumber(groundSpeedKt)} nudos y los pilones están a ${formatNumber(elevationFt)} pies MSL. ¿Cuál es la altitud pivotal?`,
+        en: `Your groundspeed is ${formatDecimal(groundSpeedKt)} knots and the pylons stand at ${formatDecimal(elevationFt)} feet MSL. What is the pivotal altitude?`,
+        es: `Tu velocidad respecto al suelo es de ${formatDecimal(groundSpeedKt)} nudos y los pilones están a ${formatDecimal(elevationFt)} pies MSL. ¿Cuál es la altitud pivotal?`,
       },
       unit: UNITS.feetMsl,
       answer: heightFt + elevationFt,

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -19,12 +20,12 @@ const template: QuestionTemplate = {
     const elevationFt = random.drawInteger(900, 5400, 50);
     const correctionFt = random.drawInteger(150, 450, 10);
     const altitudeFt = elevationFt - correctionFt;
-    const working = `${formatNumber(elevationFt)} − ${formatNumber(correctionFt)} = ${formatNumber(altitudeFt)} ft.`;
+    const working = `${formatDecimal(elevationFt)} − ${formatDecimal(correctionFt)} = ${formatDecimal(altitudeFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `Field elevation is ${formatNumber(elevationFt)} feet and the altimeter setting is ${formatNumber(29.92 + correctionFt / 1000, 2)}. About what does the altimeter read on the ramp with 29.92 set?`,
-        es: `La elevación del campo es de ${formatNumber(elevationFt)} pies y el ajuste altimétrico es ${formatNumber(29.92 + correctionFt / 1000, 2)}. ¿Qué indica aproximadamente el altímetro en plataforma con 29.92?`,
+        en: `Field elevation is ${formatDecimal(elevationFt)} feet and the altimeter setting is ${formatDecimal(29.92 + correctionFt / 1000, 2)}. About what does the altimeter read on the ramp with 29.92 set?`,
+        es: `La elevación del campo es de ${formatDecimal(elevationFt)} pies y el ajuste altimétrico es ${formatDecimal(29.92 + correctionFt / 1000, 2)}. ¿Qué indica aproximadamente el altímetro en plataforma con 29.92?`,
       },
       unit: UNITS.feet,
       answer: altitudeFt,
@@ -41,8 +42,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The setting goes down ${formatNumber(correctionFt / 1000, 2)} inch, so pressure altitude is ${working}`,
-        es: `El ajuste baja ${formatNumber(correctionFt / 1000, 2)} pulgadas, así que la altitud de presión es ${working}`,
+        en: `The setting goes down ${formatDecimal(correctionFt / 1000, 2)} inch, so pressure altitude is ${working}`,
+        es: `El ajuste baja ${formatDecimal(correctionFt / 1000, 2)} pulgadas, así que la altitud de presión es ${working}`,
       },
     });
   },

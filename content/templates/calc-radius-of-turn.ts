@@ -1,8 +1,8 @@
-import { computeTurnRadiusFt } from '@/aviation';
+import { computeTurnRadiusFt, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.V.A.K2e', 'AI.IX.A.K3e'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const trueAirspeedKt = random.drawInteger(70, 140, 5);
     const bankDeg = random.drawItem([30, 45]);
     const radiusFt = computeTurnRadiusFt({ trueAirspeedKt, bankDeg });
-    const working = `${formatNumber(radiusFt * 2)} ft.`;
+    const working = `${formatDecimal(radiusFt * 2)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `Turn radius in feet is V² ÷ (11.26 × tan bank). With no margin, how wide must a valley be to reverse course at ${formatNumber(trueAirspeedKt)} KTAS and ${formatNumber(bankDeg)}° of bank?`,
-        es: `El radio de viraje en pies es V² ÷ (11.26 × tan inclinación). Sin margen, ¿qué ancho necesita un valle para invertir el rumbo a ${formatNumber(trueAirspeedKt)} KTAS y ${formatNumber(bankDeg)}° de inclinación?`,
+        en: `Turn radius in feet is V² ÷ (11.26 × tan bank). With no margin, how wide must a valley be to reverse course at ${formatDecimal(trueAirspeedKt)} KTAS and ${formatDecimal(bankDeg)}° of bank?`,
+        es: `El radio de viraje en pies es V² ÷ (11.26 × tan inclinación). Sin margen, ¿qué ancho necesita un valle para invertir el rumbo a ${formatDecimal(trueAirspeedKt)} KTAS y ${formatDecimal(bankDeg)}° de inclinación?`,
       },
       unit: UNITS.feet,
       answer: radiusFt * 2,
@@ -35,8 +35,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The radius is ${formatNumber(radiusFt)} feet, and the turn spans twice that: ${working}`,
-        es: `El radio es de ${formatNumber(radiusFt)} pies y el viraje abarca el doble: ${working}`,
+        en: `The radius is ${formatDecimal(radiusFt)} feet, and the turn spans twice that: ${working}`,
+        es: `El radio es de ${formatDecimal(radiusFt)} pies y el viraje abarca el doble: ${working}`,
       },
     });
   },

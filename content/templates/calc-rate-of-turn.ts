@@ -1,8 +1,8 @@
-import { computeTurnRateDegPerSec } from '@/aviation';
+import { computeTurnRateDegPerSec, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.V.A.K2e', 'AI.IX.A.K3e'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const trueAirspeedKt = random.drawInteger(80, 150, 5);
     const bankDeg = random.drawItem([30, 45]);
     const rateDegPerSec = computeTurnRateDegPerSec({ trueAirspeedKt, bankDeg });
-    const working = `1,091 × tan ${formatNumber(bankDeg)}° ÷ ${formatNumber(trueAirspeedKt * 2)} = ${formatNumber(rateDegPerSec / 2, 1)}°/s.`;
+    const working = `1,091 × tan ${formatDecimal(bankDeg)}° ÷ ${formatDecimal(trueAirspeedKt * 2)} = ${formatDecimal(rateDegPerSec / 2, 1)}°/s.`;
 
     return buildVariant({
       stem: {
-        en: `A level turn at ${formatNumber(trueAirspeedKt)} KTAS gives ${formatNumber(rateDegPerSec, 1)}° per second. What rate does the same ${formatNumber(bankDeg)}° bank give at ${formatNumber(trueAirspeedKt * 2)} KTAS?`,
-        es: `Un viraje nivelado a ${formatNumber(trueAirspeedKt)} KTAS da ${formatNumber(rateDegPerSec, 1)}° por segundo. ¿Qué régimen da la misma inclinación de ${formatNumber(bankDeg)}° a ${formatNumber(trueAirspeedKt * 2)} KTAS?`,
+        en: `A level turn at ${formatDecimal(trueAirspeedKt)} KTAS gives ${formatDecimal(rateDegPerSec, 1)}° per second. What rate does the same ${formatDecimal(bankDeg)}° bank give at ${formatDecimal(trueAirspeedKt * 2)} KTAS?`,
+        es: `Un viraje nivelado a ${formatDecimal(trueAirspeedKt)} KTAS da ${formatDecimal(rateDegPerSec, 1)}° por segundo. ¿Qué régimen da la misma inclinación de ${formatDecimal(bankDeg)}° a ${formatDecimal(trueAirspeedKt * 2)} KTAS?`,
       },
       unit: UNITS.degreesPerSecond,
       answer: rateDegPerSec / 2,

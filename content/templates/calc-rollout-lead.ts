@@ -1,8 +1,8 @@
-import { formatHeading } from '@/aviation';
+import { formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.IV.A.K1', 'IH.IV.A.K1'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const targetDeg = random.drawInteger(40, 320, 10);
     const bankDeg = random.drawInteger(12, 24, 2);
     const rolloutDeg = targetDeg + bankDeg / 2;
-    const working = `${formatNumber(targetDeg)} + ${formatNumber(bankDeg / 2)} = ${formatHeading(rolloutDeg)}°.`;
+    const working = `${formatDecimal(targetDeg)} + ${formatDecimal(bankDeg / 2)} = ${formatHeading(rolloutDeg)}°.`;
 
     return buildVariant({
       stem: {
-        en: `You are turning left to ${formatHeading(targetDeg)}° in a ${formatNumber(bankDeg)}° bank. On what heading do you start the rollout?`,
-        es: `Viras a la izquierda hacia ${formatHeading(targetDeg)}° con ${formatNumber(bankDeg)}° de inclinación. ¿En qué rumbo empiezas a nivelar?`,
+        en: `You are turning left to ${formatHeading(targetDeg)}° in a ${formatDecimal(bankDeg)}° bank. On what heading do you start the rollout?`,
+        es: `Viras a la izquierda hacia ${formatHeading(targetDeg)}° con ${formatDecimal(bankDeg)}° de inclinación. ¿En qué rumbo empiezas a nivelar?`,
       },
       unit: UNITS.heading,
       answer: rolloutDeg,

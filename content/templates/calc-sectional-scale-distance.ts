@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -19,12 +20,12 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const lengthIn = random.drawInteger(6, 40) / 4;
     const distanceNm = lengthIn * 6.86;
-    const working = `${formatNumber(lengthIn, 2)} × 6.86 = ${formatNumber(distanceNm, 1)} NM.`;
+    const working = `${formatDecimal(lengthIn, 2)} × 6.86 = ${formatDecimal(distanceNm, 1)} NM.`;
 
     return buildVariant({
       stem: {
-        en: `Two points are ${formatNumber(lengthIn, 2)} inches apart on a sectional chart. How far apart are they on the ground?`,
-        es: `Dos puntos están a ${formatNumber(lengthIn, 2)} pulgadas en una carta seccional. ¿Qué distancia los separa en el terreno?`,
+        en: `Two points are ${formatDecimal(lengthIn, 2)} inches apart on a sectional chart. How far apart are they on the ground?`,
+        es: `Dos puntos están a ${formatDecimal(lengthIn, 2)} pulgadas en una carta seccional. ¿Qué distancia los separa en el terreno?`,
       },
       unit: UNITS.nauticalMiles,
       answer: distanceNm,

@@ -1,8 +1,8 @@
-import { computeLoadFactor, computeStallSpeedKt } from '@/aviation';
+import { computeLoadFactor, computeStallSpeedKt, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.V.A.K2d', 'AI.IX.A.K3d'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const bankDeg = random.drawItem([45, 60]);
     const loadFactor = computeLoadFactor(bankDeg);
     const turningKt = computeStallSpeedKt({ stallSpeedKt, loadFactor });
-    const working = `${formatNumber(stallSpeedKt)} × √${formatNumber(loadFactor, 2)} = ${formatNumber(turningKt)} kt.`;
+    const working = `${formatDecimal(stallSpeedKt)} × √${formatDecimal(loadFactor, 2)} = ${formatDecimal(turningKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `An airplane stalls at ${formatNumber(stallSpeedKt)} knots with wings level. At what speed does it stall while holding altitude in a ${formatNumber(bankDeg)}° bank?`,
-        es: `Un avión entra en pérdida a ${formatNumber(stallSpeedKt)} nudos con alas niveladas. ¿A qué velocidad lo hace al mantener la altitud con ${formatNumber(bankDeg)}° de inclinación?`,
+        en: `An airplane stalls at ${formatDecimal(stallSpeedKt)} knots with wings level. At what speed does it stall while holding altitude in a ${formatDecimal(bankDeg)}° bank?`,
+        es: `Un avión entra en pérdida a ${formatDecimal(stallSpeedKt)} nudos con alas niveladas. ¿A qué velocidad lo hace al mantener la altitud con ${formatDecimal(bankDeg)}° de inclinación?`,
       },
       figure: { type: 'load-factor-graph', bankDeg },
       unit: UNITS.knots,

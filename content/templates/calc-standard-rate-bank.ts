@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.IV.A.K1', 'IH.IV.A.K1'],
@@ -11,12 +12,12 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const trueAirspeedKt = random.drawInteger(80, 160, 4);
     const bankDeg = trueAirspeedKt * 0.15;
-    const working = `${formatNumber(trueAirspeedKt)} × 0.15 ≈ ${formatNumber(bankDeg)}°.`;
+    const working = `${formatDecimal(trueAirspeedKt)} × 0.15 ≈ ${formatDecimal(bankDeg)}°.`;
 
     return buildVariant({
       stem: {
-        en: `About how much bank gives a standard-rate turn at ${formatNumber(trueAirspeedKt)} KTAS?`,
-        es: `¿Qué inclinación da aproximadamente un viraje de régimen estándar a ${formatNumber(trueAirspeedKt)} KTAS?`,
+        en: `About how much bank gives a standard-rate turn at ${formatDecimal(trueAirspeedKt)} KTAS?`,
+        es: `¿Qué inclinación da aproximadamente un viraje de régimen estándar a ${formatDecimal(trueAirspeedKt)} KTAS?`,
       },
       unit: UNITS.degrees,
       answer: bankDeg,

@@ -1,8 +1,8 @@
-import { formatHeading } from '@/aviation';
+import { formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -19,7 +19,7 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const startDeg = random.drawInteger(10, 360, 10);
     const turnDeg = random.drawInteger(60, 150, 30);
-    const working = `${formatNumber(turnDeg)} ÷ 3 = ${formatNumber(turnDeg / 3)} s.`;
+    const working = `${formatDecimal(turnDeg)} ÷ 3 = ${formatDecimal(turnDeg / 3)} s.`;
 
     return buildVariant({
       stem: {

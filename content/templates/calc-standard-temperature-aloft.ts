@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -22,12 +23,12 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const thousands = random.drawInteger(4, 34) / 2;
     const temperatureC = 15 - 2 * thousands;
-    const working = `15 − 2 × ${formatNumber(thousands, 1)} = ${formatNumber(temperatureC)} °C.`;
+    const working = `15 − 2 × ${formatDecimal(thousands, 1)} = ${formatDecimal(temperatureC)} °C.`;
 
     return buildVariant({
       stem: {
-        en: `What is the standard temperature at ${formatNumber(thousands * 1000)} feet?`,
-        es: `¿Cuál es la temperatura estándar a ${formatNumber(thousands * 1000)} pies?`,
+        en: `What is the standard temperature at ${formatDecimal(thousands * 1000)} feet?`,
+        es: `¿Cuál es la temperatura estándar a ${formatDecimal(thousands * 1000)} pies?`,
       },
       unit: UNITS.celsius,
       answer: temperatureC,

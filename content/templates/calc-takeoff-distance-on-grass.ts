@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2d', 'AI.II.F.K2d'],
@@ -12,12 +13,12 @@ const template: QuestionTemplate = {
     const rollFt = random.drawInteger(700, 1300, 20);
     const totalFt = rollFt + random.drawInteger(600, 1000, 50);
     const correctedFt = totalFt + rollFt * 0.15;
-    const working = `${formatNumber(totalFt)} + 0.15 × ${formatNumber(rollFt)} = ${formatNumber(correctedFt)} ft.`;
+    const working = `${formatDecimal(totalFt)} + 0.15 × ${formatDecimal(rollFt)} = ${formatDecimal(correctedFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `The chart shows a ${formatNumber(rollFt)}-foot ground roll and ${formatNumber(totalFt)} feet over an obstacle. What distance clears the obstacle from dry grass?`,
-        es: `La tabla muestra ${formatNumber(rollFt)} pies de carrera y ${formatNumber(totalFt)} pies sobre un obstáculo. ¿Qué distancia libra el obstáculo desde pasto seco?`,
+        en: `The chart shows a ${formatDecimal(rollFt)}-foot ground roll and ${formatDecimal(totalFt)} feet over an obstacle. What distance clears the obstacle from dry grass?`,
+        es: `La tabla muestra ${formatDecimal(rollFt)} pies de carrera y ${formatDecimal(totalFt)} pies sobre un obstáculo. ¿Qué distancia libra el obstáculo desde pasto seco?`,
       },
       figure: {
         type: 'coded-text',

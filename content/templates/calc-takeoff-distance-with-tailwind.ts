@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K1', 'AI.II.F.K1'],
@@ -12,12 +13,12 @@ const template: QuestionTemplate = {
     const distanceFt = random.drawInteger(1200, 2200, 50);
     const tailwindKt = random.drawInteger(4, 8, 2);
     const correctedFt = distanceFt * (1 + (tailwindKt / 2) * 0.1);
-    const working = `${formatNumber(distanceFt)} × ${formatNumber(1 + tailwindKt / 20, 1)} = ${formatNumber(correctedFt)} ft.`;
+    const working = `${formatDecimal(distanceFt)} × ${formatDecimal(1 + tailwindKt / 20, 1)} = ${formatDecimal(correctedFt)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `A chart gives ${formatNumber(distanceFt)} feet to clear an obstacle, and adds 10 percent for each 2 knots of tailwind. What do you need with a ${formatNumber(tailwindKt)}-knot tailwind?`,
-        es: `Una tabla da ${formatNumber(distanceFt)} pies para librar un obstáculo y añade 10 por ciento por cada 2 nudos de viento de cola. ¿Cuánto necesitas con ${formatNumber(tailwindKt)} nudos de cola?`,
+        en: `A chart gives ${formatDecimal(distanceFt)} feet to clear an obstacle, and adds 10 percent for each 2 knots of tailwind. What do you need with a ${formatDecimal(tailwindKt)}-knot tailwind?`,
+        es: `Una tabla da ${formatDecimal(distanceFt)} pies para librar un obstáculo y añade 10 por ciento por cada 2 nudos de viento de cola. ¿Cuánto necesitas con ${formatDecimal(tailwindKt)} nudos de cola?`,
       },
       unit: UNITS.feet,
       answer: correctedFt,
@@ -34,8 +35,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `${formatNumber(tailwindKt)} knots adds ${formatNumber(tailwindKt * 5)} percent: ${working}`,
-        es: `${formatNumber(tailwindKt)} nudos añaden ${formatNumber(tailwindKt * 5)} por ciento: ${working}`,
+        en: `${formatDecimal(tailwindKt)} knots adds ${formatDecimal(tailwindKt * 5)} percent: ${working}`,
+        es: `${formatDecimal(tailwindKt)} nudos añaden ${formatDecimal(tailwindKt * 5)} por ciento: ${working}`,
       },
     });
   },

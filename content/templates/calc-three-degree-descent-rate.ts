@@ -1,8 +1,8 @@
-import { computeVerticalSpeedFpm } from '@/aviation';
+import { computeVerticalSpeedFpm, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.VI.B.K1', 'IH.VI.B.K1', 'AA.VI.E.K1', 'ATH.V.C'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const groundSpeedKt = random.drawInteger(80, 140, 5);
     const tailwindKt = random.drawInteger(10, 20, 5);
     const rateFpm = computeVerticalSpeedFpm({ gradientFtPerNm: 318, groundSpeedKt });
-    const working = `318 × ${formatNumber(groundSpeedKt)} ÷ 60 = ${formatNumber(rateFpm)} fpm.`;
+    const working = `318 × ${formatDecimal(groundSpeedKt)} ÷ 60 = ${formatDecimal(rateFpm)} fpm.`;
 
     return buildVariant({
       stem: {
-        en: `A 3° path descends 318 feet per NM. What descent rate holds it at ${formatNumber(groundSpeedKt - tailwindKt)} KTAS with a ${formatNumber(tailwindKt)}-knot tailwind?`,
-        es: `Una senda de 3° desciende 318 pies por NM. ¿Qué régimen de descenso la mantiene a ${formatNumber(groundSpeedKt - tailwindKt)} KTAS con ${formatNumber(tailwindKt)} nudos de cola?`,
+        en: `A 3° path descends 318 feet per NM. What descent rate holds it at ${formatDecimal(groundSpeedKt - tailwindKt)} KTAS with a ${formatDecimal(tailwindKt)}-knot tailwind?`,
+        es: `Una senda de 3° desciende 318 pies por NM. ¿Qué régimen de descenso la mantiene a ${formatDecimal(groundSpeedKt - tailwindKt)} KTAS con ${formatDecimal(tailwindKt)} nudos de cola?`,
       },
       unit: UNITS.feetPerMinute,
       answer: rateFpm,

@@ -1,8 +1,8 @@
-import { computeTimeMin } from '@/aviation';
+import { computeTimeMin, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -22,12 +22,12 @@ const template: QuestionTemplate = {
     const distanceNm = random.drawInteger(40, 180, 2);
     const groundSpeedKt = trueAirspeedKt - headwindKt;
     const timeMin = computeTimeMin({ distanceNm, groundSpeedKt });
-    const working = `${formatNumber(distanceNm)} ÷ ${formatNumber(groundSpeedKt)} × 60 = ${formatNumber(timeMin)} min.`;
+    const working = `${formatDecimal(distanceNm)} ÷ ${formatDecimal(groundSpeedKt)} × 60 = ${formatDecimal(timeMin)} min.`;
 
     return buildVariant({
       stem: {
-        en: `A leg is ${formatNumber(distanceNm)} NM. True airspeed is ${formatNumber(trueAirspeedKt)} knots, with a ${formatNumber(headwindKt)}-knot headwind. How long does the leg take?`,
-        es: `Un tramo mide ${formatNumber(distanceNm)} NM. La velocidad verdadera es de ${formatNumber(trueAirspeedKt)} nudos, con ${formatNumber(headwindKt)} nudos de viento de frente. ¿Cuánto dura el tramo?`,
+        en: `A leg is ${formatDecimal(distanceNm)} NM. True airspeed is ${formatDecimal(trueAirspeedKt)} knots, with a ${formatDecimal(headwindKt)}-knot headwind. How long does the leg take?`,
+        es: `Un tramo mide ${formatDecimal(distanceNm)} NM. La velocidad verdadera es de ${formatDecimal(trueAirspeedKt)} nudos, con ${formatDecimal(headwindKt)} nudos de viento de frente. ¿Cuánto dura el tramo?`,
       },
       unit: UNITS.minutes,
       answer: timeMin,
@@ -44,8 +44,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `Groundspeed is ${formatNumber(trueAirspeedKt)} − ${formatNumber(headwindKt)} = ${formatNumber(groundSpeedKt)} knots. ${working}`,
-        es: `La velocidad respecto al suelo es ${formatNumber(trueAirspeedKt)} − ${formatNumber(headwindKt)} = ${formatNumber(groundSpeedKt)} nudos. ${working}`,
+        en: `Groundspeed is ${formatDecimal(trueAirspeedKt)} − ${formatDecimal(headwindKt)} = ${formatDecimal(groundSpeedKt)} knots. ${working}`,
+        es: `La velocidad respecto al suelo es ${formatDecimal(trueAirspeedKt)} − ${formatDecimal(headwindKt)} = ${formatDecimal(groundSpeedKt)} nudos. ${working}`,
       },
     });
   },

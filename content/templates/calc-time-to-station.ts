@@ -1,8 +1,8 @@
-import { computeTimeToStationMin } from '@/aviation';
+import { computeTimeToStationMin, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.VI.B.K1', 'PH.VII.B.K1', 'CA.VI.B.K1', 'CH.VII.B.K1', 'AI.II.H.K1', 'HI.II.I.K1'],
@@ -13,12 +13,12 @@ const template: QuestionTemplate = {
     const bearingChangeDeg = random.drawItem([5, 10, 20]);
     const elapsedSec = random.drawInteger(60, 240, 20);
     const timeMin = computeTimeToStationMin({ elapsedSec, bearingChangeDeg });
-    const working = `${formatNumber(elapsedSec)} ÷ ${formatNumber(bearingChangeDeg)} = ${formatNumber(timeMin)} min.`;
+    const working = `${formatDecimal(elapsedSec)} ÷ ${formatDecimal(bearingChangeDeg)} = ${formatDecimal(timeMin)} min.`;
 
     return buildVariant({
       stem: {
-        en: `Flying with a VOR off your wingtip, you cross ${formatNumber(bearingChangeDeg)}° of radials in ${formatNumber(elapsedSec)} seconds. About how far away is the station, in flying time?`,
-        es: `Con un VOR al costado del ala, cruzas ${formatNumber(bearingChangeDeg)}° de radiales en ${formatNumber(elapsedSec)} segundos. ¿A cuánto tiempo de vuelo está la estación, aproximadamente?`,
+        en: `Flying with a VOR off your wingtip, you cross ${formatDecimal(bearingChangeDeg)}° of radials in ${formatDecimal(elapsedSec)} seconds. About how far away is the station, in flying time?`,
+        es: `Con un VOR al costado del ala, cruzas ${formatDecimal(bearingChangeDeg)}° de radiales en ${formatDecimal(elapsedSec)} segundos. ¿A cuánto tiempo de vuelo está la estación, aproximadamente?`,
       },
       unit: UNITS.minutes,
       answer: timeMin,

@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['IR.V.B.K1', 'IH.V.B.K1', 'AA.VI.C.K1', 'ATH.V.A'],
@@ -11,12 +12,12 @@ const template: QuestionTemplate = {
   createVariant(random) {
     const crossingFt = random.drawInteger(2000, 7000, 1000);
     const lossFt = random.drawInteger(3000, 9000, 1500);
-    const working = `${formatNumber(lossFt)} ÷ 300 = ${formatNumber(lossFt / 300, 1)} NM.`;
+    const working = `${formatDecimal(lossFt)} ÷ 300 = ${formatDecimal(lossFt / 300, 1)} NM.`;
 
     return buildVariant({
       stem: {
-        en: `You are at ${formatNumber(crossingFt + lossFt)} feet and must cross a fix at ${formatNumber(crossingFt)}. For a descent of about 3°, how far before the fix do you start down?`,
-        es: `Estás a ${formatNumber(crossingFt + lossFt)} pies y debes cruzar un fijo a ${formatNumber(crossingFt)}. Para un descenso de unos 3°, ¿a qué distancia del fijo empiezas a bajar?`,
+        en: `You are at ${formatDecimal(crossingFt + lossFt)} feet and must cross a fix at ${formatDecimal(crossingFt)}. For a descent of about 3°, how far before the fix do you start down?`,
+        es: `Estás a ${formatDecimal(crossingFt + lossFt)} pies y debes cruzar un fijo a ${formatDecimal(crossingFt)}. Para un descenso de unos 3°, ¿a qué distancia del fijo empiezas a bajar?`,
       },
       unit: UNITS.nauticalMiles,
       answer: lossFt / 300,

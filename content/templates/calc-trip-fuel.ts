@@ -1,8 +1,8 @@
-import { computeFuelGal, computeTimeMin } from '@/aviation';
+import { computeFuelGal, computeTimeMin, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K3c', 'PH.I.D.K3c', 'CA.I.D.K3c', 'CH.I.D.K3c', 'AI.II.I.K5c', 'HI.II.J.K5c'],
@@ -16,12 +16,12 @@ const template: QuestionTemplate = {
     const fuelFlowGph = random.drawInteger(8, 14);
     const timeMin = computeTimeMin({ distanceNm, groundSpeedKt });
     const fuelGal = computeFuelGal({ fuelFlowGph, timeMin });
-    const working = `${formatNumber(distanceNm)} ÷ ${formatNumber(groundSpeedKt)} × ${formatNumber(fuelFlowGph)} = ${formatNumber(fuelGal, 1)} gal.`;
+    const working = `${formatDecimal(distanceNm)} ÷ ${formatDecimal(groundSpeedKt)} × ${formatDecimal(fuelFlowGph)} = ${formatDecimal(fuelGal, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `How much fuel does a ${formatNumber(distanceNm)} NM trip burn at ${formatNumber(groundSpeedKt - tailwindKt)} KTAS and ${formatNumber(fuelFlowGph)} gallons per hour, with a ${formatNumber(tailwindKt)}-knot tailwind?`,
-        es: `¿Cuánto combustible consume un viaje de ${formatNumber(distanceNm)} NM a ${formatNumber(groundSpeedKt - tailwindKt)} KTAS y ${formatNumber(fuelFlowGph)} galones por hora, con ${formatNumber(tailwindKt)} nudos de viento de cola?`,
+        en: `How much fuel does a ${formatDecimal(distanceNm)} NM trip burn at ${formatDecimal(groundSpeedKt - tailwindKt)} KTAS and ${formatDecimal(fuelFlowGph)} gallons per hour, with a ${formatDecimal(tailwindKt)}-knot tailwind?`,
+        es: `¿Cuánto combustible consume un viaje de ${formatDecimal(distanceNm)} NM a ${formatDecimal(groundSpeedKt - tailwindKt)} KTAS y ${formatDecimal(fuelFlowGph)} galones por hora, con ${formatDecimal(tailwindKt)} nudos de viento de cola?`,
       },
       unit: UNITS.gallons,
       answer: fuelGal,
@@ -38,8 +38,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `At ${formatNumber(groundSpeedKt)} knots over the ground the trip takes ${formatNumber(timeMin)} minutes: ${working}`,
-        es: `A ${formatNumber(groundSpeedKt)} nudos respecto al suelo el viaje dura ${formatNumber(timeMin)} minutos: ${working}`,
+        en: `At ${formatDecimal(groundSpeedKt)} knots over the ground the trip takes ${formatDecimal(timeMin)} minutes: ${working}`,
+        es: `A ${formatDecimal(groundSpeedKt)} nudos respecto al suelo el viaje dura ${formatDecimal(timeMin)} minutos: ${working}`,
       },
     });
   },

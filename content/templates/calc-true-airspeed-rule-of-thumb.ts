@@ -1,7 +1,8 @@
+import { formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -19,12 +20,12 @@ const template: QuestionTemplate = {
     const calibratedKt = random.drawInteger(90, 130, 5);
     const thousands = random.drawInteger(4, 10);
     const trueAirspeedKt = calibratedKt * (1 + 0.02 * thousands);
-    const working = `${formatNumber(calibratedKt)} × ${formatNumber(1 + 0.02 * thousands, 2)} = ${formatNumber(trueAirspeedKt)} kt.`;
+    const working = `${formatDecimal(calibratedKt)} × ${formatDecimal(1 + 0.02 * thousands, 2)} = ${formatDecimal(trueAirspeedKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `You cruise at ${formatNumber(thousands * 1000)} feet and ${formatNumber(calibratedKt)} KCAS. By rule of thumb, what is your true airspeed?`,
-        es: `Vuelas a ${formatNumber(thousands * 1000)} pies y ${formatNumber(calibratedKt)} KCAS. Según la regla práctica, ¿cuál es tu velocidad verdadera?`,
+        en: `You cruise at ${formatDecimal(thousands * 1000)} feet and ${formatDecimal(calibratedKt)} KCAS. By rule of thumb, what is your true airspeed?`,
+        es: `Vuelas a ${formatDecimal(thousands * 1000)} pies y ${formatDecimal(calibratedKt)} KCAS. Según la regla práctica, ¿cuál es tu velocidad verdadera?`,
       },
       figure: { type: 'airspeed-indicator', airspeedKt: calibratedKt },
       unit: UNITS.knots,

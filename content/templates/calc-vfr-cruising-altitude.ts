@@ -1,8 +1,8 @@
-import { convertTrueToMagnetic, formatHeading } from '@/aviation';
+import { convertTrueToMagnetic, formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.D.K2', 'PH.I.D.K2', 'AI.II.I.K2', 'HI.II.J.K2'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const trueCourseDeg = random.drawInteger(181, 178 + variationDeg);
     const floorFt = random.drawInteger(3000, 7000, 2000);
     const magneticCourseDeg = convertTrueToMagnetic(trueCourseDeg, variationDeg);
-    const working = `${formatNumber(floorFt + 2500)} ft.`;
+    const working = `${formatDecimal(floorFt + 2500)} ft.`;
 
     return buildVariant({
       stem: {
-        en: `Your true course is ${formatHeading(trueCourseDeg)}° and variation is ${formatNumber(variationDeg)}° east. Over sea-level terrain, what is the lowest VFR cruising altitude above ${formatNumber(floorFt + 800)} feet?`,
-        es: `Tu curso verdadero es ${formatHeading(trueCourseDeg)}° y la variación es de ${formatNumber(variationDeg)}° este. Sobre terreno a nivel del mar, ¿cuál es la menor altitud de crucero VFR por encima de ${formatNumber(floorFt + 800)} pies?`,
+        en: `Your true course is ${formatHeading(trueCourseDeg)}° and variation is ${formatDecimal(variationDeg)}° east. Over sea-level terrain, what is the lowest VFR cruising altitude above ${formatDecimal(floorFt + 800)} feet?`,
+        es: `Tu curso verdadero es ${formatHeading(trueCourseDeg)}° y la variación es de ${formatDecimal(variationDeg)}° este. Sobre terreno a nivel del mar, ¿cuál es la menor altitud de crucero VFR por encima de ${formatDecimal(floorFt + 800)} pies?`,
       },
       unit: UNITS.feetMsl,
       answer: floorFt + 2500,

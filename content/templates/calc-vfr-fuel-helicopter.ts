@@ -1,8 +1,8 @@
-import { computeFuelGal, getFuelReserveMin } from '@/aviation';
+import { computeFuelGal, formatDecimal, getFuelReserveMin } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PH.I.D.K3c', 'CH.I.D.K3c', 'HI.II.J.K5c'],
@@ -14,12 +14,12 @@ const template: QuestionTemplate = {
     const fuelFlowGph = random.drawInteger(9, 18);
     const reserveMin = getFuelReserveMin({ category: 'helicopter', rules: 'VFR', isNight: false });
     const fuelGal = computeFuelGal({ fuelFlowGph, timeMin: timeMin + reserveMin });
-    const working = `(${formatNumber(timeMin)} + 20) ÷ 60 × ${formatNumber(fuelFlowGph)} = ${formatNumber(fuelGal, 1)} gal.`;
+    const working = `(${formatDecimal(timeMin)} + 20) ÷ 60 × ${formatDecimal(fuelFlowGph)} = ${formatDecimal(fuelGal, 1)} gal.`;
 
     return buildVariant({
       stem: {
-        en: `Your helicopter burns ${formatNumber(fuelFlowGph)} gallons an hour. How much usable fuel do the rules require for a ${formatNumber(timeMin)}-minute VFR trip?`,
-        es: `Tu helicóptero consume ${formatNumber(fuelFlowGph)} galones por hora. ¿Cuánto combustible utilizable exigen las normas para un viaje VFR de ${formatNumber(timeMin)} minutos?`,
+        en: `Your helicopter burns ${formatDecimal(fuelFlowGph)} gallons an hour. How much usable fuel do the rules require for a ${formatDecimal(timeMin)}-minute VFR trip?`,
+        es: `Tu helicóptero consume ${formatDecimal(fuelFlowGph)} galones por hora. ¿Cuánto combustible utilizable exigen las normas para un viaje VFR de ${formatDecimal(timeMin)} minutos?`,
       },
       unit: UNITS.gallons,
       answer: fuelGal,

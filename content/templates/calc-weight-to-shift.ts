@@ -1,8 +1,8 @@
-import { computeWeightToShiftLb } from '@/aviation';
+import { computeWeightToShiftLb, formatDecimal } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: ['PA.I.F.K2f', 'AI.II.F.K2e'],
@@ -19,12 +19,12 @@ const template: QuestionTemplate = {
       distanceIn: fromIn - toIn,
       totalWeightLb,
     });
-    const working = `${formatNumber(totalWeightLb)} × ${formatNumber(cgShiftIn, 1)} ÷ ${formatNumber(fromIn - toIn)} ≈ ${formatNumber(weightLb)} lb.`;
+    const working = `${formatDecimal(totalWeightLb)} × ${formatDecimal(cgShiftIn, 1)} ÷ ${formatDecimal(fromIn - toIn)} ≈ ${formatDecimal(weightLb)} lb.`;
 
     return buildVariant({
       stem: {
-        en: `The CG of a ${formatNumber(totalWeightLb)}-pound airplane is ${formatNumber(cgShiftIn, 1)} inches behind its aft limit. About how much cargo must move from station ${formatNumber(fromIn)} to station ${formatNumber(toIn)}?`,
-        es: `El CG de un avión de ${formatNumber(totalWeightLb)} libras está ${formatNumber(cgShiftIn, 1)} pulgadas detrás del límite trasero. ¿Cuánta carga, aproximadamente, debe pasar de la estación ${formatNumber(fromIn)} a la ${formatNumber(toIn)}?`,
+        en: `The CG of a ${formatDecimal(totalWeightLb)}-pound airplane is ${formatDecimal(cgShiftIn, 1)} inches behind its aft limit. About how much cargo must move from station ${formatDecimal(fromIn)} to station ${formatDecimal(toIn)}?`,
+        es: `El CG de un avión de ${formatDecimal(totalWeightLb)} libras está ${formatDecimal(cgShiftIn, 1)} pulgadas detrás del límite trasero. ¿Cuánta carga, aproximadamente, debe pasar de la estación ${formatDecimal(fromIn)} a la ${formatDecimal(toIn)}?`,
       },
       unit: UNITS.pounds,
       answer: weightLb,

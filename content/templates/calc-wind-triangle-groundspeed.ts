@@ -1,8 +1,13 @@
-import { computeWindComponents, computeWindTriangle, formatHeading } from '@/aviation';
+import {
+  computeWindComponents,
+  computeWindTriangle,
+  formatDecimal,
+  formatHeading,
+} from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -33,12 +38,12 @@ const template: QuestionTemplate = {
       windSpeedKt,
     });
     if (!triangle) return undefined;
-    const working = `${formatNumber(triangle.groundSpeedKt)} kt.`;
+    const working = `${formatDecimal(triangle.groundSpeedKt)} kt.`;
 
     return buildVariant({
       stem: {
-        en: `The forecast wind is from ${formatHeading(windDirectionDeg)}° at ${formatNumber(windSpeedKt)} knots. What groundspeed results on a ${formatHeading(trueCourseDeg)}° true course at ${formatNumber(trueAirspeedKt)} KTAS?`,
-        es: `El viento pronosticado es de los ${formatHeading(windDirectionDeg)}° a ${formatNumber(windSpeedKt)} nudos. ¿Qué velocidad respecto al suelo resulta en un curso verdadero de ${formatHeading(trueCourseDeg)}° a ${formatNumber(trueAirspeedKt)} KTAS?`,
+        en: `The forecast wind is from ${formatHeading(windDirectionDeg)}° at ${formatDecimal(windSpeedKt)} knots. What groundspeed results on a ${formatHeading(trueCourseDeg)}° true course at ${formatDecimal(trueAirspeedKt)} KTAS?`,
+        es: `El viento pronosticado es de los ${formatHeading(windDirectionDeg)}° a ${formatDecimal(windSpeedKt)} nudos. ¿Qué velocidad respecto al suelo resulta en un curso verdadero de ${formatHeading(trueCourseDeg)}° a ${formatDecimal(trueAirspeedKt)} KTAS?`,
       },
       unit: UNITS.knots,
       answer: triangle.groundSpeedKt,
@@ -55,8 +60,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The headwind part is ${formatNumber(headwindKt)} knots. With the crab into the crosswind, the wind triangle gives ${working}`,
-        es: `La componente de frente es de ${formatNumber(headwindKt)} nudos. Con la corrección de deriva, el triángulo de viento da ${working}`,
+        en: `The headwind part is ${formatDecimal(headwindKt)} knots. With the crab into the crosswind, the wind triangle gives ${working}`,
+        es: `La componente de frente es de ${formatDecimal(headwindKt)} nudos. Con la corrección de deriva, el triángulo de viento da ${working}`,
       },
     });
   },

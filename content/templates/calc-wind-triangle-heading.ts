@@ -1,8 +1,8 @@
-import { computeWindTriangle, formatHeading } from '@/aviation';
+import { computeWindTriangle, formatDecimal, formatHeading } from '@/aviation';
 import type { QuestionTemplate } from '@/content/template-schema';
 
 import { buildVariant } from './support/build-variant';
-import { UNITS, formatNumber } from './support/units';
+import { UNITS } from './support/units';
 
 const template: QuestionTemplate = {
   acsCodes: [
@@ -28,12 +28,12 @@ const template: QuestionTemplate = {
       windSpeedKt,
     });
     if (!triangle) return undefined;
-    const working = `${formatNumber(trueCourseDeg)} + ${formatNumber(triangle.windCorrectionDeg)} = ${formatHeading(triangle.trueHeadingDeg)}°.`;
+    const working = `${formatDecimal(trueCourseDeg)} + ${formatDecimal(triangle.windCorrectionDeg)} = ${formatHeading(triangle.trueHeadingDeg)}°.`;
 
     return buildVariant({
       stem: {
-        en: `Find the true heading for a true course of ${formatHeading(trueCourseDeg)}° at ${formatNumber(trueAirspeedKt)} KTAS, with wind from ${formatHeading(windDirectionDeg)}° at ${formatNumber(windSpeedKt)} knots.`,
-        es: `Calcula el rumbo verdadero para un curso verdadero de ${formatHeading(trueCourseDeg)}° a ${formatNumber(trueAirspeedKt)} KTAS, con viento de los ${formatHeading(windDirectionDeg)}° a ${formatNumber(windSpeedKt)} nudos.`,
+        en: `Find the true heading for a true course of ${formatHeading(trueCourseDeg)}° at ${formatDecimal(trueAirspeedKt)} KTAS, with wind from ${formatHeading(windDirectionDeg)}° at ${formatDecimal(windSpeedKt)} knots.`,
+        es: `Calcula el rumbo verdadero para un curso verdadero de ${formatHeading(trueCourseDeg)}° a ${formatDecimal(trueAirspeedKt)} KTAS, con viento de los ${formatHeading(windDirectionDeg)}° a ${formatDecimal(windSpeedKt)} nudos.`,
       },
       unit: UNITS.heading,
       answer: triangle.trueHeadingDeg,
@@ -50,8 +50,8 @@ const template: QuestionTemplate = {
         },
       ],
       explanation: {
-        en: `The wind is from the right, and the wind triangle gives a ${formatNumber(triangle.windCorrectionDeg)}° correction into it: ${working}`,
-        es: `El viento viene de la derecha y el triángulo de viento da una corrección de ${formatNumber(triangle.windCorrectionDeg)}° hacia él: ${working}`,
+        en: `The wind is from the right, and the wind triangle gives a ${formatDecimal(triangle.windCorrectionDeg)}° correction into it: ${working}`,
+        es: `El viento viene de la derecha y el triángulo de viento da una corrección de ${formatDecimal(triangle.windCorrectionDeg)}° hacia él: ${working}`,
       },
     });
   },

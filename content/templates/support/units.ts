@@ -1,4 +1,4 @@
-import { formatHeading } from '@/aviation';
+import { formatDecimal, formatHeading } from '@/aviation';
 import type { BilingualText } from '@/content/study-schema';
 
 /** How a calculated value is written as a choice. */
@@ -7,17 +7,6 @@ export interface Unit {
   /** Choices closer than this could both result from reasonable rounding. */
   minimumGap: number;
   allowsNegative?: boolean;
-}
-
-export function formatNumber(value: number, decimalCount = 0): string {
-  // Adding zero turns -0 into 0.
-  const roundedValue = Number(value.toFixed(decimalCount)) + 0;
-  return roundedValue
-    .toLocaleString('en-US', {
-      minimumFractionDigits: decimalCount,
-      maximumFractionDigits: decimalCount,
-    })
-    .replace('-', '−');
 }
 
 /** Minutes after midnight as a 24-hour time, such as "0930". */
@@ -29,8 +18,8 @@ function createUnit(en: string, es: string, minimumGap: number, decimalCount = 0
   return {
     minimumGap,
     format: (value) => ({
-      en: formatNumber(value, decimalCount) + en,
-      es: formatNumber(value, decimalCount) + es,
+      en: formatDecimal(value, decimalCount) + en,
+      es: formatDecimal(value, decimalCount) + es,
     }),
   };
 }

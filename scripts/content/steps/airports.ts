@@ -46,6 +46,11 @@ const ABBREVIATIONS = new Set([
   'USCG',
 ]);
 const MAX_VHF_FREQUENCY_MHZ = 137;
+/**
+ * The FAA also publishes procedures for Micronesia, the Marshall Islands and Palau, and lists some
+ * Puerto Rican fields by country. Those records have no state, so the country code takes its place.
+ */
+const COUNTRY_CODES = new Set(['US', 'FM', 'MH', 'PW', 'PR']);
 
 function convertToTitleCase(text: string): string {
   return text
@@ -77,7 +82,7 @@ function createRow(airport: SourceAirport): AirportRow {
     airport.faaId,
     convertToTitleCase(airport.name),
     convertToTitleCase(airport.city),
-    airport.state ?? '',
+    airport.state ?? airport.country,
     Number(airport.lat.toFixed(5)),
     Number(airport.lon.toFixed(5)),
     Math.round(airport.elevationFt ?? 0),
@@ -121,7 +126,7 @@ const step: ContentStep = {
       );
       // Search returns matches in index order, so the most prominent airports come first.
       const airports = data.records
-        .filter(({ country }) => country === 'US')
+        .filter(({ country }) => COUNTRY_CODES.has(country))
         .sort((a, b) => computeProminence(b) - computeProminence(a));
       const rows = airports.map(createRow);
       outputs.writeAppData('airports/index', { rows, searchText: createAirportSearchText(rows) });
