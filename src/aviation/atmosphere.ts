@@ -4,7 +4,6 @@ import { convertCelsiusToKelvin, HPA_PER_INHG } from './units';
 const SEA_LEVEL_TEMPERATURE_C = 15;
 const SEA_LEVEL_TEMPERATURE_K = 288.15;
 const SEA_LEVEL_PRESSURE_HPA = 1013.25;
-const SEA_LEVEL_DENSITY_KG_PER_M3 = 1.225;
 const SEA_LEVEL_SPEED_OF_SOUND_KT = 661.4786;
 const LAPSE_RATE_C_PER_FT = 0.0019812;
 const PRESSURE_EXPONENT = 5.25588;
@@ -29,20 +28,6 @@ function computePressureRatio(pressureAltitudeFt: number): number {
 export function computeDensityRatio({ pressureAltitudeFt, temperatureC }: AirSample): number {
   const temperatureRatio = convertCelsiusToKelvin(temperatureC) / SEA_LEVEL_TEMPERATURE_K;
   return computePressureRatio(pressureAltitudeFt) / temperatureRatio;
-}
-
-export function computeStandardAtmosphere(altitudeFt: number): {
-  temperatureC: number;
-  pressureHpa: number;
-  densityKgPerM3: number;
-} {
-  const temperatureC = computeStandardTemperatureC(altitudeFt);
-  const densityRatio = computeDensityRatio({ pressureAltitudeFt: altitudeFt, temperatureC });
-  return {
-    temperatureC,
-    pressureHpa: SEA_LEVEL_PRESSURE_HPA * computePressureRatio(altitudeFt),
-    densityKgPerM3: SEA_LEVEL_DENSITY_KG_PER_M3 * densityRatio,
-  };
 }
 
 export function computePressureAltitudeFt(input: {

@@ -1,5 +1,8 @@
 import { formatInteger } from '@/utils/format';
 
+import { formatHeading } from './angles';
+import { type Wind } from './wind';
+
 /** `(-1234.56, 1)` becomes "−1,234.6". A value that rounds to zero has no sign. */
 export function formatDecimal(value: number, fractionDigitCount = 0): string {
   const digits = Math.abs(value).toFixed(fractionDigitCount);
@@ -35,4 +38,15 @@ export function formatMinutes(durationMin: number): string {
   const totalMinutes = Math.round(durationMin);
   if (totalMinutes < 60) return `${totalMinutes} min`;
   return `${formatInteger(Math.floor(totalMinutes / 60))} h ${totalMinutes % 60} min`;
+}
+
+/** `1800` becomes "1,800 ft". */
+export function formatFeet(distanceFt: number): string {
+  return `${formatDecimal(distanceFt)} ft`;
+}
+
+/** Such as "045° at 12 kt", or "Calm". */
+export function formatWind({ windDirectionDeg, windSpeedKt }: Wind): string {
+  const speed = formatDecimal(windSpeedKt);
+  return speed === '0' ? 'Calm' : `${formatHeading(windDirectionDeg)}° at ${speed} kt`;
 }

@@ -14,5 +14,4 @@ export * from './units';
 export * from './variation';
 export * from './weight-and-balance';
 export * from './wind';
-export * from './winds-aloft-code';
 export * from './winds-aloft';

@@ -1,4 +1,4 @@
-export { AIRCRAFT, findAircraft, type Aircraft } from './catalogue';
+export { AIRCRAFT, findAircraft, type Aircraft } from './catalog';
 export { AircraftPicker } from './components/aircraft-picker';
 export { AirspeedGauge } from './components/airspeed-gauge';
 export { HandbookLoader } from './components/handbook-loader';

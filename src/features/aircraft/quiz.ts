@@ -1,6 +1,8 @@
 import type { Handbook, HandbookFigure } from '@/content/aircraft-schema';
 import { pickInteger, shuffleItems, type RandomSource } from '@/utils/random';
 
+import { formatFigure } from './format-figure';
+
 const QUESTION_COUNT = 8;
 const CHOICE_COUNT = 3;
 const DISTRACTOR_RATIOS = [0.75, 0.85, 1.15, 1.25];
@@ -9,10 +11,6 @@ export interface QuizQuestion {
   label: string;
   choices: string[];
   answer: string;
-}
-
-export function formatFigure({ value, unit }: Pick<HandbookFigure, 'value' | 'unit'>): string {
-  return `${value.toLocaleString('en-US')}${unit === '%' ? '' : ' '}${unit}`;
 }
 
 /** Rounds as coarsely as `reference`, so that the number of digits does not give the answer away. */
@@ -31,12 +29,12 @@ function createQuestion(
 ): QuizQuestion {
   const { label, value, unit } = figure;
   // The aircraft's own neighbouring figures are the ones that students mix up.
-  const neighbourValues = figures
+  const neighborValues = figures
     .filter((other) => other.unit === unit && Math.abs(other.value / value - 1) < 0.3)
     .map((other) => other.value);
   const scaledValues = DISTRACTOR_RATIOS.map((ratio) => roundLike(value * ratio, value));
   const distractors = [
-    ...new Set([...shuffleItems(random, neighbourValues), ...shuffleItems(random, scaledValues)]),
+    ...new Set([...shuffleItems(random, neighborValues), ...shuffleItems(random, scaledValues)]),
   ];
   // The choices are sorted, so the answer's rank is drawn to keep it from tending to the middle.
   const lowerCount = pickInteger(random, 0, CHOICE_COUNT - 1);

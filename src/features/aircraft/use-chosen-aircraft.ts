@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineLocalValue, useLocalValue } from '@/sync';
 
-import { findAircraft, type Aircraft } from './catalogue';
+import { findAircraft, type Aircraft } from './catalog';
 
 const chosenAircraftId = defineLocalValue({ name: 'chosenAircraftId', schema: z.string() });
 

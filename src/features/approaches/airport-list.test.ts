@@ -20,6 +20,13 @@ it('puts an exact identifier first, however far away it is', () => {
   expect(listIdents('SAN')[0]).toBe('KSAN');
 });
 
+it.each(['PKMJ', 'PTKK', 'PTPN', 'PTRO', 'PTSA', 'PTYA'])(
+  'lists the Pacific airport %s',
+  (ident) => {
+    expect(listIdents(ident)[0]).toBe(ident);
+  },
+);
+
 it('measures one degree of latitude as 69 statute miles', () => {
   expect(computeHomeDistanceSm({ lat: 37, lon: -122 }, { lat: 38, lon: -122 })).toBeCloseTo(
     69.05,

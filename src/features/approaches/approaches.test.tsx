@@ -36,6 +36,15 @@ it('falls back to typing when the microphone is denied', async () => {
   expect(await screen.findByText(/microphone is off/)).toBeOnTheScreen();
 });
 
+it('returns to the kinds of call when a readback round is closed', async () => {
+  await renderApp({ route: 'Readbacks', params: { airport: 'KPAO' } });
+  await pressButton('Start a mixed round');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Practice one kind')).toBeOnTheScreen();
+});
+
 it('locks the hold trainer for a free user', async () => {
   await renderApp({ route: 'HoldTrainer' });
   expect(await screen.findByRole('button', { name: 'Unlock with Pro' })).toBeOnTheScreen();

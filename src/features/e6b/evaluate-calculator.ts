@@ -1,13 +1,13 @@
 import { formatNumber, MINUTES_PER_HOUR } from '@/aviation';
 import { parseNumber } from '@/utils/parse-number';
 
-import type { Calculator, InputSpec, Problem, Solution } from './tool';
+import type { Calculator, InputSpec, CalculationError, Solution } from './tool';
 
 export type InputTexts = Partial<Record<string, string>>;
 
 interface Evaluation {
   errorsByKey: InputTexts;
-  outcome: Solution | Problem;
+  outcome: Solution | CalculationError;
 }
 
 function parseInput(text: string, { isDuration }: InputSpec): number | undefined {
@@ -29,17 +29,17 @@ function getInputError(
 export function evaluateCalculator(calculator: Calculator, texts: InputTexts): Evaluation {
   const values: Record<string, number> = {};
   const errorsByKey: InputTexts = {};
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
   for (const [key, input] of Object.entries(calculator.inputs)) {
     const value = parseInput(texts[key] ?? input.initialText, input);
     if (value === undefined) {
-      problems.push(`${input.label} is needed.`);
+      errorMessages.push(`${input.label} is needed.`);
       continue;
     }
     values[key] = value;
     errorsByKey[key] = getInputError(value, input);
-    if (errorsByKey[key]) problems.push(`${errorsByKey[key]}.`);
+    if (errorsByKey[key]) errorMessages.push(`${errorsByKey[key]}.`);
   }
-  const [problem] = problems;
-  return { errorsByKey, outcome: problem ? { problem } : calculator.solve(values) };
+  const [errorMessage] = errorMessages;
+  return { errorsByKey, outcome: errorMessage ? { errorMessage } : calculator.solve(values) };
 }

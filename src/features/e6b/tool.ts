@@ -50,8 +50,8 @@ export interface Solution {
 }
 
 /** Why there is no solution, in the user's words. */
-export interface Problem {
-  problem: string;
+export interface CalculationError {
+  errorMessage: string;
 }
 
 export interface Calculator<Key extends string = string> {
@@ -61,7 +61,7 @@ export interface Calculator<Key extends string = string> {
   inputs: Record<Key, InputSpec>;
   /** Shown while there is no solution. */
   emptyDiagram?: Diagram;
-  solve(values: Record<Key, number>): Solution | Problem;
+  solve(values: Record<Key, number>): Solution | CalculationError;
 }
 
 export interface Tool {

@@ -4,13 +4,15 @@ import fc from 'fast-check';
 import { renderApp } from '@/testing/render-app';
 
 import { evaluateCalculator, type InputTexts } from './evaluate-calculator';
-import { TOOLS } from './tool-catalogue';
+import { TOOLS } from './catalog';
 
 function evaluateTool(toolId: string, texts: InputTexts, calculatorIndex = 0) {
   const calculator = TOOLS.find(({ id }) => id === toolId)?.calculators[calculatorIndex];
   if (!calculator) throw new Error(`Tool ${toolId} has no calculator ${calculatorIndex}`);
   const { outcome } = evaluateCalculator(calculator, texts);
-  return 'problem' in outcome ? outcome.problem : outcome.results.map(({ value }) => value);
+  return 'errorMessage' in outcome
+    ? outcome.errorMessage
+    : outcome.results.map(({ value }) => value);
 }
 
 it('has 17 tools', () => {

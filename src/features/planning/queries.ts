@@ -12,7 +12,7 @@ export const flightPlans = defineCollection<FlightPlan>('flightPlans');
 export const personalMinimums = defineCollection<PersonalMinimums>('personalMinimums');
 const activePlanId = defineLocalValue({ name: 'activePlanId', schema: z.string() });
 
-const STARTER_MINIMUMS: PersonalMinimums = {
+const DEFAULT_MINIMUMS: PersonalMinimums = {
   ceilingFt: 3000,
   visibilitySm: 5,
   windKt: 20,
@@ -41,16 +41,16 @@ export function usePlans(): Plans {
   return { plans, activePlan, selectPlan };
 }
 
-/** Starter values apply until the pilot saves their own. */
+/** The defaults apply until the pilot saves their own. */
 export function usePersonalMinimums(): {
   minimums: PersonalMinimums;
-  isStarter: boolean;
+  isDefault: boolean;
   isLoading: boolean;
 } {
   const record = useRecord(personalMinimums, MINIMUMS_RECORD_ID);
   return {
-    minimums: record ?? STARTER_MINIMUMS,
-    isStarter: record === null,
+    minimums: record ?? DEFAULT_MINIMUMS,
+    isDefault: record === null,
     isLoading: record === undefined,
   };
 }

@@ -36,6 +36,7 @@ export interface Briefing {
   /** The least complete status among the two airports and the winds. */
   status: WeatherStatus;
   windsFetchedAt: Date | undefined;
+  hasWindsError: boolean;
   isSample: boolean;
   refresh: () => Promise<unknown>;
 }
@@ -107,6 +108,7 @@ export function useBriefing(plan: SavedPlan): Briefing {
     destination,
     status: statuses.find((status) => status !== 'ready') ?? 'ready',
     windsFetchedAt: windsFetchedAt ? new Date(windsFetchedAt) : undefined,
+    hasWindsError: windsQuery.isError,
     isSample: departure.isSample || (winds?.isSample ?? false),
     refresh: () => Promise.all([windsQuery.refetch(), departure.refresh(), destination.refresh()]),
   };

@@ -2,7 +2,9 @@ import type { ScreenMap } from '@/utils/navigation-types';
 
 import { ArcScreen } from './screens/arc-screen';
 import { HoldScreen } from './screens/hold-screen';
-import { VorRadialsScreen, VorScreen, VorTrackingScreen } from './screens/vor-screens';
+import { VorRadialsScreen } from './screens/vor-radials-screen';
+import { VorScreen } from './screens/vor-screen';
+import { VorTrackingScreen } from './screens/vor-tracking-screen';
 
 export type TrainersParamList = {
   HoldTrainer: undefined;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { createId } from '@/utils/create-id';
 
 export interface TrainerSession {
-  /** Seeds the problems, keys the session's component and becomes the attempt's ID. */
+  /** Seeds the problems and keys the session's component. */
   id: string;
   startedAt: Date;
   restart(): void;

@@ -1,4 +1,4 @@
-export { SampleNotice } from './components/report-parts';
+export { SampleNotice } from './components/sample-notice';
 export { WeatherRow } from './components/weather-row';
 export type { Conditions, SurfaceWind } from './conditions';
 export {

@@ -9,7 +9,7 @@ import { Tile } from '@/components/tile';
 import { TileGrid } from '@/components/tile-grid';
 import { useProfile } from '@/features/profile';
 
-import { AIRCRAFT, type AircraftCategory } from '../catalogue';
+import { AIRCRAFT, type AircraftCategory } from '../catalog';
 import { searchAircraft } from '../search-aircraft';
 import { useChosenAircraft } from '../use-chosen-aircraft';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import type { Handbook } from '@/content/aircraft-schema';
 import { useServices } from '@/services/services-context';
 
-import type { Aircraft } from '../catalogue';
+import type { Aircraft } from '../catalog';
 import { buildQuiz } from '../quiz';
 import { QuizResult } from './quiz-result';
 

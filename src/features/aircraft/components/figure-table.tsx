@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/list-group';
 import { Text } from '@/components/text';
 import type { HandbookFigure } from '@/content/aircraft-schema';
 
-import { formatFigure } from '../quiz';
+import { formatFigure } from '../format-figure';
 
 export function FigureTable({ figures }: { figures: readonly HandbookFigure[] }): ReactElement {
   return (

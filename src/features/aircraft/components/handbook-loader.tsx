@@ -5,7 +5,7 @@ import { Screen } from '@/components/screen';
 import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
 import type { Handbook } from '@/content/aircraft-schema';
 
-import { findAircraft, type Aircraft } from '../catalogue';
+import { findAircraft, type Aircraft } from '../catalog';
 import { useHandbook } from '../queries';
 
 interface HandbookLoaderProps {
@@ -35,7 +35,7 @@ export function HandbookLoader({ aircraftId, children }: HandbookLoaderProps): R
   return (
     <Screen title={aircraft.name}>
       {isError ? (
-        <ErrorView message="This aircraft couldn't be opened." onRetry={refetch} />
+        <ErrorView message="This aircraft couldn't be opened." onRetry={() => void refetch()} />
       ) : (
         <LoadingView />
       )}

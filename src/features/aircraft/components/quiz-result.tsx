@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 
-import type { Aircraft } from '../catalogue';
+import type { Aircraft } from '../catalog';
 import type { QuizQuestion } from '../quiz';
 import { ResultSaver } from './result-saver';
 
@@ -58,7 +58,7 @@ export function QuizResult({
       <View className="items-center gap-1">
         <Mascot pose={passed ? 'celebrate' : 'reading'} size={150} halo />
         <Text role="heading" variant="display">{`${correctCount} of ${questionCount}`}</Text>
-        <Text tone="muted">
+        <Text tone="muted" className="text-center">
           {passed ? `You know your ${aircraft.name}.` : 'Read these again, then have another go.'}
         </Text>
       </View>

@@ -7,7 +7,7 @@ import { Text } from '@/components/text';
 import type { Handbook } from '@/content/aircraft-schema';
 import { slideSpring } from '@/theme/motion';
 
-import { formatFigure } from '../quiz';
+import { formatFigure } from '../format-figure';
 import { AirspeedGauge } from './airspeed-gauge';
 
 export function SpeedsCard({ handbook }: { handbook: Handbook }): ReactElement {

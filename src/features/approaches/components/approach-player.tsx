@@ -26,12 +26,12 @@ import { UnpublishedNotice } from './unpublished-notice';
 
 const PROFILE_HEIGHT = 96;
 /** Leaves the step's instruction in view under the drawings. */
-const SURROUNDING_HEIGHT = 600;
+const RESERVED_HEIGHT = 600;
 
 export function ApproachPlayer({ data, approach }: StepContext): ReactElement {
   const [transitionName, setTransitionName] = useState(getDefaultTransitionName(approach));
   const [isZoomed, setIsZoomed] = useState(false);
-  const planSize = useMapSize(SURROUNDING_HEIGHT);
+  const planSize = useMapSize(RESERVED_HEIGHT);
   const route = useMemo(
     () => buildRoute(data, approach, transitionName),
     [data, approach, transitionName],

@@ -57,10 +57,10 @@ export function ProfileView({
   const labelledLegs: RouteLeg[] = [];
   for (const routeLeg of listFixLegs(framedLegs, activeLeg)) {
     const x = computeX(routeLeg.endDistanceNm);
-    const hasRoom = labelledLegs.every(
+    const hasSpace = labelledLegs.every(
       (other) => Math.abs(computeX(other.endDistanceNm) - x) >= MIN_LABEL_SPACING,
     );
-    if (hasRoom) labelledLegs.push(routeLeg);
+    if (hasSpace) labelledLegs.push(routeLeg);
   }
 
   return (
@@ -89,13 +89,13 @@ export function ProfileView({
         {route.map((routeLeg, legIndex) => {
           const { segment, startDistanceNm, endDistanceNm, startAltitudeFt, endAltitudeFt } =
             routeLeg;
-          const restingColor = segment === 'missed' ? colors.muted : colors.primary.text;
+          const inactiveColor = segment === 'missed' ? colors.muted : colors.primary.text;
           const isDashed = segment === 'missed' && routeLeg !== activeLeg;
           return (
             <Path
               key={legIndex}
               d={`M${computeX(startDistanceNm)} ${computeY(startAltitudeFt)}L${computeX(endDistanceNm)} ${computeY(endAltitudeFt)}`}
-              stroke={routeLeg === activeLeg ? colors.magenta.fill : restingColor}
+              stroke={routeLeg === activeLeg ? colors.magenta.fill : inactiveColor}
               strokeWidth={isDashed ? 2 : 3.5}
               strokeDasharray={isDashed ? [3, 4] : undefined}
               strokeLinecap="round"

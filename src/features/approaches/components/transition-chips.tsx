@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import type { Approach } from '@/content/navdata-schema';
-
-import { ChipRow } from './chip-row';
 
 /** Selects no transition: the route starts at the first fix of the final approach. */
 const STRAIGHT_IN = 'Straight in';

@@ -14,7 +14,7 @@ import { isHold } from '../route/join-legs';
 import { abbreviateAltitude, getAltitudeLimits } from '../steps/wording';
 import type { GpsPlan } from './gps-plan';
 
-const SURROUNDING_HEIGHT = 520;
+const RESERVED_HEIGHT = 520;
 
 interface FlightPlanCardProps {
   data: AirportData;
@@ -24,7 +24,7 @@ interface FlightPlanCardProps {
 
 /** The procedure's preview and, once it is loaded, the receiver's flight plan page. */
 export function FlightPlanCard({ data, plan, isLoaded }: FlightPlanCardProps): ReactElement {
-  const mapSize = useMapSize(SURROUNDING_HEIGHT);
+  const mapSize = useMapSize(RESERVED_HEIGHT);
   const { legs } = plan;
   const viewport = useMemo(
     () =>

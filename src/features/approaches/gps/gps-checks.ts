@@ -1,9 +1,9 @@
-import { MAX_TRACKING_DEFLECTION_DOTS } from '@/aviation';
+import { formatFeet, MAX_TRACKING_DEFLECTION_DOTS } from '@/aviation';
 import { describeDeflection } from '@/aviation/simulated-flight';
 import type { Check } from '@/features/trainers';
 
-import { describeAltitude, formatFeet, formatFixName } from '../steps/wording';
-import { hasReachedMissedPoint, type GpsFlight, type LegRecord } from './gps-flight';
+import { describeAltitude, formatFixName } from '../steps/wording';
+import { hasReachedMissedApproachPoint, type GpsFlight, type LegRecord } from './gps-flight';
 
 /** IR.VI.A.S9 of the instrument ACS. */
 const ALTITUDE_TOLERANCE_FT = 100;
@@ -46,7 +46,7 @@ function checkTracking(title: string, maxDeflectionDots: number): Check {
 
 export function listGpsChecks(state: GpsFlight): Check[] {
   const { legRecords, maxDeflectionDots } = state;
-  if (!hasReachedMissedPoint(state)) {
+  if (!hasReachedMissedApproachPoint(state)) {
     return [
       {
         title: 'Reach the missed approach point',

@@ -20,7 +20,7 @@ const TURN_RADIUS_NM = 0.53;
 const MAX_ANTICIPATED_TURN_DEG = 120;
 /** The needle is not scored this near a leg's start, where the turn is still under way. */
 const TURN_ALLOWANCE_NM = 1;
-const LOST_DISTANCE_NM = 3;
+const MAX_TRACK_ERROR_NM = 3;
 
 /** The lowest altitude on a leg and the last one, which is where its fix was crossed. */
 export interface LegRecord {
@@ -81,7 +81,7 @@ export function readGuidance({ plan, flight, segmentIndex }: GpsFlight): GpsGuid
   };
 }
 
-export function hasReachedMissedPoint(state: GpsFlight): boolean {
+export function hasReachedMissedApproachPoint(state: GpsFlight): boolean {
   return (
     state.segmentIndex === state.plan.segments.length - 1 &&
     readGuidance(state).distanceToFixNm <= 0
@@ -91,8 +91,8 @@ export function hasReachedMissedPoint(state: GpsFlight): boolean {
 export function isGpsFlightFinished(state: GpsFlight): boolean {
   const { crossTrackNm, alongTrackNm } = readGuidance(state);
   return (
-    hasReachedMissedPoint(state) ||
-    Math.max(Math.abs(crossTrackNm), -alongTrackNm) > LOST_DISTANCE_NM
+    hasReachedMissedApproachPoint(state) ||
+    Math.max(Math.abs(crossTrackNm), -alongTrackNm) > MAX_TRACK_ERROR_NM
   );
 }
 

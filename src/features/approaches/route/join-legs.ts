@@ -31,12 +31,12 @@ function connectInitialFix(leg: Leg, index: number, legs: Leg[]): Leg {
 /** A hold can be at a beacon that lies inside the first fixes of the final approach. */
 function dropPassedLegs(finalLegs: Leg[], lastLeg: Leg): Leg[] {
   const holdFix = isHold(lastLeg) ? lastLeg.fix : undefined;
-  const missedPoint = finalLegs.at(-1)?.fix;
-  if (!holdFix || !missedPoint) return finalLegs;
-  const holdDistanceNm = computeDistanceNm(holdFix, missedPoint);
+  const missedApproachPoint = finalLegs.at(-1)?.fix;
+  if (!holdFix || !missedApproachPoint) return finalLegs;
+  const holdDistanceNm = computeDistanceNm(holdFix, missedApproachPoint);
   return finalLegs.filter(
     ({ fix, role }) =>
-      role === 'FAF' || !fix || computeDistanceNm(fix, missedPoint) < holdDistanceNm,
+      role === 'FAF' || !fix || computeDistanceNm(fix, missedApproachPoint) < holdDistanceNm,
   );
 }
 

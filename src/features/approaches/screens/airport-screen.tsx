@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatFeet } from '@/aviation';
 import { GradientBanner } from '@/components/gradient-banner';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
@@ -22,7 +23,6 @@ import { DataSourceNote } from '../components/data-source-note';
 import { RunwayDiagram } from '../components/runway-diagram';
 import { UnpublishedNotice } from '../components/unpublished-notice';
 import { isPracticeApproach } from '../practice-approach';
-import { formatFeet } from '../steps/wording';
 
 function summarizeApproach(approach: Approach): string {
   const { transitions, serviceLevels } = approach;

@@ -2,16 +2,16 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { Screen } from '@/components/screen';
 import { EmptyView } from '@/components/state-views';
 import { TrainingBanner } from '@/components/training-banner';
 import type { Approach } from '@/content/navdata-schema';
-import { useTrainerSession } from '@/features/trainers';
+import { useBackToSetup, useTrainerSession } from '@/features/trainers';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import type { AirportData } from '../airport-data';
 import { AirportGate } from '../components/airport-gate';
-import { ChipRow } from '../components/chip-row';
 import { DataSourceNote } from '../components/data-source-note';
 import { getDefaultTransitionName, TransitionChips } from '../components/transition-chips';
 import { UnpublishedNotice } from '../components/unpublished-notice';
@@ -42,6 +42,8 @@ function GpsTrainer({ data, approaches, initialApproach }: GpsTrainerProps): Rea
     () => createGpsPlan(buildRoute(data, approach, transitionName)),
     [data, approach, transitionName],
   );
+
+  useBackToSetup(status === 'active', () => setStatus('selected'));
 
   function changeSelection(nextSelection: typeof selection): void {
     setSelection(nextSelection);

@@ -1,3 +1,5 @@
+import { formatFeet } from '@/aviation';
+
 import { isPracticeApproach } from '../practice-approach';
 import type { RouteLeg } from '../route/build-route';
 import { describePath } from './describe-path';
@@ -5,7 +7,6 @@ import {
   abbreviateAltitude,
   describeAltitude,
   formatCourse,
-  formatFeet,
   formatFixName,
   formatRadio,
   formatStation,
@@ -32,8 +33,8 @@ function describeNavigationSetup({ approach }: StepContext): string {
 export function createBriefing(route: RouteLeg[], context: StepContext): Step {
   const { approach, data } = context;
   const finalFix = route.find(({ leg }) => leg.role === 'FAF');
-  const missedPoint = route.find(({ leg }) => leg.role === 'MAP');
-  const courseDeg = missedPoint && describePath(missedPoint, context).courseDeg;
+  const missedApproachPoint = route.find(({ leg }) => leg.role === 'MAP');
+  const courseDeg = missedApproachPoint && describePath(missedApproachPoint, context).courseDeg;
   const course = courseDeg === undefined ? undefined : formatCourse(courseDeg);
   const finalFixAltitude = finalFix && describeAltitude(finalFix.leg);
   const missedHold = route.findLast(({ hold, segment }) => hold && segment === 'missed');
@@ -58,8 +59,8 @@ export function createBriefing(route: RouteLeg[], context: StepContext): Step {
     altitude: finalFix && abbreviateAltitude(finalFix.leg),
     distance:
       finalFix &&
-      missedPoint &&
-      `${(missedPoint.endDistanceNm - finalFix.endDistanceNm).toFixed(1)} NM`,
+      missedApproachPoint &&
+      `${(missedApproachPoint.endDistanceNm - finalFix.endDistanceNm).toFixed(1)} NM`,
     setup: joinSentences([
       `Get the weather${atis ? ` from ${atis}` : ''} and set the altimeter.`,
       describeNavigationSetup(context),

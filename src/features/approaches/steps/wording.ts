@@ -1,4 +1,4 @@
-import { formatFrequency, formatHeading, formatRunway } from '@/aviation';
+import { formatFeet, formatFrequency, formatHeading, formatRunway } from '@/aviation';
 import { findFrequency, type RadioFacility } from '@/content/airport-frequencies';
 import type { Approach, Fix, Leg } from '@/content/navdata-schema';
 import { formatInteger } from '@/utils/format';
@@ -32,10 +32,6 @@ export function joinSentences(sentences: (string | false | undefined)[]): string
 
 export function formatCourse(courseDeg: number): string {
   return `${formatHeading(courseDeg)}°`;
-}
-
-export function formatFeet(altitudeFt: number): string {
-  return `${formatInteger(altitudeFt)} ft`;
 }
 
 export function formatFixName(fix: Fix | undefined): string {

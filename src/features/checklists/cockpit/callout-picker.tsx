@@ -5,7 +5,8 @@ import type { ProcedureStep } from '@/content/aircraft-schema';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import { formatStep } from '../rules/checklist-content';
-import { CockpitButton, Placard } from './cockpit-button';
+import { CockpitButton } from './cockpit-button';
+import { Placard } from './placard';
 
 interface CalloutPickerProps {
   choices: readonly ProcedureStep[];

@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Text, type TextProps } from '@/components/text';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 const MAX_TAP_DURATION_MS = 2000;
@@ -61,23 +60,6 @@ export function CockpitButton({
         {children}
       </Animated.View>
     </GestureDetector>
-  );
-}
-
-/** One line of lettering on the panel, whose slots cannot grow with the system text size. */
-export function Placard({
-  color = colors.panelLabel,
-  ...textProps
-}: TextProps & { color?: string }): ReactElement {
-  return (
-    <Text
-      variant="small"
-      weight="extrabold"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.1}
-      style={{ color, lineHeight: 14 }}
-      {...textProps}
-    />
   );
 }
 

@@ -12,10 +12,11 @@ import { useServices } from '@/services/services-context';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import { CALLOUT_CONTROL_ID, findActiveBand, type RunPlan } from '../rules/run-plan';
-import { CockpitButton, Placard } from './cockpit-button';
+import { CockpitButton } from './cockpit-button';
 import { CockpitHeader } from './cockpit-header';
 import { FlightControlPad } from './flight-control-pad';
 import { GaugeCluster } from './gauge-cluster';
+import { Placard } from './placard';
 import { StepBanner } from './step-banner';
 import { SwitchPanel } from './switch-panel';
 import { useAttitude } from './use-attitude';

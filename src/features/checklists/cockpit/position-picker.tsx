@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import type { CockpitControl } from '@/content/aircraft-schema';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
-import { CockpitButton, Placard } from './cockpit-button';
+import { CockpitButton } from './cockpit-button';
+import { Placard } from './placard';
 
 interface PositionPickerProps {
   control: CockpitControl;

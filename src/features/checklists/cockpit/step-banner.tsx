@@ -26,14 +26,14 @@ interface BannerMessage {
 /** A step that is still open is named without its response, which would give the answer. */
 function describeFeedback(
   plan: RunPlan,
-  { feedback, strayInputs, stepIndex }: RunState,
+  { feedback, unexpectedInputs, stepIndex }: RunState,
 ): BannerMessage | null {
   const step = feedback && plan.steps[feedback.stepIndex];
-  const strayInput = strayInputs.at(-1);
+  const unexpectedInput = unexpectedInputs.at(-1);
   if (!feedback || !step) return null;
-  if (feedback.status === 'stray')
-    return strayInput
-      ? { title: formatInput(plan, strayInput), mistake: 'Not on the checklist' }
+  if (feedback.status === 'unexpected')
+    return unexpectedInput
+      ? { title: formatInput(plan, unexpectedInput), mistake: 'Not on the checklist' }
       : null;
   return {
     title: feedback.stepIndex === stepIndex ? step.action : formatStep(step),

@@ -11,8 +11,9 @@ import {
   type RunPlan,
 } from '../rules/run-plan';
 import { CalloutPicker } from './callout-picker';
-import { CockpitButton, Placard } from './cockpit-button';
+import { CockpitButton } from './cockpit-button';
 import { ControlFace } from './control-face';
+import { Placard } from './placard';
 import { PositionPicker } from './position-picker';
 
 interface SwitchPanelProps {

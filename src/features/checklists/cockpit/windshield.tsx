@@ -53,7 +53,7 @@ export function Windshield({ plan, attitude, hasSmoke }: WindshieldProps): React
           `${hasSmoke ? colors.ink : colors.skyDeep}00`,
         ]}
         locations={[0.45, 1]}
-        style={styles.sunVisor}
+        style={styles.titleScrim}
       />
       <Svg
         width="100%"
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     marginLeft: -LANDSCAPE_WIDTH / 2,
     marginBottom: -LANDSCAPE_HEIGHT / 2,
   },
-  sunVisor: { height: '45%' },
+  titleScrim: { height: '45%' },
   glareshield: { position: 'absolute', bottom: -1 },
 });

@@ -11,6 +11,7 @@ import { Tile } from '@/components/tile';
 import { TileGrid } from '@/components/tile-grid';
 import { useHandbook, type Aircraft } from '@/features/aircraft';
 
+import { formatSeconds } from '../format-seconds';
 import { PROCEDURE_GROUPS } from '../procedure-kinds';
 import { useChecklistResults } from '../queries';
 import { formatSubjectId, isMastered } from '../rules/results';
@@ -22,7 +23,12 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
   const { data: handbook, isError, refetch } = useHandbook(aircraftId);
   const results = useChecklistResults();
   if (isError)
-    return <ErrorView message="This aircraft's checklists couldn't be opened." onRetry={refetch} />;
+    return (
+      <ErrorView
+        message="This aircraft's checklists couldn't be opened."
+        onRetry={() => void refetch()}
+      />
+    );
   if (!handbook || !results) return <LoadingView />;
 
   const gradedProcedures = handbook.procedures.filter(({ steps }) => steps.length > 0);
@@ -67,7 +73,7 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
           caption={
             lastReactionSec === undefined
               ? 'Test your reflexes'
-              : `Reacted in  ${lastReactionSec.toFixed(1)} s`
+              : `Reacted in ${formatSeconds(lastReactionSec)}`
           }
           onPress={() => navigation.navigate('SurpriseDrill', { aircraftId })}
         />

@@ -20,11 +20,11 @@ import { StepText } from './step-text';
 export function ChecklistReadView({ checklist }: { checklist: ChecklistContent }): ReactElement {
   const { haptics } = useServices();
   const { spokenIndex, toggleReading } = useReadAloud(checklist.steps);
-  const [tickedIndexes, setTickedIndexes] = useState<readonly number[]>([]);
+  const [checkedIndexes, setCheckedIndexes] = useState<readonly number[]>([]);
 
-  const toggleTick = (stepIndex: number): void => {
+  const toggleStep = (stepIndex: number): void => {
     haptics.play('selection');
-    setTickedIndexes((indexes) =>
+    setCheckedIndexes((indexes) =>
       indexes.includes(stepIndex)
         ? indexes.filter((index) => index !== stepIndex)
         : [...indexes, stepIndex],
@@ -54,12 +54,12 @@ export function ChecklistReadView({ checklist }: { checklist: ChecklistContent }
                   )}
                   {steps.map((step, offset) => {
                     const stepIndex = startIndex + offset;
-                    const isTicked = tickedIndexes.includes(stepIndex);
+                    const isChecked = checkedIndexes.includes(stepIndex);
                     return (
                       <Pressable
                         key={stepIndex}
                         role="checkbox"
-                        aria-checked={isTicked}
+                        aria-checked={isChecked}
                         aria-label={[step.action, step.response, step.detail]
                           .filter(Boolean)
                           .join(', ')}
@@ -68,10 +68,10 @@ export function ChecklistReadView({ checklist }: { checklist: ChecklistContent }
                           offset > 0 && 'border-t border-border',
                           stepIndex === spokenIndex && 'bg-primary-tint',
                         )}
-                        onPress={() => toggleTick(stepIndex)}
+                        onPress={() => toggleStep(stepIndex)}
                       >
-                        <StepMarker stepNumber={stepIndex + 1} isCorrect={isTicked || undefined} />
-                        <StepText step={step} tone={isTicked ? 'muted' : 'primary'} />
+                        <StepMarker stepNumber={stepIndex + 1} isCorrect={isChecked || undefined} />
+                        <StepText step={step} tone={isChecked ? 'muted' : 'primary'} />
                       </Pressable>
                     );
                   })}
@@ -90,13 +90,13 @@ export function ChecklistReadView({ checklist }: { checklist: ChecklistContent }
           className="flex-1"
           onPress={toggleReading}
         />
-        {tickedIndexes.length > 0 && (
+        {checkedIndexes.length > 0 && (
           <Button
             label="Clear ticks"
             variant="outline"
             size="small"
             className="flex-1"
-            onPress={() => setTickedIndexes([])}
+            onPress={() => setCheckedIndexes([])}
           />
         )}
       </View>

@@ -13,9 +13,9 @@ import { useProAccess } from '@/features/pro';
 import { formatCount } from '@/utils/format';
 
 import type { ProcedureGroup } from '../procedure-kinds';
+import { isFreeProcedure } from '../rules/free-procedures';
 import {
   formatSubjectId,
-  isFreeProcedure,
   isMastered,
   type ChecklistResults,
   type ProcedureResults,

@@ -8,7 +8,7 @@ import type { Handbook, Procedure } from '@/content/aircraft-schema';
 import { HandbookLoader, type Aircraft } from '@/features/aircraft';
 import { useProAccess } from '@/features/pro';
 
-import { isFreeProcedure } from '../rules/results';
+import { isFreeProcedure } from '../rules/free-procedures';
 
 export interface LoadedProcedure {
   aircraft: Aircraft;
@@ -61,7 +61,7 @@ export function ProcedureLoader({
                   <aircraft.Drawing width={260} />
                 </View>
               }
-              onUnlock={() => requirePro(() => undefined)}
+              onUnlock={() => requirePro()}
             />
           </Screen>
         );

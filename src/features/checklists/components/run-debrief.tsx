@@ -16,6 +16,7 @@ import { formatClockDuration, formatCount } from '@/utils/format';
 import type { RunMode, RunRecord } from '../cockpit/use-run';
 import { createChecklistAttempt } from '../create-checklist-attempt';
 import { formatBand } from '../format-band';
+import { formatSeconds } from '../format-seconds';
 import { MISTAKE_LABELS } from '../mistake-labels';
 import { computeReactionSec, scoreRun } from '../rules/run-grading';
 import { formatInput, type RunPlan } from '../rules/run-plan';
@@ -31,10 +32,6 @@ interface RunDebriefProps {
   record: RunRecord;
   onRestart: () => void;
   onClose: () => void;
-}
-
-function formatSeconds(seconds: number | undefined): string | undefined {
-  return seconds === undefined ? undefined : `${seconds.toFixed(1)} s`;
 }
 
 export function RunDebrief({
@@ -76,7 +73,11 @@ export function RunDebrief({
           value={`${score.correctCount}/${plan.steps.length}`}
           tone="success"
         />
-        <StatTile label="Reaction" value={formatSeconds(reactionSec) ?? 'None'} tone="warning" />
+        <StatTile
+          label="Reaction"
+          value={reactionSec === undefined ? 'None' : formatSeconds(reactionSec)}
+          tone="warning"
+        />
         <StatTile label="Time" value={formatClockDuration(durationSec)} tone="primary" />
       </View>
       {plan.band && trace.length > 1 && (
@@ -95,7 +96,7 @@ export function RunDebrief({
             samples={trace}
           />
           <Text variant="caption" tone="muted">
-            {`More than 3 seconds outside the band is a deviation.${plan.isHelicopter ? '' : '  The band is ±5 kt here; the ACS allows ±10 kt.'}`}
+            {`More than 3 seconds outside the band is a deviation.${plan.isHelicopter ? '' : ' The band is ±5 kt here; the ACS allows ±10 kt.'}`}
           </Text>
         </Card>
       )}
@@ -103,18 +104,19 @@ export function RunDebrief({
       <ListGroup>
         {plan.steps.map((step, index) => {
           const progress = state.steps[index];
+          const completedSec = progress?.completedSec;
           return (
             <GradedStepRow
               key={index}
               step={step}
               stepNumber={index + 1}
               mistake={progress && MISTAKE_LABELS[progress.status]}
-              time={formatSeconds(progress?.completedSec)}
+              time={completedSec === undefined ? undefined : formatSeconds(completedSec)}
             />
           );
         })}
       </ListGroup>
-      {state.strayInputs.map((input, index) => (
+      {state.unexpectedInputs.map((input, index) => (
         <Notice
           key={index}
           tone="danger"

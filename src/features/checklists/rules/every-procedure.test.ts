@@ -8,8 +8,8 @@ import {
   createFlightState,
   createFlightTask,
 } from './flight-task';
+import { isFreeProcedure } from './free-procedures';
 import { isTypedStepCorrect } from './grade-typed-step';
-import { isFreeProcedure } from './results';
 import { scoreRun } from './run-grading';
 import { buildRunPlan, findEntryStepIndex } from './run-plan';
 

@@ -115,7 +115,7 @@ export function advanceFlight(
   const isCapturing =
     !isNewStep && input.isHeld && task.hold !== null && isInRange(value, task.hold);
   const capturedSec = isCapturing ? state.capturedSec + deltaSec : 0;
-  const isFlownNow =
+  const isFlownThisFrame =
     capturedSec >= CAPTURE_DURATION_SEC ||
     (input.isHeld && isCollectiveMoved(task, inputAtStepStart, input.position));
   return {
@@ -125,6 +125,6 @@ export function advanceFlight(
     stepIndex: task.stepIndex,
     inputAtStepStart,
     capturedSec,
-    isStepFlown: !isNewStep && (state.isStepFlown || isFlownNow),
+    isStepFlown: !isNewStep && (state.isStepFlown || isFlownThisFrame),
   };
 }

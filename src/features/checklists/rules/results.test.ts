@@ -1,6 +1,7 @@
 import { createSeededRandom } from '@/utils/random';
 
-import { applyChecklistAttempt, createChecklistResults, pickDrillProcedure } from './results';
+import { pickDrillProcedure } from './pick-drill-procedure';
+import { applyChecklistAttempt, createChecklistResults } from './results';
 
 function buildResults(...attempts) {
   const results = createChecklistResults();

@@ -1,12 +1,8 @@
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/schemas';
-import type { Procedure } from '@/content/aircraft-schema';
-import type { RandomSource } from '@/utils/random';
 
 const MAX_REACTION_COUNT = 20;
-const UNTRIED_SCORE_PERCENT = 40;
-const MINIMUM_DRILL_WEIGHT = 15;
 
 const detailsSchema = z.object({
   mode: z.enum(['recall', 'guided', 'test', 'drill']),
@@ -65,29 +61,6 @@ export function applyChecklistAttempt(
     ];
     results.reactionTimesByAircraftId[aircraftId] = reactionTimes.slice(-MAX_REACTION_COUNT);
   }
-}
-
-/** Each aircraft's engine and power failure checklists are free. */
-export function isFreeProcedure({ kind }: Procedure): boolean {
-  return kind === 'engineFailure';
-}
-
-/** The lower a procedure's latest score, the likelier it is. Mastered ones still come up. */
-export function pickDrillProcedure(
-  aircraftId: string,
-  procedures: readonly Procedure[],
-  results: ChecklistResults,
-  random: RandomSource,
-): Procedure | undefined {
-  const weights = procedures.map(({ id }) => {
-    const latestPercent = results.bySubjectId[formatSubjectId(aircraftId, id)]?.latestPercent;
-    return MINIMUM_DRILL_WEIGHT + 100 - (latestPercent ?? UNTRIED_SCORE_PERCENT);
-  });
-  let remainingWeight = random() * weights.reduce((sum, weight) => sum + weight, 0);
-  return procedures.find((_, index) => {
-    remainingWeight -= weights[index] ?? 0;
-    return remainingWeight < 0;
-  });
 }
 
 export function isMastered(results: ProcedureResults | undefined): boolean {

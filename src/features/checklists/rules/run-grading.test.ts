@@ -82,7 +82,7 @@ it('fails a run with an input that is not on the checklist', () => {
 });
 
 it('ignores a control that is set to where it already is', () => {
-  expect(applyInputs(['carbHeat=OFF']).strayInputs).toEqual([]);
+  expect(applyInputs(['carbHeat=OFF']).unexpectedInputs).toEqual([]);
 });
 
 it('fails a correct run with a deviation', () => {

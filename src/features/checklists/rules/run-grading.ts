@@ -26,9 +26,9 @@ export interface RunState {
   steps: readonly StepProgress[];
   positions: ControlPositions;
   /** Inputs that belong to no step. */
-  strayInputs: readonly ControlInput[];
+  unexpectedInputs: readonly ControlInput[];
   /** What the last input did, for the banner and haptics. */
-  feedback: { status: StepStatus | 'stray'; stepIndex: number } | null;
+  feedback: { status: StepStatus | 'unexpected'; stepIndex: number } | null;
 }
 
 export function createRunState(plan: RunPlan): RunState {
@@ -39,7 +39,7 @@ export function createRunState(plan: RunPlan): RunState {
       remainingInputs: listRequiredInputs(step),
     })),
     positions: plan.initialPositions,
-    strayInputs: [],
+    unexpectedInputs: [],
     feedback: null,
   };
 }
@@ -104,7 +104,7 @@ function applyLaterInput(state: RunState, laterIndex: number, input: ControlInpu
   const followsLastInput =
     previousStatus === 'outOfOrder' && state.feedback?.stepIndex === laterIndex - 1;
   if (laterIndex > state.stepIndex + 1 && !followsLastInput) {
-    // One action from further down is a slip, so the steps before it stay open.
+    // One action from further down is an isolated error, so the steps before it stay open.
     return consumeInput(setStatus(state, laterIndex, 'outOfOrder'), laterIndex, input);
   }
   // Two steps in sequence show that the pilot has moved on: the mistake is the gap before them.
@@ -146,8 +146,8 @@ export function applyControlInput(previous: RunState, input: ControlInput): RunS
   if (positions[input.control] === input.position) return state;
   return {
     ...state,
-    strayInputs: [...state.strayInputs, input],
-    feedback: { status: 'stray', stepIndex },
+    unexpectedInputs: [...state.unexpectedInputs, input],
+    feedback: { status: 'unexpected', stepIndex },
   };
 }
 
@@ -166,10 +166,10 @@ export interface RunScore {
   passed: boolean;
 }
 
-/** Each stray input and each deviation weighs as much as one wrong step. */
+/** Each unexpected input and each deviation weighs as much as one wrong step. */
 export function scoreRun(state: RunState, deviationCount: number): RunScore {
   const correctCount = state.steps.filter(({ status }) => status === 'correct').length;
-  const itemCount = state.steps.length + state.strayInputs.length + deviationCount;
+  const itemCount = state.steps.length + state.unexpectedInputs.length + deviationCount;
   return {
     correctCount,
     scorePercent: Math.round((100 * correctCount) / itemCount),

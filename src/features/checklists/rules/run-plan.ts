@@ -49,11 +49,11 @@ function selectControls(handbook: Handbook, procedure: Procedure): CockpitContro
   const ids = new Set(
     procedure.steps.flatMap((step) => step.inputs ?? []).map(({ control }) => control),
   );
-  const spareControls = [
+  const additionalControls = [
     ...handbook.controls.filter((control) => control.isPrimary),
     ...handbook.controls,
   ];
-  for (const { id } of spareControls) {
+  for (const { id } of additionalControls) {
     if (ids.size < PANEL_CONTROL_COUNT) ids.add(id);
   }
   return handbook.controls.filter(({ id }) => ids.has(id));

@@ -18,8 +18,10 @@ import { useProAccess } from '@/features/pro';
 import type { ScreenProps } from '@/utils/navigation-types';
 import { pickInteger } from '@/utils/random';
 
+import { formatSeconds } from '../format-seconds';
 import { useChecklistResults } from '../queries';
-import { isFreeProcedure, pickDrillProcedure } from '../rules/results';
+import { isFreeProcedure } from '../rules/free-procedures';
+import { pickDrillProcedure } from '../rules/pick-drill-procedure';
 
 function ReactionTrend({ reactionTimes }: { reactionTimes: readonly number[] }): ReactElement {
   const latestSec = reactionTimes.at(-1);
@@ -38,16 +40,11 @@ function ReactionTrend({ reactionTimes }: { reactionTimes: readonly number[] }):
   return (
     <Card className="gap-3">
       <View className="flex-row">
-        <Stat
-          label="Latest"
-          value={`${latestSec.toFixed(1)} s`}
-          tone="magenta"
-          className="flex-1"
-        />
-        <Stat label="Average" value={`${averageSec.toFixed(1)} s`} className="flex-1" />
+        <Stat label="Latest" value={formatSeconds(latestSec)} tone="magenta" className="flex-1" />
+        <Stat label="Average" value={formatSeconds(averageSec)} className="flex-1" />
         <Stat
           label="Fastest"
-          value={`${Math.min(...reactionTimes).toFixed(1)} s`}
+          value={formatSeconds(Math.min(...reactionTimes))}
           className="flex-1"
         />
       </View>
@@ -113,7 +110,7 @@ export function SurpriseDrillScreen({
               tone="warning"
               icon="crown"
               message="Free drills draw on engine and power failures."
-              action={{ label: 'Get Pro', onPress: () => requirePro(() => undefined) }}
+              action={{ label: 'Get Pro', onPress: () => requirePro() }}
             />
           )}
           <SectionLabel title="Reaction time" />

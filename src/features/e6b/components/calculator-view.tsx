@@ -20,7 +20,7 @@ interface CalculatorViewProps {
 
 function findDiagram(calculator: Calculator, texts: InputTexts): Diagram | undefined {
   const { outcome } = evaluateCalculator(calculator, texts);
-  return 'problem' in outcome ? undefined : outcome.diagram;
+  return 'errorMessage' in outcome ? undefined : outcome.diagram;
 }
 
 export function CalculatorView({
@@ -46,13 +46,13 @@ export function CalculatorView({
     <>
       <Card padding="compact" className="gap-3">
         {diagram && (
-          <View className={'problem' in outcome ? 'opacity-40' : 'opacity-100'}>
+          <View className={'errorMessage' in outcome ? 'opacity-40' : 'opacity-100'}>
             <DiagramView diagram={diagram} />
           </View>
         )}
         <View aria-live="polite" className="min-h-11 justify-center">
-          {'problem' in outcome ? (
-            <Notice tone="warning" message={outcome.problem} />
+          {'errorMessage' in outcome ? (
+            <Notice tone="warning" message={outcome.errorMessage} />
           ) : (
             <View className="flex-row flex-wrap gap-2 px-1">
               {outcome.results.map(({ label, value, tone = 'primary' }, index) => (

@@ -5,7 +5,7 @@ import { Tile } from '@/components/tile';
 import { TileGrid } from '@/components/tile-grid';
 
 import type { Tool } from '../tool';
-import { TOOL_GROUPS } from '../tool-catalogue';
+import { TOOL_GROUPS } from '../catalog';
 
 export function ToolGrid({ onSelect }: { onSelect: (tool: Tool) => void }): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { LoadingView } from '@/components/state-views';
 import { defineLocalValue, useLocalValue } from '@/sync';
 
@@ -30,13 +30,7 @@ export function ToolView({ tool }: { tool: Tool }): ReactElement {
   return (
     <>
       {tool.calculators.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ flexGrow: 0, marginHorizontal: -16 }}
-          contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
-        >
+        <ChipRow>
           {tool.calculators.map(({ label = '' }) => (
             <Chip
               key={label}
@@ -50,7 +44,7 @@ export function ToolView({ tool }: { tool: Tool }): ReactElement {
               }
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
       <CalculatorView
         key={calculatorKey}

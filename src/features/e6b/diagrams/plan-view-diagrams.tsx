@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { computeWindComponents, formatDecimal, formatHeading } from '@/aviation';
+import { computeWindComponents, formatDecimal, formatHeading, formatWind } from '@/aviation';
 import { AircraftSymbol } from '@/components/aircraft-symbol';
 import { computePolarPoint, createRange, createTickPath } from '@/components/svg-geometry';
 import { SvgLabel } from '@/components/svg-label';
@@ -101,7 +101,7 @@ export function WindTriangleDiagram({
           },
           {
             label: 'Wind',
-            value: `${formatHeading(wind.windDirectionDeg)}° at ${formatDecimal(wind.windSpeedKt)} kt`,
+            value: formatWind(wind),
             color: colors.teal.text,
           },
           {
@@ -150,7 +150,7 @@ export function RunwayDiagram({ runwayHeadingDeg, wind }: DiagramProps<'runway'>
         entries={[
           {
             label: 'Wind',
-            value: `${formatHeading(wind.windDirectionDeg)}° at ${formatDecimal(wind.windSpeedKt)} kt`,
+            value: formatWind(wind),
             color: paint.blue,
           },
           {

@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ToolGrid } from '../components/tool-grid';
-import { TOOLS } from '../tool-catalogue';
+import { TOOLS } from '../catalog';
 
 export function E6bScreen({ navigation }: ScreenProps<'E6b'>): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { EmptyView } from '@/components/state-views';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ToolView } from '../components/tool-view';
-import { TOOLS } from '../tool-catalogue';
+import { TOOLS } from '../catalog';
 
 export function ToolScreen({ route, navigation }: ScreenProps<'E6bTool'>): ReactElement {
   const tool = TOOLS.find(({ id }) => id === route.params.toolId);
@@ -15,7 +15,9 @@ export function ToolScreen({ route, navigation }: ScreenProps<'E6bTool'>): React
         <ToolView tool={tool} />
       ) : (
         <EmptyView
-          title="No such tool"
+          pose="thinking"
+          title="Tool not found"
+          message="This version of Runup doesn't have that tool."
           action={{ label: 'See all tools', onPress: () => navigation.replace('E6b') }}
         />
       )}

@@ -2,15 +2,12 @@ import {
   computeDensityRatio,
   computePressureAltitudeFt,
   formatDecimal,
+  formatFeet,
   formatNumber,
   formatTerm,
 } from '@/aviation';
 
 import type { WorkingStep } from '../tool';
-
-export function formatFeet(altitudeFt: number): string {
-  return `${formatDecimal(altitudeFt)} ft`;
-}
 
 export function createPressureAltitudeStep(input: {
   elevationFt: number;

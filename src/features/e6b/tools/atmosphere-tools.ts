@@ -9,12 +9,13 @@ import {
   computeTrueAltitudeFt,
   CONVERGENCE_RATE_C_PER_1000_FT,
   formatDecimal,
+  formatFeet,
   formatNumber,
   formatTerm,
 } from '@/aviation';
 
 import { defineCalculator, type Tool } from '../tool';
-import { createDensityRatioStep, createPressureAltitudeStep, formatFeet } from './atmosphere-steps';
+import { createDensityRatioStep, createPressureAltitudeStep } from './atmosphere-steps';
 import {
   createAltimeterInput,
   createAltitudeInput,
@@ -171,7 +172,8 @@ const cloudBaseCalculator = defineCalculator({
     elevationFt: createAltitudeInput('Elevation', '1,000'),
   },
   solve({ temperatureC, dewPointC, elevationFt }) {
-    if (dewPointC > temperatureC) return { problem: 'Dew point cannot be above the temperature.' };
+    if (dewPointC > temperatureC)
+      return { errorMessage: 'Dew point cannot be above the temperature.' };
     const heightFt = computeCloudBaseFt({ temperatureC, dewPointC });
     const altitudeFt = heightFt + elevationFt;
     return {

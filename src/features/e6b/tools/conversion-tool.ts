@@ -29,7 +29,7 @@ function createRatioCalculator(
     },
     solve({ unitIndex, amount }) {
       const source = units[unitIndex];
-      if (!source) return { problem: 'Choose a unit.' };
+      if (!source) return { errorMessage: 'Choose a unit.' };
       const conversions = units
         .filter((unit) => unit !== source)
         .map(({ name, size }) => ({ name, factor: source.size / size }));

@@ -9,6 +9,7 @@ import {
   computeVerticalSpeedFpm,
   FEET_PER_NM,
   formatDecimal,
+  formatFeet,
   formatMinutes,
   formatNumber,
   PIVOTAL_ALTITUDE_CONSTANT,
@@ -17,7 +18,6 @@ import {
 } from '@/aviation';
 
 import { defineCalculator, type Tool } from '../tool';
-import { formatFeet } from './atmosphere-steps';
 import { createDistanceInput, createSpeedInput, defineInputKind } from './inputs';
 
 const createCruiseAltitudeInput = defineInputKind('ft', 0, 60_000);
@@ -32,7 +32,7 @@ const descentCalculator = defineCalculator({
   solve({ cruiseAltitudeFt, targetAltitudeFt, descentRateFpm, groundSpeedKt }) {
     const altitudeLossFt = cruiseAltitudeFt - targetAltitudeFt;
     if (altitudeLossFt <= 0)
-      return { problem: 'Target altitude must be below the cruise altitude.' };
+      return { errorMessage: 'Target altitude must be below the cruise altitude.' };
     const { timeMin, distanceNm } = computeDescent({
       altitudeLossFt,
       descentRateFpm,
@@ -115,7 +115,7 @@ const offCourseCalculator = defineCalculator({
   solve(values) {
     const { offCourseNm, flownNm, remainingNm } = values;
     if (offCourseNm >= Math.min(flownNm, remainingNm))
-      return { problem: 'Off course must be less than the distances flown and remaining.' };
+      return { errorMessage: 'Off course must be less than the distances flown and remaining.' };
     const { parallelDeg, convergeDeg, totalDeg } = computeOffCourseCorrection(values);
     const formatAngle = (angleDeg: number): string => `${formatNumber(angleDeg, 1)}°`;
     return {

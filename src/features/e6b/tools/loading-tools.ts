@@ -81,7 +81,8 @@ const anyAircraftCalculator = defineCalculator({
     maxWeightLb: createTotalWeightInput('Maximum weight', '2,300'),
   },
   solve({ forwardIn, aftIn, maxWeightLb, ...load }) {
-    if (forwardIn >= aftIn) return { problem: 'Forward limit must be less than the aft limit.' };
+    if (forwardIn >= aftIn)
+      return { errorMessage: 'Forward limit must be less than the aft limit.' };
     return solveLoading(
       [
         { label: 'Empty aircraft', weightLb: load.emptyLb, armIn: load.emptyArmIn },
@@ -167,7 +168,7 @@ const cgShiftCalculator = defineCalculator({
   inputs: { shiftedWeightLb: createLoadInput('Weight moved', 50), ...shiftInputs },
   solve({ shiftedWeightLb, totalWeightLb, fromArmIn, toArmIn }) {
     if (shiftedWeightLb >= totalWeightLb)
-      return { problem: 'Weight moved must be less than the total weight.' };
+      return { errorMessage: 'Weight moved must be less than the total weight.' };
     const cgShiftIn = computeCgShiftIn({
       shiftedWeightLb,
       totalWeightLb,
@@ -191,7 +192,7 @@ const weightToShiftCalculator = defineCalculator({
   solve({ cgShiftIn, totalWeightLb, fromArmIn, toArmIn }) {
     const distanceIn = toArmIn - fromArmIn;
     if (Math.abs(distanceIn) <= cgShiftIn)
-      return { problem: 'The stations must be farther apart than the CG change.' };
+      return { errorMessage: 'The stations must be farther apart than the CG change.' };
     const shiftedWeightLb = computeWeightToShiftLb({ cgShiftIn, totalWeightLb, distanceIn });
     return {
       ...createShiftOutput(shiftedWeightLb, cgShiftIn * Math.sign(distanceIn)),

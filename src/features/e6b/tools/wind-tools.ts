@@ -28,7 +28,7 @@ const headingCalculator = defineCalculator({
   solve(values) {
     const triangle = computeWindTriangle(values);
     if (!triangle)
-      return { problem: 'This wind is too strong to hold that course at this airspeed.' };
+      return { errorMessage: 'This wind is too strong to hold that course at this airspeed.' };
     const { trueCourseDeg, trueAirspeedKt, windDirectionDeg, windSpeedKt } = values;
     const { windCorrectionDeg, trueHeadingDeg, groundSpeedKt } = triangle;
     const windAngle = `${formatNumber(computeAngleDifferenceDeg(trueCourseDeg, windDirectionDeg))}°`;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showToast } from '@/components/toast';
+import { showSaveError } from '@/components/show-save-error';
 import type { SpinDrillQuestion } from '@/content/maneuver-schema';
 import { choiceKeySchema } from '@/content/study-schema';
 import { type Answer, useSaveAttempt } from '@/features/progress';
@@ -38,9 +38,7 @@ export function useSpinDrill(questions: SpinDrillQuestion[]): SpinDrill {
       passed: score.correctCount === questions.length,
       scorePercent: toPercent(score),
       details: { title: 'Spin recovery drill' },
-    }).catch(() =>
-      showToast({ message: 'Your result was not saved. Free up some storage.', tone: 'danger' }),
-    );
+    }).catch(showSaveError);
   }
 
   return {

@@ -25,6 +25,7 @@ export function ActivePlanScreen({ title, renderScreen }: ActivePlanScreenProps)
       ) : (
         <EmptyView
           title="No flight planned"
+          message="Pick a route first, and it shows up here."
           action={{ label: 'Plan a flight', onPress: () => navigation.navigate('PlanEditor') }}
         />
       )}

@@ -18,11 +18,12 @@ import { NavLogSection } from '../log/nav-log-section';
 import { MinimumsRow } from '../minimums/minimums-row';
 import type { SavedPlan } from '../plan';
 import { useBriefing } from '../use-briefing';
-import { useSaveResults, useUpdatePlan } from '../use-save-plan';
+import { useUpdatePlan } from '../use-update-plan';
+import { useSaveResults } from '../use-save-results';
 import { RouteCard } from './route-card';
 
 /** A departure this long ago is taken as missed rather than late. */
-const DEPARTURE_GRACE_MIN = 30;
+const MAX_DEPARTURE_DELAY_MIN = 30;
 
 export function PlanOverview({ plan }: { plan: SavedPlan }): ReactElement {
   const navigation = useNavigation();
@@ -44,7 +45,7 @@ export function PlanOverview({ plan }: { plan: SavedPlan }): ReactElement {
   return (
     <>
       <RouteCard briefing={briefing} />
-      {differenceInMinutes(briefing.now, briefing.departureAt) > DEPARTURE_GRACE_MIN && (
+      {differenceInMinutes(briefing.now, briefing.departureAt) > MAX_DEPARTURE_DELAY_MIN && (
         <Notice
           tone="warning"
           message="The departure time has passed."

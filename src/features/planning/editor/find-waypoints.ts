@@ -79,12 +79,12 @@ function findEnroutePoint(
 export function parseRoute(
   sources: WaypointSources,
   text: string,
-): { waypoints: Waypoint[] } | { problem: string } {
+): { waypoints: Waypoint[] } | { errorMessage: string } {
   const idents = text
     .toUpperCase()
     .split(/[^A-Z0-9]+/)
     .filter((word) => word !== '' && !DIRECT_WORDS.includes(word));
-  if (idents.length < 2) return { problem: 'Enter at least a departure and a destination.' };
+  if (idents.length < 2) return { errorMessage: 'Enter at least a departure and a destination.' };
   const waypoints: Waypoint[] = [];
   for (const [index, ident] of idents.entries()) {
     const previous = waypoints.at(-1);
@@ -95,7 +95,7 @@ export function parseRoute(
       : airport && convertAirport(airport);
     if (!waypoint)
       return {
-        problem: isEnroute
+        errorMessage: isEnroute
           ? `${ident} was not found. Airways and procedures are not supported.`
           : `${ident} is not a US airport.`,
       };

@@ -19,12 +19,12 @@ interface PasteSheetProps {
 export function PasteSheet({ visible, onSubmit, onClose }: PasteSheetProps): ReactElement {
   const sources = useWaypointSources();
   const [text, setText] = useState('');
-  const [problem, setProblem] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   function submitRoute(): void {
     if (!sources) return;
     const result = parseRoute(sources, text);
-    if ('problem' in result) return setProblem(result.problem);
+    if ('errorMessage' in result) return setErrorMessage(result.errorMessage);
     onSubmit(result.waypoints);
     onClose();
   }
@@ -40,14 +40,14 @@ export function PasteSheet({ visible, onSubmit, onClose }: PasteSheetProps): Rea
         label="Route text"
         hint="Identifiers in order, such as KPAO KLVK KTCY"
         value={text}
-        error={problem}
+        error={errorMessage}
         multiline
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={MAX_ROUTE_TEXT_LENGTH}
         onChangeText={(nextText) => {
           setText(nextText);
-          setProblem(undefined);
+          setErrorMessage(undefined);
         }}
       />
     </Sheet>

@@ -12,11 +12,12 @@ import { Text } from '@/components/text';
 import { findPerformance } from '@/content/performance';
 import { useRecordWriter } from '@/sync';
 
+import { SaveErrorNotice } from '../components/save-error-notice';
 import { findHandbookFigures } from '../performance/cruise-figures';
 import type { FlightPlan } from '../plan';
 import { flightPlans, usePlans } from '../queries';
-import { SAVE_FAILURE_MESSAGE } from '../use-save-plan';
-import { AircraftField, AlternateField } from './choice-fields';
+import { AlternateField } from './alternate-field';
+import { AircraftField } from './aircraft-field';
 import { convertToFormValues, convertToPlanFields, validatePlanForm } from './plan-form';
 import { RouteBuilder } from './route-builder';
 
@@ -69,7 +70,7 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
   const footer = (
     <form.AppForm>
       {hasVisibleErrors && <Notice tone="danger" message="Fix the marked fields to save." />}
-      {hasFailed && <Notice tone="danger" message={SAVE_FAILURE_MESSAGE} />}
+      {hasFailed && <SaveErrorNotice />}
       <form.SubmitButton label="Save plan" />
     </form.AppForm>
   );

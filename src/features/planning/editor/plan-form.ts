@@ -2,12 +2,12 @@ import { addHours } from 'date-fns/addHours';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { startOfHour } from 'date-fns/startOfHour';
-import { z } from 'zod';
 
 import { computeDistanceNm, formatNumber } from '@/aviation';
 
 import { findHandbookFigures } from '../performance/cruise-figures';
 import type { FlightPlan, Waypoint } from '../plan';
+import { createRangeSchema } from '../range-schema';
 
 export const MAX_WAYPOINT_COUNT = 30;
 const MIN_LEG_DISTANCE_NM = 0.1;
@@ -26,18 +26,7 @@ export interface PlanFormValues {
   usableFuelGal: number | undefined;
 }
 
-/** A number within the limits that openapi.yaml sets for its field. */
-export function createRangeSchema(
-  min: number,
-  max: number,
-  { isInteger = false } = {},
-): z.ZodNumber {
-  const message = `Enter ${isInteger ? 'a whole number from ' : ''}${formatNumber(min)} to ${formatNumber(max)}`;
-  const schema = z.number(message).min(min, message).max(max, message);
-  return isInteger ? schema.int(message) : schema;
-}
-
-function findRouteProblem(waypoints: Waypoint[]): string | undefined {
+function findRouteError(waypoints: Waypoint[]): string | undefined {
   if (waypoints.length < 2) return 'Add a departure and a destination.';
   if (waypoints.length > MAX_WAYPOINT_COUNT)
     return `A route holds at most ${MAX_WAYPOINT_COUNT} points.`;
@@ -71,7 +60,7 @@ export function validatePlanForm(
     ...values.waypoints.map(({ elevationFt = 0 }) => elevationFt),
   );
   const messages = Object.entries({
-    waypoints: findRouteProblem(values.waypoints),
+    waypoints: findRouteError(values.waypoints),
     altitudeFt:
       createRangeSchema(100, 17_999, { isInteger: true }).safeParse(values.altitudeFt).error
         ?.issues[0]?.message ??

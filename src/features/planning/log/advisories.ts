@@ -44,7 +44,7 @@ export function checkCruisingAltitude(
   const elevationsFt = waypoints.flatMap(({ elevationFt }) => elevationFt ?? []);
   if (rules === 'VFR' && altitudeFt - Math.min(...elevationsFt) <= VFR_CRUISING_RULE_FLOOR_FT)
     return undefined;
-  const wrongLegs = legs
+  const noncompliantLegs = legs
     .map((leg) => ({
       ...leg,
       magneticCourseDeg: convertTrueToMagnetic(leg.trueCourseDeg, leg.variationDeg),
@@ -52,7 +52,7 @@ export function checkCruisingAltitude(
     .filter(
       ({ magneticCourseDeg }) => !isCruisingAltitude({ altitudeFt, rules, magneticCourseDeg }),
     );
-  const [leg] = wrongLegs;
+  const [leg] = noncompliantLegs;
   if (!leg) return undefined;
   const thousands = `${isEastbound(leg.magneticCourseDeg) ? 'odd' : 'even'} thousands`;
   const rule =
@@ -61,7 +61,7 @@ export function checkCruisingAltitude(
       : `${thousands}, unless ATC assigns otherwise (91.179)`;
   return {
     tone: 'warning',
-    title: `Wrong cruising altitude${wrongLegs.length > 1 ? ` on ${wrongLegs.length} legs` : ''}`,
+    title: `Wrong cruising altitude${noncompliantLegs.length > 1 ? ` on ${noncompliantLegs.length} legs` : ''}`,
     message: `${formatRoute([leg.from, leg.to])} has a magnetic course of ${formatHeading(leg.magneticCourseDeg)}°. Fly ${rule}.`,
   };
 }

@@ -22,7 +22,7 @@ export function FuelCard({
   usableFuelGal: number;
 }): ReactElement {
   const lines = listFuelLines(plan, totals);
-  const spareFuelGal = usableFuelGal - totals.requiredFuelGal;
+  const fuelMarginGal = usableFuelGal - totals.requiredFuelGal;
   const barFuelGal = Math.max(usableFuelGal, totals.requiredFuelGal);
   return (
     <Card className="gap-2">
@@ -32,8 +32,8 @@ export function FuelCard({
           className="flex-1"
         >{`${formatDecimal(totals.requiredFuelGal, 1)} of ${formatDecimal(usableFuelGal, 1)} gal usable`}</Text>
         <Pill
-          label={`${formatDecimal(Math.abs(spareFuelGal), 1)} ${spareFuelGal < 0 ? 'short' : 'spare'}`}
-          tone={spareFuelGal < 0 ? 'danger' : 'success'}
+          label={`${formatDecimal(Math.abs(fuelMarginGal), 1)} ${fuelMarginGal < 0 ? 'short' : 'spare'}`}
+          tone={fuelMarginGal < 0 ? 'danger' : 'success'}
         />
       </View>
       <View aria-hidden className="h-4 flex-row overflow-hidden rounded-full bg-track">

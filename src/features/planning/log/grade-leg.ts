@@ -65,7 +65,7 @@ export function createGivens(leg: Leg, { trueAirspeedKt, fuelFlowGph }: CruiseFi
   };
 }
 
-/** Grades each cell from the student's own earlier cells, so that one slip is one mistake. */
+/** Grades each cell from the student's own earlier cells, so that an error is counted once. */
 export function gradeLeg(givens: Givens, entries: CellEntries): CellGrade[] {
   const { trueCourseDeg, distanceNm, variationDeg, trueAirspeedKt, fuelFlowGph } = givens;
   const grades: CellGrade[] = [];

@@ -3,16 +3,13 @@ import {
   formatHeading,
   formatSignedDegrees,
   formatVariation,
+  formatWind,
   type Wind,
 } from '@/aviation';
 
 import type { Leg } from './nav-log';
 
 export const NO_VALUE = '–';
-
-export function formatWind({ windDirectionDeg, windSpeedKt }: Wind): string {
-  return windSpeedKt === 0 ? 'Calm' : `${formatHeading(windDirectionDeg)}° at ${windSpeedKt} kt`;
-}
 
 type CellName = 'TC' | 'Wind' | 'WCA' | 'TH' | 'Var' | 'MH' | 'NM' | 'GS' | 'Min' | 'Gal';
 

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { formatHeading, formatVariation } from '@/aviation';
+import { formatHeading, formatVariation, formatWind } from '@/aviation';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -23,7 +23,6 @@ import {
   type CellGrade,
   type Givens,
 } from './grade-leg';
-import { formatWind } from './leg-cells';
 import type { Leg } from './nav-log';
 
 interface LegWorksheetProps {

@@ -12,13 +12,19 @@ import { LegCard } from './leg-card';
 import { listAllLegs, type Leg, type NavLog } from './nav-log';
 import { WindSheet } from './wind-sheet';
 
-function describeWinds({ status, windsFetchedAt, now }: Briefing, legs: Leg[]): string {
+function describeWinds(
+  { status, windsFetchedAt, hasWindsError, now }: Briefing,
+  legs: Leg[],
+): string {
   if (legs.every(({ windSource }) => windSource === 'typed'))
     return 'Tap a leg to change its wind.';
   if (legs.every(({ windSource }) => windSource !== 'none') && windsFetchedAt)
     return `Winds aloft received ${describeAge(windsFetchedAt, now)}. Tap a leg to type your own.`;
   if (status === 'loading') return 'Loading winds aloft…';
-  return `${status === 'offline' ? 'Winds aloft need a connection' : 'No winds aloft for this time and place'}. Tap a leg to type a wind.`;
+  if (status === 'offline') return 'Winds aloft need a connection. Tap a leg to type a wind.';
+  if (hasWindsError)
+    return 'Winds aloft did not load. Pull down to retry, or tap a leg to type a wind.';
+  return 'No winds aloft for this time and place. Tap a leg to type a wind.';
 }
 
 export function NavLogSection({

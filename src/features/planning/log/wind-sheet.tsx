@@ -7,9 +7,9 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 
-import { createRangeSchema } from '../editor/plan-form';
 import { formatRoute, type SavedPlan, type TypedWind } from '../plan';
-import { useUpdatePlan } from '../use-save-plan';
+import { createRangeSchema } from '../range-schema';
+import { useUpdatePlan } from '../use-update-plan';
 import type { Leg } from './nav-log';
 
 const windSchema = z.object({

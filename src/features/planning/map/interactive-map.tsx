@@ -28,7 +28,7 @@ const CONTROLS_INSET = 44;
 
 /**
  * A gesture moves `liveCamera` on the UI thread, and the chart is redrawn for `drawnCamera` when it
- * ends. Both transforms are relative to the fixed `homeCamera`, so a redraw needs no reset of the
+ * ends. Both transforms are relative to the fixed `initialCamera`, so a redraw needs no reset of the
  * animated transform, which would land on another frame and flicker.
  */
 export function InteractiveMap({
@@ -38,11 +38,11 @@ export function InteractiveMap({
   size: Size;
   waypoints: readonly Waypoint[];
 }): ReactElement {
-  const [homeCamera] = useState(() =>
+  const [initialCamera] = useState(() =>
     fitCamera(waypoints.map(projectToWorld), { ...size, height: size.height - 2 * CONTROLS_INSET }),
   );
-  const [drawnCamera, setDrawnCamera] = useState(homeCamera);
-  const liveCamera = useSharedValue(homeCamera);
+  const [drawnCamera, setDrawnCamera] = useState(initialCamera);
+  const liveCamera = useSharedValue(initialCamera);
   const layerSize = useMemo(
     () => ({ width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN }),
     [size],
@@ -83,7 +83,7 @@ export function InteractiveMap({
     })
     .onEnd(() => scheduleOnRN(setDrawnCamera, liveCamera.get()));
   const liveStyle = useAnimatedStyle(() => ({
-    transform: computeLayerTransform(homeCamera, liveCamera.get()),
+    transform: computeLayerTransform(initialCamera, liveCamera.get()),
   }));
 
   return (
@@ -103,7 +103,7 @@ export function InteractiveMap({
                 left: -OVERSCAN,
                 top: -OVERSCAN,
                 ...layerSize,
-                transform: computeLayerTransform(drawnCamera, homeCamera),
+                transform: computeLayerTransform(drawnCamera, initialCamera),
               }}
             >
               <ChartLayers camera={drawnCamera} size={layerSize} waypoints={waypoints} />
@@ -124,7 +124,7 @@ export function InteractiveMap({
           icon={Maximize}
           label="Show the whole route"
           variant="outline"
-          onPress={() => moveCamera(homeCamera)}
+          onPress={() => moveCamera(initialCamera)}
         />
       </View>
     </>

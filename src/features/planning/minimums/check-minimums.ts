@@ -1,4 +1,4 @@
-import { convertTrueToMagnetic, formatDecimal, formatHeading, formatNumber } from '@/aviation';
+import { convertTrueToMagnetic, formatFeet, formatHeading, formatNumber } from '@/aviation';
 import { describeCeiling, describeVisibility, type Conditions } from '@/features/weather';
 
 import type { PersonalMinimums } from '../plan';
@@ -122,7 +122,7 @@ export function formatLimits({
   crosswindKt,
 }: PersonalMinimums): Record<MinimumItem, string> {
   return {
-    ceiling: `${formatDecimal(ceilingFt)} ft`,
+    ceiling: formatFeet(ceilingFt),
     visibility: `${visibilitySm} SM`,
     wind: `${windKt} kt`,
     crosswind: `${crosswindKt} kt`,

@@ -21,6 +21,12 @@ function summarizeMinimums({ departure, destination, status }: Briefing): {
       subtitle: 'Needs connection',
       icon: 'satellite-antenna',
     };
+  if (status === 'error')
+    return {
+      title: 'Minimums not checked',
+      subtitle: 'Weather did not load',
+      icon: 'satellite-antenna',
+    };
   if (status === 'loading')
     return {
       title: 'Personal minimums',

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useAppForm } from '@/components/form/use-app-form';
-import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useRecordWriter } from '@/sync';
 
-import { createRangeSchema } from '../editor/plan-form';
+import { SaveErrorNotice } from '../components/save-error-notice';
 import type { PersonalMinimums } from '../plan';
 import { MINIMUMS_RECORD_ID, personalMinimums } from '../queries';
-import { SAVE_FAILURE_MESSAGE } from '../use-save-plan';
+import { createRangeSchema } from '../range-schema';
 
 const minimumsSchema = z.object({
   ceilingFt: createRangeSchema(0, 12_000, { isInteger: true }),
@@ -84,7 +83,7 @@ function MinimumsForm({ minimums, onClose }: MinimumsFormProps): ReactElement {
           )}
         </form.AppField>
       </View>
-      {hasFailed && <Notice tone="danger" message={SAVE_FAILURE_MESSAGE} />}
+      {hasFailed && <SaveErrorNotice />}
       <form.AppForm>
         <form.SubmitButton label="Save minimums" />
       </form.AppForm>

@@ -17,7 +17,7 @@ import { WorkingCard } from '@/features/e6b';
 
 import { NO_VALUE } from '../log/leg-cells';
 import type { SavedPlan } from '../plan';
-import { useUpdatePlan } from '../use-save-plan';
+import { useUpdatePlan } from '../use-update-plan';
 import { resolveCruiseFigures } from './cruise-figures';
 import { lookUpCruise } from './table-lookup';
 import { useBoundedInput } from './use-bounded-input';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatDecimal } from '@/aviation';
+import { formatDecimal, formatFeet } from '@/aviation';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { NumberField } from '@/components/number-field';
@@ -14,7 +14,7 @@ import { WorkingCard } from '@/features/e6b';
 import type { AirportBriefing } from '../use-airport-briefing';
 import { lookUpHoverCeiling } from './table-lookup';
 import { useBoundedInput } from './use-bounded-input';
-import { useFieldAir } from './use-field-air';
+import { useAirportAtmosphere } from './use-airport-atmosphere';
 
 function CeilingRow({
   title,
@@ -34,10 +34,7 @@ function CeilingRow({
         <Text variant="caption" weight="extrabold" className="flex-1">
           {title}
         </Text>
-        <Pill
-          label={ceilingFt === undefined ? 'Off the table' : `${formatDecimal(ceilingFt)} ft`}
-          tone={tone}
-        />
+        <Pill label={ceilingFt === undefined ? 'No figure' : formatFeet(ceilingFt)} tone={tone} />
       </View>
       {ceilingFt !== undefined && (
         <>
@@ -65,8 +62,8 @@ export function HoverPerformance({
   briefing: AirportBriefing;
   now: Date;
 }): ReactElement {
-  const { air, fields, sourceText } = useFieldAir(briefing, now);
-  const ownCeiling = useBoundedInput(undefined, 1, 20_000);
+  const { air, fields, sourceText } = useAirportAtmosphere(briefing, now);
+  const customCeiling = useBoundedInput(undefined, 1, 20_000);
   const ceilings = tables.map((table) => ({
     title: table.title,
     lookup: air && lookUpHoverCeiling(table, air.temperatureC),
@@ -89,10 +86,10 @@ export function HoverPerformance({
               pressureAltitudeFt={air.pressureAltitudeFt}
             />
           ))}
-          {ownCeiling.value !== undefined && (
+          {customCeiling.value !== undefined && (
             <CeilingRow
               title="Your handbook"
-              ceilingFt={ownCeiling.value}
+              ceilingFt={customCeiling.value}
               pressureAltitudeFt={air.pressureAltitudeFt}
             />
           )}
@@ -106,7 +103,7 @@ export function HoverPerformance({
           label="Your handbook’s hover ceiling"
           suffix="ft"
           integer
-          {...ownCeiling.fieldProps}
+          {...customCeiling.fieldProps}
         />
       </View>
       {steps.length > 0 && <WorkingCard steps={steps} />}

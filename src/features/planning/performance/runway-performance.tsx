@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { computeWindComponents, formatDecimal } from '@/aviation';
+import { computeWindComponents, formatFeet } from '@/aviation';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Notice } from '@/components/notice';
@@ -18,7 +18,7 @@ import type { AirportBriefing } from '../use-airport-briefing';
 import { lookUpRunwayDistance } from './runway-distance';
 import { RunwayDrawing } from './runway-drawing';
 import { useBoundedInput } from './use-bounded-input';
-import { useFieldAir } from './use-field-air';
+import { useAirportAtmosphere } from './use-airport-atmosphere';
 
 interface RunwayPerformanceProps {
   isTakeoff: boolean;
@@ -28,10 +28,10 @@ interface RunwayPerformanceProps {
 }
 
 function formatDistance(distanceFt: number | undefined): string {
-  return distanceFt === undefined ? NO_VALUE : `${formatDecimal(distanceFt)} ft`;
+  return distanceFt === undefined ? NO_VALUE : formatFeet(distanceFt);
 }
 
-function RunwayVerdict({
+function RunwayMarginNotice({
   runway,
   requiredFt,
 }: {
@@ -41,18 +41,18 @@ function RunwayVerdict({
   if (!runway?.lengthFt)
     return <Notice message="No runway length is on record for this airport." />;
   if (requiredFt === undefined) return null;
-  const spareFt = runway.lengthFt - requiredFt;
-  if (spareFt < 0)
+  const marginFt = runway.lengthFt - requiredFt;
+  if (marginFt < 0)
     return (
       <Notice
         tone="danger"
-        message={`Runway ${runway.id} is ${formatDistance(-spareFt)} too short.`}
+        message={`Runway ${runway.id} is ${formatDistance(-marginFt)} too short.`}
       />
     );
   return (
     <Notice
       tone="success"
-      message={`Runway ${runway.id} leaves ${formatDistance(spareFt)} to spare.`}
+      message={`Runway ${runway.id} leaves ${formatDistance(marginFt)} to spare.`}
     />
   );
 }
@@ -67,7 +67,7 @@ export function RunwayPerformance({
   const [tableIndex, setTableIndex] = useState(0);
   const [runwayId, setRunwayId] = useState<string>();
   const [isGrass, setIsGrass] = useState(false);
-  const { air, fields, sourceText } = useFieldAir(briefing, now);
+  const { air, fields, sourceText } = useAirportAtmosphere(briefing, now);
   const { directionDeg = 0, speedKt = 0 } =
     (!weather?.isNearby &&
       weather?.conditions.find(({ wind }) => wind?.directionDeg !== undefined)?.wind) ||
@@ -82,8 +82,8 @@ export function RunwayPerformance({
       windSpeedKt: speedKt,
     });
   const headwind = useBoundedInput(Math.round(components?.headwindKt ?? 0) || 0, -30, 40);
-  const ownGroundRoll = useBoundedInput(undefined, 1, 20_000);
-  const ownObstacle = useBoundedInput(undefined, 1, 20_000);
+  const customGroundRoll = useBoundedInput(undefined, 1, 20_000);
+  const customObstacle = useBoundedInput(undefined, 1, 20_000);
 
   const table = tables[tableIndex];
   const result =
@@ -92,8 +92,8 @@ export function RunwayPerformance({
       : undefined;
   const needsGroundRoll = !table || (result && result.groundRollFt === undefined);
   const needsObstacle = !table || (result && result.obstacleFt === undefined);
-  const groundRollFt = needsGroundRoll ? ownGroundRoll.value : result?.groundRollFt;
-  const obstacleFt = needsObstacle ? ownObstacle.value : result?.obstacleFt;
+  const groundRollFt = needsGroundRoll ? customGroundRoll.value : result?.groundRollFt;
+  const obstacleFt = needsObstacle ? customObstacle.value : result?.obstacleFt;
 
   return (
     <>
@@ -109,7 +109,7 @@ export function RunwayPerformance({
           <Stat label="Over 50 ft" value={formatDistance(obstacleFt)} tone="magenta" />
           <Stat label="Press. alt" value={formatDistance(air?.pressureAltitudeFt)} />
         </View>
-        <RunwayVerdict runway={runway} requiredFt={obstacleFt} />
+        <RunwayMarginNotice runway={runway} requiredFt={obstacleFt} />
       </Card>
       <View className="flex-row flex-wrap gap-2">
         {runways.map(({ id }) => (
@@ -150,7 +150,7 @@ export function RunwayPerformance({
                 label="Your ground roll"
                 suffix="ft"
                 integer
-                {...ownGroundRoll.fieldProps}
+                {...customGroundRoll.fieldProps}
               />
             )}
             {needsObstacle && (
@@ -158,7 +158,7 @@ export function RunwayPerformance({
                 label="Yours over 50 ft"
                 suffix="ft"
                 integer
-                {...ownObstacle.fieldProps}
+                {...customObstacle.fieldProps}
               />
             )}
           </View>

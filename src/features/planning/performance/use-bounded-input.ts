@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { NumberFieldProps } from '@/components/number-field';
 
-import { createRangeSchema } from '../editor/plan-form';
+import { createRangeSchema } from '../range-schema';
 
 interface BoundedInput {
   /** Undefined while the input is blank or out of range. */

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/screen';
 import { LoadingView } from '@/components/state-views';
+import { useChosenAircraft } from '@/features/aircraft';
 import { useProfile } from '@/features/profile';
 import { createId } from '@/utils/create-id';
 import type { ScreenProps } from '@/utils/navigation-types';
@@ -17,8 +18,9 @@ export function EditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactElement
   const { category } = useProfile();
   const { plans } = usePlans();
   const homeRoute = useHomeRoute();
+  const { aircraft: chosenAircraft } = useChosenAircraft();
   const [newPlanId] = useState(createId);
-  if (!plans || !homeRoute)
+  if (!plans || !homeRoute || chosenAircraft === undefined)
     return (
       <Screen header="close">
         <LoadingView />
@@ -27,7 +29,7 @@ export function EditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactElement
 
   const plan = plans.find(({ id }) => id === route.params?.planId);
   const {
-    aircraftId = category === 'helicopter' ? 'robinson-r44' : 'cessna-172s',
+    aircraftId = chosenAircraft?.id ?? (category === 'helicopter' ? 'robinson-r44' : 'cessna-172s'),
     trueAirspeedKt,
     fuelFlowGph,
     usableFuelGal,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { computeWindTriangle } from '@/aviation';
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { Screen } from '@/components/screen';
 import { EmptyView, LoadingView } from '@/components/state-views';
 import { defineLocalValue, useLocalValue } from '@/sync';
@@ -33,8 +33,8 @@ const handLog = defineLocalValue({
 function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
   const navigation = useNavigation();
   const { log, status } = useBriefing(plan);
-  const [storedWork, setWork] = useLocalValue(handLog);
-  if (storedWork === undefined || status === 'loading')
+  const [storedWorksheet, setWorksheet] = useLocalValue(handLog);
+  if (storedWorksheet === undefined || status === 'loading')
     return (
       <Screen title={TITLE}>
         <LoadingView />
@@ -42,38 +42,32 @@ function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
     );
 
   const planVersion = `${plan.id}/${plan.updatedAt}`;
-  const work =
-    storedWork?.planVersion === planVersion
-      ? storedWork
+  const worksheet =
+    storedWorksheet?.planVersion === planVersion
+      ? storedWorksheet
       : { planVersion, legIndex: 0, entriesByLegIndex: {} };
-  const { legIndex } = work;
+  const { legIndex } = worksheet;
   const legs = log?.legs ?? [];
   const leg = legs[legIndex];
   const givens = log && leg && createGivens(leg, log.figures);
 
   function finishLog(): void {
-    setWork(null);
+    setWorksheet(null);
     navigation.goBack();
   }
 
   const legPicker = (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0, marginHorizontal: -16 }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
-    >
+    <ChipRow>
       {legs.map(({ from, to }, index) => (
         <Chip
           key={index}
           label={formatRoute([from, to])}
           tone="magenta"
           selected={index === legIndex}
-          onPress={() => setWork({ ...work, legIndex: index })}
+          onPress={() => setWorksheet({ ...worksheet, legIndex: index })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
   if (!leg || !givens || !computeWindTriangle(givens)) {
     return (
@@ -83,6 +77,10 @@ function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
           pose="thinking"
           title="This leg cannot be flown"
           message="Change the wind or the airspeed in the plan, then try again."
+          action={{
+            label: 'Edit plan',
+            onPress: () => navigation.navigate('PlanEditor', { planId: plan.id }),
+          }}
         />
       </Screen>
     );
@@ -94,16 +92,19 @@ function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
       legPicker={legPicker}
       leg={leg}
       givens={givens}
-      initialEntries={work.entriesByLegIndex[legIndex] ?? {}}
+      initialEntries={worksheet.entriesByLegIndex[legIndex] ?? {}}
       onChange={(entries) =>
-        setWork({
-          ...work,
-          entriesByLegIndex: { ...work.entriesByLegIndex, [legIndex]: entries },
+        setWorksheet({
+          ...worksheet,
+          entriesByLegIndex: { ...worksheet.entriesByLegIndex, [legIndex]: entries },
         })
       }
       nextAction={
         legIndex < legs.length - 1
-          ? { label: 'Next leg', onPress: () => setWork({ ...work, legIndex: legIndex + 1 }) }
+          ? {
+              label: 'Next leg',
+              onPress: () => setWorksheet({ ...worksheet, legIndex: legIndex + 1 }),
+            }
           : { label: 'Done', onPress: finishLog }
       }
     />

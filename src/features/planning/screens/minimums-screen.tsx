@@ -18,7 +18,7 @@ import { usePersonalMinimums, usePlans } from '../queries';
 const TITLE = 'Personal minimums';
 
 export function MinimumsScreen({ navigation }: ScreenProps<'PersonalMinimums'>): ReactElement {
-  const { minimums, isStarter, isLoading } = usePersonalMinimums();
+  const { minimums, isDefault, isLoading } = usePersonalMinimums();
   const { activePlan } = usePlans();
   const [isEditing, setIsEditing] = useState(false);
   if (isLoading || activePlan === undefined)
@@ -43,7 +43,7 @@ export function MinimumsScreen({ navigation }: ScreenProps<'PersonalMinimums'>):
           ))}
         </View>
       ))}
-      {isStarter && (
+      {isDefault && (
         <Notice message="These are starter values. Set your own with your instructor." />
       )}
       {activePlan ? (

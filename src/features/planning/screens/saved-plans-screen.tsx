@@ -4,26 +4,25 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatDecimal, formatMinutes } from '@/aviation';
+import { formatFeet, formatMinutes } from '@/aviation';
 import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
 import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { showSaveError } from '@/components/show-save-error';
 import { EmptyView, LoadingView } from '@/components/state-views';
-import { showToast } from '@/components/toast';
 import { findAircraft } from '@/features/aircraft';
 import { useRecordWriter } from '@/sync';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { formatRoute, type SavedPlan } from '../plan';
 import { flightPlans, MAX_PLAN_COUNT, usePlans } from '../queries';
-import { SAVE_FAILURE_MESSAGE } from '../use-save-plan';
 
 function describePlan({ rules, altitudeFt, legs = [] }: SavedPlan): string {
   const timeMin = legs.reduce((sum, { minutes }) => sum + minutes, 0);
-  return [rules, `${formatDecimal(altitudeFt)} ft`, timeMin > 0 && formatMinutes(timeMin)]
+  return [rules, formatFeet(altitudeFt), timeMin > 0 && formatMinutes(timeMin)]
     .filter(Boolean)
     .join(' · ');
 }
@@ -63,10 +62,7 @@ export function SavedPlansScreen({ navigation }: ScreenProps<'SavedPlans'>): Rea
   const [planToDelete, setPlanToDelete] = useState<SavedPlan>();
 
   function deletePlan(): void {
-    if (planToDelete)
-      writer
-        .remove(planToDelete.id)
-        .catch(() => showToast({ message: SAVE_FAILURE_MESSAGE, tone: 'danger' }));
+    if (planToDelete) writer.remove(planToDelete.id).catch(showSaveError);
     setPlanToDelete(undefined);
   }
 

@@ -16,7 +16,7 @@ import {
   type CallPattern,
   type ReadbackCategory,
 } from '@/content/readback-schema';
-import { TrainerDrawing, useTrainerSession } from '@/features/trainers';
+import { TrainerDrawing, useBackToSetup, useTrainerSession } from '@/features/trainers';
 import type { Tone } from '@/theme/colors';
 import { formatCount } from '@/utils/format';
 
@@ -44,6 +44,8 @@ export function ReadbackPractice({ site }: { site: ReadbackAirport }): ReactElem
   const session = useTrainerSession();
   const { ident, hasTower } = site.airport;
   const title = `Readbacks at ${ident}`;
+
+  useBackToSetup(roundPatterns !== undefined, () => setRoundPatterns(undefined));
 
   function startRound(selectedPatterns: CallPattern[]): void {
     session.restart();

@@ -25,7 +25,7 @@ const LEAD_TOLERANCE_NM = 0.3;
 const MIN_ARC_TURN_DEG = 40;
 const MAX_OBS_ERROR_DEG = 12;
 const MIN_OBS_PERCENT = 70;
-const LOST_DISTANCE_NM = 3;
+const MAX_TRACK_ERROR_NM = 3;
 const TIMEOUT_SEC = 1200;
 
 export interface ArcProblem {
@@ -41,7 +41,7 @@ export interface ArcFlight extends StationFlight {
   turnDistanceNm: number | undefined;
   /** These are measured from the time that the aircraft first comes within half the tolerance. */
   arcSec: number;
-  twistedSec: number;
+  obsAlignedSec: number;
   maxErrorNm: number;
 }
 
@@ -63,7 +63,7 @@ export function createArcFlight(random: RandomSource): ArcFlight {
     courseDeg: inboundDeg,
     turnDistanceNm: undefined,
     arcSec: 0,
-    twistedSec: 0,
+    obsAlignedSec: 0,
     maxErrorNm: 0,
   };
 }
@@ -82,7 +82,7 @@ function hasReachedEnd(state: ArcFlight): boolean {
 export function isArcFinished(state: ArcFlight): boolean {
   const errorNm = Math.abs(readStation(state).distanceNm - state.problem.radiusNm);
   return (
-    hasReachedEnd(state) || errorNm > LOST_DISTANCE_NM || state.flight.elapsedSec > TIMEOUT_SEC
+    hasReachedEnd(state) || errorNm > MAX_TRACK_ERROR_NM || state.flight.elapsedSec > TIMEOUT_SEC
   );
 }
 
@@ -106,7 +106,8 @@ export function advanceArcFlight(state: ArcFlight, intervalSec: number): ArcFlig
   return {
     ...nextState,
     arcSec: state.arcSec + intervalSec,
-    twistedSec: state.twistedSec + (Math.abs(obsErrorDeg) <= MAX_OBS_ERROR_DEG ? intervalSec : 0),
+    obsAlignedSec:
+      state.obsAlignedSec + (Math.abs(obsErrorDeg) <= MAX_OBS_ERROR_DEG ? intervalSec : 0),
     maxErrorNm: Math.max(state.maxErrorNm, errorNm),
   };
 }
@@ -130,9 +131,9 @@ export function describeArcTask(state: ArcFlight): string {
 }
 
 export function scoreArcFlight(state: ArcFlight): TrainerResult {
-  const { problem, turnDistanceNm, arcSec, twistedSec, maxErrorNm } = state;
+  const { problem, turnDistanceNm, arcSec, obsAlignedSec, maxErrorNm } = state;
   const leadDistanceNm = computeLeadDistanceNm(problem);
-  const twistedPercent = arcSec > 0 ? Math.round((100 * twistedSec) / arcSec) : 0;
+  const obsAlignedPercent = arcSec > 0 ? Math.round((100 * obsAlignedSec) / arcSec) : 0;
   return scoreFlight([
     {
       title: 'Lead the turn',
@@ -151,9 +152,9 @@ export function scoreArcFlight(state: ArcFlight): TrainerResult {
     },
     {
       title: 'Keep twisting',
-      passed: hasReachedEnd(state) && twistedPercent >= MIN_OBS_PERCENT,
+      passed: hasReachedEnd(state) && obsAlignedPercent >= MIN_OBS_PERCENT,
       detail: hasReachedEnd(state)
-        ? `The OBS kept up with your radial ${twistedPercent}% of the time. Aim for ${MIN_OBS_PERCENT}%.`
+        ? `The OBS kept up with your radial ${obsAlignedPercent}% of the time. Aim for ${MIN_OBS_PERCENT}%.`
         : 'Move the OBS 10° each time the needle centers, to the end of the arc.',
     },
     {

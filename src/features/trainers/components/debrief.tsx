@@ -1,20 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMutation } from '@tanstack/react-query';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Mascot } from '@/components/mascot';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
+import { ResultSaver } from '@/features/aircraft';
 import { SourceLink } from '@/features/library';
-import { useSaveAttempt } from '@/features/progress';
 
 import { TRAINERS, type TrainerId } from '../catalog';
 import type { TrainerResult } from '../results';
@@ -39,32 +37,21 @@ export function Debrief({
 }: DebriefProps): ReactElement {
   const { title, source } = TRAINERS[trainerId];
   const { passed, scorePercent, checks } = result;
-  const saveAttempt = useSaveAttempt();
-  const { mutate: saveResult, isError } = useMutation({
-    networkMode: 'always',
-    mutationFn: () =>
-      saveAttempt({
-        id: session.id,
-        kind: 'trainer',
-        subjectId: trainerId,
-        startedAt: session.startedAt,
-        passed,
-        scorePercent,
-        details: { title },
-      }),
-  });
-  useEffect(() => saveResult(), [saveResult]);
+
   const tone = passed ? 'success' : 'danger';
 
   return (
     <Screen title={title} footer={<Button label="Practice again" onPress={session.restart} />}>
-      {isError && (
-        <Notice
-          tone="danger"
-          message="Your score was not saved."
-          action={{ label: 'Retry', onPress: () => saveResult() }}
-        />
-      )}
+      <ResultSaver
+        attempt={{
+          kind: 'trainer',
+          subjectId: trainerId,
+          startedAt: session.startedAt,
+          passed,
+          scorePercent,
+          details: { title },
+        }}
+      />
       <Card tone={tone} className="flex-row items-center">
         <View className="flex-1">
           <Text role="heading" variant="heading" tone={tone}>

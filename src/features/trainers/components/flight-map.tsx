@@ -4,13 +4,14 @@ import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Wind } from '@/aviation';
+import { formatWind } from '@/aviation';
 import { MapCanvas, MapTrack } from '@/components/local-map/map-canvas';
 import { MovingAircraft } from '@/components/local-map/moving-aircraft';
 import { convertToPixels, type Viewport } from '@/components/local-map/viewport';
 import { Text } from '@/components/text';
 import { useThemeColors } from '@/theme/theme-provider';
 
-import { formatWind, type Flight } from '@/aviation/simulated-flight';
+import { type Flight } from '@/aviation/simulated-flight';
 import { useSmoothedValue } from '../flight/use-simulation';
 
 function WindBadge({ wind }: { wind: Wind }): ReactElement {

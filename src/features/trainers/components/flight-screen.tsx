@@ -6,22 +6,11 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
-import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { TrainingBanner } from '@/components/training-banner';
 
 import type { SimulationClock } from '../flight/use-simulation';
-
-export function TimeScalePill({ clock }: { clock: SimulationClock }): ReactElement {
-  return (
-    <Pill
-      label={`${clock.timeScale}×`}
-      aria-label={`Change the speed, now ${clock.timeScale} times`}
-      size="large"
-      onPress={clock.cycleTimeScale}
-    />
-  );
-}
+import { TimeScalePill } from './time-scale-pill';
 
 interface FlightScreenProps {
   title: string;

@@ -1,21 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useMapSize } from '@/components/local-map/use-map-size';
-import type { MapSize } from '@/components/local-map/viewport';
 import { Text } from '@/components/text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
-
-const SURROUNDING_HEIGHT = 390;
-
-export function useInstrumentSize(): number {
-  return Math.min(200, Math.round(useWindowDimensions().height * 0.18));
-}
-
-/** The map takes the height that the instrument, the advice and the controls leave. */
-export function useTrainerMapSize(): MapSize {
-  return useMapSize(SURROUNDING_HEIGHT + useInstrumentSize());
-}
 
 interface InstrumentPanelProps {
   /** Values by label, shown two to a row. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 
@@ -22,9 +21,4 @@ export function RoundProgress({ round }: { round: Round }): ReactElement {
       </Text>
     </View>
   );
-}
-
-export function ContinueButton({ round }: { round: Round }): ReactElement {
-  const isLast = round.problemIndex === round.problemCount - 1;
-  return <Button label={isLast ? 'See your score' : 'Continue'} onPress={round.advance} />;
 }

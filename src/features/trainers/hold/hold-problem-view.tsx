@@ -20,18 +20,16 @@ import { TrainingBanner } from '@/components/training-banner';
 import { formatClockDuration } from '@/utils/format';
 
 import { AnswerButtons } from '../components/answer-buttons';
+import { ContinueButton } from '../components/continue-button';
 import { FlightMap } from '../components/flight-map';
-import { TimeScalePill } from '../components/flight-screen';
-import {
-  InstrumentPanel,
-  useInstrumentSize,
-  useTrainerMapSize,
-} from '../components/instrument-panel';
+import { InstrumentPanel } from '../components/instrument-panel';
 import { RadioCallCard } from '../components/radio-call-card';
-import { ContinueButton, RoundProgress } from '../components/round-progress';
+import { RoundProgress } from '../components/round-progress';
 import type { Flight } from '@/aviation/simulated-flight';
+import { TimeScalePill } from '../components/time-scale-pill';
 import { useSimulation, useSmoothedValue } from '../flight/use-simulation';
 import type { Round } from '../use-round';
+import { useInstrumentSize, useTrainerMapSize } from '../use-trainer-sizes';
 import { HoldDrawing } from './hold-drawing';
 import { advanceHoldFlight, createHoldFlight, describeHoldPhase } from './hold-flight';
 import {

@@ -24,12 +24,12 @@ import { TRAINERS } from '../catalog';
 import { Debrief } from '../components/debrief';
 import { FlightMap } from '../components/flight-map';
 import { FlightScreen } from '../components/flight-screen';
-import { useTrainerMapSize } from '../components/instrument-panel';
 import { ProTrainerGate } from '../components/pro-trainer-gate';
 import { StationControls, StationPanel } from '../components/station-cockpit';
 import { RadialDrawing, StationDrawing } from '../components/station-drawing';
 import { useSimulation } from '../flight/use-simulation';
 import { useTrainerSession, type TrainerSession } from '../use-trainer-session';
+import { useTrainerMapSize } from '../use-trainer-sizes';
 
 const EXPLANATION =
   'An arc is flown as short straight legs. Start the 90° turn half a mile early at 150 kt or less. Then set the OBS 10° ahead, wait for the needle to center, turn 10° toward the station and repeat. Correct 10° to 20° for each half mile of error, and favor the inside, where the arc curves toward you.';

@@ -11,15 +11,17 @@ import { TrainingBanner } from '@/components/training-banner';
 import { createSeededRandom } from '@/utils/random';
 
 import { AnswerButtons } from '../components/answer-buttons';
+import { ContinueButton } from '../components/continue-button';
 import { Debrief } from '../components/debrief';
-import { InstrumentPanel, useTrainerMapSize } from '../components/instrument-panel';
+import { InstrumentPanel } from '../components/instrument-panel';
 import { KnobControl } from '../components/knob-control';
 import { ObsIndicator } from '../components/obs-indicator';
-import { ContinueButton, RoundProgress } from '../components/round-progress';
+import { RoundProgress } from '../components/round-progress';
 import { useSmoothedValue } from '../flight/use-simulation';
 import { scoreRound } from '../results';
 import { useRound, type Round } from '../use-round';
 import type { TrainerSession } from '../use-trainer-session';
+import { useTrainerMapSize } from '../use-trainer-sizes';
 import { AIRCRAFT_DISTANCE_NM, CourseDrawing, createStationViewport } from './course-drawing';
 import { createRadialProblem, gradeRadial, type RadialProblem } from './radial-problem';
 

@@ -7,11 +7,11 @@ import { createSeededRandom } from '@/utils/random';
 import { Debrief } from '../components/debrief';
 import { FlightMap } from '../components/flight-map';
 import { FlightScreen } from '../components/flight-screen';
-import { useTrainerMapSize } from '../components/instrument-panel';
 import { StationControls, StationPanel } from '../components/station-cockpit';
 import { RadialDrawing, StationDrawing } from '../components/station-drawing';
 import { useSimulation } from '../flight/use-simulation';
 import type { TrainerSession } from '../use-trainer-session';
+import { useTrainerMapSize } from '../use-trainer-sizes';
 import {
   advanceTrackingFlight,
   createTrackingFlight,

@@ -24,9 +24,10 @@ import { convertFromPixels, convertToPixels } from '@/components/local-map/viewp
 import { Notice } from '@/components/notice';
 import type { Point } from '@/components/svg-geometry';
 
-import { InstrumentPanel, useTrainerMapSize } from '../components/instrument-panel';
+import { InstrumentPanel } from '../components/instrument-panel';
 import { KnobControl } from '../components/knob-control';
 import { ObsIndicator } from '../components/obs-indicator';
+import { useTrainerMapSize } from '../use-trainer-sizes';
 import { AIRCRAFT_DISTANCE_NM, CourseDrawing, createStationViewport } from './course-drawing';
 import { describeIndication } from './radial-problem';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 
 export function RawText({ text }: { text: string }): ReactElement {
@@ -25,8 +24,4 @@ export function ReportRow({ label, value }: { label: string; value: string }): R
       </Text>
     </View>
   );
-}
-
-export function SampleNotice(): ReactElement {
-  return <Notice tone="violet" message="Sample weather, made up for testing" />;
 }

@@ -14,7 +14,7 @@ import { useProAccess } from '@/features/pro';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { CHARTS } from '../charts';
-import { SampleNotice } from '../components/report-parts';
+import { SampleNotice } from '../components/sample-notice';
 import { WeatherFallback } from '../components/weather-fallback';
 import { describeAge } from '../describe-conditions';
 import { useWeatherChart } from '../queries';
@@ -55,13 +55,20 @@ function ChartImage({ id, title }: { id: Schemas['WeatherChartId']; title: strin
   );
 }
 
-export function ChartScreen({ route }: ScreenProps<'WeatherChart'>): ReactElement {
+export function ChartScreen({ route, navigation }: ScreenProps<'WeatherChart'>): ReactElement {
   const { isUnlocked, requirePro } = useProAccess('weatherCharts');
   const chart = CHARTS.find(({ id }) => id === route.params.chartId);
   return (
     <Screen title={chart?.title ?? 'Weather chart'} scroll={false}>
       <TrainingBanner />
-      {!chart && <EmptyView title="No such chart" />}
+      {!chart && (
+        <EmptyView
+          pose="thinking"
+          title="Chart not found"
+          message="This version of Runup doesn't have that chart."
+          action={{ label: 'See the weather', onPress: () => navigation.replace('Weather') }}
+        />
+      )}
       {chart && isUnlocked && <ChartImage id={chart.id} title={chart.title} />}
       {chart && !isUnlocked && (
         <LockedView

@@ -14,7 +14,7 @@ import { AirportPicker, useProfile } from '@/features/profile';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ChartGrid } from '../components/chart-grid';
-import { SampleNotice } from '../components/report-parts';
+import { SampleNotice } from '../components/sample-notice';
 import { StationReports } from '../components/station-reports';
 import { WeatherFallback } from '../components/weather-fallback';
 import { useAirportWeather } from '../use-airport-weather';
@@ -44,7 +44,9 @@ export function WeatherScreen({ route, navigation }: ScreenProps<'Weather'>): Re
     if (isUnknownAirport)
       return (
         <EmptyView
+          pose="thinking"
           title={`${airportIdent} was not found`}
+          message="Search for it by name or city."
           action={{ label: 'Choose an airport', onPress: () => setIsPickerOpen(true) }}
         />
       );
@@ -74,7 +76,7 @@ export function WeatherScreen({ route, navigation }: ScreenProps<'Weather'>): Re
       }
       scrollRef={scrollRef}
       refreshing={isRefreshing && isOnline}
-      onRefresh={refreshReports}
+      onRefresh={airport && refreshReports}
     >
       <TrainingBanner />
       <SegmentedControl label="Weather" options={SECTIONS} value={section} onChange={setSection} />

@@ -8,9 +8,6 @@ import type { ScreenProps } from '@/utils/navigation-types';
 
 import { TRAINERS } from '../catalog';
 import { ProTrainerGate } from '../components/pro-trainer-gate';
-import { useTrainerSession } from '../use-trainer-session';
-import { RadialRound } from '../vor/radial-round';
-import { TrackingSession } from '../vor/tracking-session';
 import { VorExplorer } from '../vor/vor-explorer';
 
 export function VorScreen({ navigation }: ScreenProps<'VorTrainer'>): ReactElement {
@@ -39,24 +36,6 @@ export function VorScreen({ navigation }: ScreenProps<'VorTrainer'>): ReactEleme
         <TrainingBanner />
         <VorExplorer />
       </Screen>
-    </ProTrainerGate>
-  );
-}
-
-export function VorRadialsScreen(): ReactElement {
-  const session = useTrainerSession();
-  return (
-    <ProTrainerGate trainerId="vor">
-      <RadialRound key={session.id} session={session} />
-    </ProTrainerGate>
-  );
-}
-
-export function VorTrackingScreen(): ReactElement {
-  const session = useTrainerSession();
-  return (
-    <ProTrainerGate trainerId="vor">
-      <TrackingSession key={session.id} session={session} />
     </ProTrainerGate>
   );
 }

@@ -1,26 +1,8 @@
-import { useCallback, useEffect } from 'react';
-
-import { showToast } from '@/components/toast';
-import { useRecordWriter } from '@/sync';
+import { useEffect } from 'react';
 
 import type { FlightPlan } from './plan';
-import { flightPlans } from './queries';
 import type { Briefing } from './use-briefing';
-
-export const SAVE_FAILURE_MESSAGE = 'Could not save to this phone. Free up some storage.';
-
-/** Saves some fields of a plan, and shows a toast when that fails. */
-export function useUpdatePlan(planId: string): (fields: Partial<FlightPlan>) => void {
-  const writer = useRecordWriter(flightPlans);
-  return useCallback(
-    (fields) => {
-      writer
-        .save(planId, fields)
-        .catch(() => showToast({ message: SAVE_FAILURE_MESSAGE, tone: 'danger' }));
-    },
-    [planId, writer],
-  );
-}
+import { useUpdatePlan } from './use-update-plan';
 
 function summarizeBriefing({ log, departure, destination }: Briefing): Partial<FlightPlan> {
   const roundToTenth = (value: number): number => Number(value.toFixed(1));

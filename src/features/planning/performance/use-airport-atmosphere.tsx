@@ -9,7 +9,7 @@ import { useBoundedInput } from './use-bounded-input';
 
 const STANDARD_ALTIMETER_INHG = 29.92;
 
-interface FieldAir {
+interface AirportAtmosphere {
   /** Undefined while an input is invalid. */
   air: { pressureAltitudeFt: number; temperatureC: number } | undefined;
   fields: ReactElement;
@@ -18,7 +18,10 @@ interface FieldAir {
 }
 
 /** Temperature and altimeter inputs that start from the airport's current METAR, else a standard day. */
-export function useFieldAir({ airport, station, isSample }: AirportBriefing, now: Date): FieldAir {
+export function useAirportAtmosphere(
+  { airport, station, isSample }: AirportBriefing,
+  now: Date,
+): AirportAtmosphere {
   const elevationFt = airport.elevationFt ?? 0;
   const metar = station?.metar && isMetarCurrent(station.metar, now) ? station.metar : undefined;
   const temperature = useBoundedInput(

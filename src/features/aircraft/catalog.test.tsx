@@ -1,4 +1,4 @@
-import { AIRCRAFT } from './catalogue';
+import { AIRCRAFT } from './catalog';
 import { searchAircraft } from './search-aircraft';
 import { AIRCRAFT_IDS, loadHandbook } from './testing/load-handbooks';
 

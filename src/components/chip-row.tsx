@@ -6,6 +6,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="-mx-4 grow-0"
       contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
