@@ -39,9 +39,9 @@ export function QuizResult({
     <Screen
       header="close"
       footer={
-        <View className="flex-row gap-2">
-          <Button label="Quiz again" variant="outline" className="flex-1" onPress={onRestart} />
-          <Button label="Done" className="flex-1" onPress={navigation.goBack} />
+        <View className="flex-row flex-wrap gap-2">
+          <Button label="Quiz again" variant="outline" className="grow" onPress={onRestart} />
+          <Button label="Done" className="grow" onPress={navigation.goBack} />
         </View>
       }
     >

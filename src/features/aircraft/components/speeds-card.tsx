@@ -20,7 +20,7 @@ export function SpeedsCard({ handbook }: { handbook: Handbook }): ReactElement {
     <Card padding="compact" className="gap-2">
       <View className="items-center gap-1">
         <AirspeedGauge handbook={handbook} value={needleValue} size={210} />
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" className="text-center">
           Tap a speed to see it on the gauge
         </Text>
       </View>

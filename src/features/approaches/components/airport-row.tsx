@@ -42,7 +42,7 @@ export function AirportRow({ airport, distanceSm, publishedCount }: AirportResul
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {airport.name}
         </Text>
         <Text variant="caption" tone="muted">

@@ -47,6 +47,7 @@ export function ApproachPlayer({ data, approach }: StepContext): ReactElement {
     () => (isZoomed ? route.slice(Math.max(0, stepIndex - 2), Math.max(2, stepIndex)) : route),
     [isZoomed, route, stepIndex],
   );
+  const isPractice = isPracticeApproach(approach);
   const viewProps = { data, route, framedLegs, activeLeg, timeline, progress };
 
   return (
@@ -55,9 +56,9 @@ export function ApproachPlayer({ data, approach }: StepContext): ReactElement {
         <View>
           <Text
             variant="label"
-            tone="muted"
+            tone={isPractice ? 'streak' : 'muted'}
             numberOfLines={1}
-          >{`${data.airport.ident} · ${data.airport.name}`}</Text>
+          >{`${data.airport.ident} · ${isPractice ? 'Unpublished' : data.airport.name}`}</Text>
           <Text role="heading" variant="subheading">
             {approach.name}
           </Text>
@@ -73,7 +74,7 @@ export function ApproachPlayer({ data, approach }: StepContext): ReactElement {
       footer={<PlaybackControls playback={playback} stepCount={steps.length} />}
     >
       <TrainingBanner />
-      {isPracticeApproach(approach) && <UnpublishedNotice />}
+
       <TransitionChips
         approach={approach}
         value={transitionName}
@@ -87,7 +88,7 @@ export function ApproachPlayer({ data, approach }: StepContext): ReactElement {
         <ProfileView {...viewProps} size={{ width: planSize.width, height: PROFILE_HEIGHT }} />
       </Card>
       {step && <StepCard step={step} stepIndex={stepIndex} stepCount={steps.length} />}
-      {!isPracticeApproach(approach) && <DataSourceNote />}
+      {isPractice ? <UnpublishedNotice /> : <DataSourceNote />}
     </Screen>
   );
 }

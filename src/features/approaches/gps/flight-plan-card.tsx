@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { MapCanvas } from '@/components/local-map/map-canvas';
 import { useMapSize } from '@/components/local-map/use-map-size';
 import { fitViewport } from '@/components/local-map/viewport';
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
 import type { AirportData } from '../airport-data';
@@ -40,26 +40,21 @@ export function FlightPlanCard({ data, plan, isLoaded }: FlightPlanCardProps): R
         <PlanDrawing data={data} route={legs} activeLeg={undefined} viewport={viewport} />
       </MapCanvas>
       <View className="gap-1 p-3" style={{ backgroundColor: paint.panel }}>
-        <Text variant="label" style={{ color: paint.panelLabel }}>
+        <PanelText size={14} numberOfLines={2}>
           {isLoaded ? 'Loaded, not active. Check each waypoint.' : 'No approach loaded'}
-        </Text>
+        </PanelText>
         {isLoaded &&
           legs.map(({ leg, startDistanceNm, endDistanceNm }, legIndex) => (
             <View key={legIndex} className="flex-row">
-              <Text variant="strong" className="flex-1" style={{ color: paint.highlight }}>
+              <PanelText size={16} color={paint.highlight} className="flex-1">
                 {`${leg.fix?.ident ?? 'Intercept'} ${isHold(leg) ? 'hold' : (leg.role?.toLowerCase() ?? '')}`}
-              </Text>
-              <Text variant="strong" tabular style={{ color: paint.white }}>
+              </PanelText>
+              <PanelText size={16} color={paint.white}>
                 {abbreviateAltitude(getAltitudeLimits(leg, data.airport.elevationFt))}
-              </Text>
-              <Text
-                variant="strong"
-                tabular
-                className="w-24 text-right"
-                style={{ color: paint.panelLabel }}
-              >
+              </PanelText>
+              <PanelText size={16} className="w-24 text-right">
                 {legIndex > 0 && `${(endDistanceNm - startDistanceNm).toFixed(1)} NM`}
-              </Text>
+              </PanelText>
             </View>
           ))}
       </View>

@@ -10,12 +10,13 @@ import {
   FlightScreen,
   InstrumentPanel,
   KnobControl,
+  MapArea,
   scoreFlight,
+  type TrainerSession,
   useInstrumentSize,
+  useMapAreaLayout,
   useSimulation,
   useSmoothedValue,
-  useTrainerMapSize,
-  type TrainerSession,
 } from '@/features/trainers';
 import { formatInteger } from '@/utils/format';
 import { createSeededRandom } from '@/utils/random';
@@ -58,7 +59,7 @@ function describeGpsTask({ data, state }: GpsViewProps): string {
 }
 
 function GpsMap({ data, state, activeLeg }: GpsViewProps & { activeLeg?: RouteLeg }): ReactElement {
-  const mapSize = useTrainerMapSize();
+  const { mapSize, onLayout } = useMapAreaLayout();
   const { legs } = state.plan;
   const viewport = useMemo(() => {
     const activeIndex = activeLeg ? legs.indexOf(activeLeg) : 0;
@@ -69,9 +70,11 @@ function GpsMap({ data, state, activeLeg }: GpsViewProps & { activeLeg?: RouteLe
     );
   }, [activeLeg, legs, mapSize]);
   return (
-    <FlightMap viewport={viewport} flight={state.flight}>
-      <PlanDrawing data={data} route={legs} activeLeg={activeLeg} viewport={viewport} />
-    </FlightMap>
+    <MapArea onLayout={onLayout}>
+      <FlightMap viewport={viewport} flight={state.flight}>
+        <PlanDrawing data={data} route={legs} activeLeg={activeLeg} viewport={viewport} />
+      </FlightMap>
+    </MapArea>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PanelText } from '@/components/panel-text';
 import type { ProcedureStep } from '@/content/aircraft-schema';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import { formatStep } from '../rules/checklist-content';
 import { CockpitButton } from './cockpit-button';
-import { Placard } from './placard';
 
 interface CalloutPickerProps {
   choices: readonly ProcedureStep[];
@@ -34,17 +34,17 @@ export function CalloutPicker({
               style={{ height: '100%', paddingHorizontal: 6, backgroundColor: colors.metal }}
               onPress={() => onSelect(callout)}
             >
-              <Placard numberOfLines={2} className="text-center">
+              <PanelText numberOfLines={2} className="text-center">
                 {step.action}
-              </Placard>
-              <Placard
+              </PanelText>
+              <PanelText
                 color={colors.white}
                 weight="black"
                 numberOfLines={3}
                 className="text-center"
               >
                 {step.response}
-              </Placard>
+              </PanelText>
             </CockpitButton>
           </View>
         );

@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { LiveText } from '@/components/live-text';
 import { IconButton } from '@/components/icon-button';
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import type { Flight } from './use-flight';
@@ -36,16 +36,16 @@ export function CockpitHeader({
         className="-ml-1.5"
         onPress={onClose}
       />
-      <Text
+      <PanelText
         role="heading"
         aria-live="assertive"
-        variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'strong' : 'subheading'}
+        size={title.length > MAX_SHORT_TITLE_LENGTH ? 16 : 18}
+        color={colors.white}
         numberOfLines={2}
         className="flex-1"
-        style={{ color: colors.white, lineHeight: 20 }}
       >
         {title}
-      </Text>
+      </PanelText>
       <LiveText
         label="Elapsed time"
         text={clockText}

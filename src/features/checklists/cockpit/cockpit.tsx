@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/icon';
+import { PanelText } from '@/components/panel-text';
 import { Pill } from '@/components/pill';
 import type { Handbook, Procedure } from '@/content/aircraft-schema';
 import { useServices } from '@/services/services-context';
@@ -16,7 +17,6 @@ import { CockpitButton } from './cockpit-button';
 import { CockpitHeader } from './cockpit-header';
 import { FlightControlPad } from './flight-control-pad';
 import { GaugeCluster } from './gauge-cluster';
-import { Placard } from './placard';
 import { StepBanner } from './step-banner';
 import { SwitchPanel } from './switch-panel';
 import { useAttitude } from './use-attitude';
@@ -128,7 +128,7 @@ export function Cockpit({
             onPress={end}
           >
             <Icon icon={Flag} size={20} color={colors.panelLabel} />
-            <Placard>END</Placard>
+            <PanelText>END</PanelText>
           </CockpitButton>
           <FlightControlPad
             type={handbook.flightControl}
@@ -143,7 +143,7 @@ export function Cockpit({
             onPress={() => toggleControl(CALLOUT_CONTROL_ID)}
           >
             <Icon icon={Megaphone} size={20} color={colors.panelLabel} />
-            <Placard>{openControlId === CALLOUT_CONTROL_ID ? 'CANCEL' : 'CALL OUT'}</Placard>
+            <PanelText>{openControlId === CALLOUT_CONTROL_ID ? 'CANCEL' : 'CALL OUT'}</PanelText>
           </CockpitButton>
         </View>
       </View>

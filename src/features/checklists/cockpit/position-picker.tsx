@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PanelText } from '@/components/panel-text';
 import type { CockpitControl } from '@/content/aircraft-schema';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import { CockpitButton } from './cockpit-button';
-import { Placard } from './placard';
 
 interface PositionPickerProps {
   control: CockpitControl;
@@ -26,7 +26,7 @@ export function PositionPicker({
       className="absolute inset-x-0 h-1/2 justify-center gap-1 rounded-card border-2 px-1.5"
       style={{ [placement]: 0, backgroundColor: colors.panelEdge, borderColor: colors.metal }}
     >
-      <Placard className="text-center uppercase">{control.name}</Placard>
+      <PanelText className="text-center uppercase">{control.name}</PanelText>
       <View className="flex-row gap-1">
         {control.positions.map((position) => (
           <View key={position} className="flex-1">
@@ -36,7 +36,9 @@ export function PositionPicker({
               style={{ backgroundColor: colors.metal }}
               onPress={() => onSelect(position)}
             >
-              <Placard color={colors.white}>{position}</Placard>
+              <PanelText adjustsFontSizeToFit color={colors.white}>
+                {position}
+              </PanelText>
             </CockpitButton>
           </View>
         ))}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PanelText } from '@/components/panel-text';
 import { Pill } from '@/components/pill';
-import { Text } from '@/components/text';
+import { useThemeColors } from '@/theme/theme-provider';
 import { formatCount } from '@/utils/format';
 
 import { StepMarker } from '../components/step-marker';
@@ -48,6 +49,7 @@ export function StepBanner({
   isGuided,
   deviationCount,
 }: StepBannerProps): ReactElement {
+  const colors = useThemeColors();
   const nextStep = plan.steps[state.stepIndex];
   const feedback = describeFeedback(plan, state);
   const guidedStep = isGuided ? nextStep : undefined;
@@ -66,21 +68,24 @@ export function StepBanner({
           isCorrect={guidedStep || !feedback ? undefined : !feedback.mistake}
         />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <PanelText size={16} color={colors.foreground} numberOfLines={2}>
             {guidedStep ? formatStep(guidedStep) : (feedback?.title ?? 'What comes first?')}
-          </Text>
+          </PanelText>
           {caption ? (
-            <Text variant="small" tone={guidedStep ? 'muted' : 'danger'} numberOfLines={2}>
+            <PanelText
+              weight="bold"
+              color={guidedStep ? colors.muted : colors.danger.text}
+              numberOfLines={2}
+            >
               {caption}
-            </Text>
+            </PanelText>
           ) : null}
         </View>
-        <Text
-          variant="caption"
+        <PanelText
+          size={14}
           weight="bold"
-          tone="muted"
-          tabular
-        >{`${stepNumber} of ${plan.steps.length}`}</Text>
+          color={colors.muted}
+        >{`${stepNumber} of ${plan.steps.length}`}</PanelText>
       </View>
       <View aria-live="polite" className="flex-row flex-wrap gap-1">
         {nextStep?.condition ? <Pill label={nextStep.condition} tone="warning" filled /> : null}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PanelText } from '@/components/panel-text';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import type { RunState } from '../rules/run-grading';
@@ -13,7 +14,6 @@ import {
 import { CalloutPicker } from './callout-picker';
 import { CockpitButton } from './cockpit-button';
 import { ControlFace } from './control-face';
-import { Placard } from './placard';
 import { PositionPicker } from './position-picker';
 
 interface SwitchPanelProps {
@@ -64,12 +64,15 @@ export function SwitchPanel({
                   onPress={() => onToggleControl(control.id)}
                 >
                   <ControlFace control={control} position={position} />
-                  <Placard color={isHighlighted ? colors.highlight : colors.white}>
+                  <PanelText
+                    adjustsFontSizeToFit
+                    color={isHighlighted ? colors.highlight : colors.white}
+                  >
                     {control.label}
-                  </Placard>
-                  <Placard color={colors.concrete} weight="bold">
+                  </PanelText>
+                  <PanelText adjustsFontSizeToFit color={colors.concrete} weight="bold">
                     {position}
-                  </Placard>
+                  </PanelText>
                 </CockpitButton>
               </View>
             );

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { Chip } from '@/components/chip';
 import { ProgressBar } from '@/components/progress-bar';
 import { SectionLabel } from '@/components/section-label';
 import { ErrorView, LoadingView } from '@/components/state-views';
@@ -41,13 +43,18 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
     <>
       <Card padding="none">
         <View className="flex-row items-center gap-2 bg-primary-tint px-4 py-3">
-          <View className="flex-1">
+          <View className="flex-1 items-start">
             <Text variant="label" tone="primary">
               {variant}
             </Text>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" className="mb-1">
               {name}
             </Text>
+            <Chip
+              label="Change"
+              icon={Repeat}
+              onPress={() => navigation.navigate('AircraftPicker')}
+            />
           </View>
           <Drawing width={140} />
         </View>

@@ -81,13 +81,13 @@ export function ChecklistReadView({ checklist }: { checklist: ChecklistContent }
           )}
         </View>
       </Card>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={spokenIndex === null ? 'Read aloud' : 'Stop'}
           icon={spokenIndex === null ? Volume2 : Square}
           variant="outline"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={toggleReading}
         />
         {checkedIndexes.length > 0 && (
@@ -95,7 +95,7 @@ export function ChecklistReadView({ checklist }: { checklist: ChecklistContent }
             label="Clear ticks"
             variant="outline"
             size="small"
-            className="flex-1"
+            className="grow"
             onPress={() => setCheckedIndexes([])}
           />
         )}

@@ -99,14 +99,16 @@ export function ChecklistRecallView({
           <GradedStepRow {...lastAnswer} />
         </Card>
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Text
           role="heading"
-          variant="heading"
-          className="flex-1"
+          variant="subheading"
+          className="grow"
         >{`Step ${stepIndex + 1} of ${steps.length}`}</Text>
-        <Chip label="Select" selected={!isTyping} onPress={() => setIsTyping(false)} />
-        <Chip label="Type" selected={isTyping} onPress={() => setIsTyping(true)} />
+        <View className="flex-row gap-2">
+          <Chip label="Select" selected={!isTyping} onPress={() => setIsTyping(false)} />
+          <Chip label="Type" selected={isTyping} onPress={() => setIsTyping(true)} />
+        </View>
       </View>
       {step.condition ? <ConditionLabel condition={step.condition} /> : null}
       {isTyping ? (

@@ -48,11 +48,11 @@ export function TypePrompt({ onAnswer }: Pick<SelectPromptProps, 'onAnswer'>): R
         onChangeText={setText}
         onSubmitEditing={() => trimmedText && submit(trimmedText)}
       />
-      <View className="flex-row gap-2">
-        <Button label="Show me" variant="outline" className="flex-1" onPress={() => submit('')} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Show me" variant="outline" className="grow" onPress={() => submit('')} />
         <Button
           label="Check"
-          className="flex-1"
+          className="grow"
           disabled={!trimmedText}
           onPress={() => submit(trimmedText)}
         />

@@ -53,9 +53,9 @@ export function RunDebrief({
       title={plan.title}
       onBack={onClose}
       footer={
-        <View className="flex-row gap-2">
-          <Button label="Fly again" variant="outline" className="flex-1" onPress={onRestart} />
-          <Button label="Done" className="flex-1" onPress={onClose} />
+        <View className="flex-row flex-wrap gap-2">
+          <Button label="Fly again" variant="outline" className="grow" onPress={onRestart} />
+          <Button label="Done" className="grow" onPress={onClose} />
         </View>
       }
     >

@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/chip';
 import { GradientBanner } from '@/components/gradient-banner';
 import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
@@ -12,24 +9,10 @@ import { AircraftPicker, useChosenAircraft } from '@/features/aircraft';
 import { AircraftHub } from '../components/aircraft-hub';
 
 export function ChecklistsScreen({ footer }: { footer?: ReactElement }): ReactElement {
-  const navigation = useNavigation();
   const { aircraft } = useChosenAircraft();
   return (
     // The key resets the scroll position and the open groups when the aircraft changes.
-    <Screen
-      key={aircraft?.id}
-      header="large"
-      title="Checklists"
-      headerRight={
-        aircraft && (
-          <Chip
-            label="Aircraft"
-            icon={Repeat}
-            onPress={() => navigation.navigate('AircraftPicker')}
-          />
-        )
-      }
-    >
+    <Screen key={aircraft?.id} header="large" title="Checklists">
       {aircraft === undefined && <LoadingView />}
       {aircraft === null && (
         <>

@@ -155,12 +155,12 @@ export function RunwayDiagram({ runwayHeadingDeg, wind }: DiagramProps<'runway'>
           },
           {
             label: 'Along the runway',
-            value: `${formatDecimal(Math.abs(headwindKt))} kt`,
+            value: `${formatDecimal(Math.abs(headwindKt), 1)} kt`,
             color: paint.yellow,
           },
           {
             label: 'Across it',
-            value: `${formatDecimal(Math.abs(crosswindKt))} kt`,
+            value: `${formatDecimal(Math.abs(crosswindKt), 1)} kt`,
             color: paint.magenta,
           },
         ]}

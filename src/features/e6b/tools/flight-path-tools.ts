@@ -201,7 +201,7 @@ export const FLIGHT_PATH_TOOLS: Tool[] = [
   },
   {
     id: 'turns',
-    title: 'Turn rate, load factor and pivotal altitude',
+    title: 'Turns and pivotal altitude',
     icon: 'cyclone',
     calculators: [turnCalculator],
   },

@@ -37,7 +37,7 @@ const headingCalculator = defineCalculator({
       results: [
         { label: 'True heading', value: `${formatHeading(trueHeadingDeg)}°` },
         { label: 'Ground speed', value: `${formatDecimal(groundSpeedKt)} kt` },
-        { label: 'Correction', value: formatSignedDegrees(windCorrectionDeg) },
+        { label: 'WCA', value: formatSignedDegrees(windCorrectionDeg) },
       ],
       steps: [
         {
@@ -45,7 +45,7 @@ const headingCalculator = defineCalculator({
           working: `${windDirectionDeg}° − ${trueCourseDeg}° = ${windAngle}`,
         },
         {
-          formula: 'Correction = asin(wind speed × sin(wind angle) ÷ airspeed)',
+          formula: 'Wind correction (WCA) = asin(wind speed × sin(wind angle) ÷ airspeed)',
           working: `asin(${windSpeedKt} × sin(${windAngle}) ÷ ${trueAirspeedKt}) = ${correction}`,
         },
         {
@@ -176,7 +176,7 @@ export const WIND_TOOLS: Tool[] = [
   },
   {
     id: 'runway-wind',
-    title: 'Runway wind components',
+    title: 'Headwind and crosswind',
     icon: 'motorway',
     calculators: [runwayCalculator],
   },

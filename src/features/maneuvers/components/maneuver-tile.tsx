@@ -25,7 +25,7 @@ export function ManeuverTile({ maneuver, isLocked }: ManeuverTileProps): ReactEl
       onPress={() => navigation.navigate('Maneuver', { maneuverId: id })}
     >
       <FlightThumbnail animation={animation} seed={id} />
-      <View className="grow justify-center px-3 py-2">
+      <View className="px-3 py-2">
         <Text variant="strong">{title}</Text>
       </View>
       {isLocked && (

@@ -6,7 +6,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import type { Wind } from '@/aviation';
 import { Icon } from '@/components/icon';
 import { LiveText } from '@/components/live-text';
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
 import { sampleFrames } from '../drawing/draw-frame';
@@ -30,9 +30,7 @@ export function WindBadge({ wind, groundSpeedsKt, progress }: WindBadgeProps): R
       <View style={{ transform: [{ rotate: `${wind.windDirectionDeg}deg` }] }}>
         <Icon icon={ArrowDown} size={18} color={paint.highlight} />
       </View>
-      <Text variant="small" weight="extrabold" style={{ color: paint.highlight }}>
-        Wind {wind.windSpeedKt} kt
-      </Text>
+      <PanelText color={paint.highlight}>Wind {wind.windSpeedKt} kt</PanelText>
       <LiveText
         label="Groundspeed"
         text={groundSpeedText}

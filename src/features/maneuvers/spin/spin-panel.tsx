@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { LiveText } from '@/components/live-text';
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
 import { type SpinTimeline, useSpinValue } from './use-spin-value';
@@ -34,9 +34,7 @@ function ControlPosition({ label, deflection, positionNames }: ControlPositionPr
   });
   return (
     <View className="flex-1 items-center gap-0.5">
-      <Text variant="small" weight="bold" style={{ color: paint.panelLabel }}>
-        {label}
-      </Text>
+      <PanelText weight="bold">{label}</PanelText>
       <View
         className="w-16 items-center rounded-full py-0.5"
         style={{ backgroundColor: paint.panelEdge }}

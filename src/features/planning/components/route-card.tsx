@@ -54,12 +54,21 @@ export function RouteCard({ briefing }: { briefing: Briefing }): ReactElement {
             onPress={() => navigation.navigate('PlanEditor', { planId: plan.id })}
           />
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Stat label="Distance" value={log ? `${formatDecimal(log.distanceNm)} NM` : NO_VALUE} />
-          <Stat label="Time" value={totals ? formatMinutes(totals.timeMin) : NO_VALUE} />
+        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+          <Stat
+            label="Distance"
+            value={log ? `${formatDecimal(log.distanceNm)} NM` : NO_VALUE}
+            className="grow"
+          />
+          <Stat
+            label="Time"
+            value={totals ? formatMinutes(totals.timeMin) : NO_VALUE}
+            className="grow"
+          />
           <Stat
             label="Fuel + reserve"
             value={totals ? `${formatDecimal(totals.requiredFuelGal, 1)} gal` : NO_VALUE}
+            className="grow"
           />
         </View>
       </View>

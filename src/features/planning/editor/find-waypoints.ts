@@ -1,4 +1,4 @@
-import { computeDistanceNm } from '@/aviation';
+import { computeDistanceNm, type Position } from '@/aviation';
 import type { Airport, AirportIndex } from '@/content/airport-schema';
 import { findAirport, searchAirports } from '@/content/airport-search';
 import type { Fix, WaypointIndex } from '@/content/navdata-schema';
@@ -41,15 +41,20 @@ export function searchRoutePoints(
     locality: `${airport.city}, ${airport.state}`,
     isExact: airport.ident === ident || airport.faaId === ident,
   }));
+  const computeOriginDistanceNm = (position: Position): number =>
+    origin ? computeDistanceNm(origin, position) : Infinity;
   const fixMatches = (fixes ? searchWaypoints(fixes, query, CANDIDATE_LIMIT) : []).map((fix) => ({
     waypoint: convertFix(fix),
     isExact: fix.ident === ident,
   }));
+  if (origin)
+    fixMatches.sort(
+      (a, b) => computeOriginDistanceNm(a.waypoint) - computeOriginDistanceNm(b.waypoint),
+    );
   return [...airportMatches, ...fixMatches]
     .map((match) => ({
       ...match,
-      isNearby:
-        origin !== undefined && computeDistanceNm(origin, match.waypoint) < NEARBY_DISTANCE_NM,
+      isNearby: computeOriginDistanceNm(match.waypoint) < NEARBY_DISTANCE_NM,
     }))
     .sort(
       (a, b) => Number(b.isExact) - Number(a.isExact) || Number(b.isNearby) - Number(a.isNearby),

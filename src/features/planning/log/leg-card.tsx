@@ -10,7 +10,11 @@ import { formatRoute } from '../plan';
 import { formatLegCells } from './leg-cells';
 import type { Leg } from './nav-log';
 
-const STAT_COLUMNS = ['TC', 'WCA', 'MH', 'GS', 'Min', 'Gal'] as const;
+/** With large text the second group moves to a line of its own. */
+const COLUMN_GROUPS = [
+  ['TC', 'WCA', 'MH'],
+  ['GS', 'Min', 'Gal'],
+] as const;
 
 export function LegCard({
   leg,
@@ -44,9 +48,13 @@ export function LegCard({
         {isAlternate && <Pill label="Alternate" tone="violet" />}
         <Pill label={`${cells.NM} NM`} tone="magenta" />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2 pr-1">
-        {STAT_COLUMNS.map((name) => (
-          <Stat key={name} label={name} value={cells[name]} />
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        {COLUMN_GROUPS.map((names) => (
+          <View key={names[0]} className="grow flex-row gap-x-2">
+            {names.map((name) => (
+              <Stat key={name} label={name} value={cells[name]} className="grow" />
+            ))}
+          </View>
         ))}
       </View>
       <Text variant="caption" tone="muted">{`${wind} · Var ${cells.Var}`}</Text>

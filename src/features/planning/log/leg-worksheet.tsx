@@ -25,6 +25,9 @@ import {
 } from './grade-leg';
 import type { Leg } from './nav-log';
 
+/** Leaves the first cells in view on a small phone. */
+const MAP_HEIGHT = 150;
+
 interface LegWorksheetProps {
   title: string;
   /** Shown above the leg. */
@@ -100,10 +103,10 @@ export function LegWorksheet({
     <Screen title={title} headerRight={<E6bButton />} footer={footer}>
       {legPicker}
       <Card padding="none">
-        <RoutePreview waypoints={waypoints} />
-        <View className="flex-row flex-wrap gap-y-2 px-4 py-3">
+        <RoutePreview waypoints={waypoints} height={MAP_HEIGHT} />
+        <View className="flex-row flex-wrap gap-2 px-4 py-3">
           {Object.entries(givenTexts).map(([label, value]) => (
-            <Stat key={label} label={label} value={value} className="w-1/3" />
+            <Stat key={label} label={label} value={value} className="min-w-[30%] grow" />
           ))}
         </View>
       </Card>

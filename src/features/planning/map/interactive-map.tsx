@@ -19,7 +19,8 @@ import {
   type Camera,
   type Size,
 } from './camera';
-import { ChartCaption, ChartLayers } from './chart-layers';
+import { ChartCaption } from './chart-caption';
+import { ChartLayers } from './chart-layers';
 
 /** The chart is drawn this far beyond each edge, so that a drag reveals it. */
 const OVERSCAN = 140;

@@ -5,21 +5,24 @@ import { projectToWorld } from '@/content/chart-projection';
 
 import type { Waypoint } from '../plan';
 import { fitCamera } from './camera';
-import { ChartCaption, ChartLayers } from './chart-layers';
+import { ChartCaption } from './chart-caption';
+import { ChartLayers } from './chart-layers';
 import { MapFrame } from './map-frame';
 
 /** A still map of at least one waypoint, for the top of a card. */
 export const RoutePreview = memo(function RoutePreview({
   waypoints,
+  height = 208,
 }: {
   waypoints: readonly Waypoint[];
+  height?: number;
 }): ReactElement {
   return (
     <View
       aria-hidden
       pointerEvents="none"
-      className="h-52 overflow-hidden"
-      style={{ borderTopLeftRadius: 16, borderTopRightRadius: 16 }}
+      className="overflow-hidden"
+      style={{ height, borderTopLeftRadius: 16, borderTopRightRadius: 16 }}
     >
       <MapFrame
         renderMap={(size) => {

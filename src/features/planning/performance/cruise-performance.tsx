@@ -54,16 +54,18 @@ function CruiseLookupView({
             <Drawing width={220} />
           </View>
         )}
-        <View className="flex-row flex-wrap justify-between gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Stat
             label="TAS"
             value={result ? `${result.trueAirspeedKt} kt` : NO_VALUE}
             tone="primary"
+            className="grow"
           />
           <Stat
             label="Fuel flow"
             value={result ? `${result.fuelFlowGph} GPH` : NO_VALUE}
             tone="primary"
+            className="grow"
           />
           <Stat
             label="Endurance"
@@ -72,11 +74,13 @@ function CruiseLookupView({
                 ? formatMinutes(computeEnduranceMin({ fuelGal, ...result }))
                 : NO_VALUE
             }
+            className="grow"
           />
         </View>
       </Card>
       <View className="flex-row gap-3">
-        <NumberField label="Pressure altitude" suffix="ft" integer {...altitude.fieldProps} />
+        {' '}
+        <NumberField label="Pressure alt." suffix="ft" integer {...altitude.fieldProps} />
         <NumberField label="Power" suffix={table.settingUnit} {...setting.fieldProps} />
       </View>
       {result ? (

@@ -104,10 +104,24 @@ export function RunwayPerformance({
           groundRollFt={groundRollFt}
           obstacleFt={obstacleFt}
         />
-        <View className="flex-row flex-wrap justify-between gap-2 px-1">
-          <Stat label="Ground roll" value={formatDistance(groundRollFt)} tone="primary" />
-          <Stat label="Over 50 ft" value={formatDistance(obstacleFt)} tone="magenta" />
-          <Stat label="Press. alt" value={formatDistance(air?.pressureAltitudeFt)} />
+        <View className="flex-row flex-wrap gap-2 px-1">
+          <Stat
+            label="Ground roll"
+            value={formatDistance(groundRollFt)}
+            tone="primary"
+            className="grow"
+          />
+          <Stat
+            label="Over 50 ft"
+            value={formatDistance(obstacleFt)}
+            tone="magenta"
+            className="grow"
+          />
+          <Stat
+            label="Press. alt"
+            value={formatDistance(air?.pressureAltitudeFt)}
+            className="grow"
+          />
         </View>
         <RunwayMarginNotice runway={runway} requiredFt={obstacleFt} />
       </Card>

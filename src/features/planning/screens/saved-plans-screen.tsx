@@ -15,14 +15,27 @@ import { showSaveError } from '@/components/show-save-error';
 import { EmptyView, LoadingView } from '@/components/state-views';
 import { findAircraft } from '@/features/aircraft';
 import { useRecordWriter } from '@/sync';
+import { formatCount } from '@/utils/format';
 import type { ScreenProps } from '@/utils/navigation-types';
 
-import { formatRoute, type SavedPlan } from '../plan';
+import { formatRoute, getRouteEnds, type SavedPlan } from '../plan';
 import { flightPlans, MAX_PLAN_COUNT, usePlans } from '../queries';
 
-function describePlan({ rules, altitudeFt, legs = [] }: SavedPlan): string {
+const MAX_LISTED_WAYPOINT_COUNT = 3;
+
+function describePlan({ rules, altitudeFt, waypoints, legs = [] }: SavedPlan): string {
+  const enrouteIdents = waypoints.slice(1, -1).map(({ ident }) => ident);
+  const routeDescription =
+    enrouteIdents.length > MAX_LISTED_WAYPOINT_COUNT
+      ? formatCount(enrouteIdents.length, 'waypoint')
+      : enrouteIdents.join(', ');
   const timeMin = legs.reduce((sum, { minutes }) => sum + minutes, 0);
-  return [rules, formatFeet(altitudeFt), timeMin > 0 && formatMinutes(timeMin)]
+  return [
+    routeDescription && `Via ${routeDescription}`,
+    rules,
+    formatFeet(altitudeFt),
+    timeMin > 0 && formatMinutes(timeMin),
+  ]
     .filter(Boolean)
     .join(' · ');
 }
@@ -39,7 +52,8 @@ function PlanRow({
   onDelete: () => void;
 }): ReactElement {
   const Drawing = findAircraft(plan.aircraftId)?.Drawing;
-  const title = formatRoute(plan.waypoints);
+  const { departure, destination } = getRouteEnds(plan);
+  const title = formatRoute([departure, destination]);
   return (
     <View className="flex-row items-center gap-1 pb-3">
       <View className="flex-1">

@@ -13,12 +13,32 @@ import { describeGrade, type ElementResult, type ReadbackGrade } from '../grade-
 function ElementPill({ text, isHeard, isOptional }: ElementResult): ReactElement {
   if (isHeard)
     return (
-      <Pill label={text} aria-label={`${text}, heard`} icon={Check} tone="success" size="large" />
+      <Pill
+        label={text}
+        aria-label={`${text}, heard`}
+        icon={Check}
+        tone="success"
+        size="large"
+        className="max-w-full"
+      />
     );
   return isOptional ? (
-    <Pill label={text} aria-label={`${text}, optional`} icon={Minus} size="large" />
+    <Pill
+      label={text}
+      aria-label={`${text}, optional`}
+      icon={Minus}
+      size="large"
+      className="max-w-full"
+    />
   ) : (
-    <Pill label={text} aria-label={`${text}, missed`} icon={X} tone="danger" size="large" />
+    <Pill
+      label={text}
+      aria-label={`${text}, missed`}
+      icon={X}
+      tone="danger"
+      size="large"
+      className="max-w-full"
+    />
   );
 }
 

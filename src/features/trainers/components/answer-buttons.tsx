@@ -23,7 +23,7 @@ export function AnswerButtons<Value>({
           tone="primary"
           filled
           padding="compact"
-          className="flex-1"
+          className="grow"
           contentClassName="items-center"
           onPress={() => onAnswer(value)}
         >

@@ -61,7 +61,11 @@ export function Debrief({
         </View>
         <Mascot pose={passed ? 'celebrate' : 'thinking'} size={96} />
       </Card>
-      {children && <Card padding="none">{children}</Card>}
+      {children && (
+        <Card padding="none" className="h-60">
+          {children}
+        </Card>
+      )}
       <ListGroup>
         {checks.map((check, index) => (
           <ListRow

@@ -8,7 +8,7 @@ import { formatWind } from '@/aviation';
 import { MapCanvas, MapTrack } from '@/components/local-map/map-canvas';
 import { MovingAircraft } from '@/components/local-map/moving-aircraft';
 import { convertToPixels, type Viewport } from '@/components/local-map/viewport';
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { useThemeColors } from '@/theme/theme-provider';
 
 import { type Flight } from '@/aviation/simulated-flight';
@@ -33,9 +33,7 @@ function WindBadge({ wind }: { wind: Wind }): ReactElement {
           fill="none"
         />
       </Svg>
-      <Text variant="small" weight="extrabold" tone="teal">
-        {formatWind(wind)}
-      </Text>
+      <PanelText color={colors.teal.text}>{formatWind(wind)}</PanelText>
     </View>
   );
 }

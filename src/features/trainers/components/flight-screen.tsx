@@ -62,7 +62,9 @@ export function FlightScreen({
     >
       <TrainingBanner />
       <Notice message={advice} className="min-h-14" />
-      <Card padding="none">{children}</Card>
+      <Card padding="none" className="grow">
+        {children}
+      </Card>
     </Screen>
   );
 }

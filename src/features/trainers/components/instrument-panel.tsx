@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
 interface InstrumentPanelProps {
@@ -17,12 +17,12 @@ export function InstrumentPanel({ readouts, children }: InstrumentPanelProps): R
       <View className="flex-1 flex-row flex-wrap gap-y-1">
         {Object.entries(readouts).map(([label, value]) => (
           <View key={label} accessible aria-label={`${label}, ${value}`} className="w-1/2">
-            <Text variant="label" style={{ color: paint.panelLabel }}>
+            <PanelText adjustsFontSizeToFit className="uppercase">
               {label}
-            </Text>
-            <Text variant="strong" weight="black" tabular style={{ color: paint.highlight }}>
+            </PanelText>
+            <PanelText adjustsFontSizeToFit size={16} weight="black" color={paint.highlight}>
               {value}
-            </Text>
+            </PanelText>
           </View>
         ))}
       </View>

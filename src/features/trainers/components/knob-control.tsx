@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
 import { useServices } from '@/services/services-context';
+import { useThemeColors } from '@/theme/theme-provider';
 
 interface KnobControlProps {
   label: string;
@@ -20,6 +21,7 @@ export function KnobControl({
   coarseStep,
   onChange,
 }: KnobControlProps): ReactElement {
+  const colors = useThemeColors();
   const { haptics } = useServices();
 
   function renderButton(change: number): ReactElement {
@@ -33,9 +35,9 @@ export function KnobControl({
           onChange(change);
         }}
       >
-        <Text variant="caption" weight="black" tone="primary" tabular>
+        <PanelText size={14} weight="black" color={colors.primary.text}>
           {`${change > 0 ? '+' : '−'}${Math.abs(change)}`}
-        </Text>
+        </PanelText>
       </Pressable>
     );
   }
@@ -45,12 +47,12 @@ export function KnobControl({
       {renderButton(-coarseStep)}
       {renderButton(-fineStep)}
       <View accessible aria-label={`${label}, ${value}`} className="flex-1 items-center">
-        <Text variant="label" tone="muted" numberOfLines={1}>
+        <PanelText color={colors.muted} className="uppercase tracking-label">
           {label}
-        </Text>
-        <Text variant="subheading" tabular>
+        </PanelText>
+        <PanelText size={18} color={colors.foreground}>
           {value}
-        </Text>
+        </PanelText>
       </View>
       {renderButton(fineStep)}
       {renderButton(coarseStep)}

@@ -9,7 +9,7 @@ import type { AnimatedNumber } from '@/components/animated-number';
 import { VorIndicator } from '@/components/instruments/vor-indicator';
 
 import { useSmoothedValue } from '../flight/use-simulation';
-import { useInstrumentSize } from '../use-trainer-sizes';
+import { useInstrumentSize } from '../use-instrument-size';
 
 interface ObsIndicatorProps {
   /** Continuous rather than wrapped. */

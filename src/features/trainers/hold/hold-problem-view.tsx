@@ -23,13 +23,14 @@ import { AnswerButtons } from '../components/answer-buttons';
 import { ContinueButton } from '../components/continue-button';
 import { FlightMap } from '../components/flight-map';
 import { InstrumentPanel } from '../components/instrument-panel';
+import { MapArea, useMapAreaLayout } from '../components/map-area';
 import { RadioCallCard } from '../components/radio-call-card';
 import { RoundProgress } from '../components/round-progress';
 import type { Flight } from '@/aviation/simulated-flight';
 import { TimeScalePill } from '../components/time-scale-pill';
 import { useSimulation, useSmoothedValue } from '../flight/use-simulation';
 import type { Round } from '../use-round';
-import { useInstrumentSize, useTrainerMapSize } from '../use-trainer-sizes';
+import { useInstrumentSize } from '../use-instrument-size';
 import { HoldDrawing } from './hold-drawing';
 import { advanceHoldFlight, createHoldFlight, describeHoldPhase } from './hold-flight';
 import {
@@ -79,7 +80,7 @@ export function HoldProblemView({
   problem: HoldProblem;
   round: Round;
 }): ReactElement {
-  const mapSize = useTrainerMapSize();
+  const { mapSize, onLayout } = useMapAreaLayout();
   const viewport = useMemo(
     () => fitViewport([LOCAL_ORIGIN], mapSize, { margin: 0, minSpanNm: MAP_SPAN_NM }),
     [mapSize],
@@ -139,10 +140,12 @@ export function HoldProblemView({
           spokenText={pronounceText(clearance)}
         />
       )}
-      <Card padding="none">
-        <FlightMap viewport={viewport} flight={state.flight}>
-          <HoldDrawing viewport={viewport} problem={problem} isRevealed={check !== undefined} />
-        </FlightMap>
+      <Card padding="none" className="grow">
+        <MapArea onLayout={onLayout}>
+          <FlightMap viewport={viewport} flight={state.flight}>
+            <HoldDrawing viewport={viewport} problem={problem} isRevealed={check !== undefined} />
+          </FlightMap>
+        </MapArea>
         <HoldPanel flight={state.flight} courseDeg={problem.inboundCourseDeg} />
       </Card>
       {check && <Text>{`${check.detail} ${describeLimits(problem)}`}</Text>}

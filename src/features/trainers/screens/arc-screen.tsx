@@ -24,12 +24,12 @@ import { TRAINERS } from '../catalog';
 import { Debrief } from '../components/debrief';
 import { FlightMap } from '../components/flight-map';
 import { FlightScreen } from '../components/flight-screen';
+import { MapArea, useMapAreaLayout } from '../components/map-area';
 import { ProTrainerGate } from '../components/pro-trainer-gate';
 import { StationControls, StationPanel } from '../components/station-cockpit';
 import { RadialDrawing, StationDrawing } from '../components/station-drawing';
 import { useSimulation } from '../flight/use-simulation';
 import { useTrainerSession, type TrainerSession } from '../use-trainer-session';
-import { useTrainerMapSize } from '../use-trainer-sizes';
 
 const EXPLANATION =
   'An arc is flown as short straight legs. Start the 90° turn half a mile early at 150 kt or less. Then set the OBS 10° ahead, wait for the needle to center, turn 10° toward the station and repeat. Correct 10° to 20° for each half mile of error, and favor the inside, where the arc curves toward you.';
@@ -42,7 +42,7 @@ function createArcPoints({ startRadialDeg, sign }: ArcProblem, radiusNm: number)
 
 function ArcMap({ state: { problem, flight } }: { state: ArcFlight }): ReactElement {
   const colors = useThemeColors();
-  const mapSize = useTrainerMapSize();
+  const { mapSize, onLayout } = useMapAreaLayout();
   const { radiusNm } = problem;
   const viewport = useMemo(
     () =>
@@ -55,30 +55,32 @@ function ArcMap({ state: { problem, flight } }: { state: ArcFlight }): ReactElem
   );
   const points = createArcPoints(problem, radiusNm);
   return (
-    <FlightMap viewport={viewport} flight={flight}>
-      {[-ARC_TOLERANCE_NM, ARC_TOLERANCE_NM].map((offsetNm) => (
-        <MapTrack
-          key={offsetNm}
+    <MapArea onLayout={onLayout}>
+      <FlightMap viewport={viewport} flight={flight}>
+        {[-ARC_TOLERANCE_NM, ARC_TOLERANCE_NM].map((offsetNm) => (
+          <MapTrack
+            key={offsetNm}
+            viewport={viewport}
+            points={createArcPoints(problem, radiusNm + offsetNm)}
+            color={colors.magenta.fill}
+            width={1.5}
+            isDashed
+          />
+        ))}
+        <RadialDrawing
           viewport={viewport}
-          points={createArcPoints(problem, radiusNm + offsetNm)}
-          color={colors.magenta.fill}
-          width={1.5}
-          isDashed
+          radialDeg={problem.startRadialDeg}
+          labelDistanceNm={radiusNm * 0.65}
         />
-      ))}
-      <RadialDrawing
-        viewport={viewport}
-        radialDeg={problem.startRadialDeg}
-        labelDistanceNm={radiusNm * 0.65}
-      />
-      <RadialDrawing
-        viewport={viewport}
-        radialDeg={getEndRadialDeg(problem)}
-        labelDistanceNm={radiusNm * 0.65}
-      />
-      <MapTrack viewport={viewport} points={points} color={colors.magenta.fill} />
-      <StationDrawing viewport={viewport} />
-    </FlightMap>
+        <RadialDrawing
+          viewport={viewport}
+          radialDeg={getEndRadialDeg(problem)}
+          labelDistanceNm={radiusNm * 0.65}
+        />
+        <MapTrack viewport={viewport} points={points} color={colors.magenta.fill} />
+        <StationDrawing viewport={viewport} />
+      </FlightMap>
+    </MapArea>
   );
 }
 

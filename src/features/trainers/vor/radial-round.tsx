@@ -15,13 +15,13 @@ import { ContinueButton } from '../components/continue-button';
 import { Debrief } from '../components/debrief';
 import { InstrumentPanel } from '../components/instrument-panel';
 import { KnobControl } from '../components/knob-control';
+import { MapArea, useMapAreaLayout } from '../components/map-area';
 import { ObsIndicator } from '../components/obs-indicator';
 import { RoundProgress } from '../components/round-progress';
 import { useSmoothedValue } from '../flight/use-simulation';
 import { scoreRound } from '../results';
 import { useRound, type Round } from '../use-round';
 import type { TrainerSession } from '../use-trainer-session';
-import { useTrainerMapSize } from '../use-trainer-sizes';
 import { AIRCRAFT_DISTANCE_NM, CourseDrawing, createStationViewport } from './course-drawing';
 import { createRadialProblem, gradeRadial, type RadialProblem } from './radial-problem';
 
@@ -36,7 +36,7 @@ function RadialProblemView({
   problem: RadialProblem;
   round: Round;
 }): ReactElement {
-  const mapSize = useTrainerMapSize();
+  const { mapSize, onLayout } = useMapAreaLayout();
   const viewport = useMemo(() => createStationViewport(mapSize), [mapSize]);
   const [courseDeg, setCourseDeg] = useState(problem.initialCourseDeg);
   const { deflectionDots, flag } = computeVorIndication(problem.radialDeg, courseDeg);
@@ -82,16 +82,18 @@ function RadialProblemView({
           message="Your aircraft is hidden. Turn the OBS to find it."
         />
       )}
-      <Card padding="none">
-        <MapCanvas label="Map of the station and the selected course" viewport={viewport}>
-          <CourseDrawing viewport={viewport} courseDeg={courseDeg} />
-          {check && (
-            <AircraftSymbol
-              {...convertToPixels(viewport, position)}
-              headingDeg={problem.headingDeg}
-            />
-          )}
-        </MapCanvas>
+      <Card padding="none" className="grow">
+        <MapArea onLayout={onLayout}>
+          <MapCanvas label="Map of the station and the selected course" viewport={viewport}>
+            <CourseDrawing viewport={viewport} courseDeg={courseDeg} />
+            {check && (
+              <AircraftSymbol
+                {...convertToPixels(viewport, position)}
+                headingDeg={problem.headingDeg}
+              />
+            )}
+          </MapCanvas>
+        </MapArea>
         <InstrumentPanel
           readouts={{ Heading: `${formatHeading(problem.headingDeg)}°`, Flag: flag.toUpperCase() }}
         >

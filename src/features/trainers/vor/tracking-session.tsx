@@ -7,11 +7,11 @@ import { createSeededRandom } from '@/utils/random';
 import { Debrief } from '../components/debrief';
 import { FlightMap } from '../components/flight-map';
 import { FlightScreen } from '../components/flight-screen';
+import { MapArea, useMapAreaLayout } from '../components/map-area';
 import { StationControls, StationPanel } from '../components/station-cockpit';
 import { RadialDrawing, StationDrawing } from '../components/station-drawing';
 import { useSimulation } from '../flight/use-simulation';
 import type { TrainerSession } from '../use-trainer-session';
-import { useTrainerMapSize } from '../use-trainer-sizes';
 import {
   advanceTrackingFlight,
   createTrackingFlight,
@@ -26,7 +26,7 @@ const EXPLANATION =
   'Set the course that you will fly: the radial when outbound, its reciprocal when inbound. Turn toward the needle to intercept, then turn onto the course as it centers. If the needle drifts, turn 20° toward it, and take out half of that when it returns.';
 
 function TrackingMap({ state: { problem, flight } }: { state: TrackingFlight }): ReactElement {
-  const mapSize = useTrainerMapSize();
+  const { mapSize, onLayout } = useMapAreaLayout();
   const { radialDeg } = problem;
   const viewport = useMemo(() => {
     const corners = [-13, 13].map((offsetDeg) =>
@@ -35,15 +35,17 @@ function TrackingMap({ state: { problem, flight } }: { state: TrackingFlight }):
     return fitViewport([LOCAL_ORIGIN, ...corners], mapSize);
   }, [mapSize, radialDeg]);
   return (
-    <FlightMap viewport={viewport} flight={flight}>
-      <RadialDrawing
-        viewport={viewport}
-        radialDeg={radialDeg}
-        labelDistanceNm={problem.direction === 'inbound' ? 3.5 : 11}
-        isActive
-      />
-      <StationDrawing viewport={viewport} />
-    </FlightMap>
+    <MapArea onLayout={onLayout}>
+      <FlightMap viewport={viewport} flight={flight}>
+        <RadialDrawing
+          viewport={viewport}
+          radialDeg={radialDeg}
+          labelDistanceNm={problem.direction === 'inbound' ? 3.5 : 11}
+          isActive
+        />
+        <StationDrawing viewport={viewport} />
+      </FlightMap>
+    </MapArea>
   );
 }
 

@@ -26,8 +26,8 @@ import type { Point } from '@/components/svg-geometry';
 
 import { InstrumentPanel } from '../components/instrument-panel';
 import { KnobControl } from '../components/knob-control';
+import { MapArea, useMapAreaLayout } from '../components/map-area';
 import { ObsIndicator } from '../components/obs-indicator';
-import { useTrainerMapSize } from '../use-trainer-sizes';
 import { AIRCRAFT_DISTANCE_NM, CourseDrawing, createStationViewport } from './course-drawing';
 import { describeIndication } from './radial-problem';
 
@@ -36,7 +36,7 @@ const INITIAL_COURSE_DEG = 60;
 
 /** Free play: the aircraft follows a finger and always points along the selected course. */
 export function VorExplorer(): ReactElement {
-  const mapSize = useTrainerMapSize();
+  const { mapSize, onLayout } = useMapAreaLayout();
   const viewport = useMemo(() => createStationViewport(mapSize), [mapSize]);
   const [courseDeg, setCourseDeg] = useState(INITIAL_COURSE_DEG);
   const [radialDeg, setRadialDeg] = useState(INITIAL_RADIAL_DEG);
@@ -80,17 +80,19 @@ export function VorExplorer(): ReactElement {
 
   return (
     <>
-      <Card padding="none">
-        <GestureDetector
-          gesture={Gesture.Pan().minDistance(0).onStart(moveAircraft).onUpdate(moveAircraft)}
-        >
-          <View collapsable={false} className="overflow-hidden">
-            <MapCanvas label="Map. Drag the aircraft around the station." viewport={viewport}>
-              <CourseDrawing viewport={viewport} courseDeg={courseDeg} />
-            </MapCanvas>
-            <MovingAircraft pose={pose} size={40} />
-          </View>
-        </GestureDetector>
+      <Card padding="none" className="grow">
+        <MapArea onLayout={onLayout}>
+          <GestureDetector
+            gesture={Gesture.Pan().minDistance(0).onStart(moveAircraft).onUpdate(moveAircraft)}
+          >
+            <View collapsable={false} className="overflow-hidden">
+              <MapCanvas label="Map. Drag the aircraft around the station." viewport={viewport}>
+                <CourseDrawing viewport={viewport} courseDeg={courseDeg} />
+              </MapCanvas>
+              <MovingAircraft pose={pose} size={40} />
+            </View>
+          </GestureDetector>
+        </MapArea>
         <InstrumentPanel
           readouts={{
             Course: `${formatHeading(courseDeg)}°`,

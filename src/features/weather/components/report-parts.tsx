@@ -16,7 +16,7 @@ export function RawText({ text }: { text: string }): ReactElement {
 export function ReportRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View accessible className="flex-row gap-3">
-      <Text variant="caption" weight="bold" tone="muted" className="w-24">
+      <Text variant="caption" weight="bold" tone="muted" className="w-2/5">
         {label}
       </Text>
       <Text variant="caption" weight="extrabold" className="flex-1">
