@@ -1,5 +1,6 @@
 import { createAttempt } from '@/testing/fixtures';
 
+import { captureLoadingAndError } from './support/bundled-data-states';
 import { createCockpitDriver, ENGINE_FAILURE, POWER_FAILURE } from './support/cockpit';
 import { expect, test } from './support/fixtures';
 
@@ -12,7 +13,7 @@ test('picker, hub, knowledge and locked checklist', async ({ app, page }) => {
   await app.capture('checklists-airplanes');
   await app.getButton(/Cessna 172S/).click();
   await app.capture('checklists-hub');
-  await app.getButton(/^Aircraft/).click();
+  await app.getButton('Change').click();
   await page.getByRole('radio', { name: 'Helicopters' }).click();
   await app.capture('checklists-helicopters');
   await page.getByLabel('Search aircraft').fill('Concorde');
@@ -20,6 +21,8 @@ test('picker, hub, knowledge and locked checklist', async ({ app, page }) => {
   await app.getButton(/^Back/).click();
   await app.getButton(/Know your aircraft/).click();
   await app.capture('checklists-knowledge');
+  await app.getText(/^For training only/).scrollIntoViewIfNeeded();
+  await app.capture('checklists-knowledge-source');
   await app.getButton('Quiz me').click();
   for (let questionIndex = 0; questionIndex < 8; questionIndex += 1) {
     await page.getByRole('radio', { name: /^A,/ }).click();
@@ -90,6 +93,8 @@ test('airplane cockpit and debrief', async ({ app, page }) => {
   await cockpit.setControl('Fuel pump', 'OFF');
   await expect(app.getText('Your steps')).toBeVisible();
   await app.capture('checklists-debrief');
+  await page.getByLabel(/^Step 7/).scrollIntoViewIfNeeded();
+  await app.capture('checklists-debrief-steps');
 });
 
 test('helicopter cockpit', async ({ app, page }) => {
@@ -140,4 +145,33 @@ test('reaction trend', async ({ app }) => {
   await app.open('SurpriseDrill', { aircraftId: 'cessna-152' });
   await expect(app.getText('Fastest')).toBeVisible();
   await app.capture('checklists-drill-trend');
+});
+
+test('a light, a long title and missing checklists', async ({ app }) => {
+  await app.signIn({ tier: 'lifetime' });
+  await app.open('Checklist', { aircraftId: 'robinson-r22', procedureId: 'oil-light' });
+  await expect(app.getText('What it means')).toBeVisible();
+  await app.capture('checklists-light');
+  await app.open('Checklist', {
+    aircraftId: 'diamond-da42',
+    procedureId: 'engine-failure-in-the-initial-climb-below-vmca',
+  });
+  await expect(app.getButton('Read aloud')).toBeVisible();
+  await app.capture('checklists-long-title');
+  await app.open('Checklist', { ...ENGINE_FAILURE, procedureId: 'unknown' });
+  await expect(app.getText('Checklist not found')).toBeVisible();
+  await app.capture('checklists-not-found');
+  await app.open('AircraftKnowledge', { aircraftId: 'unknown' });
+  await expect(app.getText('Aircraft not found')).toBeVisible();
+  await app.capture('checklists-aircraft-not-found');
+});
+
+test('a handbook that is loading or unreadable', async ({ app }) => {
+  await app.signIn();
+  await captureLoadingAndError(app, {
+    name: 'checklists',
+    assetName: 'aircraft/cessna-172s',
+    route: 'Checklist',
+    params: ENGINE_FAILURE,
+  });
 });

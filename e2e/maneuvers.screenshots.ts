@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 
+import { captureLoadingAndError } from './support/bundled-data-states';
 import { expect, test } from './support/fixtures';
 import { seekToProgress } from './support/maneuver-player';
 
@@ -20,6 +21,8 @@ test('maneuvers', async ({ app, page }) => {
   await app.capture('maneuver-standards');
   await page.getByRole('radio', { name: 'Steps' }).click();
   await app.capture('maneuver-steps');
+  await page.getByRole('radio', { name: 'Errors' }).click();
+  await app.capture('maneuver-errors');
 
   await app.open('Maneuver', { maneuverId: 'chandelle' });
   await app.getButton('Unlock with Pro').waitFor();
@@ -31,9 +34,26 @@ test('spin awareness', async ({ app, page }) => {
   await app.open('SpinAwareness');
   await seekToProgress(page, 0.55);
   await app.capture('spin-awareness');
+  await app.getText(/^The angles in the animation/).scrollIntoViewIfNeeded();
+  await app.capture('spin-recovery');
   await app.getButton('Recovery drill').click();
   await page.getByRole('radio', { name: 'Full power' }).click();
   await app.capture('spin-drill');
+  await app.getButton('Continue').click();
+  while (await app.getButton('Drill again').isHidden()) {
+    await page.getByRole('radio').first().click();
+    await app.getButton('Continue').click();
+  }
+  await app.capture('spin-drill-result');
+});
+
+test('maneuvers that are loading or unreadable', async ({ app }) => {
+  await app.signIn();
+  await captureLoadingAndError(app, {
+    name: 'maneuvers',
+    assetName: 'maneuver-summaries',
+    route: 'Maneuvers',
+  });
 });
 
 test('frames of every animation', async ({ app, page }, { project }) => {

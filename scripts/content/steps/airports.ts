@@ -58,6 +58,7 @@ function convertToTitleCase(text: string): string {
       ABBREVIATIONS.has(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
     )
     .replace(/'S\b/g, "'s")
+    .replace(/ Of /g, ' of ')
     .replace(/\bMc([a-z])/g, (_, letter: string) => `Mc${letter.toUpperCase()}`);
 }
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { SearchField } from '@/components/search-field';
 import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
@@ -39,11 +39,14 @@ function AirportList({ query }: { query: string }): ReactElement {
   if (!results || navdataQuery.isLoading) return <LoadingView />;
   if (isSearching && results.length === 0) {
     return (
-      <EmptyView
-        pose="thinking"
-        title="No airport found"
-        message="Try its identifier, such as KSFO, or its city."
-      />
+      // The keyboard leaves less height than this needs on a small phone.
+      <ScrollView keyboardDismissMode="on-drag">
+        <EmptyView
+          pose="thinking"
+          title="No airport found"
+          message="Try its identifier, such as KSFO, or its city."
+        />
+      </ScrollView>
     );
   }
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -8,7 +7,7 @@ import { Notice } from '@/components/notice';
 import { OptionCard } from '@/components/option-card';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
-import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
+import { ErrorView, LoadingView } from '@/components/state-views';
 import { Text } from '@/components/text';
 import type { SpinDrillQuestion } from '@/content/maneuver-schema';
 import { SourceLink } from '@/features/library';
@@ -17,6 +16,7 @@ import { illustrationColors as paint } from '@/theme/illustration-colors';
 import { AircraftDrawing } from '../drawing/aircraft-drawing';
 import { Cloud } from '../drawing/scenery-parts';
 import { useSpinAwareness } from '../queries';
+import { SpinDrillResult } from '../spin/spin-drill-result';
 import { useSpinDrill } from '../spin/use-spin-drill';
 
 /** The airplane turns a little further to the left with each question. */
@@ -51,25 +51,11 @@ function SpinDrill({
   questions: SpinDrillQuestion[];
   onRestart: () => void;
 }): ReactElement {
-  const navigation = useNavigation();
   const { question, choices, chosenText, answers, selectChoice, showNextQuestion } =
     useSpinDrill(questions);
 
-  if (!question) {
-    const correctCount = answers.filter(({ correct }) => correct).length;
-    const isPerfect = correctCount === questions.length;
-    return (
-      <Screen header="close">
-        <EmptyView
-          pose={isPerfect ? 'celebrate' : 'thinking'}
-          title={`${correctCount} of ${questions.length} correct`}
-          message={`${isPerfect ? 'Recovered!' : 'Go again until it is automatic.'} Power, ailerons, rudder, elevator.`}
-          action={{ label: 'Done', onPress: () => navigation.goBack() }}
-          secondaryAction={{ label: 'Drill again', onPress: onRestart }}
-        />
-      </Screen>
-    );
-  }
+  if (!question)
+    return <SpinDrillResult questions={questions} answers={answers} onRestart={onRestart} />;
 
   const isAnswered = chosenText !== undefined;
   const isCorrect = chosenText === question.answer;

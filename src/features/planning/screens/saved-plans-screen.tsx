@@ -38,6 +38,7 @@ function describePlan({ rules, altitudeFt, waypoints, legs = [] }: SavedPlan): s
   ]
     .filter(Boolean)
     .join(' · ');
+  return routeDescription ? `Via ${routeDescription}\n${summary}` : summary;
 }
 
 function PlanRow({

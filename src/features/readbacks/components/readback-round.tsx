@@ -1,6 +1,6 @@
 import Ear from 'lucide-react-native/icons/ear';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
@@ -37,8 +37,17 @@ interface CallViewProps {
 }
 
 function CallView({ call, round, isListenOnly, onToggleListenOnly }: CallViewProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
   const [transcript, setTranscript] = useState('');
   const isAnswered = round.check !== undefined;
+
+  // iOS does not scroll a multiline field out from under the keyboard.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function checkReadback(): void {
     const grade = gradeReadback(call, transcript);
@@ -48,6 +57,7 @@ function CallView({ call, round, isListenOnly, onToggleListenOnly }: CallViewPro
   return (
     <Screen
       header="close"
+      scrollRef={scrollRef}
       headerCenter={<RoundProgress round={round} />}
       footer={
         isAnswered ? (

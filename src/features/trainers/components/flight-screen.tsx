@@ -32,6 +32,7 @@ export function FlightScreen({
   return (
     <Screen
       title={title}
+      contentClassName="-mb-5"
       headerRight={
         <>
           <TimeScalePill clock={clock} />

@@ -1,3 +1,4 @@
+import { cx } from 'class-variance-authority';
 import { useMemo, type ReactElement } from 'react';
 
 import {
@@ -106,6 +107,7 @@ export function HoldProblemView({
   return (
     <Screen
       header="close"
+      contentClassName="-mb-5"
       headerCenter={<RoundProgress round={round} />}
       headerRight={check && <TimeScalePill clock={clock} />}
       footer={
@@ -140,7 +142,7 @@ export function HoldProblemView({
           spokenText={pronounceText(clearance)}
         />
       )}
-      <Card padding="none" className="grow">
+      <Card padding="none" className={cx('grow', check && 'min-h-80')}>
         <MapArea onLayout={onLayout}>
           <FlightMap viewport={viewport} flight={state.flight}>
             <HoldDrawing viewport={viewport} problem={problem} isRevealed={check !== undefined} />

@@ -48,6 +48,7 @@ function RadialProblemView({
   return (
     <Screen
       header="close"
+      contentClassName="-mb-5"
       headerCenter={<RoundProgress round={round} />}
       footer={
         <>

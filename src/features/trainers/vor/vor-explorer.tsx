@@ -80,7 +80,7 @@ export function VorExplorer(): ReactElement {
 
   return (
     <>
-      <Card padding="none" className="grow">
+      <Card padding="none" className="min-h-80 grow">
         <MapArea onLayout={onLayout}>
           <GestureDetector
             gesture={Gesture.Pan().minDistance(0).onStart(moveAircraft).onUpdate(moveAircraft)}
