@@ -29,7 +29,7 @@ test('flight planning', async ({ app }) => {
   await app.getButton(/minimums/).click();
   await app.capture('fly-minimums');
   await app.getButton(/^Edit$/).click();
-  await app.page.getByLabel('Lowest visibility').fill('99');
+  await app.page.getByLabel('Min. visibility').fill('99');
   await app.getButton('Save minimums').click();
   await app.capture('fly-minimums-sheet');
   await app.getButton('Close').click();

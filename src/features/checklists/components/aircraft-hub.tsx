@@ -47,7 +47,7 @@ export function AircraftHub({ aircraft }: { aircraft: Aircraft }): ReactElement 
             <Text variant="label" tone="primary">
               {variant}
             </Text>
-            <Text role="heading" variant="title" className="mb-1">
+            <Text role="heading" variant="heading" weight="black" className="mb-1">
               {name}
             </Text>
             <Chip

@@ -125,7 +125,7 @@ const trueAltitudeCalculator = defineCalculator({
     indicatedAltitudeFt: createAltitudeInput('Indicated altitude', '9,500'),
     pressureAltitudeFt: createAltitudeInput('Pressure altitude', '9,700'),
     temperatureC: createTemperatureInput('Temperature', -25),
-    stationElevationFt: createAltitudeInput('Station elevation', '1,200'),
+    stationElevationFt: createAltitudeInput('Station elev.', '1,200'),
   },
   solve(values) {
     const { indicatedAltitudeFt, pressureAltitudeFt, temperatureC, stationElevationFt } = values;

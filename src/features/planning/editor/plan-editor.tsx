@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -44,9 +44,16 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
   const [defaultValues] = useState(() => convertToFormValues(initialPlan, new Date()));
   const [hasFailed, setHasFailed] = useState(false);
   const savedRef = useRef(false);
+  const scrollRef = useRef<ScrollView>(null);
   const form = useAppForm({
     defaultValues,
     validators: { onChange: ({ value }) => validatePlanForm(value) },
+    onSubmitInvalid({ value }) {
+      // The route and the altitude are at the top, and the aircraft's figures at the bottom.
+      const errors = validatePlanForm(value)?.fields ?? {};
+      if (errors.waypoints || errors.altitudeFt) scrollRef.current?.scrollTo({ y: 0 });
+      else scrollRef.current?.scrollToEnd();
+    },
     async onSubmit({ value }) {
       try {
         await writer.save(planId, convertToPlanFields(value, new Date()));
@@ -76,7 +83,7 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
   );
 
   return (
-    <Screen title={title} header="close" footer={footer}>
+    <Screen title={title} header="close" scrollRef={scrollRef} footer={footer}>
       <form.AppField name="waypoints">{() => <RouteBuilder />}</form.AppField>
       <View className="flex-row gap-3">
         <form.AppField name="altitudeFt">

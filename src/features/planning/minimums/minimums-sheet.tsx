@@ -40,7 +40,7 @@ function MinimumsForm({ minimums, onClose }: MinimumsFormProps): ReactElement {
         <form.AppField name="ceilingFt">
           {(field) => (
             <field.NumberField
-              label="Lowest ceiling"
+              label="Min. ceiling"
               suffix="ft"
               integer
               maxLength={6}
@@ -51,7 +51,7 @@ function MinimumsForm({ minimums, onClose }: MinimumsFormProps): ReactElement {
         <form.AppField name="visibilitySm">
           {(field) => (
             <field.NumberField
-              label="Lowest visibility"
+              label="Min. visibility"
               suffix="SM"
               maxLength={4}
               className="flex-1"
@@ -63,7 +63,8 @@ function MinimumsForm({ minimums, onClose }: MinimumsFormProps): ReactElement {
         <form.AppField name="windKt">
           {(field) => (
             <field.NumberField
-              label="Most wind or gust"
+              label="Max. wind"
+              hint="Gusts count"
               suffix="kt"
               integer
               maxLength={2}
@@ -74,7 +75,7 @@ function MinimumsForm({ minimums, onClose }: MinimumsFormProps): ReactElement {
         <form.AppField name="crosswindKt">
           {(field) => (
             <field.NumberField
-              label="Most crosswind"
+              label="Max. crosswind"
               suffix="kt"
               integer
               maxLength={2}

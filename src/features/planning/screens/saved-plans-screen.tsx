@@ -30,12 +30,7 @@ function describePlan({ rules, altitudeFt, waypoints, legs = [] }: SavedPlan): s
       ? formatCount(enrouteIdents.length, 'waypoint')
       : enrouteIdents.join(', ');
   const timeMin = legs.reduce((sum, { minutes }) => sum + minutes, 0);
-  return [
-    routeDescription && `Via ${routeDescription}`,
-    rules,
-    formatFeet(altitudeFt),
-    timeMin > 0 && formatMinutes(timeMin),
-  ]
+  const summary = [rules, formatFeet(altitudeFt), timeMin > 0 && formatMinutes(timeMin)]
     .filter(Boolean)
     .join(' · ');
   return routeDescription ? `Via ${routeDescription}\n${summary}` : summary;

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PressableCard } from '@/components/card';
-import { Text } from '@/components/text';
+import { PanelText } from '@/components/panel-text';
+import { useThemeColors } from '@/theme/theme-provider';
 
 interface AnswerButtonsProps<Value> {
   options: { value: Value; label: string }[];
@@ -14,6 +15,7 @@ export function AnswerButtons<Value>({
   options,
   onAnswer,
 }: AnswerButtonsProps<Value>): ReactElement {
+  const colors = useThemeColors();
   return (
     <View className="flex-row gap-2">
       {options.map(({ value, label }) => (
@@ -23,13 +25,13 @@ export function AnswerButtons<Value>({
           tone="primary"
           filled
           padding="compact"
-          className="grow"
+          className="flex-1"
           contentClassName="items-center"
           onPress={() => onAnswer(value)}
         >
-          <Text variant="strong" weight="black" onFill="primary">
+          <PanelText adjustsFontSizeToFit size={16} weight="black" color={colors.primary.onFill}>
             {label}
-          </Text>
+          </PanelText>
         </PressableCard>
       ))}
     </View>
