@@ -28,7 +28,7 @@ type Config struct {
 	RedisPassword string        `env:"REDIS_PASSWORD"`
 	RedisDB       int           `env:"REDIS_DB"`
 	Concurrency   int           `env:"JOB_CONCURRENCY" envDefault:"2"`
-	PollInterval  time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"1s"`
+	PollInterval  time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"250ms"`
 }
 
 // Queue enqueues, schedules and processes tasks. Delivery is at least once.
