@@ -37,6 +37,9 @@ test('upload, review, edit and export', async ({ app, page }) => {
   await app.openTab('Emergency');
   await app.getButton('Original').click();
   await app.capture('own-checklist-original');
+  await app.getButton('Enlarge page').click();
+  await app.capture('own-checklist-original-enlarged');
+  await app.getButton('Close').click();
   await app.getButton('Hide').click();
   await app.getButton(/^View$/).click();
   await app.capture('own-checklist-left-out');

@@ -21,7 +21,7 @@ export const TIER_TABLE = {
     icon: 'speech-balloon',
     label: 'Bot questions',
     free: `${FREE_BOT_QUESTIONS_PER_DAY} a day`,
-    pro: 'Unlimited',
+    pro: 'No limit',
     headline: 'Ask as much as you like',
     description: `Free includes ${FREE_BOT_QUESTIONS_PER_DAY} bot questions a day. Pro has no daily limit.`,
   },
@@ -30,7 +30,7 @@ export const TIER_TABLE = {
     label: 'Approaches',
     free: `Within ${FREE_AIRPORT_RADIUS_SM}\u00a0mi`,
     pro: 'Every airport',
-    headline: 'Approaches at every airport',
+    headline: 'Practice at every airport',
     description: `Free covers airports within ${FREE_AIRPORT_RADIUS_SM} miles of home. Pro opens the whole country.`,
   },
   allChecklists: {

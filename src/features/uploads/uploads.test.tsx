@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { PickedFile } from '@/services/file-picker';
+import { createConnectivity } from '@/testing/create-test-services';
 import { renderApp } from '@/testing/render-app';
 
 const checklist = {
@@ -78,4 +80,32 @@ it('needs a connection to upload', async () => {
   await renderApp({ route: 'UploadChecklist' });
 
   expect(await screen.findByText(/read on our server/)).toBeOnTheScreen();
+});
+
+describe('choosing pages', () => {
+  const photo = { uri: 'file:///1.jpg', name: '1.jpg', mimeType: 'image/jpeg', sizeBytes: 1000 };
+
+  async function takePhoto(result: PickedFile[] | 'denied') {
+    const { services } = await renderApp({
+      route: 'UploadChecklist',
+      services: { connectivity: createConnectivity(true) },
+    });
+    jest.mocked(services.filePicker.takePhoto).mockResolvedValue(result);
+    fireEvent.press(await screen.findByRole('button', { name: /Take a photo/ }));
+  }
+
+  it('offers existing photos when the camera is denied', async () => {
+    await takePhoto('denied');
+
+    expect(await screen.findByText('The camera is off for Runup')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards a photo', async () => {
+    await takePhoto([photo]);
+    await screen.findByText('Photo 1');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });

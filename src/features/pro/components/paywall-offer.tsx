@@ -35,7 +35,7 @@ export function PaywallOffer({ featuredRow, checkout }: PaywallOfferProps): Reac
   });
   const selectedOption = options.find(({ plan }) => plan === chosenPlan) ?? options[0];
 
-  const footer = (
+  const footer = (checkout.notice ?? selectedOption) && (
     <>
       {checkout.notice && <Notice {...checkout.notice} />}
       {selectedOption && (

@@ -25,7 +25,7 @@ const RECENT_SAVER_COUNT = 5;
 const MONTHLY_STATUSES = {
   locked: { subtitle: 'One free every month with Pro', label: 'Pro', tone: 'warning' },
   available: { subtitle: 'Spent before any that you bought', label: 'Ready', tone: 'success' },
-  used: { subtitle: 'The next one comes on the 1st', label: 'Used', tone: 'neutral' },
+  used: { subtitle: 'The next comes on the\u00a01st', label: 'Used', tone: 'neutral' },
 } as const;
 
 export function StreakSaversScreen(): ReactElement {

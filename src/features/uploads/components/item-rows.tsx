@@ -23,7 +23,7 @@ interface HeadingRowProps {
   onPractice: () => void;
 }
 
-/** The top of a section's card. The card is drawn row by row, because the list is virtualised. */
+/** The top of a section's card. The card is drawn row by row, because the list is virtualized. */
 export function HeadingRow({
   heading,
   tone,

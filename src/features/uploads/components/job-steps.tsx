@@ -8,8 +8,8 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useThemeColors } from '@/theme/theme-provider';
 
-const STEP_LABELS = ['Uploaded', 'Queued', 'Processing', 'Ready'];
-const DONE_COUNT_BY_STATE = { queued: 1, processing: 2, ready: 4 };
+const STEP_LABELS = ['Upload', 'Queued', 'Reading', 'Ready'];
+const DONE_COUNT_BY_STATE = { uploading: 0, queued: 1, processing: 2, ready: 4 };
 
 export function JobSteps({ state }: { state: keyof typeof DONE_COUNT_BY_STATE }): ReactElement {
   const colors = useThemeColors();

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useMemo, useState } from 'react';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useSession } from '@/api/session';
@@ -9,6 +10,7 @@ import { useIsOnline } from '@/api/use-is-online';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { ZoomableView } from '@/components/zoomable-view';
 import { useServices } from '@/services/services-context';
@@ -59,17 +61,19 @@ function PageImage({ jobId, pageNumber }: { jobId: string; pageNumber: number })
   );
 }
 
-interface OriginalPageProps {
+interface PageViewerProps {
   checklist: StoredChecklist;
-  initialPageNumber?: number;
+  pageNumber: number;
+  onPageChange: (pageNumber: number) => void;
+  trailing?: ReactNode;
 }
 
-/** A zoomable page of the uploaded file. It fills its parent. */
-export function OriginalPage({
+function PageViewer({
   checklist: { id, pageCount = 1 },
-  initialPageNumber = 1,
-}: OriginalPageProps): ReactElement {
-  const [pageNumber, setPageNumber] = useState(initialPageNumber);
+  pageNumber,
+  onPageChange,
+  trailing,
+}: PageViewerProps): ReactElement {
   return (
     <Card padding="none" className="flex-1 overflow-hidden">
       <PageImage key={pageNumber} jobId={id} pageNumber={pageNumber} />
@@ -78,18 +82,60 @@ export function OriginalPage({
           icon={ChevronLeft}
           label="Previous page"
           disabled={pageNumber <= 1}
-          onPress={() => setPageNumber(pageNumber - 1)}
+          onPress={() => onPageChange(pageNumber - 1)}
         />
         <Text variant="caption" weight="bold" tone="muted" className="flex-1 text-center">
-          {`Page ${pageNumber} of ${pageCount} · pinch to zoom`}
+          {`Page ${pageNumber} of ${pageCount}`}
         </Text>
         <IconButton
           icon={ChevronRight}
           label="Next page"
           disabled={pageNumber >= pageCount}
-          onPress={() => setPageNumber(pageNumber + 1)}
+          onPress={() => onPageChange(pageNumber + 1)}
         />
+        {trailing}
       </View>
     </Card>
+  );
+}
+
+interface OriginalPageProps {
+  checklist: StoredChecklist;
+  initialPageNumber?: number;
+}
+
+/** A zoomable page of the uploaded file. It fills its parent, and enlarges into a sheet. */
+export function OriginalPage({
+  checklist,
+  initialPageNumber = 1,
+}: OriginalPageProps): ReactElement {
+  const [pageNumber, setPageNumber] = useState(initialPageNumber);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const viewerProps = { checklist, pageNumber, onPageChange: setPageNumber };
+  return (
+    <>
+      <PageViewer
+        {...viewerProps}
+        trailing={
+          <IconButton
+            icon={Maximize}
+            label="Enlarge page"
+            tone="primary"
+            onPress={() => setIsEnlarged(true)}
+          />
+        }
+      />
+      <Sheet
+        visible={isEnlarged}
+        title="Original"
+        scroll={false}
+        onClose={() => setIsEnlarged(false)}
+      >
+        <PageViewer {...viewerProps} />
+        <Text variant="small" tone="muted" className="text-center">
+          Pinch or double-tap to zoom.
+        </Text>
+      </Sheet>
+    </>
   );
 }

@@ -53,13 +53,16 @@ export function OwnChecklistsSection(): ReactElement {
             tone="teal"
             title={title}
             subtitle={`${formatCount(tabs.length, 'tab')} · ${formatCount(listItems(tabs).length, 'item')}`}
-            trailing={
-              uncertainCount > 0 ? (
-                <Pill label={`${uncertainCount} to check`} tone="warning" />
-              ) : undefined
-            }
             onPress={() => navigation.navigate('OwnChecklist', { checklistId: id })}
-          />
+          >
+            {uncertainCount > 0 && (
+              <Pill
+                label={`${uncertainCount} to check`}
+                tone="warning"
+                className="mt-1 self-start"
+              />
+            )}
+          </ListRow>
         );
       })}
       <TileGrid>

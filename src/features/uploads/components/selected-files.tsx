@@ -10,7 +10,6 @@ import type { PickedFile } from '@/services/file-picker';
 
 interface SelectedFilesProps {
   files: readonly PickedFile[];
-  disabled: boolean;
   onRemove: (fileIndex: number) => void;
 }
 
@@ -19,7 +18,7 @@ function formatSize(sizeBytes: number): string {
   return sizeKb < 1000 ? `${Math.ceil(sizeKb)} KB` : `${(sizeKb / 1024).toFixed(1)} MB`;
 }
 
-export function SelectedFiles({ files, disabled, onRemove }: SelectedFilesProps): ReactElement {
+export function SelectedFiles({ files, onRemove }: SelectedFilesProps): ReactElement {
   return (
     <ListGroup>
       {files.map(({ uri, name, mimeType, sizeBytes }, index) => {
@@ -39,12 +38,7 @@ export function SelectedFiles({ files, disabled, onRemove }: SelectedFilesProps)
             title={title}
             subtitle={formatSize(sizeBytes)}
             trailing={
-              <IconButton
-                icon={X}
-                label={`Remove ${title}`}
-                disabled={disabled}
-                onPress={() => onRemove(index)}
-              />
+              <IconButton icon={X} label={`Remove ${title}`} onPress={() => onRemove(index)} />
             }
           />
         );

@@ -45,6 +45,8 @@ export function TabStrip({
                 variant="caption"
                 weight="black"
                 tone={tone}
+                numberOfLines={1}
+                className="max-w-56"
                 onFill={isSelected ? tone : undefined}
               >
                 {showsUncertainCounts ? `${tab.name} (${countUncertainItems([tab])})` : tab.name}

@@ -25,6 +25,17 @@ it('has a target for every link', () => {
   expect(anchors.filter((anchor) => !html.includes(`id="${anchor}"`))).toEqual([]);
 });
 
+it.each([
+  ['normal', true],
+  ['emergency', false],
+] as const)('links a %s section to the next one: %s', (category, expectedHasLink) => {
+  const tab = createTab(category, 2);
+  tab.items[1].section = 'Taxi';
+  expect(renderChecklistHtml({ title: 'Club', tabs: [tab] }).includes('Next: Taxi')).toBe(
+    expectedHasLink,
+  );
+});
+
 it('escapes every text of the user', () => {
   const text = '<img src=x>';
   const item = {

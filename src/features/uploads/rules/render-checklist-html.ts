@@ -21,6 +21,7 @@ const STYLES = `
   th, td { padding: 0; }
   tr, .link { break-inside: avoid; page-break-inside: avoid; }
   .link { display: block; padding: 9pt 12pt; border-bottom: 1pt solid #CBD3E1; color: var(--color); font-weight: 700; }
+  .link::after { content: '›'; float: right; }
   .item { padding: 7pt 12pt; border-bottom: 1pt solid #CBD3E1; }
   .pair { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 8pt; }
   .leader { flex: 1; min-width: 12pt; border-bottom: 2pt dotted #8791A1; }
@@ -59,12 +60,20 @@ function renderTab(tab: Tab, tabIndex: number, { title, tabs }: OwnChecklist): s
   const sectionLinks = sections.map(
     ({ anchor, headingHtml }) => `<a class="link" href="#${anchor}">${headingHtml}</a>`,
   );
+  // Normal procedures are flown in order; the next emergency in a list is unrelated.
+  const renderNextLink = (index: number): string => {
+    const next = tab.category === 'normal' ? sections[index + 1] : undefined;
+    return next ? `<a class="link" href="#${next.anchor}">Next: ${next.headingHtml}</a>` : '';
+  };
   // A table head repeats on each page of a long section.
   const sectionPages = sections.map(
-    ({ anchor, headingHtml, items }) => `<section id="${anchor}" class="${tab.category}"><table>
+    (
+      { anchor, headingHtml, items },
+      index,
+    ) => `<section id="${anchor}" class="${tab.category}"><table>
       <thead><tr><th>${navigation}<h2>${headingHtml}</h2></th></tr></thead>
       <tbody>${items.map(renderItem).join('')}</tbody>
-    </table></section>`,
+    </table>${renderNextLink(index)}</section>`,
   );
   return `<section id="tab-${tabIndex}" class="${tab.category}">${navigation}
     <h1>${escapeHtml(title)}</h1>

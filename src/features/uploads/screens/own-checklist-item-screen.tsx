@@ -94,13 +94,19 @@ function ItemForm({ checklist, tab, params }: ItemFormProps): ReactElement {
       )}
       <form.AppField name="action">
         {(field) => (
-          <field.TextField label="Action" placeholder="Mixture" multiline autoFocus={!item} />
+          <field.TextField
+            label="Action"
+            placeholder="What to check, such as Mixture"
+            multiline
+            autoFocus={!item}
+          />
         )}
       </form.AppField>
       <form.AppField name="response">
         {(field) => (
           <field.TextField
             label="Response"
+            placeholder="Its setting, such as RICH"
             multiline
             autoCapitalize="characters"
             autoCorrect={false}

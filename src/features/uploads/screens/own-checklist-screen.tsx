@@ -86,18 +86,19 @@ function TabbedChecklist({
         />
       }
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {pageCount !== undefined && (
             <Button
               label={showsOriginal ? 'Hide' : 'Original'}
               variant="outline"
+              className="grow"
               onPress={() => setShowsOriginal(!showsOriginal)}
             />
           )}
           <Button
             label="Export PDF"
             icon={Share}
-            className="flex-1"
+            className="grow"
             disabled={listItems(tabs).length === 0}
             loading={exportPdf.isPending}
             onPress={() => exportPdf.mutate(checklist)}

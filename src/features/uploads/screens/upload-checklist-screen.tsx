@@ -8,17 +8,16 @@ import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { GradientBanner } from '@/components/gradient-banner';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
-import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { OfflineView, PermissionDeniedView } from '@/components/state-views';
-import { Text } from '@/components/text';
 import type { PickedFile } from '@/services/file-picker';
 import { useServices } from '@/services/services-context';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 import { ConversionDrawing } from '../components/conversion-drawing';
 import { SelectedFiles } from '../components/selected-files';
+import { UploadProgress } from '../components/upload-progress';
 import { findSelectionProblem, MAX_PAGE_COUNT } from '../rules/limits';
 import { useUpload } from '../use-upload';
 
@@ -50,10 +49,7 @@ export function UploadChecklistScreen({
 
   // A photo from the camera exists only here until it is uploaded.
   const discardGuard = (
-    <DiscardChangesGuard
-      hasChanges={files.length > 0 && !upload.isPending}
-      savedRef={isUploadedRef}
-    />
+    <DiscardChangesGuard hasChanges={files.length > 0} savedRef={isUploadedRef} />
   );
 
   if (picker.data === 'denied') {
@@ -68,6 +64,17 @@ export function UploadChecklistScreen({
       </Screen>
     );
   }
+  if (upload.isPending) {
+    return (
+      <Screen
+        title={TITLE}
+        contentClassName="justify-center"
+        footer={<Button label="Cancel" variant="outline" tone="neutral" onPress={cancel} />}
+      >
+        <UploadProgress fraction={progress} />
+      </Screen>
+    );
+  }
   if (!isOnline && files.length === 0) {
     return (
       <Screen title={TITLE}>
@@ -78,17 +85,7 @@ export function UploadChecklistScreen({
 
   const selectionProblem = findSelectionProblem(files);
   const problem = selectionProblem ?? (upload.error ? getErrorMessage(upload.error) : undefined);
-  const footer = upload.isPending ? (
-    <>
-      <Text
-        variant="strong"
-        tabular
-        className="text-center"
-      >{`Uploading ${Math.round(progress * 100)}%`}</Text>
-      <ProgressBar label="Upload progress" value={progress} />
-      <Button label="Cancel" variant="ghost" size="small" onPress={cancel} />
-    </>
-  ) : (
+  const footer = (
     <>
       {problem && <Notice tone="danger" message={problem} />}
       {!isOnline && !problem && <Notice tone="warning" message="Needs connection to upload." />}
@@ -121,7 +118,6 @@ export function UploadChecklistScreen({
       ) : (
         <SelectedFiles
           files={files}
-          disabled={upload.isPending}
           onRemove={(fileIndex) => {
             upload.reset();
             setFiles(files.filter((_, index) => index !== fileIndex));
@@ -129,34 +125,28 @@ export function UploadChecklistScreen({
         />
       )}
       {picker.isError && <Notice tone="danger" message="Could not open that. Try another file." />}
-      {!upload.isPending && (
-        <>
-          <SectionLabel
-            title={files.length === 0 ? 'Up to 40 pages and 20 MB' : 'Add more pages'}
-          />
-          <ListRow
-            icon="page-facing-up"
-            tone="primary"
-            title="Choose a PDF"
-            subtitle="The most accurate"
-            onPress={() => picker.mutate('pdf')}
-          />
-          <ListRow
-            icon="framed-picture"
-            tone="violet"
-            title="Choose photos"
-            subtitle="Pick them in page order"
-            onPress={() => picker.mutate('photos')}
-          />
-          <ListRow
-            icon="camera"
-            tone="streak"
-            title="Take a photo"
-            subtitle="Flat, well lit and without glare"
-            onPress={() => picker.mutate('camera')}
-          />
-        </>
-      )}
+      <SectionLabel title={files.length === 0 ? 'Up to 40 pages and 20 MB' : 'Add more pages'} />
+      <ListRow
+        icon="page-facing-up"
+        tone="primary"
+        title="Choose a PDF"
+        subtitle="The most accurate"
+        onPress={() => picker.mutate('pdf')}
+      />
+      <ListRow
+        icon="framed-picture"
+        tone="violet"
+        title="Choose photos"
+        subtitle="Pick them in page order"
+        onPress={() => picker.mutate('photos')}
+      />
+      <ListRow
+        icon="camera"
+        tone="streak"
+        title="Take a photo"
+        subtitle="Flat, well lit and without glare"
+        onPress={() => picker.mutate('camera')}
+      />
       {discardGuard}
     </Screen>
   );

@@ -56,7 +56,11 @@ export function UploadJobScreen({
 
   if (!job) {
     const fallback = error ? (
-      <ErrorView message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      <ErrorView
+        title="Could not check this upload"
+        message={getErrorMessage(error)}
+        onRetry={() => void refetch()}
+      />
     ) : (
       <LoadingView />
     );
