@@ -62,7 +62,7 @@ test('upload, review, edit and export', async ({ app, page }) => {
 });
 
 test('photo with an uncertain item', async ({ app, page }) => {
-  await page.setContent(`<body style="font: 20px/1.6 sans-serif; padding: 20px"><h3>Before landing</h3>
+  await page.setContent(`<body style="background: white; font: 20px/1.6 sans-serif; padding: 20px"><h3>Before landing</h3>
     Fuel selector - BOTH<br>Mixture - RICH<br>Carburetor heat ON<br>Seat belts - SECURE<br>Landing light - ON`);
   const buffer = await page.screenshot();
   await app.signIn();

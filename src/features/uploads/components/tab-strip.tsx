@@ -30,27 +30,29 @@ export function TabStrip({
         {tabs.map((tab) => {
           const tone = TONE_BY_CATEGORY[tab.category];
           const isSelected = tab.id === selectedTabId;
+          const textProps = {
+            variant: 'caption',
+            weight: 'black',
+            tone,
+            onFill: isSelected ? tone : undefined,
+          } as const;
           return (
             <Pressable
               key={tab.id}
               role="tab"
               aria-selected={isSelected}
               className={cx(
-                'min-h-11 grow items-center justify-center rounded-button px-3 active:opacity-60',
+                'min-h-11 grow flex-row items-center gap-1 justify-center rounded-button px-3 active:opacity-60',
                 isSelected ? fillClasses[tone] : tintClasses[tone],
               )}
               onPress={() => onSelect(tab.id)}
             >
-              <Text
-                variant="caption"
-                weight="black"
-                tone={tone}
-                numberOfLines={1}
-                className="max-w-56"
-                onFill={isSelected ? tone : undefined}
-              >
-                {showsUncertainCounts ? `${tab.name} (${countUncertainItems([tab])})` : tab.name}
+              <Text {...textProps} numberOfLines={1} className="max-w-56">
+                {tab.name}
               </Text>
+              {showsUncertainCounts && (
+                <Text {...textProps}>{`(${countUncertainItems([tab])})`}</Text>
+              )}
             </Pressable>
           );
         })}
