@@ -12,6 +12,14 @@ const (
 	spanOverlapEm = 1.5
 )
 
+// gutter is the white space between two columns of items.
+type gutter struct {
+	x             float64
+	crossingCount int
+	// gridRows are the rows that could also be read across the gutter, as a table.
+	gridRows []row
+}
+
 // splitColumns returns the page's blocks of rows in reading order. It cuts recursively at the
 // gutter that the fewest phrases cross, and above and below each phrase that spans that gutter.
 func splitColumns(words []Word) [][]row {
@@ -19,15 +27,17 @@ func splitColumns(words []Word) [][]row {
 	if len(rows) == 0 {
 		return nil
 	}
-	var phrases []row
-	for _, r := range rows {
-		phrases = append(phrases, r.splitPhrases()...)
-	}
-	gutters := findGutters(phrases, row(words).size())
+	phrases, em := listPhrases(rows), row(words).size()
+	gutters := findGutters(phrases, em)
 	if len(gutters) == 0 {
 		return [][]row{rows}
 	}
-	gutterX := slices.MinFunc(gutters, func(a, b float64) int { return countCrossings(phrases, a) - countCrossings(phrases, b) })
+	chosen := slices.MinFunc(gutters, func(a, b gutter) int { return a.crossingCount - b.crossingCount })
+	gutterX := chosen.x
+	if start := findBandStart(rows, gutterX, em); start > 0 {
+		return slices.Concat(splitColumns(slices.Concat(rows[:start]...)), splitColumns(slices.Concat(rows[start:]...)))
+	}
+	markUncertain(filter(rows, func(r row) bool { return findRowBeside(chosen.gridRows, r) != nil })...)
 
 	var blocks [][]row
 	var leftWords, rightWords []Word
@@ -58,10 +68,10 @@ func splitColumns(words []Word) [][]row {
 	return blocks
 }
 
-// findGutters returns the x coordinates between columns. The space between actions and their
+// findGutters returns the gutters from left to right. The space between actions and their
 // responses is as empty as a gutter, so a gutter also needs complete items on both sides.
-func findGutters(phrases []row, em float64) []float64 {
-	var gutters []float64
+func findGutters(phrases []row, em float64) []gutter {
+	var gutters []gutter
 	previousX := math.Inf(-1)
 	for _, edgeX := range findLeftEdges(phrases, em) {
 		x := findEmptiestX(phrases, edgeX, em)
@@ -73,8 +83,18 @@ func findGutters(phrases []row, em float64) []float64 {
 		}
 		isProse := computeMedian(leftRows, func(r row) float64 { return float64(len(r)) }) >= minProseWordCount
 		startsList := count(rightRows, func(r row) bool { return hasMarker(r) && r.left() < edgeX+2*em })*2 > len(rightRows)
-		if startsList || ((isProse || hasItems(leftRows)) && hasItems(rightRows)) {
-			gutters = append(gutters, x)
+		if !startsList && !hasItems(rightRows) {
+			continue
+		}
+		if !startsList && !isProse && !hasItems(leftRows) {
+			// The previous gutter cuts a few cells off a table if little text lies between the two.
+			if last := len(gutters) - 1; last >= 0 && crossingCount < gutters[last].crossingCount && len(leftRows)*2 < len(rightRows) {
+				gutters[last], previousX = gutter{x: x, crossingCount: crossingCount}, x
+			}
+			continue
+		}
+		if gridRows := listGridRows(leftRows, rightRows, edgeX, em); !isTableGrid(leftRows, gridRows) {
+			gutters = append(gutters, gutter{x: x, crossingCount: crossingCount, gridRows: gridRows})
 			previousX = x
 		}
 	}

@@ -9,7 +9,7 @@ import (
 )
 
 // unfinishedPattern matches the end of a text that must continue on the next line.
-var unfinishedPattern = regexp.MustCompile(`(?i)([,&/+]|\p{L}-|\b(and|or|for|to|of|the|if|with|at|as|a))$`)
+var unfinishedPattern = regexp.MustCompile(`(?i)([,&/+]|\p{L}-|\b(and|or|for|to|of|the|if|with|at|as|an?))$`)
 
 // itemBuilder collects the lines of one item.
 type itemBuilder struct {
@@ -23,9 +23,9 @@ type itemBuilder struct {
 func newItemBuilder(first line) *itemBuilder {
 	builder := &itemBuilder{
 		first: first, last: first, action: slices.Clone(first.action), response: slices.Clone(first.response),
-		isUncertain: first.separator == caseSeparator,
+		isUncertain: first.separator == caseSeparator || first.isTableRow,
 	}
-	if first.hasExtraCell() {
+	if !first.isTableRow && first.hasExtraCell() {
 		builder.tableRowCount++
 	}
 	return builder
@@ -33,12 +33,11 @@ func newItemBuilder(first line) *itemBuilder {
 
 // isContinuedBy reports whether next is a wrapped part of the item or a remark on it.
 func (b *itemBuilder) isContinuedBy(next line) bool {
-	if next.hasMarker || next.column != b.last.column || next.pitch > 1.6*next.column.pitch {
+	if b.last.isTableRow || next.isTableRow || next.hasMarker || next.column != b.last.column || next.pitch > 1.6*next.column.pitch {
 		return false
 	}
 	text := next.row.text()
 	indentEm := (next.row.left() - b.first.row.left()) / next.column.em
-	startsLowerCase := unicode.IsLower(getFirstRune(text))
 	// A misread or missing parenthesis must not absorb the rest of the column.
 	isNearStart := next.row.centerY()-b.first.row.centerY() < 3.5*next.column.pitch
 	isUnfinished := (isNearStart && hasOpenParenthesis(b.action.text()+b.response.text())) || unfinishedPattern.MatchString(b.last.row.text())
@@ -47,13 +46,15 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 		return true
 	case next.isTabular():
 		isLeaderWrap := len(b.response) == 0 && !b.isCondition() && b.last.wrapsInto(next) && indentEm > 0.3
-		return len(next.action) == 0 || isLeaderWrap || (isNearStart && hasOpenParenthesis(b.action.text())) || (startsLowerCase && unicode.IsUpper(getFirstRune(b.action.text())))
-	case startsLowerCase || text[0] == '(' || dashPattern.MatchString(next.row[0].Text):
+		return len(next.action) == 0 || isLeaderWrap || (isNearStart && hasOpenParenthesis(b.action.text())) || (startsLowerCase(text) && unicode.IsUpper(getFirstRune(b.action.text())))
+	case startsLowerCase(text) || text[0] == '(' || dashPattern.MatchString(next.row[0].Text):
 		return true
 	case b.isCondition():
 		return false
 	case b.first.separator != noSeparator && len(b.response) == 0:
 		return !next.hasResponse()
+	case next.isTight() && next.separator == noSeparator && b.last.wrapsInto(next):
+		return true
 	case b.first.hasMarker:
 		return indentEm > 0.5 && (b.last.wrapsInto(next) || !isBranch(text))
 	case next.hasDash():
@@ -65,8 +66,14 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 	default:
 		isSentenceEnd := strings.HasSuffix(b.last.row.text(), ".")
 		isProse := !next.hasResponse() || (next.separator == caseSeparator && !next.isAttached() && !isUpperCase(next.response.text()))
-		return isProse && !isBranch(text) && (isUnfinished || (b.last.wrapsInto(next) && !isSentenceEnd))
+		return isProse && !isBranch(text) && (isUnfinished || (b.last.wrapsInto(next) && !isSentenceEnd && !b.isFollowedBySentence(next)))
 	}
+}
+
+// isFollowedBySentence reports whether next starts with a capitalized word after a lowercase one.
+func (b *itemBuilder) isFollowedBySentence(next line) bool {
+	word := next.row[0].Text
+	return startsLowerCase(b.last.row[len(b.last.row)-1].Text) && unicode.IsUpper(getFirstRune(word)) && !isUpperCase(word) && len(next.row) > 2
 }
 
 // isActionWrap reports whether next is a few words that fit under the action of a table row.
@@ -96,7 +103,9 @@ func (b *itemBuilder) appendLine(next line) {
 		// The previous line may hold the start of both cells, without a gap between them.
 		b.isUncertain = b.isUncertain || (next.separator == gapSeparator && b.last.row.right() > next.response.left())
 	case len(b.response) == 0:
-		b.action = append(b.action, next.row...)
+		// Without a list marker, only the line length suggests that a capital continues the sentence.
+		isGuess := !b.first.hasMarker && !notePattern.MatchString(b.action.text()) && unicode.IsUpper(getFirstRune(next.row.text())) && !unfinishedPattern.MatchString(b.last.row.text())
+		b.action, b.isUncertain = append(b.action, next.row...), b.isUncertain || isGuess
 	case next.isTabular() && (isAtAction || len(next.action) == 0):
 		// Both cells of a table row wrapped.
 		b.action, b.response = append(b.action, next.action...), append(b.response, next.response...)
@@ -136,9 +145,11 @@ func (b *itemBuilder) build() Item {
 	// A response without an action, or a separator without a response, has lost some text.
 	isIncomplete := len(b.action) == 0 || (b.first.separator != noSeparator && len(b.response) == 0)
 	isFragment := len(b.response) == 0 && len(b.action) < 4
+	// Capitals inside a short sentence may be a response whose separator is lost.
+	isUndivided := len(b.response) == 0 && len(b.action) < 10 && !isBranch(action) && findCaseChange(b.action) > 0
 	return Item{
 		Action: action, Response: b.response.text(), Detail: b.detail.text(), PageNumber: b.first.pageNumber,
-		IsUncertain: b.isUncertain || isIncomplete || isFragment || slices.Concat(b.action, b.response, b.detail).isUncertain(),
+		IsUncertain: b.isUncertain || isIncomplete || isFragment || isUndivided || slices.Concat(b.action, b.response, b.detail).isUncertain(),
 	}
 }
 

@@ -11,7 +11,7 @@ const marginGapEm = 1.7
 var (
 	digitsPattern = regexp.MustCompile(`\d+`)
 	// metadataPattern matches a page number, a revision or a US registration.
-	metadataPattern = regexp.MustCompile(`(?i)^(page \d+.*|\d+ of \d+|(rev|revision|version)\b.*\d.*|N\d[0-9A-Z]{1,4})$`)
+	metadataPattern = regexp.MustCompile(`(?i)^(page \d+.*|.*\bpage \d+ ?(/|of) ?\d+|.*\brev\.? \d.*|\d+ of \d+|(rev|revision|version)\b.*\d.*|N\d[0-9A-Z]{1,4})$`)
 )
 
 // pageParts separates a page's running headers and footers from its body.
@@ -52,9 +52,9 @@ func splitMargins(pages []Page) []pageParts {
 			if isLast {
 				gapEm = (r.centerY() - rows[rowIndex-1].centerY()) / r.size()
 			}
-			isDetached := gapEm > max(marginGapEm, 1.3*computeRowPitch(rows)/r.size()) && !looksLikeStep(r)
 			phrases := r.splitPhrases()
 			hasMetadata := slices.ContainsFunc(phrases, func(phrase row) bool { return metadataPattern.MatchString(phrase.text()) })
+			isDetached := gapEm > max(marginGapEm, 1.3*computeRowPitch(rows)/r.size()) && (!looksLikeStep(r) || metadataPattern.MatchString(phrases[0].text()))
 			for _, phrase := range phrases {
 				pageCount := pageCountByKey[createRepeatKey(phrase)]
 				isRunning := pageCount >= 3 && pageCount*3 >= len(pages) && len(phrase) > 2 && !looksLikeStep(phrase)

@@ -8,7 +8,11 @@ import (
 	"strings"
 )
 
-const maxCoverWordCount = 60
+const (
+	maxCoverWordCount = 60
+	// A divider is a page that only names the category of the pages after it.
+	maxDividerWordCount = 4
+)
 
 var continuedPattern = regexp.MustCompile(`(?i)\s*[-–(,]?\s*\bcont(inued|'d|’d|\.)\)?$`)
 
@@ -84,32 +88,36 @@ type parser struct {
 }
 
 func (p *parser) parsePage(parts pageParts, pageNumber int) {
-	var lines []line
+	var columns [][]line
 	for _, rows := range splitColumns(parts.body) {
-		lines = append(lines, createLines(rows, pageNumber)...)
+		columns = append(columns, createLines(rows, pageNumber))
 	}
+	lines := slices.Concat(columns...)
 	isCover := pageNumber == 1 && len(parts.body) < maxCoverWordCount &&
 		!slices.ContainsFunc(lines, func(l line) bool { return looksLikeStep(l.row) }) && count(lines, line.hasResponse) < 3
-	if isCover {
-		for _, l := range lines {
-			p.addOtherLine(l.row.text(), pageNumber)
-		}
-		lines = nil
-	}
-
 	p.group = ""
 	for _, text := range parts.margins {
 		p.addOtherLine(text, pageNumber)
 		p.group = cmp.Or(classifyGroup(text), p.group)
 	}
-	var stepWords row
-	for _, l := range filter(lines, line.hasResponse) {
-		stepWords = append(stepWords, l.action...)
+	dividerGroup := classifyGroup(row(parts.body).text())
+	isDivider := dividerGroup != "" && len(parts.body) <= maxDividerWordCount && !slices.ContainsFunc(lines, line.hasResponse)
+	if isDivider {
+		p.finishSection()
+		p.category, p.headingText, p.subheading = dividerGroup, "", ""
 	}
-	if len(stepWords) == 0 {
-		stepWords = parts.body
+	if isCover || isDivider {
+		for _, l := range lines {
+			p.addOtherLine(l.row.text(), pageNumber)
+		}
+		return
 	}
-	body := bodyStyle{size: stepWords.size(), isBold: stepWords.isBold() && row(parts.body).isBold()}
+
+	body := measureBodyStyle(lines, parts.body)
+	lines = nil
+	for _, columnLines := range columns {
+		lines = append(lines, mergeTableRows(columnLines, body)...)
+	}
 	for index, l := range lines {
 		var next *line
 		if index+1 < len(lines) {
@@ -121,6 +129,8 @@ func (p *parser) parsePage(parts pageParts, pageNumber int) {
 
 func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 	switch {
+	case !l.isTableRow && endPattern.MatchString(l.row.text()):
+		p.addOtherLine(l.row.text(), l.pageNumber)
 	case l.isHeading(next, body):
 		p.finishSection()
 		if len(p.heading) > 0 && !isSameHeading(p.heading[len(p.heading)-1], l) {

@@ -45,15 +45,26 @@ func listPairs(document layout.Document) []string {
 	return pairs
 }
 
+func listHeadings(document layout.Document) []string {
+	var headings []string
+	for _, section := range document.Sections {
+		headings = append(headings, section.Heading)
+	}
+	return headings
+}
+
 func TestParseSplitsActionFromResponse(t *testing.T) {
 	textByLayout := map[string]string{
-		"dot leaders":   "Fuel pump.......ON\nMixture.......RICH\nCarb heat.....COLD",
-		"spaced dots":   "Fuel pump . . . ON\nMixture . . . RICH\nCarb heat . . COLD",
-		"dashes":        "Fuel pump - ON\nMixture -- RICH\nCarb heat—COLD",
-		"colons":        "Fuel pump: ON\nMixture: RICH\nCarb heat: COLD",
-		"table":         "1   Fuel pump     ON\n2   Mixture       RICH\n3   Carb heat     COLD",
-		"right-aligned": "Fuel pump       ON\nMixture       RICH\nCarb heat     COLD",
-		"numbered list": "1. Fuel pump - ON\n2) Mixture - RICH\n(3) Carb heat - COLD",
+		"dot leaders":    "Fuel pump.......ON\nMixture.......RICH\nCarb heat.....COLD",
+		"spaced dots":    "Fuel pump . . . ON\nMixture . . . RICH\nCarb heat . . COLD",
+		"dashes":         "Fuel pump - ON\nMixture -- RICH\nCarb heat—COLD",
+		"colons":         "Fuel pump: ON\nMixture: RICH\nCarb heat: COLD",
+		"table":          "1   Fuel pump     ON\n2   Mixture       RICH\n3   Carb heat     COLD",
+		"right-aligned":  "Fuel pump       ON\nMixture       RICH\nCarb heat     COLD",
+		"dash bullets":   "- Fuel pump - ON\n- Mixture - RICH\n- Carb heat - COLD",
+		"two-dot leader": "Fuel pump..ON\nMixture..RICH\nCarb heat..COLD",
+		"final checkbox": "Fuel pump   ON     ☐\nMixture     RICH   ☐\nCarb heat   COLD   ☐",
+		"numbered list":  "1. Fuel pump - ON\n2) Mixture - RICH\n(3) Carb heat - COLD",
 	}
 	for name, text := range textByLayout {
 		t.Run(name, func(t *testing.T) {
@@ -131,4 +142,44 @@ func TestParseMarksShortNumberedStepWithoutResponse(t *testing.T) {
 	document := parseText("1. Mixture - CUTOFF\n2. Fuel selector valve\n3. Master - OFF")
 
 	assert.Equal(t, []string{"Mixture", "Master"}, listUnmarkedActions(document))
+}
+
+func TestParseKeepsMiddleDotInAction(t *testing.T) {
+	assert.Equal(t, []string{"Flaps · Trim|SET"}, listPairs(parseText("1. Flaps · Trim - SET")))
+}
+
+func TestParseKeepsNumberThatIsNotInSequence(t *testing.T) {
+	document := parseText("65    Best glide\n78    Best rate\n55    Rotate")
+
+	assert.Equal(t, []string{"65|Best glide", "78|Best rate", "55|Rotate"}, listPairs(document))
+}
+
+func TestParseSeparatesSentencesWithoutFullStops(t *testing.T) {
+	document := parseText("Pitot heat..............ON\nScrape ice from the window\nSlip to see the runway")
+
+	assert.Equal(t, []string{"Pitot heat|ON", "Scrape ice from the window|", "Slip to see the runway|"}, listPairs(document))
+}
+
+func TestParseKeepsEndLabelOutOfItems(t *testing.T) {
+	document := parseText("Master.....OFF\nFuel.......OFF\n  END")
+
+	assert.Equal(t, []string{"Master|OFF", "Fuel|OFF"}, listPairs(document))
+}
+
+func TestParseFindsHeadingWithColon(t *testing.T) {
+	document := parseText("^ENGINE ^FIRE: ^START\nStarter - Crank\nMixture - Cutoff\nThrottle - Open")
+
+	assert.Equal(t, []string{"ENGINE FIRE: START"}, listHeadings(document))
+}
+
+func TestParseFindsOutdentedHeadingInBodyType(t *testing.T) {
+	document := parseText("2 - Tail\n  1. Gust lock - REMOVE\n  2. Rudder - CHECK\n3 - Wing\n  1. Aileron - CHECK")
+
+	assert.Equal(t, []string{"2 - Tail", "3 - Wing"}, listHeadings(document))
+}
+
+func TestParseTakesCategoryFromDividerPage(t *testing.T) {
+	document := parseText("^Taxi\nBrakes....CHECK", "Emergency", "^Bird ^strike\nAirspeed....REDUCE")
+
+	assert.Equal(t, layout.Emergency, document.Sections[1].Category)
 }

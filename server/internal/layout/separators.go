@@ -30,14 +30,16 @@ var (
 	// numberPattern matches a row number in a table, or a list number that OCR read as letters.
 	numberPattern   = regexp.MustCompile(`^(\d{1,2}|[0-9a-zI]{2}\.)$`)
 	quantityPattern = regexp.MustCompile(`^\d[\d,.-]+$`)
-	dashPattern     = regexp.MustCompile(`^[-–—−=→]+$`)
-	leaderPattern   = regexp.MustCompile(`[.·…_]{3,}|…+|-{4,}`)
+	dashPattern     = regexp.MustCompile(`^[-–—−=→➡⇒►]+$`)
+	leaderPattern   = regexp.MustCompile(`[.·…_]{3,}|\.\.|…+|-{4,}`)
 	dotsPattern     = regexp.MustCompile(`^[.·…_]+$`)
+	checkboxPattern = regexp.MustCompile(`^([□☐❑❏◻▢]|\[\])$`)
 	// attachedPatterns match two tokens that were set without a space, which they capture.
 	attachedPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(\d{1,2}\.)(\p{Lu}\p{L}.*)$`),
+		regexp.MustCompile(`^(—|--)([\d~<>+].*)$`),
 		regexp.MustCompile(`^([-–—]+)([\p{L}‘“'"(].*)$`),
-		regexp.MustCompile(`^(.*[\p{L})])([–—].*|--.*)$`),
+		regexp.MustCompile(`^(.*[\p{L})])([–—].*|-[-–—].*)$`),
 		regexp.MustCompile(`^(.*\p{Ll}{2}|.+\))(\p{Lu}{2}.*)$`),
 	}
 )
@@ -89,17 +91,31 @@ func hasMarker(r row) bool {
 	if len(r) < 2 {
 		return false
 	}
-	isNumberCell := numberPattern.MatchString(r[0].Text) && r[1].Left-r[0].Right > minGapEm*r[0].Size && unicode.IsLetter(getFirstRune(r[1].Text))
-	return isNumberCell || markerPattern.MatchString(r[0].Text)
+	// A dash is a bullet if a whole step follows it. Otherwise it starts a wrapped response.
+	isDashBullet := dashPattern.MatchString(r[0].Text) && slices.Contains([]separator{leaderSeparator, dashSeparator}, splitWords(r[1:]).separator)
+	return isDashBullet || isNumberCell(r) || markerPattern.MatchString(r[0].Text)
 }
 
-// splitRow divides a row at its most explicit separator.
+func isNumberCell(r row) bool {
+	return len(r) > 1 && numberPattern.MatchString(r[0].Text) && r[1].Left-r[0].Right > minGapEm*r[0].Size && unicode.IsLetter(getFirstRune(r[1].Text))
+}
+
+// splitRow removes the list marker and a final checkbox from a row, and divides the rest.
 func splitRow(r row) splitLine {
-	line := splitLine{hasMarker: hasMarker(r), action: r}
-	if line.hasMarker {
-		line.action = r[1:]
+	if last := len(r) - 1; last > 0 && checkboxPattern.MatchString(r[last].Text) {
+		r = r[:last]
 	}
-	words := line.action
+	if !hasMarker(r) {
+		return splitWords(r)
+	}
+	line := splitWords(r[1:])
+	line.hasMarker = true
+	return line
+}
+
+// splitWords divides words at their most explicit separator.
+func splitWords(words row) splitLine {
+	line := splitLine{action: words}
 	divide := func(end, start int, kind separator) splitLine {
 		line.action, line.response, line.separator = words[:end], words[start:], kind
 		return line
@@ -129,7 +145,7 @@ func findLeader(words row) (start, end int) {
 		for end < len(words) && dotsPattern.MatchString(words[end].Text) {
 			end++
 		}
-		if end > start+1 || (end > start && len(words[start].Text) > 1) {
+		if end > start+1 || (end > start && words[start].Text == leaderText) {
 			return start, end
 		}
 	}
@@ -193,6 +209,15 @@ func hasOpenParenthesis(text string) bool {
 // isUpperCase reports whether text has at least two capitals and no small letter.
 func isUpperCase(text string) bool {
 	return count([]rune(text), unicode.IsUpper) >= 2 && !strings.ContainsFunc(text, unicode.IsLower)
+}
+
+func startsLowerCase(text string) bool { return unicode.IsLower(getFirstRune(text)) }
+
+func hasDigit(words row) bool { return digitsPattern.MatchString(words.text()) }
+
+// looksLikeResponse reports whether words start in capitals or have a usual response word.
+func looksLikeResponse(words row) bool {
+	return len(words) > 0 && (isUpperCase(words[0].Text) || vocabularyPattern.MatchString(words.text()))
 }
 
 func getFirstRune(text string) rune {

@@ -1,85 +1,169 @@
 package layout
 
 import (
-	"math"
 	"slices"
+	"strings"
 )
 
 const (
-	// maxHalfPitchEm is less than the distance between two lines of one cell.
-	maxHalfPitchEm       = 0.95
-	alignmentToleranceEm = 0.3
-	minTableRowCount     = 2
+	minTableColumnCount = 3
+	minTableRowCount    = 2
+	maxTablePitchEm     = 3.5
+	maxLoneCellPitchEm  = 2
+	maxCellPitchEm      = 1.35
+	maxActionLineCount  = 3
+	// maxTableLineCount is more than a printed page holds. It bounds the cost of findTable.
+	maxTableLineCount = 100
 )
 
-// hasExtraCell reports whether the line has a third cell besides its action and response.
-func (l line) hasExtraCell() bool {
-	if !l.hasResponse() {
+// mergeTableRows replaces the lines of each table row in one column with a single line.
+func mergeTableRows(lines []line, body bodyStyle) []line {
+	var merged []line
+	groups := groupCenteredLines(lines)
+	for start := 0; start < len(groups); {
+		end := start + 1
+		for end < len(groups) && !isTableBoundary(groups, end-1, body) && !isTableBoundary(groups, end, body) {
+			end++
+		}
+		merged, start = append(merged, mergeSectionRows(groups[start:end])...), end
+	}
+	return merged
+}
+
+// isTableBoundary reports whether groups[index] is a heading, and not a wrapped bold cell.
+func isTableBoundary(groups [][]line, index int, body bodyStyle) bool {
+	l := groups[index][0]
+	if len(groups[index]) > 1 {
 		return false
 	}
-	leaderStart, leaderEnd := findLeader(l.response)
-	hasSecondLeader := leaderEnd > leaderStart && leaderEnd < len(l.response)
-	return hasSecondLeader || findGap(l.response) > 0 || findGap(l.action) > 0 || (l.separator == gapSeparator && findDash(l.action) > 0)
+	var next *line
+	if index+1 < len(groups) {
+		next = &groups[index+1][0]
+	}
+	isWrap := index > 0 && l.pitch < maxCellPitchEm*l.row.size() && groups[index-1][0].isTabular() && groups[index-1][0].action.isBold()
+	return l.isHeading(next, body) && !isWrap
 }
 
-// markCenteredCells marks the lines of table rows whose cells may be centered vertically. Such a
-// cell starts above its row's other cell, so its first line is attributed to the previous item.
-func markCenteredCells(lines []line) {
-	for index := 1; index < len(lines); index++ {
-		switch {
-		case isOffsetByHalfLine(lines[index-1], lines[index]):
-			markUncertain(lines[index-1 : index+1])
-		case index+1 < len(lines) && isMiddleOfCell(lines[index-1], lines[index], lines[index+1]):
-			markUncertain(lines[index-1 : index+2])
+// mergeSectionRows converts the tables and the centered rows among groups, which have no heading.
+func mergeSectionRows(groups [][]line) []line {
+	if start, end := findTable(groups); end > start {
+		return slices.Concat(mergeSectionRows(groups[:start]), convertTable(groups[start:end]), mergeSectionRows(groups[end:]))
+	}
+	var merged []line
+	for _, group := range groups {
+		if columns := findCellColumns(group); len(group) > 1 && len(columns) > 1 {
+			merged = append(merged, createTableLine(group[0], splitCells(group, columns), nil))
+		} else {
+			merged = append(merged, group...)
 		}
 	}
+	return merged
 }
 
-// isOffsetByHalfLine matches adjacent cells whose line counts differ by an odd number.
-func isOffsetByHalfLine(previous, current line) bool {
-	return current.pitch < maxHalfPitchEm*min(previous.row.size(), current.row.size())
-}
-
-// isMiddleOfCell matches adjacent cells whose line counts differ by an even number: one cell of
-// current continues in both previous and next, and its other cell in neither.
-func isMiddleOfCell(previous, current, next line) bool {
-	if !current.isTabular() || !current.hasResponse() || len(current.action) == 0 {
-		return false
+// findTable returns the index range of the first table in groups, which is empty without one.
+func findTable(groups [][]line) (start, end int) {
+	countColumns := func(start, end int) int { return len(findCellColumns(slices.Concat(groups[start:end]...))) }
+	isNear := func(index int) bool {
+		l := groups[index][0]
+		pitchEm := l.pitch / l.column.em
+		return pitchEm < maxLoneCellPitchEm || (pitchEm < maxTablePitchEm && (l.isTabular() || len(groups[index]) > 1))
 	}
-	isInAction := func(l line) bool { return l.isLineOf(current.action) && l.row.right() < current.response.left() }
-	isInResponse := func(l line) bool { return l.isLineOf(current.response) && l.row.left() > current.action.right() }
-	return (isInAction(previous) && isInAction(next)) || (isInResponse(previous) && isInResponse(next))
-}
-
-// isLineOf reports whether l is a single phrase with the type and the alignment of cell.
-func (l line) isLineOf(cell row) bool {
-	leftOffset, rightOffset := l.row.left()-cell.left(), l.row.right()-cell.right()
-	offset := min(math.Abs(leftOffset), math.Abs(rightOffset), math.Abs(leftOffset+rightOffset)/2)
-	return !l.isTabular() && l.row.isBold() == cell.isBold() && offset < alignmentToleranceEm*l.column.em
-}
-
-// markUncertain marks the words, so the mark reaches the item, condition or heading that has them.
-func markUncertain(lines []line) {
-	for _, l := range lines {
-		for index := range l.row {
-			l.row[index].IsUncertain = true
+	for seed := 0; seed+minTableRowCount <= len(groups); seed++ {
+		start, end = seed, seed+minTableRowCount
+		columnCount := countColumns(start, end)
+		if countColumns(seed, seed+1) < 2 || (columnCount < minTableColumnCount && !isHeaderOfText(groups[seed:])) {
+			continue
 		}
-	}
-}
-
-// markTableItems marks the items of one section that come from a table of more than two columns.
-func markTableItems(items []*itemBuilder) {
-	tableRowCount := 0
-	for _, item := range items {
-		tableRowCount += item.tableRowCount
-	}
-	for _, item := range items {
-		// A row with an empty cell looks like a pair, so the whole section is marked.
-		isInTable := item.tableRowCount > 0 || tableRowCount >= minTableRowCount
-		// A column without any step may be a table column that splitColumns separated from the others.
-		hasSteps := slices.ContainsFunc(items, func(other *itemBuilder) bool {
-			return other.first.column == item.first.column && (len(other.response) > 0 || other.first.hasMarker)
+		minColumnCount := max(2, columnCount)
+		for end < min(len(groups), seed+maxTableLineCount) && isNear(end) && countColumns(start, end+1) >= minColumnCount {
+			end++
+		}
+		for columnCount >= minTableColumnCount && start > max(0, seed-maxTableLineCount) && isNear(start) && countColumns(start-1, end) >= minColumnCount {
+			start--
+		}
+		columns := findCellColumns(slices.Concat(groups[start:end]...))
+		fullRowCount := count(groups[start:end], func(group []line) bool {
+			return count(splitCells(group, columns), hasText) >= min(minTableColumnCount, minColumnCount)
 		})
-		item.isUncertain = item.isUncertain || isInTable || !hasSteps
+		if fullRowCount >= minTableRowCount {
+			return start, end
+		}
 	}
+	return 0, 0
 }
+
+// isHeaderOfText reports whether groups start with the bold header of two columns that are not steps.
+func isHeaderOfText(groups [][]line) bool {
+	header, pairs := groups[0][0], filter(slices.Concat(groups[1:]...), line.isTabular)
+	return header.separator == gapSeparator && header.row.isBold() && !groups[1][0].row.isBold() && len(pairs) >= minTableRowCount &&
+		count(pairs, func(l line) bool { return looksLikeResponse(l.response) || hasDigit(l.response) })*2 < len(pairs)
+}
+
+// convertTable returns one line for each row of a table. The header of the first column becomes a condition.
+func convertTable(groups [][]line) []line {
+	columns := findCellColumns(slices.Concat(groups...))
+	tableRows := groupPaddedRows(groups, columns)
+	if tableRows == nil {
+		tableRows = groupRowsByText(groups, columns)
+	}
+	var lines []line
+	var headers []cell
+	var action cell
+	for index, tableRow := range tableRows {
+		cells := splitCells(tableRow, columns)
+		if index > 0 || !isHeaderRow(cells, tableRows[1:], columns) {
+			// An empty first cell is merged with the one above it.
+			if hasText(cells[0]) {
+				action = cells[0]
+			}
+			cells[0] = action
+			lines = append(lines, createTableLine(tableRow[0], cells, headers))
+			continue
+		}
+		if headers = cells; hasText(cells[0]) {
+			lines = append(lines, createTableLine(tableRow[0], []cell{{appendPunctuation(cells[0].words(), ":")}}, nil))
+		}
+	}
+	return lines
+}
+
+// groupPaddedRows cuts groups where the pitch exceeds that inside a cell. It returns nil if the
+// parts are not plausible as rows, as in a table without padding.
+func groupPaddedRows(groups [][]line, columns []interval) [][]line {
+	cellPitch := maxCellPitchEm * groups[0][0].row.size()
+	for _, group := range groups[1:] {
+		cellPitch = min(cellPitch, group[0].pitch)
+	}
+	tableRows := mergeGroups(groups, func(_, group []line) bool { return group[0].pitch <= minPaddingRatio*cellPitch })
+	isImplausible := func(tableRow []line) bool {
+		cells := splitCells(tableRow, columns)
+		return len(cells[0]) > maxActionLineCount || (!hasText(cells[0]) && count(cells, hasText) < 2)
+	}
+	if len(tableRows) <= minTableRowCount || slices.ContainsFunc(tableRows[1:], isImplausible) {
+		return nil
+	}
+	return tableRows
+}
+
+// groupRowsByText starts a row at each first cell that does not continue the text above it.
+func groupRowsByText(groups [][]line, columns []interval) [][]line {
+	return mergeGroups(groups, func(tableRow, group []line) bool {
+		previous, text := splitCells(tableRow, columns)[0].words().text(), splitCells(group, columns)[0].words().text()
+		isRunOn := (startsLowerCase(text) && !startsLowerCase(previous)) || strings.HasPrefix(text, "(") || unfinishedPattern.MatchString(previous)
+		return !group[0].hasMarker && (text == "" || isRunOn)
+	})
+}
+
+func mergeGroups(groups [][]line, isSameRow func(tableRow, group []line) bool) [][]line {
+	var tableRows [][]line
+	for _, group := range groups {
+		if last := len(tableRows) - 1; last >= 0 && isSameRow(tableRows[last], group) {
+			tableRows[last] = slices.Concat(tableRows[last], group)
+		} else {
+			tableRows = append(tableRows, group)
+		}
+	}
+	return tableRows
+}
+
+func hasText(c cell) bool { return len(c) > 0 }

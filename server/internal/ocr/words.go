@@ -16,7 +16,6 @@ const (
 	// minNumberConfidence is higher, because no dictionary corrects a misread digit.
 	minNumberConfidence = 90
 	emPerGlyphHeight    = 1.55
-	minBoldStrokeRatio  = 1.22
 	unreadableText      = "[unreadable]"
 )
 
@@ -52,13 +51,9 @@ func createPage(source reading) layout.Page {
 		return slices.DeleteFunc(words, func(word recognizedWord) bool { return isNoise(word, glyphHeight) })
 	}
 	words := mergeWords(prepareWords(source.words), prepareWords(source.sparseWords))
-	words = append(words, findUnreadMarks(words, components, glyphHeight)...)
+	words = trimRepeatedDashes(append(words, findUnreadMarks(words, components, glyphHeight)...), glyphHeight)
 
-	strokeWidths := make([]float64, len(words))
-	for index, word := range words {
-		strokeWidths[index] = measureStrokeWidth(source.cleaned, word.bounds)
-	}
-	sortedWidths := slices.Sorted(slices.Values(strokeWidths))
+	isBold := findBoldWords(words, measureStrokeRatios(source.cleaned, words), glyphHeight)
 	var page layout.Page
 	for index, word := range words {
 		threshold := float64(minConfidence)
@@ -66,9 +61,9 @@ func createPage(source reading) layout.Page {
 			threshold = minNumberConfidence
 		}
 		page.Words = append(page.Words, layout.Word{
-			Text: word.text, Left: float64(word.bounds.Min.X), Right: float64(word.bounds.Max.X),
+			Text: correctSpelling(word.text), Left: float64(word.bounds.Min.X), Right: float64(word.bounds.Max.X),
 			CenterY: float64(word.bounds.Min.Y+word.bounds.Max.Y) / 2, Size: emPerGlyphHeight * float64(glyphHeight),
-			IsBold:      strokeWidths[index] > minBoldStrokeRatio*sortedWidths[len(words)/2] || slices.ContainsFunc(source.banners, word.bounds.Overlaps),
+			IsBold:      isBold[index] || slices.ContainsFunc(source.banners, word.bounds.Overlaps),
 			IsUncertain: word.confidence < threshold,
 		})
 	}
@@ -155,21 +150,16 @@ func findUnreadMarks(words []recognizedWord, components []component, glyphHeight
 	return append(marks, slices.DeleteFunc(runs, func(run recognizedWord) bool { return run.bounds.Dx() < 3*glyphHeight/2 })...)
 }
 
-// measureStrokeWidth returns twice the ink area divided by the length of its outline.
-func measureStrokeWidth(page *image.Gray, area image.Rectangle) float64 {
-	area = area.Inset(-1).Intersect(page.Rect.Inset(1))
-	inkCount, edgeCount := 0, 1
-	for y := area.Min.Y; y < area.Max.Y; y++ {
-		for offset := page.PixOffset(area.Min.X, y); offset < page.PixOffset(area.Max.X, y); offset++ {
-			if isInk(page.Pix[offset]) {
-				inkCount++
-			}
-			for _, neighbor := range [2]int{offset + 1, offset + page.Stride} {
-				if isInk(page.Pix[offset]) != isInk(page.Pix[neighbor]) {
-					edgeCount++
-				}
+// trimRepeatedDashes removes a dash from the text of a word whose bounds exclude it, where
+// findUnreadMarks has made that dash a word of its own.
+func trimRepeatedDashes(words []recognizedWord, glyphHeight int) []recognizedWord {
+	shift := image.Pt(glyphHeight, 0)
+	for _, dash := range slices.DeleteFunc(slices.Clone(words), func(word recognizedWord) bool { return word.text != "-" }) {
+		for index, word := range words {
+			if word.text != "-" && dash.bounds.Add(shift).Overlaps(word.bounds) {
+				words[index].text = strings.TrimPrefix(word.text, "-")
 			}
 		}
 	}
-	return 2 * float64(inkCount) / float64(edgeCount)
+	return words
 }

@@ -19,3 +19,29 @@ func TestWordWhoseBoundsCoverOtherWordsLosesMerge(t *testing.T) {
 
 	assert.Equal(t, expected, merged)
 }
+
+func TestCorrectSpelling(t *testing.T) {
+	expectedByText := map[string]string{"Ibs.": "lbs.", "2400Ibs": "2400lbs", "Ib": "lb", "IIluminates": "Illuminates", "Idle": "Idle", "II": "II"}
+	for text, expected := range expectedByText {
+		assert.Equal(t, expected, correctSpelling(text))
+	}
+}
+
+func TestFindBoldWordsJudgesWholePhrase(t *testing.T) {
+	const glyphHeight = 22
+	words := []recognizedWord{
+		{text: "Weight", bounds: image.Rect(0, 0, 100, 26)},
+		{text: "limits", bounds: image.Rect(110, 0, 200, 26)},
+		{text: "Master", bounds: image.Rect(0, 40, 100, 66)},
+		{text: "switch", bounds: image.Rect(110, 40, 200, 66)},
+	}
+
+	assert.Equal(t, []bool{true, true, false, false}, findBoldWords(words, []float64{1.15, 1.14, 1.15, 1}, glyphHeight))
+}
+
+func TestTrimRepeatedDashes(t *testing.T) {
+	const glyphHeight = 22
+	words := []recognizedWord{{text: "-", bounds: image.Rect(81, 12, 103, 15)}, {text: "-BOTH", bounds: image.Rect(114, 0, 220, 26)}}
+
+	assert.Equal(t, "BOTH", trimRepeatedDashes(words, glyphHeight)[1].text)
+}

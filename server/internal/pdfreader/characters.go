@@ -4,14 +4,18 @@ import (
 	"math"
 	"regexp"
 	"unicode"
+	"unicode/utf16"
 
 	"github.com/klippa-app/go-pdfium"
 	"github.com/klippa-app/go-pdfium/references"
 	"github.com/klippa-app/go-pdfium/requests"
 )
 
-// lineEndHyphen is the code that PDFium reports for a hyphen at the end of a line.
-const lineEndHyphen = 0x02
+const (
+	// lineEndHyphen is the code that PDFium reports for a hyphen at the end of a line.
+	lineEndHyphen  = 0x02
+	zeroWidthSpace = 0x200B
+)
 
 var boldFontPattern = regexp.MustCompile(`(?i)bold|black|heavy|demi|CMBX`)
 
@@ -43,7 +47,7 @@ func (p textPage) loadCharacter(index int, previous character) (character, error
 		return character{}, err
 	}
 	current := character{value: rune(code.Unicode), style: previous.style}
-	if unicode.IsSpace(current.value) {
+	if unicode.IsSpace(current.value) || current.value == zeroWidthSpace {
 		return character{value: ' '}, nil
 	}
 	box, err := p.instance.FPDFText_GetLooseCharBox(&requests.FPDFText_GetLooseCharBox{TextPage: p.reference, Index: index})
@@ -57,7 +61,9 @@ func (p textPage) loadCharacter(index int, previous character) (character, error
 	}
 	position()
 	gap := current.left - previous.right
-	if current.startsWord = previous.size == 0 || gap > 0.13*previous.size || gap < -previous.size; current.startsWord {
+	// The characters of a ligature share one box.
+	isLigature := current.left == previous.left
+	if current.startsWord = previous.size == 0 || gap > 0.13*previous.size || (gap < -previous.size && !isLigature); current.startsWord {
 		if current.style, err = p.loadStyle(index); err != nil {
 			return character{}, err
 		}
@@ -114,7 +120,15 @@ func (p textPage) repairCharacter(index int, current character) (rune, error) {
 
 // isUnexpected reports whether value is outside Latin text, punctuation and symbols.
 func isUnexpected(value rune) bool {
+	if isEmojiPart(value) {
+		return false
+	}
 	return unicode.IsControl(value) || (value > 0x17F && value < 0x2000) || (value > 0x2BFF && (value < 0xFB00 || value > 0xFB06))
+}
+
+// isEmojiPart matches a variation selector or half of a UTF-16 surrogate pair.
+func isEmojiPart(value rune) bool {
+	return utf16.IsSurrogate(value) || unicode.Is(unicode.Variation_Selector, value)
 }
 
 // rotatePoint maps PDF coordinates to a frame in which text at angleDeg reads left to right.

@@ -2,6 +2,8 @@ package pdfreader
 
 import (
 	"strings"
+	"unicode"
+	"unicode/utf16"
 
 	"runup/server/internal/layout"
 )
@@ -16,7 +18,7 @@ var ligatureReplacer = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl"
 func assembleWords(characters []character) layout.Page {
 	wordsByAngle := map[int][]layout.Word{}
 	mainAngleDeg := 0
-	for _, c := range characters {
+	for _, c := range joinSurrogates(characters) {
 		if c.value == ' ' {
 			continue
 		}
@@ -27,7 +29,7 @@ func assembleWords(characters []character) layout.Page {
 		word := &words[len(words)-1]
 		word.Text += ligatureReplacer.Replace(string(c.value))
 		word.Right = max(c.right, word.Left)
-		word.IsUncertain = word.IsUncertain || isUnexpected(c.value)
+		word.IsUncertain = word.IsUncertain || (isUnexpected(c.value) && !unicode.Is(unicode.So, c.value)) || c.value == unicode.ReplacementChar
 		wordsByAngle[c.angleDeg] = words
 		if len(words) > len(wordsByAngle[mainAngleDeg]) {
 			mainAngleDeg = c.angleDeg
@@ -45,4 +47,23 @@ func assembleWords(characters []character) layout.Page {
 		}
 	}
 	return page
+}
+
+// joinSurrogates decodes the UTF-16 pairs in which PDFium reports characters such as emoji.
+// An unpaired surrogate becomes unicode.ReplacementChar.
+func joinSurrogates(characters []character) []character {
+	var joined []character
+	for index := 0; index < len(characters); index++ {
+		current := characters[index]
+		if utf16.IsSurrogate(current.value) {
+			var low rune
+			if index+1 < len(characters) && utf16.IsSurrogate(characters[index+1].value) {
+				index++
+				low = characters[index].value
+			}
+			current.value = utf16.DecodeRune(current.value, low)
+		}
+		joined = append(joined, current)
+	}
+	return joined
 }

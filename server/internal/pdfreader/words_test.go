@@ -1,0 +1,25 @@
+package pdfreader
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"runup/server/internal/layout"
+)
+
+func assembleWord(values ...rune) layout.Word {
+	characters := make([]character, len(values))
+	for index, value := range values {
+		characters[index] = character{value: value, startsWord: index == 0}
+	}
+	return assembleWords(characters).Words[0]
+}
+
+func TestAssembleWordsDecodesSurrogatePair(t *testing.T) {
+	assert.Equal(t, layout.Word{Text: "🔥"}, assembleWord(0xD83D, 0xDD25))
+}
+
+func TestAssembleWordsMarksUnpairedSurrogate(t *testing.T) {
+	assert.Equal(t, layout.Word{Text: "\uFFFDA", IsUncertain: true}, assembleWord(0xD83D, 'A'))
+}
