@@ -12,8 +12,8 @@ const (
 	alignmentToleranceEm = 0.3
 	// minPaddingRatio is the least ratio of the pitch between table rows to the pitch inside a cell.
 	minPaddingRatio = 1.13
-	// minLonePaddingRatio applies where no other row shows that cells are centered.
-	minLonePaddingRatio = 1.3
+	// minClearPaddingRatio applies where nothing but the pitch shows that lines share a cell.
+	minClearPaddingRatio = 1.25
 )
 
 // interval is a range of x coordinates.
@@ -27,26 +27,26 @@ func (c cell) words() row { return slices.Concat(c...) }
 // findCellColumns returns the x ranges that vertical white space separates in lines, from left
 // to right. A range with only dashes is a separator and not a column.
 func findCellColumns(lines []line) []interval {
-	var words row
+	var phrases []row
 	for _, l := range lines {
-		words = append(words, l.listCellWords()...)
+		phrases = append(phrases, l.listCellWords().splitPhrases()...)
 	}
-	slices.SortFunc(words, func(a, b Word) int { return cmp.Compare(a.Left, b.Left) })
-	minGap := minGapEm * words.size()
+	slices.SortFunc(phrases, func(a, b row) int { return cmp.Compare(a.left(), b.left()) })
 	var columns []interval
-	for _, word := range words {
-		if last := len(columns) - 1; last >= 0 && word.Left-columns[last].right < minGap {
-			columns[last].right = max(columns[last].right, word.Right)
+	for _, phrase := range phrases {
+		if last := len(columns) - 1; last >= 0 && phrase.left() < columns[last].right {
+			columns[last].right = max(columns[last].right, phrase.right())
 		} else {
-			columns = append(columns, interval{left: word.Left, right: word.Right})
+			columns = append(columns, interval{left: phrase.left(), right: phrase.right()})
 		}
 	}
+	words := slices.Concat(phrases...)
 	return filter(columns, func(column interval) bool {
 		return slices.ContainsFunc(words, func(w Word) bool { return column.contains(w) && !dashPattern.MatchString(w.Text) })
 	})
 }
 
-func (i interval) contains(word Word) bool { return word.Left >= i.left && word.Right <= i.right }
+func (i interval) contains(word Word) bool { return word.Left >= i.left && word.Left < i.right }
 
 // listCellWords returns the words of l without its list marker and leaders.
 func (l line) listCellWords() row {
@@ -75,12 +75,12 @@ func splitCells(lines []line, columns []interval) []cell {
 func groupCenteredLines(lines []line) [][]line {
 	hasCenteredCells := false
 	for index := 1; index < len(lines); index++ {
-		hasCenteredCells = hasCenteredCells || isOffsetByHalfLine(lines[index-1], lines[index])
+		hasCenteredCells = hasCenteredCells || isOffsetByHalfLine(lines[index-1].row, lines[index].row)
 	}
 	var groups [][]line
 	for start := 0; start < len(lines); {
 		end := start + 1
-		for end < len(lines) && isOffsetByHalfLine(lines[end-1], lines[end]) {
+		for end < len(lines) && isOffsetByHalfLine(lines[end-1].row, lines[end].row) {
 			end++
 		}
 		for start > 0 && end < len(lines) && len(groups[len(groups)-1]) == 1 && isExtendedCell(lines[start-1:end+1], hasCenteredCells) {
@@ -92,11 +92,11 @@ func groupCenteredLines(lines []line) [][]line {
 }
 
 // isOffsetByHalfLine matches adjacent cells whose line counts differ by an odd number.
-func isOffsetByHalfLine(previous, current line) bool {
-	isOverlapping := slices.ContainsFunc(previous.row, func(a Word) bool {
-		return slices.ContainsFunc(current.row, func(b Word) bool { return a.Left < b.Right && b.Left < a.Right })
+func isOffsetByHalfLine(previous, current row) bool {
+	isOverlapping := slices.ContainsFunc(previous, func(a Word) bool {
+		return slices.ContainsFunc(current, func(b Word) bool { return a.Left < b.Right && b.Left < a.Right })
 	})
-	return !isOverlapping && current.pitch < maxHalfPitchEm*min(previous.row.size(), current.row.size())
+	return !isOverlapping && current.centerY()-previous.centerY() < maxHalfPitchEm*min(previous.size(), current.size())
 }
 
 // isExtendedCell reports whether the first and last of lines extend one cell of the lines between
@@ -115,7 +115,7 @@ func isExtendedCell(lines []line, hasCenteredCells bool) bool {
 	if len(innerWords) == 0 || !first.isLineOf(innerWords[0]) || !last.isLineOf(innerWords[len(innerWords)-1]) {
 		return false
 	}
-	isPadded := first.pitch > minLonePaddingRatio*last.pitch
+	isPadded := first.pitch > minClearPaddingRatio*last.pitch
 	return hasCenteredCells || isPadded || unfinishedPattern.MatchString(first.row.text()) || startsLowerCase(innerWords[0].text())
 }
 

@@ -149,5 +149,12 @@ func selectRows(phrases []row, minX, maxX float64) []row {
 
 func hasItems(rows []row) bool {
 	pairCount := count(rows, func(r row) bool { return len(splitRow(r).response) > 0 || (findCaseChange(r) > 0 && len(r) > 3) })
-	return pairCount >= 2 && pairCount*4 >= len(rows)
+	// The lines of vertically centered cells alternate, and make one row together.
+	rowCount := len(rows)
+	for index := 1; index < len(rows); index++ {
+		if isOffsetByHalfLine(rows[index-1], rows[index]) {
+			rowCount--
+		}
+	}
+	return pairCount >= 2 && pairCount*4 >= rowCount
 }

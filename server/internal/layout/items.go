@@ -23,7 +23,7 @@ type itemBuilder struct {
 func newItemBuilder(first line) *itemBuilder {
 	builder := &itemBuilder{
 		first: first, last: first, action: slices.Clone(first.action), response: slices.Clone(first.response),
-		isUncertain: first.separator == caseSeparator || first.isTableRow,
+		isUncertain: first.separator == caseSeparator || first.separator == hyphenSeparator || first.isTableRow,
 	}
 	if !first.isTableRow && first.hasExtraCell() {
 		builder.tableRowCount++
@@ -46,14 +46,14 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 		return true
 	case next.isTabular():
 		isLeaderWrap := len(b.response) == 0 && !b.isCondition() && b.last.wrapsInto(next) && indentEm > 0.3
-		return len(next.action) == 0 || isLeaderWrap || (isNearStart && hasOpenParenthesis(b.action.text())) || (startsLowerCase(text) && unicode.IsUpper(getFirstRune(b.action.text())))
+		return len(next.action) == 0 || isLeaderWrap || b.isCellWrap(next) || (isNearStart && hasOpenParenthesis(b.action.text())) || (startsLowerCase(text) && unicode.IsUpper(getFirstRune(b.action.text())))
 	case startsLowerCase(text) || text[0] == '(' || dashPattern.MatchString(next.row[0].Text):
 		return true
 	case b.isCondition():
 		return false
 	case b.first.separator != noSeparator && len(b.response) == 0:
 		return !next.hasResponse()
-	case next.isTight() && next.separator == noSeparator && b.last.wrapsInto(next):
+	case next.separator == noSeparator && (next.isTight(minClearPaddingRatio) || (next.isTight(minPaddingRatio) && b.last.wrapsInto(next))):
 		return true
 	case b.first.hasMarker:
 		return indentEm > 0.5 && (b.last.wrapsInto(next) || !isBranch(text))
@@ -76,10 +76,33 @@ func (b *itemBuilder) isFollowedBySentence(next line) bool {
 	return startsLowerCase(b.last.row[len(b.last.row)-1].Text) && unicode.IsUpper(getFirstRune(word)) && !isUpperCase(word) && len(next.row) > 2
 }
 
+// isCellWrap reports whether next continues both cells of a row: the action is unfinished, next
+// lacks the leader after an unfinished response, or it is set close under a full line.
+func (b *itemBuilder) isCellWrap(next line) bool {
+	if next.separator != gapSeparator || !b.last.isTabular() || !b.last.hasResponse() || len(b.last.action) == 0 {
+		return false
+	}
+	nextWidth := next.action[0].Right - next.action[0].Left + next.response[0].Right - next.response[0].Left
+	isFull := b.last.response.left()-b.last.action.right() < nextWidth+2*next.column.em
+	return b.hasUnfinishedAction() || (isFull && next.isTight(minClearPaddingRatio)) ||
+		(b.first.separator == leaderSeparator && unfinishedPattern.MatchString(b.response.text()))
+}
+
+func (b *itemBuilder) hasUnfinishedAction() bool {
+	return len(b.response) > 0 && unfinishedPattern.MatchString(b.action.text())
+}
+
 // isActionWrap reports whether next is a few words that fit under the action of a table row.
 func (b *itemBuilder) isActionWrap(next line) bool {
-	return next.column.isRightAligned && next.separator == noSeparator && len(next.row) <= 3 &&
-		next.row.right() < b.response.left() && !isBranch(next.row.text()) && !isUpperCase(next.row.text())
+	text := next.row.text()
+	if next.separator != noSeparator || len(next.row) > 3 || next.row.right() >= b.response.left() || isBranch(text) {
+		return false
+	}
+	if isUpperCase(text) {
+		isActionFull := b.action.right()+next.row[0].Right-next.row[0].Left > b.response.left()-3*next.column.em
+		return b.first.isTabular() && isUpperCase(b.action.text()) && (isActionFull || b.hasUnfinishedAction())
+	}
+	return next.column.isRightAligned
 }
 
 func (b *itemBuilder) appendLine(next line) {
@@ -94,7 +117,7 @@ func (b *itemBuilder) appendLine(next line) {
 		return len(b.response) > 0 && math.Abs(w.Left-b.response.left()) < 0.3*next.column.em
 	})
 	switch {
-	case len(b.response) == 0 && b.first.separator != noSeparator:
+	case len(b.response) == 0 && (b.first.separator != noSeparator || b.last.hasDash()):
 		b.response = append(b.response, next.row...)
 	case len(b.response) == 0 && dashPattern.MatchString(next.row[0].Text):
 		b.response = append(b.response, next.row[1:]...)

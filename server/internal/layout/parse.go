@@ -129,7 +129,7 @@ func (p *parser) parsePage(parts pageParts, pageNumber int) {
 
 func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 	switch {
-	case !l.isTableRow && endPattern.MatchString(l.row.text()):
+	case !l.isTableRow && labelPattern.MatchString(l.row.text()):
 		p.addOtherLine(l.row.text(), l.pageNumber)
 	case l.isHeading(next, body):
 		p.finishSection()

@@ -183,3 +183,19 @@ func TestParseTakesCategoryFromDividerPage(t *testing.T) {
 
 	assert.Equal(t, layout.Emergency, document.Sections[1].Category)
 }
+
+func TestParseSplitsAtHyphenWithoutSpaces(t *testing.T) {
+	assert.Equal(t, []string{"Fuel pump|ON", "Carb heat|COLD"}, listPairs(parseText("Fuel pump-ON\nCarb heat-COLD")))
+}
+
+func TestParseJoinsCapitalsThatWrapInBothCells(t *testing.T) {
+	document := parseText("CYCLIC AND     FULL TRAVEL\nPEDALS         FREE\nTHROTTLE       CLOSED")
+
+	assert.Equal(t, []string{"CYCLIC AND PEDALS|FULL TRAVEL FREE", "THROTTLE|CLOSED"}, listPairs(document))
+}
+
+func TestParseReadsBoldActionAsStep(t *testing.T) {
+	document := parseText("Doors: Closed\n^Fuel ^shutoff ^valve: On\nLights: Off")
+
+	assert.Equal(t, []string{"Doors|Closed", "Fuel shutoff valve|On", "Lights|Off"}, listPairs(document))
+}

@@ -18,6 +18,8 @@ const (
 	colonSeparator
 	// caseSeparator is a change to capitals without any space or sign. It is a guess.
 	caseSeparator
+	// hyphenSeparator is a hyphen without spaces. It is a guess too.
+	hyphenSeparator
 )
 
 const (
@@ -26,22 +28,10 @@ const (
 )
 
 var (
-	markerPattern = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
-	// numberPattern matches a row number in a table, or a list number that OCR read as letters.
-	numberPattern   = regexp.MustCompile(`^(\d{1,2}|[0-9a-zI]{2}\.)$`)
 	quantityPattern = regexp.MustCompile(`^\d[\d,.-]+$`)
 	dashPattern     = regexp.MustCompile(`^[-–—−=→➡⇒►]+$`)
-	leaderPattern   = regexp.MustCompile(`[.·…_]{3,}|\.\.|…+|-{4,}`)
 	dotsPattern     = regexp.MustCompile(`^[.·…_]+$`)
-	checkboxPattern = regexp.MustCompile(`^([□☐❑❏◻▢]|\[\])$`)
-	// attachedPatterns match two tokens that were set without a space, which they capture.
-	attachedPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`^(\d{1,2}\.)(\p{Lu}\p{L}.*)$`),
-		regexp.MustCompile(`^(—|--)([\d~<>+].*)$`),
-		regexp.MustCompile(`^([-–—]+)([\p{L}‘“'"(].*)$`),
-		regexp.MustCompile(`^(.*[\p{L})])([–—].*|-[-–—].*)$`),
-		regexp.MustCompile(`^(.*\p{Ll}{2}|.+\))(\p{Lu}{2}.*)$`),
-	}
+	hyphenPattern   = regexp.MustCompile(`\p{Ll}(-)\p{Lu}{2}`)
 )
 
 // splitLine is a row divided into its parts. response is empty without a separator.
@@ -49,68 +39,6 @@ type splitLine struct {
 	hasMarker        bool
 	action, response row
 	separator        separator
-}
-
-// tokenizeWords gives each leader, dash and list marker a word of its own.
-func tokenizeWords(words []Word) []Word {
-	var tokens []Word
-	for _, word := range words {
-		tokens = append(tokens, tokenizeWord(word)...)
-	}
-	return tokens
-}
-
-func tokenizeWord(word Word) []Word {
-	if bounds := leaderPattern.FindStringIndex(word.Text); bounds != nil {
-		leader := sliceWord(word, bounds[0], bounds[1])
-		leader.Text, leader.IsUncertain = leaderText, false
-		return slices.Concat(tokenizeWord(sliceWord(word, 0, bounds[0])), []Word{leader}, tokenizeWord(sliceWord(word, bounds[1], len(word.Text))))
-	}
-	for _, pattern := range attachedPatterns {
-		if match := pattern.FindStringSubmatch(word.Text); match != nil {
-			return slices.Concat(tokenizeWord(sliceWord(word, 0, len(match[1]))), tokenizeWord(sliceWord(word, len(match[1]), len(word.Text))))
-		}
-	}
-	if word.Text == "" {
-		return nil
-	}
-	return []Word{word}
-}
-
-// sliceWord returns the bytes from start to end, positioned as if all characters were equally wide.
-func sliceWord(word Word, start, end int) Word {
-	characterWidth := (word.Right - word.Left) / float64(utf8.RuneCountInString(word.Text))
-	part := word
-	part.Text = word.Text[start:end]
-	part.Left = word.Left + characterWidth*float64(utf8.RuneCountInString(word.Text[:start]))
-	part.Right = part.Left + characterWidth*float64(utf8.RuneCountInString(part.Text))
-	return part
-}
-
-func hasMarker(r row) bool {
-	if len(r) < 2 {
-		return false
-	}
-	// A dash is a bullet if a whole step follows it. Otherwise it starts a wrapped response.
-	isDashBullet := dashPattern.MatchString(r[0].Text) && slices.Contains([]separator{leaderSeparator, dashSeparator}, splitWords(r[1:]).separator)
-	return isDashBullet || isNumberCell(r) || markerPattern.MatchString(r[0].Text)
-}
-
-func isNumberCell(r row) bool {
-	return len(r) > 1 && numberPattern.MatchString(r[0].Text) && r[1].Left-r[0].Right > minGapEm*r[0].Size && unicode.IsLetter(getFirstRune(r[1].Text))
-}
-
-// splitRow removes the list marker and a final checkbox from a row, and divides the rest.
-func splitRow(r row) splitLine {
-	if last := len(r) - 1; last > 0 && checkboxPattern.MatchString(r[last].Text) {
-		r = r[:last]
-	}
-	if !hasMarker(r) {
-		return splitWords(r)
-	}
-	line := splitWords(r[1:])
-	line.hasMarker = true
-	return line
 }
 
 // splitWords divides words at their most explicit separator.
@@ -135,7 +63,22 @@ func splitWords(words row) splitLine {
 			return divide(index+1, index+1, colonSeparator)
 		}
 	}
-	return line
+	return splitAtHyphen(words)
+}
+
+// splitAtHyphen divides words at a hyphen without spaces between lowercase text and capitals,
+// as in "Fuel pump-ON". It is a guess, because "non-IFR" has the same form.
+func splitAtHyphen(words row) splitLine {
+	for index, word := range words[:min(len(words), 8)] {
+		if bounds := hyphenPattern.FindStringSubmatchIndex(word.Text); bounds != nil && !hasOpenParenthesis(words[:index+1].text()) {
+			return splitLine{
+				action:    slices.Concat(words[:index], row{sliceWord(word, 0, bounds[2])}),
+				response:  slices.Concat(row{sliceWord(word, bounds[3], len(word.Text))}, words[index+1:]),
+				separator: hyphenSeparator,
+			}
+		}
+	}
+	return splitLine{action: words}
 }
 
 // findLeader returns the index range of the first leader, which may be set as spaced dots.
