@@ -33,7 +33,7 @@ func measureBodyStyle(lines []line, pageWords row) bodyStyle {
 func (l line) isHeading(next *line, body bodyStyle) bool {
 	text := l.row.text()
 	isLarge := l.row.size() > headingSizeRatio*body.size
-	if l.isTableRow || l.separator == leaderSeparator || notePattern.MatchString(text) || count([]rune(text), unicode.IsLetter) < 3 {
+	if l.isTableRow || (l.separator == leaderSeparator && (l.hasResponse() || !l.followsBlankSpace())) || notePattern.MatchString(text) || count([]rune(text), unicode.IsLetter) < 3 {
 		return false
 	}
 	if isLarge || (l.row.isBold() && !body.isBold) {
@@ -45,13 +45,16 @@ func (l line) isHeading(next *line, body bodyStyle) bool {
 		isBoldAction := !isLarge && ((l.hasResponse() && !l.response.isBold()) || (next != nil && next.hasResponse() && next.action.isBold() && startsLowerCase(next.row.text())))
 		return !isCondition && !isListEntry && !isWrap && !isBoldAction && (!isStep || (isLarge && l.followsBlankSpace() && !l.hasMarker))
 	}
+	if strings.HasSuffix(text, ".") && !isUpperCase(text) {
+		return false
+	}
 	if l.isListTitle(next) {
 		return true
 	}
 	if l.separator != noSeparator || l.hasMarker || len(l.row) > 7 || conditionPattern.MatchString(text) || unicode.IsLower(getFirstRune(text)) {
 		return false
 	}
-	return next != nil && (next.hasResponse() || next.hasMarker) && l.followsBlankSpace() && (l.pitch > 0 || isUpperCase(text) || l.pageNumber == 1)
+	return next != nil && (next.hasResponse() || next.hasMarker) && l.followsBlankSpace() && (l.pitch > 0 || isUpperCase(text) || l.pageNumber == 1 || next.followsBlankSpace())
 }
 
 // isListTitle matches a short line that is outdented above the first entry of a numbered list.
@@ -67,7 +70,8 @@ func (l line) isCompoundTitle(next *line) bool {
 	if sectionNumberPattern.MatchString(l.action.text()) {
 		return true
 	}
-	return !l.isTabular() && !l.hasMarker && isUpperCase(l.row.text()) && l.followsBlankSpace() && next != nil && !next.row.isBold()
+	isTitleForm := (l.column.hasLeaders && l.hasGapOrDash()) || (!l.isTabular() && isUpperCase(l.row.text()))
+	return isTitleForm && !l.hasMarker && l.followsBlankSpace() && next != nil && !next.row.isBold()
 }
 
 // isSubheading matches a short centred label between items.

@@ -41,7 +41,11 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 	// A misread or missing parenthesis must not absorb the rest of the column.
 	isNearStart := next.row.centerY()-b.first.row.centerY() < 3.5*next.column.pitch
 	isUnfinished := (isNearStart && hasOpenParenthesis(b.action.text()+b.response.text())) || unfinishedPattern.MatchString(b.last.row.text())
+	isBoldCondition := conditionPattern.MatchString(text) && next.row.isBold() && !b.last.row.isBold()
+	isSmallPrint := next.row.size()*headingSizeRatio < b.last.row.size() && next.pitch > minPaddingRatio*next.column.pitch
 	switch {
+	case isBoldCondition || isSmallPrint:
+		return false
 	case len(b.response) > 0 && next.row.left() > b.response.left()-0.3*next.column.em && indentEm > 2:
 		return true
 	case next.isTabular():
@@ -56,7 +60,7 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 	case next.separator == noSeparator && (next.isTight(minClearPaddingRatio) || (next.isTight(minPaddingRatio) && b.last.wrapsInto(next))):
 		return true
 	case b.first.hasMarker:
-		return indentEm > 0.5 && (b.last.wrapsInto(next) || !isBranch(text))
+		return indentEm > 0.5 && ((b.last.wrapsInto(next) && !b.first.isTabular()) || !isBranch(text))
 	case next.hasDash():
 		return false
 	case len(b.response) > 0:
@@ -126,8 +130,8 @@ func (b *itemBuilder) appendLine(next line) {
 		// The previous line may hold the start of both cells, without a gap between them.
 		b.isUncertain = b.isUncertain || (next.separator == gapSeparator && b.last.row.right() > next.response.left())
 	case len(b.response) == 0:
-		// Without a list marker, only the line length suggests that a capital continues the sentence.
-		isGuess := !b.first.hasMarker && !notePattern.MatchString(b.action.text()) && unicode.IsUpper(getFirstRune(next.row.text())) && !unfinishedPattern.MatchString(b.last.row.text())
+		// A capital may start another step, unless it follows a full line of a list entry.
+		isGuess := !(b.first.hasMarker && b.last.wrapsInto(next)) && !notePattern.MatchString(b.action.text()) && unicode.IsUpper(getFirstRune(next.row.text())) && !unfinishedPattern.MatchString(b.last.row.text())
 		b.action, b.isUncertain = append(b.action, next.row...), b.isUncertain || isGuess
 	case next.isTabular() && (isAtAction || len(next.action) == 0):
 		// Both cells of a table row wrapped.
@@ -150,7 +154,8 @@ func (b *itemBuilder) startsDetail(next line) bool {
 	response, text := b.response.text(), next.row.text()
 	isComplete := !hasOpenParenthesis(response) && !unfinishedPattern.MatchString(response)
 	isSentence := unicode.IsUpper(getFirstRune(text)) && !isUpperCase(next.row[0].Text)
-	return isComplete && isUpperCase(response) && (isSentence || text[0] == '(' || notePattern.MatchString(text))
+	isSetOff := next.pitch > minPaddingRatio*next.column.pitch && !startsLowerCase(text)
+	return isComplete && isUpperCase(response) && (isSentence || isSetOff || text[0] == '(' || notePattern.MatchString(text))
 }
 
 // isCondition reports whether the item only introduces the items after it.

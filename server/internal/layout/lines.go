@@ -10,7 +10,7 @@ import (
 var (
 	// labelPattern matches the line that closes a procedure, and the header of a list of steps.
 	labelPattern     = regexp.MustCompile(`(?i)^\W*(end( of (the )?(checklist|procedure))?|(item|challenge|step)s?\W+(action|response|setting)s?)\W*$`)
-	conditionPattern = regexp.MustCompile(`(?i)^(if|when|once|unless|in case)\b`)
+	conditionPattern = regexp.MustCompile(`(?i)^\W*(if|when|once|unless|in case)\b`)
 	notePattern      = regexp.MustCompile(`(?i)^(note|warning|caution)\b`)
 )
 
@@ -36,6 +36,8 @@ type column struct {
 	// itemPitch is the usual distance between two rows that each have a response, or 0.
 	itemPitch      float64
 	isRightAligned bool
+	// hasLeaders is true if a leader is the usual separator.
+	hasLeaders bool
 }
 
 func createLines(rows []row, pageNumber int) []line {
@@ -54,6 +56,7 @@ func createLines(rows []row, pageNumber int) []line {
 	block.pitch = computeMedian(lines[1:], func(l line) float64 { return l.pitch })
 	block.itemPitch = measureItemPitch(lines)
 	markCenteredCells(lines)
+	block.hasLeaders = count(lines, func(l line) bool { return l.separator == leaderSeparator }) > count(lines, line.hasGapOrDash)
 	markMissingLeaders(lines)
 
 	pairs := filter(lines, line.isTabular)
@@ -79,9 +82,10 @@ func (l line) isTabular() bool {
 	return l.separator == gapSeparator || l.separator == leaderSeparator
 }
 
-func (l line) hasDash() bool     { return l.separator == dashSeparator || l.separator == hyphenSeparator }
-func (l line) hasResponse() bool { return len(l.response) > 0 }
-func (l line) indentEm() float64 { return (l.row.left() - l.column.left) / l.column.em }
+func (l line) hasDash() bool      { return l.separator == dashSeparator || l.separator == hyphenSeparator }
+func (l line) hasGapOrDash() bool { return l.separator == gapSeparator || l.hasDash() }
+func (l line) hasResponse() bool  { return len(l.response) > 0 }
+func (l line) indentEm() float64  { return (l.row.left() - l.column.left) / l.column.em }
 
 // isAttached reports whether no space lies between the action and the response.
 func (l line) isAttached() bool { return l.response.left()-l.action.right() < 0.05*l.column.em }

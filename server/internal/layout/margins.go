@@ -55,9 +55,15 @@ func splitMargins(pages []Page) []pageParts {
 			phrases := r.splitPhrases()
 			hasMetadata := slices.ContainsFunc(phrases, func(phrase row) bool { return metadataPattern.MatchString(phrase.text()) })
 			isDetached := gapEm > max(marginGapEm, 1.3*computeRowPitch(rows)/r.size()) && (!looksLikeStep(r) || metadataPattern.MatchString(phrases[0].text()))
+			isRepeated := func(phrase row) bool {
+				pageCount := pageCountByKey[createRepeatKey(phrase)]
+				return pageCount >= 3 && pageCount*3 >= len(pages)
+			}
+			// Three repeated phrases are a header or a footer, whereas two may be a step.
+			isRunningRow := count(phrases, isRepeated) >= 3
 			for _, phrase := range phrases {
 				pageCount := pageCountByKey[createRepeatKey(phrase)]
-				isRunning := pageCount >= 3 && pageCount*3 >= len(pages) && len(phrase) > 2 && !looksLikeStep(phrase)
+				isRunning := isRepeated(phrase) && (isRunningRow || (len(phrase) > 2 && !looksLikeStep(phrase)))
 				if isRunning || metadataPattern.MatchString(phrase.text()) || (isDetached && (pageCount >= 2 || hasMetadata || (isLast && gapEm > 2*marginGapEm))) {
 					parts[pageIndex].margins = append(parts[pageIndex].margins, phrase.text())
 				} else {

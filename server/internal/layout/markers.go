@@ -8,8 +8,11 @@ import (
 	"unicode"
 )
 
+const minNumberedStepCount = 3
+
 var (
-	markerPattern = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
+	letterMarkerPattern = regexp.MustCompile(`^[b-hj-z]\)$`)
+	markerPattern       = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
 	// numberPattern matches a row number in a table, or a list number that OCR read as letters.
 	numberPattern   = regexp.MustCompile(`^(\d{1,2}|[0-9a-zI]{2}\.)$`)
 	checkboxPattern = regexp.MustCompile(`^([□☐❑❏◻▢]|\[\])$`)
@@ -38,23 +41,42 @@ func splitRow(r row) splitLine {
 	return line
 }
 
-// splitListedRow is splitRow for one of rows. A plain number is a list marker only in sequence
-// with that of another row. Any other number is a value, such as a speed.
+// splitListedRow is splitRow for one of rows. A plain number, or a letter before a parenthesis,
+// is a list marker only in sequence. Otherwise it is a value or the end of a wrapped remark.
 func splitListedRow(r row, rows []row) splitLine {
-	number, err := strconv.Atoi(r[0].Text)
-	if err != nil || len(r) < 2 || r[1].Left-r[0].Right <= minGapEm*r[0].Size {
+	var isListed bool
+	if number, err := strconv.Atoi(r[0].Text); err == nil && len(r) > 1 {
+		isListed = isNumberInSequence(number, r, rows)
+	} else if letterMarkerPattern.MatchString(r[0].Text) && len(r) > 1 {
+		isListed = r[0].Text == "a)" || slices.ContainsFunc(rows, func(other row) bool { return other[0].Text == string(rune(r[0].Text[0]-1))+")" })
+	} else {
 		return splitRow(r)
 	}
-	isInSequence := slices.ContainsFunc(rows, func(other row) bool {
-		otherNumber, err := strconv.Atoi(strings.TrimRight(other[0].Text, ".,)"))
-		return err == nil && (otherNumber == number-1 || otherNumber == number+1) && hasMarker(other)
-	})
-	if !isInSequence && (number != 1 || !isNumberCell(r)) {
-		return splitWords(trimCheckbox(r))
+	if isListed {
+		r = r[1:]
 	}
-	line := splitWords(trimCheckbox(r[1:]))
-	line.hasMarker = true
+	line := splitWords(trimCheckbox(r))
+	line.hasMarker = isListed
 	return line
+}
+
+// isNumberInSequence reports whether number, which starts r, counts the steps in rows. A number
+// in a cell of its own needs one neighbor. A number before a space needs the whole count from 1.
+func isNumberInSequence(number int, r row, rows []row) bool {
+	hasStep := func(stepNumber int) bool {
+		return slices.ContainsFunc(rows, func(other row) bool {
+			return len(other) > 1 && strings.TrimRight(other[0].Text, ".,)") == strconv.Itoa(stepNumber) && unicode.IsLetter(getFirstRune(other[1].Text))
+		})
+	}
+	if r[1].Left-r[0].Right > minGapEm*r[0].Size {
+		return hasStep(number-1) || hasStep(number+1) || (number == 1 && isNumberCell(r))
+	}
+	for stepNumber := 1; stepNumber <= max(number, minNumberedStepCount); stepNumber++ {
+		if !hasStep(stepNumber) {
+			return false
+		}
+	}
+	return number > 0 && unicode.IsUpper(getFirstRune(r[1].Text))
 }
 
 func trimCheckbox(r row) row {

@@ -25,9 +25,8 @@ func markCenteredCells(lines []line) {
 // markMissingLeaders marks the lines that a gap or a dash divides where most lines have a leader.
 // They are often running headers or justified text.
 func markMissingLeaders(lines []line) {
-	otherLines := filter(lines, func(l line) bool { return l.separator == gapSeparator || l.hasDash() })
-	if count(lines, func(l line) bool { return l.separator == leaderSeparator }) > len(otherLines) {
-		for _, l := range otherLines {
+	for _, l := range lines {
+		if l.column.hasLeaders && l.hasGapOrDash() {
 			markUncertain(l.row)
 		}
 	}

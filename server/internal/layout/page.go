@@ -64,7 +64,7 @@ func (r row) splitPhrases() []row {
 		if index < len(r) {
 			gapEm := (r[index].Left - r[index-1].Right) / r[index].Size
 			followsMarker := index == start+1 && markerPattern.MatchString(r[start].Text) && gapEm < 2.5
-			if gapEm < phraseGapEm || followsMarker {
+			if (gapEm < phraseGapEm && !startsSecondStep(r[start:index], r[index:])) || followsMarker {
 				continue
 			}
 		}
@@ -72,6 +72,14 @@ func (r row) splitPhrases() []row {
 		start = index
 	}
 	return phrases
+}
+
+// startsSecondStep reports whether rest is a list entry with a leader that follows another such
+// step. The gutter between them can be as narrow as a space.
+func startsSecondStep(phrase, rest row) bool {
+	isLeader := func(w Word) bool { return w.Text == leaderText }
+	return (dashPattern.MatchString(rest[0].Text) || markerPattern.MatchString(rest[0].Text)) &&
+		slices.ContainsFunc(phrase, isLeader) && slices.ContainsFunc(rest, isLeader)
 }
 
 // groupRows returns the rows of words from top to bottom.

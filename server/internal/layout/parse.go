@@ -131,6 +131,8 @@ func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 	switch {
 	case !l.isTableRow && labelPattern.MatchString(l.row.text()):
 		p.addOtherLine(l.row.text(), l.pageNumber)
+	case l.isHeading(next, body) && l.row.size()*headingSizeRatio < body.size && next != nil && next.hasResponse() && !next.row.isBold():
+		p.startSubsection(l)
 	case l.isHeading(next, body):
 		p.finishSection()
 		if len(p.heading) > 0 && !isSameHeading(p.heading[len(p.heading)-1], l) {
@@ -138,9 +140,7 @@ func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 		}
 		p.heading = append(p.heading, l)
 	case l.isSubheading() && next != nil && next.splitAtCaseChange().hasResponse():
-		p.finishSection()
-		p.acceptHeading()
-		p.subheading = l.row.text()
+		p.startSubsection(l)
 	default:
 		p.acceptHeading()
 		if l = l.splitAtCaseChange(); len(p.items) > 0 && p.items[len(p.items)-1].isContinuedBy(l) {
@@ -151,6 +151,12 @@ func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 	}
 }
 
+func (p *parser) startSubsection(l line) {
+	p.finishSection()
+	p.acceptHeading()
+	p.subheading = l.row.text()
+}
+
 func isSameHeading(previous, next line) bool {
 	size := previous.row.size()
 	return previous.column == next.column && next.pitch < 1.55*size && math.Abs(next.row.size()-size) < 0.08*size
@@ -159,7 +165,7 @@ func isSameHeading(previous, next line) bool {
 func (p *parser) takeHeadingText() string {
 	var words row
 	for _, l := range p.heading {
-		words = append(words, l.row...)
+		words = append(words, filter(l.row, func(w Word) bool { return w.Text != leaderText })...)
 	}
 	p.heading = nil
 	return words.text()

@@ -55,16 +55,20 @@ func listHeadings(document layout.Document) []string {
 
 func TestParseSplitsActionFromResponse(t *testing.T) {
 	textByLayout := map[string]string{
-		"dot leaders":    "Fuel pump.......ON\nMixture.......RICH\nCarb heat.....COLD",
-		"spaced dots":    "Fuel pump . . . ON\nMixture . . . RICH\nCarb heat . . COLD",
-		"dashes":         "Fuel pump - ON\nMixture -- RICH\nCarb heat—COLD",
-		"colons":         "Fuel pump: ON\nMixture: RICH\nCarb heat: COLD",
-		"table":          "1   Fuel pump     ON\n2   Mixture       RICH\n3   Carb heat     COLD",
-		"right-aligned":  "Fuel pump       ON\nMixture       RICH\nCarb heat     COLD",
-		"dash bullets":   "- Fuel pump - ON\n- Mixture - RICH\n- Carb heat - COLD",
-		"two-dot leader": "Fuel pump..ON\nMixture..RICH\nCarb heat..COLD",
-		"final checkbox": "Fuel pump   ON     ☐\nMixture     RICH   ☐\nCarb heat   COLD   ☐",
-		"numbered list":  "1. Fuel pump - ON\n2) Mixture - RICH\n(3) Carb heat - COLD",
+		"dot leaders":          "Fuel pump.......ON\nMixture.......RICH\nCarb heat.....COLD",
+		"spaced dots":          "Fuel pump . . . ON\nMixture . . . RICH\nCarb heat . . COLD",
+		"dashes":               "Fuel pump - ON\nMixture -- RICH\nCarb heat—COLD",
+		"colons":               "Fuel pump: ON\nMixture: RICH\nCarb heat: COLD",
+		"table":                "1   Fuel pump     ON\n2   Mixture       RICH\n3   Carb heat     COLD",
+		"right-aligned":        "Fuel pump       ON\nMixture       RICH\nCarb heat     COLD",
+		"plain numbers":        "1 Fuel pump     ON\n2 Mixture       RICH\n3 Carb heat     COLD",
+		"touching spaced dots": "Fuel pump. . .ON\nMixture. . . RICH\nCarb heat . COLD",
+		"ellipses":             "Fuel pump….ON\nMixture.…RICH\nCarb heat……COLD",
+		"spaced colons":        "Fuel pump : ON\nMixture : RICH\nCarb heat : COLD",
+		"dash bullets":         "- Fuel pump - ON\n- Mixture - RICH\n- Carb heat - COLD",
+		"two-dot leader":       "Fuel pump..ON\nMixture..RICH\nCarb heat..COLD",
+		"final checkbox":       "Fuel pump   ON     ☐\nMixture     RICH   ☐\nCarb heat   COLD   ☐",
+		"numbered list":        "1. Fuel pump - ON\n2) Mixture - RICH\n(3) Carb heat - COLD",
 	}
 	for name, text := range textByLayout {
 		t.Run(name, func(t *testing.T) {
@@ -198,4 +202,30 @@ func TestParseReadsBoldActionAsStep(t *testing.T) {
 	document := parseText("Doors: Closed\n^Fuel ^shutoff ^valve: On\nLights: Off")
 
 	assert.Equal(t, []string{"Doors|Closed", "Fuel shutoff valve|On", "Lights|Off"}, listPairs(document))
+}
+
+func TestParseKeepsUnitBeforeClosingParenthesis(t *testing.T) {
+	document := parseText("Runway - CHECK length (at least 600\nm) and surface")
+
+	assert.Equal(t, []string{"Runway|CHECK length (at least 600 m) and surface"}, listPairs(document))
+}
+
+func TestParseReadsColumnsThatOneSpaceSeparates(t *testing.T) {
+	document := parseText(`
+- Master.....ON      - Doors.....SHUT
+- Beacon.....ON      - Belts.....ON
+- Trim.......NEUTRAL - Radio.....SET
+- Flaps......UP      - Lights....ON`)
+
+	assert.Equal(t, []string{"Master|ON", "Beacon|ON", "Trim|NEUTRAL", "Flaps|UP", "Doors|SHUT", "Belts|ON", "Radio|SET", "Lights|ON"}, listPairs(document))
+}
+
+func TestParseFindsHeadingPaddedWithDashes(t *testing.T) {
+	assert.Equal(t, []string{"CRUISE"}, listHeadings(parseText("^CRUISE----------\nPower.........SET\nMixture......LEAN")))
+}
+
+func TestParseKeepsDecoratedConditionInItsSection(t *testing.T) {
+	document := parseText("^Engine ^fire\nCranking....CONTINUE\nMixture.......CUTOFF\nFuel.............OFF\n\n-- If engine starts:\nPower.......1700 RPM")
+
+	assert.Equal(t, []string{"Engine fire"}, listHeadings(document))
 }

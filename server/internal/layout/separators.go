@@ -49,7 +49,9 @@ func splitWords(words row) splitLine {
 		return line
 	}
 	if end, start := findLeader(words); start > end {
-		return divide(end, start, leaderSeparator)
+		line = divide(end, start, leaderSeparator)
+		line.action, line.response = trimLeaderDots(line.action, line.response, words[end].Text == ".")
+		return line
 	}
 	gapIndex, dashIndex := findGap(words), findDash(words)
 	switch {
@@ -88,11 +90,25 @@ func findLeader(words row) (start, end int) {
 		for end < len(words) && dotsPattern.MatchString(words[end].Text) {
 			end++
 		}
-		if end > start+1 || (end > start && words[start].Text == leaderText) {
+		if end > start+1 || (end > start && words[start].Text == leaderText) || (start > 0 && words[start].Text == "." && start+1 < len(words)) {
 			return start, end
 		}
 	}
 	return 0, 0
+}
+
+// trimLeaderDots removes the first and last dot of a leader where they touch a word.
+func trimLeaderDots(action, response row, isSpaced bool) (trimmedAction, trimmedResponse row) {
+	action, response = slices.Clone(action), slices.Clone(response)
+	if last := len(action) - 1; last >= 0 && isSpaced {
+		action[last].Text = strings.TrimSuffix(action[last].Text, ".")
+	}
+	if len(response) > 0 {
+		text, hasDot := strings.CutPrefix(response[0].Text, ".")
+		// The dot before a digit may be a decimal point.
+		response[0].Text, response[0].IsUncertain = text, response[0].IsUncertain || (hasDot && unicode.IsDigit(getFirstRune(text)))
+	}
+	return action, response
 }
 
 // findGap returns the index of the word after the first gap that is clearly wider than the
@@ -113,10 +129,11 @@ func findGap(words row) int {
 	return -1
 }
 
-// findDash returns the index of the first dash outside parentheses and numeric ranges, or -1.
+// findDash returns the index of the first dash or lone colon outside parentheses and numeric ranges, or -1.
 func findDash(words row) int {
 	for index := 1; index < len(words); index++ {
-		if !dashPattern.MatchString(words[index].Text) || hasOpenParenthesis(words[:index].text()) {
+		isDash := dashPattern.MatchString(words[index].Text) || words[index].Text == ":"
+		if !isDash || hasOpenParenthesis(words[:index].text()) {
 			continue
 		}
 		isRange := index+1 < len(words) && unicode.IsDigit(getFirstRune(words[index-1].Text)) && unicode.IsDigit(getFirstRune(words[index+1].Text))

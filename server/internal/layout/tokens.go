@@ -7,7 +7,7 @@ import (
 )
 
 var (
-	leaderPattern = regexp.MustCompile(`[.·…_]{3,}|\.\.|…+|-{4,}`)
+	leaderPattern = regexp.MustCompile(`[.·_]*…[.·…_]*|[.·_]{3,}|\.\.|-{4,}`)
 	// attachedPatterns match two tokens that were set without a space, which they capture.
 	attachedPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(\d{1,2}\.)(\p{Lu}\p{L}.*)$`),

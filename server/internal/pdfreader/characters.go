@@ -17,7 +17,7 @@ const (
 	zeroWidthSpace = 0x200B
 )
 
-var boldFontPattern = regexp.MustCompile(`(?i)bold|black|heavy|demi|CMBX`)
+var boldFontPattern = regexp.MustCompile(`(?i)bold|black|heavy|demi|CM(SS)?BX|SF[BS]X`)
 
 // character is positioned in the frame of its own writing direction, with y growing downward.
 type character struct {
