@@ -34,7 +34,7 @@ func findCellColumns(lines []line) []interval {
 	slices.SortFunc(phrases, func(a, b row) int { return cmp.Compare(a.left(), b.left()) })
 	var columns []interval
 	for _, phrase := range phrases {
-		if last := len(columns) - 1; last >= 0 && phrase.left() < columns[last].right {
+		if last := len(columns) - 1; last >= 0 && phrase.left() <= columns[last].right {
 			columns[last].right = max(columns[last].right, phrase.right())
 		} else {
 			columns = append(columns, interval{left: phrase.left(), right: phrase.right()})
@@ -46,7 +46,7 @@ func findCellColumns(lines []line) []interval {
 	})
 }
 
-func (i interval) contains(word Word) bool { return word.Left >= i.left && word.Left < i.right }
+func (i interval) contains(word Word) bool { return word.Left >= i.left && word.Left <= i.right }
 
 // listCellWords returns the words of l without its list marker and leaders.
 func (l line) listCellWords() row {

@@ -131,7 +131,9 @@ func (b *itemBuilder) appendLine(next line) {
 		b.isUncertain = b.isUncertain || (next.separator == gapSeparator && b.last.row.right() > next.response.left())
 	case len(b.response) == 0:
 		// A capital may start another step, unless it follows a full line of a list entry.
-		isGuess := !(b.first.hasMarker && b.last.wrapsInto(next)) && !notePattern.MatchString(b.action.text()) && unicode.IsUpper(getFirstRune(next.row.text())) && !unfinishedPattern.MatchString(b.last.row.text())
+		isEntryWrap := b.first.hasMarker && b.last.wrapsInto(next)
+		isGuess := !isEntryWrap && !notePattern.MatchString(b.action.text()) &&
+			unicode.IsUpper(getFirstRune(next.row.text())) && !unfinishedPattern.MatchString(b.last.row.text())
 		b.action, b.isUncertain = append(b.action, next.row...), b.isUncertain || isGuess
 	case next.isTabular() && (isAtAction || len(next.action) == 0):
 		// Both cells of a table row wrapped.

@@ -82,9 +82,11 @@ type parser struct {
 	// heading has the lines of a heading that has no item yet.
 	heading                 []line
 	headingText, subheading string
-	isHeadingUncertain      bool
-	group, category         Category
-	items                   []*itemBuilder
+	// subheadingPageNumber is 0 unless the subheading still waits for its items.
+	subheadingPageNumber int
+	isHeadingUncertain   bool
+	group, category      Category
+	items                []*itemBuilder
 }
 
 func (p *parser) parsePage(parts pageParts, pageNumber int) {
@@ -154,7 +156,7 @@ func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 func (p *parser) startSubsection(l line) {
 	p.finishSection()
 	p.acceptHeading()
-	p.subheading = l.row.text()
+	p.subheading, p.subheadingPageNumber = l.row.text(), l.pageNumber
 }
 
 func isSameHeading(previous, next line) bool {
@@ -193,11 +195,16 @@ func (p *parser) discardHeading() {
 }
 
 func (p *parser) finishSection() {
+	heading := strings.TrimPrefix(strings.TrimSuffix(p.headingText+": "+p.subheading, ": "), ": ")
+	if len(p.items) == 0 && p.subheadingPageNumber > 0 {
+		p.addOtherLine(heading, p.subheadingPageNumber)
+	}
+	p.subheadingPageNumber = 0
 	if len(p.items) == 0 {
 		return
 	}
 	markTableItems(p.items)
-	section := Section{Heading: strings.TrimPrefix(strings.TrimSuffix(p.headingText+": "+p.subheading, ": "), ": "), Category: p.category}
+	section := Section{Heading: heading, Category: p.category}
 	// A heading has no mark of its own, so the first item carries it.
 	condition := Item{IsUncertain: p.isHeadingUncertain}
 	for index, builder := range p.items {

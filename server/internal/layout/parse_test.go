@@ -229,3 +229,14 @@ func TestParseKeepsDecoratedConditionInItsSection(t *testing.T) {
 
 	assert.Equal(t, []string{"Engine fire"}, listHeadings(document))
 }
+
+func TestParseKeepsSubheadingWithoutItemsAsOtherLine(t *testing.T) {
+	page := createPage("^Taxi\nBrakes....CHECK\nFlaps........UP\nLights.......ON\n^Optional\nItem     Action")
+	for index, word := range page.Words {
+		if word.Text == "Optional" {
+			page.Words[index].Size = 8
+		}
+	}
+
+	assert.Contains(t, layout.Parse([]layout.Page{page}).OtherLines, layout.OtherLine{Text: "Taxi: Optional", PageNumber: 1})
+}
