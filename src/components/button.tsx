@@ -14,7 +14,7 @@ import { usePressProgress } from './use-press-progress';
 const SINK_DISTANCE = 2;
 
 // The face is 4 shorter than the button; the bottom edge shows in the remainder.
-const getFaceClasses = cva('flex-row items-center justify-center gap-2 rounded-button py-1', {
+const getFaceClasses = cva('grow flex-row items-center justify-center gap-2 rounded-button py-1', {
   variants: {
     size: { large: 'min-h-12 px-5', small: 'min-h-10 px-4' },
     surface: {
@@ -76,7 +76,7 @@ export function Button({
           )}
         />
       )}
-      <Animated.View style={sinkStyle}>
+      <Animated.View style={[{ flexGrow: 1 }, sinkStyle]}>
         <View
           className={getFaceClasses({ size, surface, className: isFilled && fillClasses[tone] })}
         >

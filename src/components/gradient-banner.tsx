@@ -8,6 +8,9 @@ import { useThemeColors } from '@/theme/theme-provider';
 
 import { Text } from './text';
 
+/** A larger title would break long words beside the illustration. */
+const TITLE_MAX_FONT_SCALE = 1.2;
+
 interface GradientBannerProps {
   tone?: Tone;
   /** Small capitals above the title. */
@@ -47,7 +50,7 @@ export function GradientBanner({
           </Text>
         ) : null}
         {title ? (
-          <Text variant="title" onFill={tone}>
+          <Text variant="title" onFill={tone} maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {title}
           </Text>
         ) : null}
