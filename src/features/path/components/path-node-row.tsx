@@ -57,6 +57,7 @@ const NodeButton = memo(function NodeButton({
   const { progress, pressHandlers } = usePressProgress();
   const caption = describeNode(row, session);
   const isLabelOnLeft = xPercent > 50;
+  const aircraftIcon = course.category === 'helicopter' ? 'helicopter' : 'small-airplane';
   const edgePercent = isLabelOnLeft ? 100 - xPercent : xPercent;
 
   function openNode(): void {
@@ -76,7 +77,7 @@ const NodeButton = memo(function NodeButton({
       <NodeConnectors row={row} />
       <View className={cx(isLabelOnLeft && 'items-end')} style={{ width: `${edgePercent}%` }}>
         {edgePercent >= MIN_DECORATION_PERCENT && (
-          <ColorIcon name={isLabelOnLeft ? 'small-airplane' : 'cloud'} size={48} />
+          <ColorIcon name={isLabelOnLeft ? aircraftIcon : 'cloud'} size={48} />
         )}
       </View>
       <View

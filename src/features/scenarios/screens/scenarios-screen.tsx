@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { Screen } from '@/components/screen';
 import { ErrorView, LoadingView } from '@/components/state-views';
 import type { Scenario } from '@/content/scenario-schema';
@@ -28,21 +29,18 @@ export function ScenariosScreen(): ReactElement {
 
   return (
     <Screen title="Decision scenarios" scroll={false} padded={false}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ flexGrow: 0, flexShrink: 0 }}
-        contentContainerStyle={{ gap: 6, paddingHorizontal: 16, paddingBottom: 12 }}
-      >
-        {TRACKS.map(({ track, label }) => (
-          <Chip
-            key={track}
-            label={label}
-            selected={track === selectedTrack}
-            onPress={() => setSelectedTrack(track)}
-          />
-        ))}
-      </ScrollView>
+      <View className="px-4 pb-3">
+        <ChipRow>
+          {TRACKS.map(({ track, label }) => (
+            <Chip
+              key={track}
+              label={label}
+              selected={track === selectedTrack}
+              onPress={() => setSelectedTrack(track)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       {isPending && <LoadingView />}
       {isError && (
         <ErrorView message="The scenarios did not load." onRetry={() => void refetch()} />
