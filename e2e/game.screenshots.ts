@@ -1,9 +1,15 @@
+import { captureLoadingAndError } from './support/bundled-data-states';
 import { test } from './support/fixtures';
-import { captureAssetStates, scrollToEnd } from './support/study-states';
+import { scrollToEnd } from './support/study-states';
 
 test('daily regulations game', async ({ app, page }) => {
   await app.signIn();
-  await captureAssetStates(app, 'RegulationsGame', 'game.{1,3}airplane', 'game');
+  await captureLoadingAndError(app, {
+    name: 'game',
+    assetName: 'game/airplane',
+    route: 'RegulationsGame',
+  });
+  await app.getButton('Retry').click();
   await app.getButton('Play').waitFor();
   await app.capture('game');
   await app.getButton('Play').click();

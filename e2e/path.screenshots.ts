@@ -8,8 +8,9 @@ import {
   firstLessonQuestionCount,
   getDate,
 } from './support/study';
+import { captureLoadingAndError } from './support/bundled-data-states';
 import { test } from './support/fixtures';
-import { captureAssetStates, fillStorage } from './support/study-states';
+import { fillStorage } from './support/study-states';
 
 test('path', async ({ app }) => {
   const account = await app.signIn({ profile: { checkrideDate: getDate(41) } });
@@ -53,7 +54,12 @@ test('a complete path and a missing lesson', async ({ app }) => {
 
 test('lesson', async ({ app }) => {
   await app.signIn();
-  await captureAssetStates(app, 'Path', course.id, 'path');
+  await captureLoadingAndError(app, {
+    name: 'path',
+    assetName: `courses/${course.id}`,
+    route: 'Path',
+  });
+  await app.getButton('Retry').click();
   await app.getButton(/Up next/).waitFor();
   await app.capture('path-new');
   await app.getButton(/Up next/).click();

@@ -1,8 +1,9 @@
 import { createAttempt } from '@/testing/fixtures';
 
 import { course, createAnswers, createPathAttempts, getDate } from './support/study';
+import { captureLoadingAndError } from './support/bundled-data-states';
 import { test } from './support/fixtures';
-import { captureAssetStates, scrollToEnd } from './support/study-states';
+import { scrollToEnd } from './support/study-states';
 
 function createTestAttempts() {
   const questions = Object.values(course.questions);
@@ -61,7 +62,12 @@ test('practice with Pro', async ({ app }) => {
 
 test('practice for a new free account', async ({ app }) => {
   await app.signIn({ profile: { checkrideDate: getDate(-3) } });
-  await captureAssetStates(app, 'Practice', course.id, 'practice');
+  await captureLoadingAndError(app, {
+    name: 'practice',
+    assetName: `courses/${course.id}`,
+    route: 'Practice',
+  });
+  await app.getButton('Retry').click();
   await app.getButton(/^Readiness/).waitFor();
   await app.capture('practice-new');
   for (const [buttonName, imageName] of [

@@ -1,9 +1,15 @@
+import { captureLoadingAndError } from './support/bundled-data-states';
 import { test } from './support/fixtures';
-import { captureAssetStates, scrollToEnd } from './support/study-states';
+import { scrollToEnd } from './support/study-states';
 
 test('scenarios', async ({ app, page }) => {
   await app.signIn();
-  await captureAssetStates(app, 'Scenarios', 'scenarios', 'scenarios');
+  await captureLoadingAndError(app, {
+    name: 'scenarios',
+    assetName: 'scenarios',
+    route: 'Scenarios',
+  });
+  await app.getButton('Retry').click();
   await app.getButton(/The lowering ceiling/).waitFor();
   await app.capture('scenarios');
   for (const track of ['Helicopter', 'IFR', 'Drone']) {
