@@ -29,7 +29,7 @@ function containsKeyTerm(page: DocumentPage, keyTerm: string): boolean {
   return createKeyTermPattern(keyTerm).test(`${page.heading ?? ''}\n${page.text}`);
 }
 
-/** With the pages of a PDF, a citation of a section's first page covers the rest of its chapter. */
+/** In a document that is cited by section, a citation of a section's first page covers the rest of its chapter. */
 function listCitedPages(
   document: DocumentEntry,
   pages: Map<string, DocumentPage>,
@@ -37,7 +37,7 @@ function listCitedPages(
 ): DocumentPage[] {
   const page = pages.get(locator);
   if (!page) return [];
-  if (!document.citedBySection || !page.pdfPage) return [page];
+  if (!document.citedBySection) return [page];
   const allPages = [...pages.values()];
   return allPages
     .slice(allPages.indexOf(page))

@@ -7,6 +7,7 @@ import { documentSchema, type DocumentEntry, type DocumentPage } from '@/content
 import { memoizeByContext, type ContentContext } from '../context';
 import { readJsonLinesFile } from '../files';
 import { convertRecordsToPages, textRecordSchema } from './pages';
+import { splitOversizedSections } from './split-sections';
 
 type PagesByLocator = Map<string, DocumentPage>;
 
@@ -37,7 +38,11 @@ export function loadPages(
   if (cachedPages) return cachedPages;
   const filePath = context.findReferenceFile(`faa/${document.textFile}`);
   if (!filePath) return undefined;
-  const pages = convertRecordsToPages(document, readJsonLinesFile(filePath, textRecordSchema));
+  const records = readJsonLinesFile(filePath, textRecordSchema);
+  const pages = convertRecordsToPages(
+    document,
+    document.citedBySection ? splitOversizedSections(records) : records,
+  );
   const pagesByLocator = new Map(pages.map((page) => [page.locator, page]));
   getPageCache(context).set(document.doc, pagesByLocator);
   return pagesByLocator;
