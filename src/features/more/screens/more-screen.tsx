@@ -12,6 +12,7 @@ import { useTotalTimeLabel } from '@/features/logbook';
 import { useProfile } from '@/features/profile';
 
 import { FEATURED_ITEMS, MENU_SECTIONS, type MenuItem, ROSTER_ITEM } from '../menu-sections';
+import { Preloaders } from '../preloaders';
 
 export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement {
   const navigation = useNavigation();
@@ -52,6 +53,7 @@ export function MoreScreen({ footer }: { footer?: ReactElement }): ReactElement 
         </Fragment>
       ))}
       {footer}
+      <Preloaders />
     </Screen>
   );
 }
