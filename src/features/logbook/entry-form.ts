@@ -12,6 +12,7 @@ import {
   normalizeRoute,
 } from './entry-fields';
 import type { EntryFields, Flight } from './types';
+import type { Logbook } from './use-logbook';
 import { validateEntry } from './validate-entry';
 
 export type EntryValues = Omit<EntryFields, 'hours' | 'loggedAt'> & { hours?: number };
@@ -37,16 +38,16 @@ export function toEntryValues({
   return { ...zeroCounts, ...unsetFlags, ...fields };
 }
 
-/** A new entry repeats the last flight's aircraft, and starts where it ended. */
+/** A new entry has the only aircraft or the last flight's, and starts where that flight ended. */
 export function createEntryValues(
-  lastFlight: Flight | undefined,
+  { flights: [lastFlight], aircraft }: Pick<Logbook, 'flights' | 'aircraft'>,
   today: CalendarDate,
   homeAirport: string,
 ): EntryValues {
   const values = toEntryValues({
     id: '',
     date: today,
-    aircraftId: lastFlight?.aircraft?.id,
+    aircraftId: aircraft.length === 1 ? aircraft[0]?.id : lastFlight?.aircraft?.id,
     route: lastFlight?.route?.split(' ').at(-1) ?? homeAirport,
     hours: 0,
     dayTakeoffs: 1,

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { SegmentedControl } from '@/components/segmented-control';
 import { ErrorView, LoadingView } from '@/components/state-views';
-import { COURSES, useCourse } from '@/content/courses';
+import { COURSES, useCourse, getCourseSummary } from '@/content/courses';
 import { AIRCRAFT, findAircraft, useChosenAircraft } from '@/features/aircraft';
 import { useGradedProcedures } from '@/features/checklists';
 
@@ -76,10 +76,17 @@ function ItemOptions({
   );
 }
 
-function ChecklistOptions(selection: Selection): ReactElement {
+/** Starts at the instructor's own aircraft, unless the course is for another category. */
+function ChecklistOptions({
+  courseId,
+  ...selection
+}: Selection & { courseId: string }): ReactElement {
   const { aircraft: ownAircraft } = useChosenAircraft();
   const [aircraftId, setAircraftId] = useState<string>();
-  const aircraft = (aircraftId ? findAircraft(aircraftId) : ownAircraft) ?? AIRCRAFT[0];
+  const category = getCourseSummary(courseId)?.category;
+  const defaultAircraft =
+    [ownAircraft, ...AIRCRAFT].find((option) => option?.category === category) ?? AIRCRAFT[0];
+  const aircraft = aircraftId ? findAircraft(aircraftId) : defaultAircraft;
   const options = useGradedProcedures(aircraft?.id)?.map(({ title, subjectId }): ItemOption => ({
     item: { kind: 'checklist', title: `${aircraft?.name}: ${title}`, subjectId },
     caption: 'From memory or in the cockpit',
@@ -105,7 +112,7 @@ export function ItemPicker({
     <View className="flex-1 gap-2">
       <SegmentedControl label="Kind of homework" options={TABS} value={tab} onChange={setTab} />
       {tab === 'checklists' ? (
-        <ChecklistOptions {...selection} />
+        <ChecklistOptions courseId={courseId} {...selection} />
       ) : (
         <>
           <SourceChips

@@ -25,6 +25,12 @@ it('starts a new entry from the last flight', async () => {
   });
 });
 
+it('chooses the only aircraft for the first entry', async () => {
+  await renderApp({ route: 'LogEntry', records: { logAircraft: records.logAircraft } });
+
+  expect(await screen.findByRole('button', { name: 'N172RU · C172S' })).toBeSelected();
+});
+
 it('refuses more night than total time at that field', async () => {
   await renderApp({ route: 'LogEntry', params: { entryId: 'last' }, records });
   fireEvent.press(await screen.findByRole('button', { name: 'Night, IFR and more' }));

@@ -40,9 +40,7 @@ function EntryForm({ logbook, entryId }: { logbook: Logbook; entryId?: string })
   // A sync must not replace what is being typed, so the form keeps its first values.
   const [editedFlight] = useState(() => logbook.flights.find(({ id }) => id === entryId));
   const [defaultValues] = useState(() =>
-    editedFlight
-      ? toEntryValues(editedFlight)
-      : createEntryValues(logbook.flights[0], today, homeAirport),
+    editedFlight ? toEntryValues(editedFlight) : createEntryValues(logbook, today, homeAirport),
   );
   const [showsMore, setShowsMore] = useState(false);
   const savedRef = useRef(false);
