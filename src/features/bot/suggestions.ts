@@ -29,7 +29,7 @@ function getAircraftSuggestion({ certificate, category }: Profile): Suggestion {
 export function listSuggestions(profile: Profile): Suggestion[] {
   const isSpanish = profile.language === 'es';
   return [
-    { icon: 'graduation-cap', question: QUESTIONS_BY_CERTIFICATE[profile.certificate] },
+    { icon: 'school', question: QUESTIONS_BY_CERTIFICATE[profile.certificate] },
     {
       icon: 'light-bulb',
       question: isSpanish ? '¿Qué es la altitud de densidad?' : 'What is density altitude?',

@@ -30,7 +30,7 @@ const STYLES: Record<Schemas['NotificationKind'], NotificationStyle> = {
   instructorLinked: {
     action: 'added you as a student',
     detail: 'They can see your study progress',
-    icon: 'graduation-cap',
+    icon: 'school',
     tone: 'violet',
   },
   instructorUnlinked: {

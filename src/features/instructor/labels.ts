@@ -21,7 +21,7 @@ export const STATE_STYLES: Record<
   Schemas['HomeworkState'],
   { label: string; icon: ColorIconName; tone: Tone }
 > = {
-  assigned: { label: 'To do', icon: 'graduation-cap', tone: 'violet' },
+  assigned: { label: 'To do', icon: 'school', tone: 'violet' },
   overdue: { label: 'Overdue', icon: 'alarm-clock', tone: 'danger' },
   done: { label: 'Done', icon: 'check-mark-button', tone: 'success' },
 };

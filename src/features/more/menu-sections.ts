@@ -33,7 +33,7 @@ export const ROSTER_ITEM: MenuItem = {
   route: 'Roster',
   title: 'Instructor portal',
   subtitle: 'Your students and their homework',
-  icon: 'graduation-cap',
+  icon: 'school',
   tone: 'violet',
 };
 
@@ -150,7 +150,7 @@ export const MENU_SECTIONS: { title: string; items: MenuItem[] }[] = [
         route: 'MyInstructors',
         title: 'My instructors',
         subtitle: 'Your student code and homework',
-        icon: 'graduation-cap',
+        icon: 'school',
         tone: 'violet',
       },
     ],

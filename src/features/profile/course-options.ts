@@ -23,7 +23,7 @@ export const CERTIFICATE_OPTIONS: Record<Certificate, Option> = {
   instructor: {
     title: 'Flight instructor',
     subtitle: 'Teach others to fly',
-    icon: 'graduation-cap',
+    icon: 'school',
   },
   atp: { title: 'Airline transport pilot', subtitle: 'The airline certificate', icon: 'airplane' },
   drone: { title: 'Remote pilot', subtitle: 'Small drones under Part 107', icon: 'joystick' },

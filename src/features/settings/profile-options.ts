@@ -12,6 +12,6 @@ export const ROLE_OPTIONS = {
   instructor: {
     title: 'Instructor',
     subtitle: 'Also keep a roster and assign homework',
-    icon: 'graduation-cap',
+    icon: 'school',
   },
 } as const;

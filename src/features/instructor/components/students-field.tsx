@@ -31,7 +31,7 @@ export function StudentsField({
   return (
     <FieldFrame label="For" error={error}>
       <ListRow
-        icon="graduation-cap"
+        icon="school"
         tone="violet"
         title={names.length > 0 ? formatCount(names.length, 'student') : 'Choose students'}
         subtitle={summarizeList(names)}

@@ -27,7 +27,7 @@ const REMINDER_ROWS = [
     name: 'homework',
     label: 'Homework',
     description: 'When it is assigned or due',
-    icon: 'graduation-cap',
+    icon: 'school',
     tone: 'violet',
   },
   {
