@@ -48,3 +48,7 @@ it('finds no airport near a position outside the United States', () => {
 it("keeps an airport's runways in its shard", () => {
   expect(readAsset(getAirportShardName('KPAO')).KPAO.runways[0].id).toBe('13/31');
 });
+
+it('ranks a whole word above a longer word that starts with it', () => {
+  expect(searchAirports(index, 'palo')[0].name).toBe('Palo Alto');
+});

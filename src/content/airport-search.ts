@@ -32,28 +32,46 @@ export function findAirport(index: AirportIndex, ident: string): Airport | undef
     : getAirportOfLine(index, getLineAt(index.searchText, offset));
 }
 
+/** The first `limit` airports whose line contains every pattern. The first pattern drives the scan. */
+function scanAirports(index: AirportIndex, patterns: string[], limit: number): Airport[] {
+  const [firstPattern = ''] = patterns;
+  const { searchText } = index;
+  const airports: Airport[] = [];
+  let offset = searchText.indexOf(firstPattern);
+  while (offset >= 0 && airports.length < limit) {
+    const line = getLineAt(searchText, offset);
+    const airport =
+      patterns.every((pattern) => line.includes(pattern)) && getAirportOfLine(index, line);
+    if (airport) airports.push(airport);
+    offset = searchText.indexOf(firstPattern, searchText.indexOf('\n', offset));
+  }
+  return airports;
+}
+
 /**
- * Airports where each word of `query` starts a word of the identifier, name, city or state.
- * An exact identifier comes first. Scanning one string keeps a keystroke fast on Hermes.
+ * Airports where each word of `query` starts a word of the identifier, name, city or state. An exact
+ * identifier comes first, then whole words. Scanning one string keeps a keystroke fast on Hermes.
  */
 export function searchAirports(index: AirportIndex, query: string, limit = 20): Airport[] {
   const words = normalizeAirportText(query)
     .split(' ')
     .sort((a, b) => b.length - a.length);
-  const [longestWord] = words;
-  if (!longestWord) return [];
+  if (!words[0]) return [];
   const exactMatch = findAirport(index, query);
-  const airports = exactMatch ? [exactMatch] : [];
-  const { searchText } = index;
-  let offset = searchText.indexOf(` ${longestWord}`);
-  while (offset >= 0 && airports.length < limit) {
-    const line = getLineAt(searchText, offset);
-    const airport =
-      words.every((word) => line.includes(` ${word}`)) && getAirportOfLine(index, line);
-    if (airport && airport.ident !== exactMatch?.ident) airports.push(airport);
-    offset = searchText.indexOf(` ${longestWord}`, searchText.indexOf('\n', offset));
-  }
-  return airports;
+  const matches = [
+    ...(exactMatch ? [exactMatch] : []),
+    ...scanAirports(
+      index,
+      words.map((word) => ` ${word} `),
+      limit,
+    ),
+    ...scanAirports(
+      index,
+      words.map((word) => ` ${word}`),
+      limit,
+    ),
+  ];
+  return [...new Map(matches.map((airport) => [airport.ident, airport])).values()].slice(0, limit);
 }
 
 export function isPublicLandAirport(airport: Airport): boolean {
