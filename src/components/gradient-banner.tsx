@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { useThemeColors } from '@/theme/theme-provider';
+import { NARROW_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { Text } from './text';
-
-/** A larger title would break long words beside the illustration. */
-const TITLE_MAX_FONT_SCALE = 1.2;
 
 interface GradientBannerProps {
   tone?: Tone;
@@ -50,7 +48,7 @@ export function GradientBanner({
           </Text>
         ) : null}
         {title ? (
-          <Text variant="title" onFill={tone} maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
+          <Text variant="title" onFill={tone} maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
             {title}
           </Text>
         ) : null}

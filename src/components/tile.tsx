@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
+import { NARROW_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { PressableCard } from './card';
 import type { IconSource } from './icon';
@@ -41,9 +42,16 @@ export function Tile({
     >
       {illustration ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
+          {title}
+        </Text>
         {caption ? (
-          <Text variant="caption" weight="bold" tone={tone}>
+          <Text
+            variant="caption"
+            weight="bold"
+            tone={tone}
+            maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}
+          >
             {caption}
           </Text>
         ) : null}

@@ -20,3 +20,6 @@ export const textSizes = {
 
 /** Upper bound of the system text scale; layouts are designed to hold up to this value. */
 export const MAX_FONT_SCALE = 1.6;
+
+/** The bound for text in a narrow column, where a larger scale would break long words. */
+export const NARROW_MAX_FONT_SCALE = 1.25;
