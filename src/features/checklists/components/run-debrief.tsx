@@ -25,6 +25,9 @@ import { GradedStepRow } from './graded-step-row';
 import type { LoadedProcedure } from './procedure-loader';
 import { ScoreHeader } from './score-header';
 
+/** Two seconds of flight. A shorter trace has no time axis. */
+const MIN_TRACE_SAMPLE_COUNT = 10;
+
 interface RunDebriefProps {
   loaded: LoadedProcedure;
   plan: RunPlan;
@@ -80,7 +83,7 @@ export function RunDebrief({
         />
         <StatTile label="Time" value={formatClockDuration(durationSec)} tone="primary" />
       </View>
-      {plan.band && trace.length > 1 && (
+      {plan.band && trace.length >= MIN_TRACE_SAMPLE_COUNT && (
         <Card padding="compact" className="gap-2">
           <View className="flex-row items-center justify-between">
             <Text variant="strong">{valueName}</Text>

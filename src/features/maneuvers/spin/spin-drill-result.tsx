@@ -47,7 +47,7 @@ export function SpinDrillResult({
         >{`${isPerfect ? 'Recovered!' : 'Go again until it is automatic.'} Power, ailerons, rudder, elevator.`}</Text>
       </View>
       <ListGroup>
-        {questions.map(({ id, answer, explanation }, index) => {
+        {questions.map(({ id, prompt, answer }, index) => {
           const isCorrect = answers[index]?.correct;
           return (
             <ListRow
@@ -56,7 +56,7 @@ export function SpinDrillResult({
               icon={isCorrect ? Check : X}
               tone={isCorrect ? 'success' : 'danger'}
               title={answer}
-              subtitle={isCorrect ? undefined : `Missed. ${explanation}`}
+              subtitle={isCorrect ? prompt : `Missed. ${prompt}`}
             />
           );
         })}

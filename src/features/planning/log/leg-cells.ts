@@ -4,7 +4,6 @@ import {
   formatSignedDegrees,
   formatVariation,
   formatWind,
-  type Wind,
 } from '@/aviation';
 
 import type { Leg } from './nav-log';

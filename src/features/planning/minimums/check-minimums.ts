@@ -1,4 +1,10 @@
-import { convertTrueToMagnetic, formatFeet, formatHeading, formatNumber } from '@/aviation';
+import {
+  convertTrueToMagnetic,
+  formatFeet,
+  formatHeading,
+  formatNumber,
+  formatRunway,
+} from '@/aviation';
 import { describeCeiling, describeVisibility, type Conditions } from '@/features/weather';
 
 import type { PersonalMinimums } from '../plan';
@@ -78,7 +84,7 @@ function readCrosswind(
   return {
     clearance: minimums.crosswindKt - crosswindKt,
     value: `${formatNumber(crosswindKt)} kt`,
-    detail: `Runway ${runway.id}${crosswindKt > 0 ? `, ${direction}` : ''}`,
+    detail: `Runway ${formatRunway(runway.id)}${crosswindKt > 0 ? `, ${direction}` : ''}`,
   };
 }
 

@@ -12,12 +12,12 @@ import { EmptyView } from '@/components/state-views';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import type { CruiseTable } from '@/content/performance-schema';
-import { findAircraft } from '@/features/aircraft';
 import { WorkingCard } from '@/features/e6b';
 
 import { NO_VALUE } from '../log/leg-cells';
 import type { SavedPlan } from '../plan';
 import { useUpdatePlan } from '../use-update-plan';
+import { AircraftIllustration } from './aircraft-illustration';
 import { resolveCruiseFigures } from './cruise-figures';
 import { lookUpCruise } from './table-lookup';
 import { useBoundedInput } from './use-bounded-input';
@@ -45,15 +45,11 @@ function CruiseLookupView({
       ? lookUpCruise(table, altitude.value, setting.value)
       : undefined;
   const fuelGal = resolveCruiseFigures(plan)?.usableFuelGal;
-  const Drawing = findAircraft(plan.aircraftId)?.Drawing;
+
   return (
     <>
       <Card className="gap-3">
-        {Drawing && (
-          <View className="items-center rounded-xl bg-primary-tint py-3">
-            <Drawing width={220} />
-          </View>
-        )}
+        <AircraftIllustration aircraftId={plan.aircraftId} />
         <View className="flex-row flex-wrap gap-2">
           <Stat
             label="TAS"

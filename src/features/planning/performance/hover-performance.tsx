@@ -12,6 +12,7 @@ import type { HoverTable } from '@/content/performance-schema';
 import { WorkingCard } from '@/features/e6b';
 
 import type { AirportBriefing } from '../use-airport-briefing';
+import { AircraftIllustration } from './aircraft-illustration';
 import { lookUpHoverCeiling } from './table-lookup';
 import { useBoundedInput } from './use-bounded-input';
 import { useAirportAtmosphere } from './use-airport-atmosphere';
@@ -54,10 +55,12 @@ function CeilingRow({
 }
 
 export function HoverPerformance({
+  aircraftId,
   tables,
   briefing,
   now,
 }: {
+  aircraftId: string;
   tables: HoverTable[];
   briefing: AirportBriefing;
   now: Date;
@@ -77,6 +80,7 @@ export function HoverPerformance({
       <View className="flex-row gap-3">{fields}</View>
       {air && (
         <Card className="gap-3">
+          <AircraftIllustration aircraftId={aircraftId} />
           <Text variant="strong">{`Hover at ${formatDecimal(air.pressureAltitudeFt)} ft pressure altitude`}</Text>
           {ceilings.map(({ title, lookup }) => (
             <CeilingRow

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { computeWindComponents, formatFeet } from '@/aviation';
+import { computeWindComponents, formatFeet, formatRunway } from '@/aviation';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Notice } from '@/components/notice';
 import { NumberField } from '@/components/number-field';
+import { SegmentedControl } from '@/components/segmented-control';
 import { Stat } from '@/components/stat';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
@@ -46,13 +47,13 @@ function RunwayMarginNotice({
     return (
       <Notice
         tone="danger"
-        message={`Runway ${runway.id} is ${formatDistance(-marginFt)} too short.`}
+        message={`Runway ${formatRunway(runway.id)} is ${formatDistance(-marginFt)} too short.`}
       />
     );
   return (
     <Notice
       tone="success"
-      message={`Runway ${runway.id} leaves ${formatDistance(marginFt)} to spare.`}
+      message={`Runway ${formatRunway(runway.id)} leaves ${formatDistance(marginFt)} to spare.`}
     />
   );
 }
@@ -129,22 +130,20 @@ export function RunwayPerformance({
         {runways.map(({ id }) => (
           <Chip
             key={id}
-            label={`Runway ${id}`}
+            label={`Runway ${formatRunway(id)}`}
             selected={id === runway?.id}
             onPress={() => setRunwayId(id)}
           />
         ))}
-        {tables.length > 1 &&
-          tables.map(({ title }, index) => (
-            <Chip
-              key={title}
-              label={title}
-              tone="violet"
-              selected={index === tableIndex}
-              onPress={() => setTableIndex(index)}
-            />
-          ))}
       </View>
+      {tables.length > 1 && (
+        <SegmentedControl
+          label="Table"
+          options={tables.map(({ title }, index) => ({ value: index, label: title }))}
+          value={tableIndex}
+          onChange={setTableIndex}
+        />
+      )}
       <View className="flex-row flex-wrap gap-3">
         {fields}
         {table && (

@@ -37,6 +37,7 @@ function PlanPerformance({ plan }: { plan: SavedPlan }): ReactElement {
       return (
         <HoverPerformance
           key={phase}
+          aircraftId={plan.aircraftId}
           tables={performance?.hover ?? []}
           briefing={briefing}
           now={now}

@@ -166,6 +166,7 @@ export function describeHoldPhase({ phase, problem, entry, flight }: HoldFlight)
     case 'entryOutbound':
       return describeEntryTurn(problem, entry);
     case 'outbound':
+      if (Math.round(correctionDeg) === 0) return 'Outbound, this wind needs no correction.';
       return `Outbound, triple the inbound correction the other way: ${describeWindCorrection(-OUTBOUND_CORRECTION_FACTOR * Math.round(correctionDeg))}.`;
     case 'inboundTurn':
       return `Turn ${flight.selectedHeadingDeg > flight.headingDeg ? 'right' : 'left'} to intercept the inbound course.`;
