@@ -160,7 +160,7 @@ export function WeightShiftDiagram({
         {loadLabel}
       </SvgLabel>
       <Arrow from={{ x: fromX, y: 40 }} to={{ x: toX, y: 40 }} color={colors.violet.text} />
-      <Path d={`M${160 - side * 20} 110l-14 26h28z`} fill={colors.edge} />
+      <Path d={`M${160 - side * 20} 110l-14 26h28z`} fill={colors.muted} />
       <Path d={`M${160 + side * 20} 110l-14 26h28z`} fill={colors.primary.fill} />
       <SvgLabel x={160} y={156} size={14} color={colors.primary.text}>{`CG ${cgLabel}`}</SvgLabel>
       <SvgLabel x={20} y={122} size={12} anchor="start" color={colors.muted}>
