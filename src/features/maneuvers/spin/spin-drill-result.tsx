@@ -40,7 +40,10 @@ export function SpinDrillResult({
     >
       <View className="items-center gap-1">
         <Mascot pose={isPerfect ? 'celebrate' : 'thinking'} size={150} halo />
-        <Text role="heading" variant="display">{`${correctCount} of ${questions.length}`}</Text>
+        <Text
+          role="heading"
+          variant="title"
+        >{`${correctCount} of ${questions.length} correct`}</Text>
         <Text
           tone="muted"
           className="text-center"
