@@ -31,6 +31,8 @@ module.exports = {
   },
   android: {
     package: 'app.runup.mobile',
+    // Expo's template asks for it, and the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: resolveFromRoot('assets/adaptive-icon.png'),
       backgroundColor: PRIMARY_COLOR,
@@ -44,7 +46,10 @@ module.exports = {
     'expo-sharing',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { color: PRIMARY_COLOR }],
+    [
+      'expo-notifications',
+      { icon: resolveFromRoot('assets/notification-icon.png'), color: PRIMARY_COLOR },
+    ],
     [
       'expo-splash-screen',
       {

@@ -106,6 +106,15 @@ test('upload requests that do not succeed', async ({ app }) => {
   await app.capture('upload-offline');
 });
 
+test('camera denied', async ({ app }) => {
+  await app.signIn();
+  await app.setSetting('cameraPermission', 'denied');
+  await app.open('UploadChecklist');
+  await app.getButton(/^Take a photo/).click();
+  await app.getText('The camera is off for Runup').waitFor();
+  await app.capture('upload-camera-denied');
+});
+
 test('job states', async ({ app }) => {
   await app.signIn();
   await app.stallRequests('/uploads/pending');

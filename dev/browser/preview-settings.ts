@@ -4,6 +4,7 @@ export interface PreviewSettings {
   hideDevTools: 'true';
   /** Airplane mode. Unlike the browser's own, it leaves bundled assets readable, as on a phone. */
   offline: 'true' | 'false';
+  cameraPermission: 'granted' | 'denied';
   notificationPermission: 'granted' | 'denied';
   /** What the microphone hears. While it is unset, the microphone is denied. */
   transcript: string;
