@@ -1,6 +1,6 @@
 /**
- * Runs in the page. Lists the visible controls without a role or a label, and the text that
- * overflows its own box or the screen's width.
+ * Runs in the page. Lists the visible controls without a role or a label, the text that overflows its
+ * own box, and the text and buttons that pass the screen's edge.
  */
 export function findScreenDefects() {
   const defects: string[] = [];
@@ -24,13 +24,14 @@ export function findScreenDefects() {
       defects.push(`no label: ${describeElement(control)}`);
   }
 
-  for (const text of findVisible('div[dir=auto], h1')) {
-    const { left, right } = text.getBoundingClientRect();
-    const isEllipsized = getComputedStyle(text).textOverflow === 'ellipsis';
-    if (!isEllipsized && text.scrollWidth > text.clientWidth + 1)
-      defects.push(`wider than its box: ${describeElement(text)}`);
-    if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(text))
-      defects.push(`past the screen's edge: ${describeElement(text)}`);
+  for (const element of findVisible('div[dir=auto], h1, button')) {
+    const { left, right } = element.getBoundingClientRect();
+    const canOverflow =
+      element.matches('button') || getComputedStyle(element).textOverflow === 'ellipsis';
+    if (!canOverflow && element.scrollWidth > element.clientWidth + 1)
+      defects.push(`wider than its box: ${describeElement(element)}`);
+    if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element))
+      defects.push(`past the screen's edge: ${describeElement(element)}`);
   }
   return defects;
 }
