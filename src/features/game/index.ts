@@ -1,1 +1,2 @@
+export { GamePreloader } from './components/game-preloader';
 export { type GameParamList, gameScreens } from './routes';

@@ -21,7 +21,7 @@ const progressSchema = z.object({
   chosenIndexes: z.array(z.number()),
 });
 
-const storedProgress = defineLocalValue({ name: 'gameProgress', schema: progressSchema });
+export const storedProgress = defineLocalValue({ name: 'gameProgress', schema: progressSchema });
 
 export interface DailyGame {
   date: CalendarDate;

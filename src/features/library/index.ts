@@ -1,2 +1,3 @@
+export { LibraryPreloader } from './components/library-preloader';
 export { SourceLink } from './components/source-link';
 export { libraryScreens, type LibraryParamList } from './routes';

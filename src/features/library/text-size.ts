@@ -19,6 +19,10 @@ export function useReaderFontSize(): [fontSize: number, setFontSize: (fontSize: 
   return [fontSize ?? DEFAULT_FONT_SIZE, setFontSize];
 }
 
+export function useIsReaderFontSizeLoaded(): boolean {
+  return useLocalValue(fontSizeValue)[0] !== undefined;
+}
+
 export function getFontStyle(fontSize: number): { fontSize: number; lineHeight: number } {
   return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
 }

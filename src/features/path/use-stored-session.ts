@@ -6,7 +6,7 @@ import { defineLocalValue, useLocalValue } from '@/sync';
 
 import type { PathNode } from './course-path';
 
-const pathSessions = defineLocalValue({
+export const pathSessions = defineLocalValue({
   name: 'pathSessions',
   schema: z.record(z.string(), playerSessionSchema),
 });

@@ -1,1 +1,2 @@
+export { ScenariosPreloader } from './components/scenarios-preloader';
 export { type ScenariosParamList, scenariosScreens } from './routes';

@@ -11,7 +11,7 @@ import { createId } from '@/utils/create-id';
 
 import { replayChoices, type ScenarioRun } from './scenario-run';
 
-const unfinishedRuns = defineLocalValue({
+export const unfinishedRuns = defineLocalValue({
   name: 'scenarioRuns',
   schema: z.record(
     z.string(),

@@ -1,7 +1,7 @@
-import { getAcsAreaCode, getAcsPrefix } from '@/content/acs-codes';
+import { getAcsPrefix } from '@/content/acs-codes';
 import type { Course, CourseQuestion, TestFormat } from '@/content/course-schema';
+import { type AreaQuestions, listAreaQuestions } from '@/study/area-questions';
 import { countSlots, listLessonQuestions } from '@/study/question-slots';
-import { groupBy } from '@/utils/group-by';
 
 export const TEST_KINDS = ['knowledge', 'stage', 'checkride'] as const;
 export type TestKind = (typeof TEST_KINDS)[number];
@@ -29,30 +29,26 @@ export interface TestPlan {
   unitIds?: string[];
 }
 
-function groupByArea(questions: CourseQuestion[]): [string, CourseQuestion[]][] {
-  return [...groupBy(questions, (question) => getAcsAreaCode(question.acsCode))];
-}
-
-function countPoolSlots(pools: QuestionPool[]): number {
-  return pools.reduce((count, pool) => count + countSlots(pool.questions), 0);
+function sumSlotCounts(areas: readonly AreaQuestions[]): number {
+  return areas.reduce((sum, { slotCount }) => sum + slotCount, 0);
 }
 
 /** Without a blueprint, each area weighs as much as its share of the bank. */
 export function planKnowledgeTest(course: Course, format: TestFormat): TestPlan {
   const { blueprint, acsPrefix } = format;
-  const questions = Object.values(course.questions).filter(
-    (question) => getAcsPrefix(question.acsCode) === acsPrefix,
+  const areas = listAreaQuestions(course).filter(
+    ({ areaCode }) => getAcsPrefix(areaCode) === acsPrefix,
   );
-  const pools = groupByArea(questions).map(([areaCode, areaQuestions]) => ({
+  const pools = areas.map(({ areaCode, questions, slotCount }) => ({
     id: areaCode,
-    weight: blueprint ? (blueprint.areaWeights[areaCode] ?? 0) : countSlots(areaQuestions),
-    questions: areaQuestions,
+    weight: blueprint ? (blueprint.areaWeights[areaCode] ?? 0) : slotCount,
+    questions,
   }));
   return {
     kind: 'knowledge',
     title: format.title,
     testCode: format.testCode,
-    questionCount: Math.min(format.questionCount, countPoolSlots(pools)),
+    questionCount: Math.min(format.questionCount, sumSlotCounts(areas)),
     timeLimitMinutes: format.timeLimitMinutes,
     pools,
   };
@@ -77,7 +73,7 @@ export function planStageCheck(course: Course, unitIds: readonly string[]): Test
   const questionCount = Math.min(
     pools.length * STAGE_QUESTIONS_PER_UNIT,
     MAX_STAGE_QUESTION_COUNT,
-    countPoolSlots(pools),
+    countSlots(pools.flatMap(({ questions }) => questions)),
   );
   return {
     kind: 'stage',
@@ -91,15 +87,13 @@ export function planStageCheck(course: Course, unitIds: readonly string[]): Test
 
 /** Every ACS area weighs the same. */
 export function planCheckride(course: Course): TestPlan {
-  const pools = groupByArea(Object.values(course.questions)).map(([areaCode, questions]) => ({
+  const areas = listAreaQuestions(course);
+  const pools = areas.map(({ areaCode, questions }) => ({
     id: areaCode,
     weight: 1,
     questions,
   }));
-  const questionCount = Math.min(
-    pools.length * CHECKRIDE_QUESTIONS_PER_AREA,
-    countPoolSlots(pools),
-  );
+  const questionCount = Math.min(pools.length * CHECKRIDE_QUESTIONS_PER_AREA, sumSlotCounts(areas));
   return {
     kind: 'checkride',
     title: 'Practice checkride',

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -8,15 +7,15 @@ import { Text } from '@/components/text';
 import { formatCitationLabel } from '@/content/citations';
 import { useCourse } from '@/content/courses';
 import type { DocumentPage, LibraryDocument } from '@/content/document-schema';
-import { findOpeningBlockIndex, fitKeyTerms } from '@/content/key-terms';
+import { fitKeyTerms } from '@/content/key-terms';
 import { parsePageBlocks } from '@/content/page-blocks';
 import { useProfile } from '@/features/profile';
 
 import { listCitingQuestions } from '../citing-questions';
-import { useReaderFontSize } from '../text-size';
+import { useIsReaderFontSizeLoaded, useReaderFontSize } from '../text-size';
 import type { LibraryPage } from '../use-library-page';
 import { getDocumentTone } from './document-cover';
-import { PageBlockView } from './page-block-view';
+import { PageBlockList } from './page-block-list';
 import { PageLinks } from './page-links';
 import { CitingQuestions, StudyNotes } from './page-study-material';
 import { TextAbsenceNotice } from './text-absence-notice';
@@ -43,6 +42,7 @@ export function PageContent({
   const { text, notes, isLocalDataLoaded } = libraryPage;
   const page = text.status === 'ready' ? text.page : undefined;
   const [fontSize] = useReaderFontSize();
+  const isFontSizeLoaded = useIsReaderFontSizeLoaded();
   const course = useCourse(useProfile().courseId).data;
   const blocks = useMemo(
     () => (page ? parsePageBlocks(page, libraryDocument) : []),
@@ -52,11 +52,9 @@ export function PageContent({
     () => (course ? listCitingQuestions(course, libraryDocument.doc, locator) : []),
     [course, libraryDocument, locator],
   );
-  // The footer starts off screen below the text, so it waits until the text has been drawn.
-  const showsFooter = useDeferredValue(blocks, []) === blocks || !page;
   const hasStudyMaterial = notes.length + questions.length > 0;
 
-  if (!page && !isLocalDataLoaded) return <LoadingView />;
+  if (!isFontSizeLoaded || (!page && !isLocalDataLoaded)) return <LoadingView />;
   if (!hasStudyMaterial) {
     if (text.status === 'loading') return <LoadingView />;
     if (text.status === 'error')
@@ -74,21 +72,15 @@ export function PageContent({
     }
   }
 
-  const textKeyTerms = fitKeyTerms(blocks, keyTerms);
   const pageRange = page && describePageRange(page);
   return (
-    <FlashList
+    <PageBlockList
       // The list mounts again when the text arrives, so that it opens at the key terms.
       key={`${locator} ${blocks.length}`}
-      data={blocks}
-      extraData={fontSize}
-      getItemType={(block) => block.type}
-      initialScrollIndex={findOpeningBlockIndex(blocks, textKeyTerms)}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-      renderItem={({ item }) => (
-        <PageBlockView block={item} keyTerms={textKeyTerms} fontSize={fontSize} />
-      )}
-      ListHeaderComponent={
+      blocks={blocks}
+      keyTerms={fitKeyTerms(blocks, keyTerms)}
+      fontSize={fontSize}
+      header={
         <View className="gap-1 pb-3 pt-1">
           <Text variant="label" tone={getDocumentTone(libraryDocument)}>
             {libraryDocument.title}
@@ -105,21 +97,19 @@ export function PageContent({
           ) : null}
         </View>
       }
-      ListFooterComponent={
-        showsFooter ? (
-          <View className="gap-3">
-            {text.status !== 'ready' && (
-              <TextAbsenceNotice text={text} hasStudyMaterial={hasStudyMaterial} />
-            )}
-            <StudyNotes notes={notes} keyTerms={page ? [] : keyTerms} fontSize={fontSize} />
-            <CitingQuestions
-              questions={questions}
-              drillTitle={formatCitationLabel(libraryDocument, locator)}
-              showsExplanations={!page}
-            />
-            <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />
-          </View>
-        ) : null
+      footer={
+        <View className="gap-3">
+          {text.status !== 'ready' && (
+            <TextAbsenceNotice text={text} hasStudyMaterial={hasStudyMaterial} />
+          )}
+          <StudyNotes notes={notes} keyTerms={page ? [] : keyTerms} fontSize={fontSize} />
+          <CitingQuestions
+            questions={questions}
+            drillTitle={formatCitationLabel(libraryDocument, locator)}
+            showsExplanations={!page}
+          />
+          <PageLinks libraryDocument={libraryDocument} locator={locator} page={page} />
+        </View>
       }
     />
   );

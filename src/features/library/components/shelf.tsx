@@ -2,14 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 
+import { IdleContent } from '@/components/idle-content';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 import type { LibraryDocument } from '@/content/document-schema';
 
+import { useBundledDocument } from '../queries';
 import { formatEdition, listShelfDocuments, SHELF_TITLES, type ShelfId } from '../shelves';
 import { DocumentCover } from './document-cover';
 
 const COVER_WIDTH = 96;
+const VISIBLE_BOOK_COUNT = 4;
+
+function DocumentPreloader({ documentId }: { documentId: string }): null {
+  useBundledDocument(documentId);
+  return null;
+}
 
 function Book({ libraryDocument }: { libraryDocument: LibraryDocument }): ReactElement {
   const navigation = useNavigation();
@@ -56,12 +64,18 @@ export function Shelf({
         horizontal
         data={documents}
         keyExtractor={({ id }) => id}
-        initialNumToRender={5}
+        initialNumToRender={VISIBLE_BOOK_COUNT}
+        windowSize={5}
         showsHorizontalScrollIndicator={false}
         style={{ marginHorizontal: -16 }}
         contentContainerStyle={{ paddingHorizontal: 16, gap: 12 }}
         renderItem={({ item }) => <Book libraryDocument={item} />}
       />
+      <IdleContent>
+        {documents.slice(0, VISIBLE_BOOK_COUNT).map(({ id }) => (
+          <DocumentPreloader key={id} documentId={id} />
+        ))}
+      </IdleContent>
     </View>
   );
 }

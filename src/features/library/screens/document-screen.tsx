@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
+import { IdleContent } from '@/components/idle-content';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
@@ -18,12 +18,15 @@ import { ChapterRow, EntryRow } from '../components/contents-rows';
 import { DocumentCover } from '../components/document-cover';
 import { DocumentDownloads } from '../components/document-downloads';
 import { GoToSheet } from '../components/go-to-sheet';
+import { LibraryPreloader } from '../components/library-preloader';
 import { SearchButton } from '../components/search-button';
 import { groupContents, type Chapter } from '../contents';
 import { getOfficialUrl, openOfficialUrl } from '../official-links';
 import { useBundledDocument, useDownloadedPages } from '../queries';
 import { formatEdition } from '../shelves';
 import { UnknownDocumentScreen } from './unknown-document-screen';
+
+const VISIBLE_ROW_COUNT = 9;
 
 function listRows(chapters: Chapter[], expandedKeys: string[]): (Chapter | ContentsEntry)[] {
   return chapters.flatMap((chapter) => {
@@ -84,10 +87,11 @@ function DocumentContents({ libraryDocument }: { libraryDocument: LibraryDocumen
         />
       }
     >
-      <FlashList
+      <FlatList
         data={listRows(chapters, expandedKeys)}
         keyExtractor={(row) => ('entries' in row ? `chapter ${row.key}` : row.locator)}
-        getItemType={(row) => ('entries' in row ? 'chapter' : 'entry')}
+        initialNumToRender={VISIBLE_ROW_COUNT}
+        windowSize={7}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
         renderItem={({ item: row }) =>
           'entries' in row ? (
@@ -150,6 +154,9 @@ function DocumentContents({ libraryDocument }: { libraryDocument: LibraryDocumen
         onClose={() => setIsGoToVisible(false)}
         onSelect={openPage}
       />
+      <IdleContent>
+        <LibraryPreloader />
+      </IdleContent>
     </Screen>
   );
 }

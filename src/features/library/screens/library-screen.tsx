@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { FadeInSection } from '@/components/fade-in-section';
 import { GradientBanner } from '@/components/gradient-banner';
 import { ListRow } from '@/components/list-row';
@@ -29,7 +30,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const bookmarks = useBookmarks();
   const files = useDownloadedFiles().data ?? [];
   const course = useCourse(useProfile().courseId).data;
-  const featuredDocs = course ? rankCourseDocuments(course) : [];
+  const featuredDocs = useMemo(() => (course ? rankCourseDocuments(course) : []), [course]);
   const latestDocument = latestPage && findDocument(latestPage.doc);
   const downloadCount = new Set(files.map(({ documentId }) => documentId)).size;
   const storedBytes = files.reduce((sum, { receivedBytes }) => sum + receivedBytes, 0);
@@ -74,28 +75,32 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       </FadeInSection>
       <FadeInSection index={1} className="gap-3">
         <Shelf shelf="handbooks" featuredDocs={featuredDocs} />
-        <Shelf shelf="regulations" featuredDocs={featuredDocs} />
+        <DeferredContent>
+          <Shelf shelf="regulations" featuredDocs={featuredDocs} />
+        </DeferredContent>
       </FadeInSection>
-      <FadeInSection index={2} className="gap-3">
-        <SectionLabel title="AIM and glossary" />
-        {[...listShelfDocuments('aim'), ...listShelfDocuments('glossary')].map(
-          (libraryDocument) => (
-            <DocumentRow key={libraryDocument.id} libraryDocument={libraryDocument} />
-          ),
-        )}
-        <Shelf shelf="acs" featuredDocs={featuredDocs} />
-        <ListRow
-          icon="inbox-tray"
-          tone="success"
-          title="Downloads"
-          subtitle={
-            downloadCount > 0
-              ? `${formatCount(downloadCount, 'document')} · ${formatFileSize(storedBytes)}`
-              : 'Nothing on this phone yet'
-          }
-          onPress={() => navigation.navigate('LibraryShelf', { shelf: 'downloads' })}
-        />
-      </FadeInSection>
+      <DeferredContent>
+        <FadeInSection index={2} className="gap-3">
+          <SectionLabel title="AIM and glossary" />
+          {[...listShelfDocuments('aim'), ...listShelfDocuments('glossary')].map(
+            (libraryDocument) => (
+              <DocumentRow key={libraryDocument.id} libraryDocument={libraryDocument} />
+            ),
+          )}
+          <Shelf shelf="acs" featuredDocs={featuredDocs} />
+          <ListRow
+            icon="inbox-tray"
+            tone="success"
+            title="Downloads"
+            subtitle={
+              downloadCount > 0
+                ? `${formatCount(downloadCount, 'document')} · ${formatFileSize(storedBytes)}`
+                : 'Nothing on this phone yet'
+            }
+            onPress={() => navigation.navigate('LibraryShelf', { shelf: 'downloads' })}
+          />
+        </FadeInSection>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDeferredItems } from '@/components/deferred-content';
 import { Screen } from '@/components/screen';
 import { EmptyView } from '@/components/state-views';
 import { DOCUMENTS } from '@/content/documents';
@@ -9,6 +10,8 @@ import { DocumentRow } from '../components/document-row';
 import { useCatalog, useDownloadedFiles } from '../queries';
 import { isShelfId, listShelfDocuments, SHELF_TITLES } from '../shelves';
 
+const VISIBLE_ROW_COUNT = 7;
+
 export function ShelfScreen({ route, navigation }: ScreenProps<'LibraryShelf'>): ReactElement {
   const shelf = route.params?.shelf;
   const catalog = useCatalog();
@@ -16,6 +19,7 @@ export function ShelfScreen({ route, navigation }: ScreenProps<'LibraryShelf'>):
   const documents = isShelfId(shelf)
     ? listShelfDocuments(shelf)
     : DOCUMENTS.filter(({ id }) => files.some(({ documentId }) => documentId === id));
+  const renderedDocuments = useDeferredItems(documents, VISIBLE_ROW_COUNT);
 
   return (
     <Screen
@@ -23,7 +27,7 @@ export function ShelfScreen({ route, navigation }: ScreenProps<'LibraryShelf'>):
       refreshing={catalog.isRefetching}
       onRefresh={() => void catalog.refetch()}
     >
-      {documents.map((libraryDocument) => (
+      {renderedDocuments.map((libraryDocument) => (
         <DocumentRow key={libraryDocument.id} libraryDocument={libraryDocument} />
       ))}
       {documents.length === 0 && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { useDeferredItems } from '@/components/deferred-content';
 import { GradientBanner } from '@/components/gradient-banner';
 import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
@@ -11,6 +12,7 @@ import { TOPICS } from '@/features/questions';
 import { NoteCard } from './note-card';
 
 const START_LABEL = { en: 'Start lesson', es: 'Empezar la lección' };
+const VISIBLE_NOTE_COUNT = 2;
 
 interface LessonBriefingProps {
   lesson: CourseLesson;
@@ -20,6 +22,7 @@ interface LessonBriefingProps {
 export function LessonBriefing({ lesson, onStart }: LessonBriefingProps): ReactElement {
   const { language } = useProfile();
   const topic = TOPICS[lesson.topic];
+  const notes = useDeferredItems(lesson.notes, VISIBLE_NOTE_COUNT);
 
   return (
     <Screen
@@ -34,7 +37,7 @@ export function LessonBriefing({ lesson, onStart }: LessonBriefingProps): ReactE
         subtitle={language === 'en' ? undefined : lesson.title.en}
         illustration={<Mascot pose="reading" size={104} />}
       />
-      {lesson.notes.map((note) => (
+      {notes.map((note) => (
         <NoteCard key={note.heading.en} note={note} language={language} tone={topic.tone} />
       ))}
     </Screen>

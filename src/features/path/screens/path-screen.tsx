@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { IdleContent } from '@/components/idle-content';
 import { Screen } from '@/components/screen';
 import { ErrorView, LoadingView } from '@/components/state-views';
 import { useCourse } from '@/content/courses';
@@ -7,6 +8,7 @@ import { useProfile } from '@/features/profile';
 import { ProgressPills, useCourseProgress } from '@/features/progress';
 
 import { CourseSwitcher } from '../components/course-switcher';
+import { LessonPreloader } from '../components/lesson-preloader';
 import { PathList } from '../components/path-list';
 
 interface PathScreenProps {
@@ -29,7 +31,14 @@ function PathContent({ cards }: PathScreenProps): ReactElement {
     );
   }
   if (!courseQuery.data || !progress) return <LoadingView />;
-  return <PathList key={courseId} course={courseQuery.data} progress={progress} cards={cards} />;
+  return (
+    <>
+      <PathList key={courseId} course={courseQuery.data} progress={progress} cards={cards} />
+      <IdleContent>
+        <LessonPreloader />
+      </IdleContent>
+    </>
+  );
 }
 
 export function PathScreen({ cards }: PathScreenProps): ReactElement {

@@ -1,56 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useDeferredItems } from '@/components/deferred-content';
 import { ListRow } from '@/components/list-row';
 import { ProgressRing } from '@/components/progress-ring';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { getAcsAreaCode } from '@/content/acs-codes';
-import { CourseLoader } from '@/features/questions';
-import { groupBy } from '@/utils/group-by';
-import type { ScreenProps } from '@/utils/navigation-types';
+import { CourseLoader, type LoadedCourse } from '@/features/questions';
+import { listAreaQuestions } from '@/study/area-questions';
 
 import { countMastery } from '../mastery';
 
 const TITLE = 'Drill an ACS area';
+const VISIBLE_ROW_COUNT = 8;
 
-export function AreaDrillsScreen({ navigation }: ScreenProps<'AreaDrills'>): ReactElement {
+function AreaDrills({ course, history }: LoadedCourse): ReactElement {
+  const navigation = useNavigation();
+  const areas = useDeferredItems(course.areas, VISIBLE_ROW_COUNT);
+  const areaQuestions = listAreaQuestions(course);
   return (
-    <CourseLoader title={TITLE}>
-      {({ course, history }) => {
-        const questionsByArea = groupBy(Object.values(course.questions), ({ acsCode }) =>
-          getAcsAreaCode(acsCode),
-        );
+    <Screen title={TITLE}>
+      {areas.map(({ code, title }) => {
+        const questions = areaQuestions.find(({ areaCode }) => areaCode === code)?.questions;
+        const { masteredCount, slotCount } = countMastery(questions ?? [], history);
         return (
-          <Screen title={TITLE}>
-            {course.areas.map(({ code, title }) => {
-              const { masteredCount, slotCount } = countMastery(
-                questionsByArea.get(code) ?? [],
-                history,
-              );
-              return (
-                <ListRow
-                  key={code}
-                  title={title}
-                  subtitle={`${masteredCount} of ${slotCount} mastered`}
-                  leading={
-                    <ProgressRing label="Mastered" size={52} value={masteredCount / slotCount}>
-                      <Text
-                        variant="caption"
-                        weight="black"
-                        tone="primary"
-                        maxFontSizeMultiplier={1.1}
-                      >
-                        {code.split('.')[1]}
-                      </Text>
-                    </ProgressRing>
-                  }
-                  onPress={() => navigation.navigate('Drill', { areaCode: code })}
-                />
-              );
-            })}
-          </Screen>
+          <ListRow
+            key={code}
+            title={title}
+            subtitle={`${masteredCount} of ${slotCount} mastered`}
+            leading={
+              <ProgressRing label="Mastered" size={52} value={masteredCount / slotCount}>
+                <Text variant="caption" weight="black" tone="primary" maxFontSizeMultiplier={1.1}>
+                  {code.split('.')[1]}
+                </Text>
+              </ProgressRing>
+            }
+            onPress={() => navigation.navigate('Drill', { areaCode: code })}
+          />
         );
-      }}
-    </CourseLoader>
+      })}
+    </Screen>
+  );
+}
+
+export function AreaDrillsScreen(): ReactElement {
+  return (
+    <CourseLoader title={TITLE}>{(loadedCourse) => <AreaDrills {...loadedCourse} />}</CourseLoader>
   );
 }

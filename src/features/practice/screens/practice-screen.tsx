@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { IdleContent } from '@/components/idle-content';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
@@ -11,6 +12,7 @@ import { ReadinessCard } from '@/features/readiness';
 import { KnowledgeTestRow, RunningTestCard } from '@/features/timed-tests';
 
 import { ModeTiles, TopicTiles } from '../components/drill-tiles';
+import { PracticePreloader } from '../components/practice-preloader';
 import { ReviewDueCard } from '../components/review-due-card';
 import { useDrillContext } from '../queries';
 
@@ -114,6 +116,9 @@ function PracticeHub(loadedCourse: LoadedCourse): ReactElement {
       <OtherDrillRows />
       <SectionLabel title="More tests" />
       <OtherTestRows />
+      <IdleContent>
+        <PracticePreloader course={loadedCourse.course} />
+      </IdleContent>
     </Screen>
   );
 }

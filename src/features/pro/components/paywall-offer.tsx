@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/button';
+import { DeferredContent } from '@/components/deferred-content';
 import { GradientBanner } from '@/components/gradient-banner';
 import { Notice } from '@/components/notice';
 import { OptionCard } from '@/components/option-card';
@@ -92,12 +93,14 @@ export function PaywallOffer({ featuredRow, checkout }: PaywallOfferProps): Reac
         <RenewalNotice message="Lifetime does not cancel your monthly plan. Cancel it in the store." />
       )}
       <TierComparison featuredRow={featuredRow} />
-      <Text variant="small" tone="muted" className="px-2 text-center">
-        Payment is charged to your store account. The monthly plan renews automatically unless you
-        cancel in the store’s settings at least 24 hours before the period or trial ends. One free
-        trial per account.
-      </Text>
-      <LegalLinks />
+      <DeferredContent>
+        <Text variant="small" tone="muted" className="px-2 text-center">
+          Payment is charged to your store account. The monthly plan renews automatically unless you
+          cancel in the store’s settings at least 24 hours before the period or trial ends. One free
+          trial per account.
+        </Text>
+        <LegalLinks />
+      </DeferredContent>
     </Screen>
   );
 }

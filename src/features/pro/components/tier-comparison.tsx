@@ -1,17 +1,19 @@
 import { cx } from 'class-variance-authority';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { ColorIcon } from '@/components/color-icon';
+import { DeferredContent, useDeferredItems } from '@/components/deferred-content';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 
 import { TIER_TABLE, type TierRow } from '../tier-table';
 
 const ROWS: TierRow[] = Object.values(TIER_TABLE);
+const VISIBLE_ROW_COUNT = 5;
 const CELL_CLASSES = 'w-[76px] items-center justify-center px-1 py-2';
 
 function ComparisonRow({ row, isFeatured }: { row: TierRow; isFeatured: boolean }): ReactElement {
@@ -51,8 +53,13 @@ function ComparisonRow({ row, isFeatured }: { row: TierRow; isFeatured: boolean 
 }
 
 /** Free beside Pro, with `featuredRow` first. */
-export function TierComparison({ featuredRow }: { featuredRow?: TierRow }): ReactElement {
+export const TierComparison = memo(function TierComparison({
+  featuredRow,
+}: {
+  featuredRow?: TierRow;
+}): ReactElement {
   const rows = featuredRow ? [featuredRow, ...ROWS.filter((row) => row !== featuredRow)] : ROWS;
+  const renderedRows = useDeferredItems(rows, VISIBLE_ROW_COUNT);
   return (
     <Card padding="none" className="overflow-hidden">
       <View aria-hidden className="min-h-10 flex-row items-stretch">
@@ -72,15 +79,17 @@ export function TierComparison({ featuredRow }: { featuredRow?: TierRow }): Reac
           </Text>
         </View>
       </View>
-      {rows.map((row) => (
+      {renderedRows.map((row) => (
         <ComparisonRow key={row.label} row={row} isFeatured={row === featuredRow} />
       ))}
-      <View className="border-t border-border p-3">
-        <Text variant="small" tone="muted">
-          Always free: the daily path, drills, timed tests, flight planning, E6B, logbook, Library,
-          homework and every instructor tool.
-        </Text>
-      </View>
+      <DeferredContent>
+        <View className="border-t border-border p-3">
+          <Text variant="small" tone="muted">
+            Always free: the daily path, drills, timed tests, flight planning, E6B, logbook,
+            Library, homework and every instructor tool.
+          </Text>
+        </View>
+      </DeferredContent>
     </Card>
   );
-}
+});

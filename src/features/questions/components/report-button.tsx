@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { IconButton } from '@/components/icon-button';
 
 import { ReportSheet } from './report-sheet';
@@ -10,7 +11,9 @@ export function ReportButton({ questionId }: { questionId: string }): ReactEleme
   return (
     <>
       <IconButton icon={Flag} label="Report a problem" onPress={() => setIsOpen(true)} />
-      <ReportSheet questionId={questionId} visible={isOpen} onClose={() => setIsOpen(false)} />
+      <DeferredContent>
+        <ReportSheet questionId={questionId} visible={isOpen} onClose={() => setIsOpen(false)} />
+      </DeferredContent>
     </>
   );
 }

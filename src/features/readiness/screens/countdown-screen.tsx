@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { DateField } from '@/components/date-field';
+import { DeferredContent } from '@/components/deferred-content';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
@@ -53,13 +54,15 @@ function Countdown({ course }: { course: Course }): ReactElement {
         </View>
       )}
       <ReadinessCard course={course} />
-      <ListRow
-        icon="pilot"
-        tone="violet"
-        title="Practice checkride"
-        subtitle="Every ACS area · timed"
-        onPress={() => navigation.navigate('TestBriefing', { kind: 'checkride' })}
-      />
+      <DeferredContent>
+        <ListRow
+          icon="pilot"
+          tone="violet"
+          title="Practice checkride"
+          subtitle="Every ACS area · timed"
+          onPress={() => navigation.navigate('TestBriefing', { kind: 'checkride' })}
+        />
+      </DeferredContent>
     </Screen>
   );
 }

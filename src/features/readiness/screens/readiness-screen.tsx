@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { useDeferredItems } from '@/components/deferred-content';
 import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { Screen } from '@/components/screen';
@@ -23,6 +24,7 @@ import { type AreaReadiness, describeReadiness } from '../readiness';
 import { READINESS_WINDOW_SIZE } from '../readiness-state';
 
 const EXAMPLE_PERCENTS = [58, 74, 86];
+const VISIBLE_AREA_COUNT = 5;
 
 function AreaRow({ area }: { area: AreaReadiness }): ReactElement {
   const navigation = useNavigation();
@@ -45,6 +47,17 @@ function AreaRow({ area }: { area: AreaReadiness }): ReactElement {
   );
 }
 
+function AreaList({ areas }: { areas: AreaReadiness[] }): ReactElement {
+  const renderedAreas = useDeferredItems(areas, VISIBLE_AREA_COUNT);
+  return (
+    <ListGroup>
+      {renderedAreas.map((area) => (
+        <AreaRow key={area.code} area={area} />
+      ))}
+    </ListGroup>
+  );
+}
+
 function ReadinessReport({ course }: { course: Course }): ReactElement {
   const readiness = useReadiness(course);
   if (!readiness) return <LoadingView />;
@@ -60,11 +73,7 @@ function ReadinessReport({ course }: { course: Course }): ReactElement {
       <Text variant="caption" tone="muted">
         Your last {READINESS_WINDOW_SIZE} answers in each. Tap to drill.
       </Text>
-      <ListGroup>
-        {[...readiness.ratedAreas, ...readiness.unratedAreas].map((area) => (
-          <AreaRow key={area.code} area={area} />
-        ))}
-      </ListGroup>
+      <AreaList areas={[...readiness.ratedAreas, ...readiness.unratedAreas]} />
     </>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PressableCard } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import type { Scenario } from '@/content/scenario-schema';
 
-import { ScenarioDrawing } from '../drawing/scenario-drawing';
+import { DRAWING_ASPECT_RATIO, ScenarioDrawing } from '../drawing/scenario-drawing';
 
 interface ScenarioCardProps {
   scenario: Scenario;
@@ -33,7 +34,11 @@ export function ScenarioCard({ scenario, reachedEndingIds }: ScenarioCardProps):
       className="mb-3"
       onPress={() => navigation.navigate('Scenario', { scenarioId: id })}
     >
-      <ScenarioDrawing scenario={scenario} situation={situation} />
+      <View className="bg-primary-tint" style={{ aspectRatio: DRAWING_ASPECT_RATIO }}>
+        <DeferredContent>
+          <ScenarioDrawing scenario={scenario} situation={situation} />
+        </DeferredContent>
+      </View>
       <View className="gap-0.5 p-3">
         <View className="flex-row items-center gap-2">
           <Text variant="subheading" className="flex-1">

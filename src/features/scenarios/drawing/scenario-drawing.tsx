@@ -12,6 +12,7 @@ import { Terrain } from './terrain';
 
 const WIDTH = 360;
 const HEIGHT = 180;
+export const DRAWING_ASPECT_RATIO = WIDTH / HEIGHT;
 /** The sky takes its evening colours this long before sunset, and is dark this long after it. */
 const DUSK_DURATION_MIN = 45;
 
@@ -91,7 +92,7 @@ export const ScenarioDrawing = memo(function ScenarioDrawing({
   const isNight = situation.daylightMin <= -DUSK_DURATION_MIN;
   const sunY = Math.abs(situation.daylightMin) < DUSK_DURATION_MIN ? 112 : 36;
   return (
-    <View aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
+    <View aria-hidden style={{ aspectRatio: DRAWING_ASPECT_RATIO }}>
       <Svg
         width="100%"
         height="100%"

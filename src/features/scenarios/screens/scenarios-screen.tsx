@@ -1,16 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
+import { IdleContent } from '@/components/idle-content';
 import { Screen } from '@/components/screen';
 import { ErrorView, LoadingView } from '@/components/state-views';
 import type { Scenario } from '@/content/scenario-schema';
 import { useProfile } from '@/features/profile';
 
 import { ScenarioCard } from '../components/scenario-card';
+import { ScenariosPreloader } from '../components/scenarios-preloader';
 import { useReachedEndingIds, useScenarios } from '../queries';
+
+const VISIBLE_CARD_COUNT = 3;
 
 const TRACKS: { track: Scenario['track']; label: string }[] = [
   { track: 'airplane', label: 'Airplane' },
@@ -46,10 +49,12 @@ export function ScenariosScreen(): ReactElement {
         <ErrorView message="The scenarios did not load." onRetry={() => void refetch()} />
       )}
       {scenarios && (
-        <FlashList
+        <FlatList
           key={selectedTrack}
           data={scenarios.filter(({ track }) => track === selectedTrack)}
           extraData={reachedEndingIds}
+          initialNumToRender={VISIBLE_CARD_COUNT}
+          windowSize={5}
           keyExtractor={({ id }) => id}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
           renderItem={({ item }) => (
@@ -57,6 +62,9 @@ export function ScenariosScreen(): ReactElement {
           )}
         />
       )}
+      <IdleContent>
+        <ScenariosPreloader />
+      </IdleContent>
     </Screen>
   );
 }

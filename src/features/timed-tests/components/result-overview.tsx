@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { DeferredContent, useDeferredItems } from '@/components/deferred-content';
 import { GradientBanner } from '@/components/gradient-banner';
 import { Mascot } from '@/components/mascot';
 import { Notice } from '@/components/notice';
@@ -15,6 +16,8 @@ import { formatClockDuration } from '@/utils/format';
 
 import { listAreaResults, listMissedCodes } from '../test-result';
 
+const VISIBLE_AREA_COUNT = 8;
+
 interface ResultOverviewProps {
   course: Course;
   attempt: SavedAttempt;
@@ -27,6 +30,10 @@ export function ResultOverview({
   hasTimedOut,
 }: ResultOverviewProps): ReactElement {
   const score = computeScore(attempt.answers);
+  const areas = useDeferredItems(
+    listAreaResults(course.areas, attempt.answers),
+    VISIBLE_AREA_COUNT,
+  );
   const missedCodes = listMissedCodes(attempt.answers);
   const tone = attempt.passed ? 'success' : 'danger';
 
@@ -56,7 +63,7 @@ export function ResultOverview({
       )}
       <SectionLabel title="Score by ACS area" />
       <Card className="gap-2">
-        {listAreaResults(course.areas, attempt.answers).map((area) => (
+        {areas.map((area) => (
           <AreaBar
             key={area.code}
             title={area.title}
@@ -66,7 +73,7 @@ export function ResultOverview({
         ))}
       </Card>
       {missedCodes.length > 0 && (
-        <>
+        <DeferredContent>
           <SectionLabel title="Missed ACS codes" />
           <Card className="gap-3">
             <Text variant="caption" tone="muted">
@@ -79,7 +86,7 @@ export function ResultOverview({
               ))}
             </View>
           </Card>
-        </>
+        </DeferredContent>
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { useIsAfterFirstRender } from '@/components/deferred-content';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -25,6 +25,8 @@ interface TestResultViewProps {
 export function TestResultView({ course, attempt }: TestResultViewProps): ReactElement {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<ResultFilter>('missed');
+  // The review starts below the screen's lower edge.
+  const showsReview = useIsAfterFirstRender();
   const details = testDetailsSchema.safeParse(attempt.details).data;
   const itemsByFilter = listResultItems(course, attempt);
   const { missed, flagged, all } = itemsByFilter;
@@ -58,10 +60,10 @@ export function TestResultView({ course, attempt }: TestResultViewProps): ReactE
         )
       }
     >
-      <FlashList
-        data={itemsByFilter[filter]}
+      <FlatList
+        data={showsReview ? itemsByFilter[filter] : []}
         keyExtractor={({ question }) => question.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={7}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         ListHeaderComponent={
           <View className="gap-3 pb-3 pt-1">
@@ -70,23 +72,29 @@ export function TestResultView({ course, attempt }: TestResultViewProps): ReactE
               attempt={attempt}
               hasTimedOut={details?.hasTimedOut ?? false}
             />
-            <SectionLabel title="Review" />
-            <SegmentedControl
-              label="Questions to review"
-              options={[
-                { value: 'missed', label: `Missed ${missed.length}` },
-                { value: 'flagged', label: `Flagged ${flagged.length}` },
-                { value: 'all', label: `All ${all.length}` },
-              ]}
-              value={filter}
-              onChange={setFilter}
-            />
+            {showsReview && (
+              <>
+                <SectionLabel title="Review" />
+                <SegmentedControl
+                  label="Questions to review"
+                  options={[
+                    { value: 'missed', label: `Missed ${missed.length}` },
+                    { value: 'flagged', label: `Flagged ${flagged.length}` },
+                    { value: 'all', label: `All ${all.length}` },
+                  ]}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </>
+            )}
           </View>
         }
         ListEmptyComponent={
-          <Text tone="muted" className="py-6 text-center">
-            {filter === 'missed' ? 'You missed nothing.' : 'You flagged nothing.'}
-          </Text>
+          showsReview ? (
+            <Text tone="muted" className="py-6 text-center">
+              {filter === 'missed' ? 'You missed nothing.' : 'You flagged nothing.'}
+            </Text>
+          ) : null
         }
         renderItem={({ item, index }) => (
           <ResultRow item={item} onPress={() => reviewItem(index)} />

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { IdleContent } from '@/components/idle-content';
 import { ListRow } from '@/components/list-row';
 import { ProgressRing } from '@/components/progress-ring';
 import { Screen } from '@/components/screen';
@@ -12,6 +12,7 @@ import { EmptyView, LoadingView } from '@/components/state-views';
 import { TrendLine } from '@/components/trend-line';
 import { useProfile } from '@/features/profile';
 import { TEST_PASS_PERCENT } from '@/study/scores';
+import { useAttempt } from '@/sync';
 import { formatCalendarDate } from '@/utils/calendar-date';
 import type { ScreenProps } from '@/utils/navigation-types';
 
@@ -24,6 +25,14 @@ const KIND_OPTIONS: { value: TestKind; label: string }[] = [
   { value: 'stage', label: 'Stage' },
   { value: 'checkride', label: 'Checkride' },
 ];
+
+const VISIBLE_ROW_COUNT = 6;
+const PRELOADED_ATTEMPT_COUNT = 3;
+
+function AttemptPreloader({ test }: { test: TestSummary }): null {
+  useAttempt({ id: test.attemptId, localDate: test.localDate });
+  return null;
+}
 
 function TrendCard({ tests }: { tests: TestSummary[] }): ReactElement {
   const scores = tests.map(({ scorePercent }) => scorePercent);
@@ -74,10 +83,12 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
         />
       )}
       {tests !== undefined && tests.length > 0 && (
-        <FlashList
+        <FlatList
           key={kind}
           data={[...tests].reverse()}
           keyExtractor={({ attemptId }) => attemptId}
+          initialNumToRender={VISIBLE_ROW_COUNT}
+          windowSize={7}
           ListHeaderComponent={<TrendCard tests={tests} />}
           renderItem={({ item: { attemptId, localDate, title, scorePercent, passed } }) => (
             <View className="pb-3">
@@ -98,6 +109,11 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
           )}
         />
       )}
+      <IdleContent>
+        {tests?.slice(-PRELOADED_ATTEMPT_COUNT).map((test) => (
+          <AttemptPreloader key={test.attemptId} test={test} />
+        ))}
+      </IdleContent>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyView } from '@/components/state-views';
@@ -18,6 +18,8 @@ import {
 import { HeadingRow, ItemRow } from './item-rows';
 import { MoveButtons } from './move-buttons';
 import { SectionDialog } from './section-dialog';
+
+const VISIBLE_ENTRY_COUNT = 13;
 
 /** A row without `item` is the heading of `section`. */
 interface ListEntry {
@@ -101,12 +103,12 @@ export function ItemList({
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={entries}
         keyExtractor={({ section, item }) => item?.id ?? `section/${section.id}`}
-        getItemType={({ item }) => (item ? 'item' : 'heading')}
         renderItem={({ item, index }) => renderEntry(item, index)}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={VISIBLE_ENTRY_COUNT}
+        windowSize={7}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -8,6 +8,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSession } from '@/api/session';
 import { useIsOnline } from '@/api/use-is-online';
 import { Card } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
@@ -43,17 +44,19 @@ function PageImage({ jobId, pageNumber }: { jobId: string; pageNumber: number })
   }
   return (
     <View className="flex-1 justify-center bg-track">
-      <ZoomableView>
-        <Image
-          source={source}
-          accessibilityLabel={`Original page ${pageNumber}`}
-          contentFit="contain"
-          allowDownscaling={false}
-          style={{ width: '100%', height: '100%' }}
-          onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
-        />
-      </ZoomableView>
+      <DeferredContent>
+        <ZoomableView>
+          <Image
+            source={source}
+            accessibilityLabel={`Original page ${pageNumber}`}
+            contentFit="contain"
+            allowDownscaling={false}
+            style={{ width: '100%', height: '100%' }}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+          />
+        </ZoomableView>
+      </DeferredContent>
       {status === 'loading' && (
         <ActivityIndicator style={{ position: 'absolute', alignSelf: 'center' }} />
       )}

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { useAppForm } from '@/components/form/use-app-form';
 import { IconButton } from '@/components/icon-button';
@@ -121,14 +122,16 @@ function ItemForm({ checklist, tab, params }: ItemFormProps): ReactElement {
       <form.AppField name="section">
         {(field) => <field.TextField label="Section" hint="A new heading starts a new section." />}
       </form.AppField>
-      <form.AppField name="condition">
-        {(field) => (
-          <field.TextField label="Condition" hint="Optional, such as “If the engine starts”." />
-        )}
-      </form.AppField>
-      <form.AppField name="detail">
-        {(field) => <field.TextField label="Note" multiline />}
-      </form.AppField>
+      <DeferredContent>
+        <form.AppField name="condition">
+          {(field) => (
+            <field.TextField label="Condition" hint="Optional, such as “If the engine starts”." />
+          )}
+        </form.AppField>
+        <form.AppField name="detail">
+          {(field) => <field.TextField label="Note" multiline />}
+        </form.AppField>
+      </DeferredContent>
       <form.Subscribe selector={({ isDefaultValue }) => !isDefaultValue}>
         {(hasChanges) => <DiscardChangesGuard hasChanges={hasChanges} savedRef={savedRef} />}
       </form.Subscribe>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
@@ -16,6 +15,8 @@ import { ChecklistLoader } from '../components/checklist-loader';
 import { OriginalPage } from '../components/original-page';
 import { type StoredChecklist, useChecklistEditor } from '../own-checklists';
 import { listItems } from '../rules/own-checklist';
+
+const VISIBLE_LINE_COUNT = 4;
 
 function OtherLineList({ checklist }: { checklist: StoredChecklist }): ReactElement {
   const navigation = useNavigation();
@@ -56,8 +57,9 @@ function OtherLineList({ checklist }: { checklist: StoredChecklist }): ReactElem
       </View>
       <Notice message="These look like titles, headers or footers. Add any that is a step." />
       <View className="flex-1">
-        <FlashList
+        <FlatList
           data={otherLines}
+          initialNumToRender={VISIBLE_LINE_COUNT}
           renderItem={({ item: { text, pageNumber } }) => (
             <View className="pb-2">
               <ListRow
