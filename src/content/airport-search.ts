@@ -7,6 +7,9 @@ import {
   type AirportIndex,
 } from './airport-schema';
 
+/** Most searches reach their limit within this radius, which measures far fewer rows. */
+const LOCAL_RADIUS_NM = 75;
+
 export interface NearbyAirport extends Airport {
   distanceNm: number;
 }
@@ -84,22 +87,31 @@ interface NearestOptions {
   filter?: (airport: Airport) => boolean;
 }
 
+function listAirportsWithin(
+  index: AirportIndex,
+  position: Position,
+  radiusNm: number,
+): NearbyAirport[] {
+  const maxLatitudeDifferenceDeg = radiusNm / 60;
+  return index.rows
+    .filter(
+      ([, , , , , lat, lon]) =>
+        Math.abs(lat - position.lat) <= maxLatitudeDifferenceDeg &&
+        computeDistanceNm(position, { lat, lon }) <= radiusNm,
+    )
+    .map(convertRowToAirport)
+    .map((airport) => ({ ...airport, distanceNm: computeDistanceNm(position, airport) }));
+}
+
 /** Nearest first. By default, the five nearest public land airports within 300 NM. */
 export function findNearestAirports(
   index: AirportIndex,
   position: Position,
   { limit = 5, maxDistanceNm = 300, filter = isPublicLandAirport }: NearestOptions = {},
 ): NearbyAirport[] {
-  const maxLatitudeDifferenceDeg = maxDistanceNm / 60;
-  return index.rows
-    .filter(([, , , , , lat]) => Math.abs(lat - position.lat) <= maxLatitudeDifferenceDeg)
-    .map(convertRowToAirport)
-    .filter(filter)
-    .map((airport) => ({
-      ...airport,
-      distanceNm: computeDistanceNm(position, airport),
-    }))
-    .filter(({ distanceNm }) => distanceNm <= maxDistanceNm)
-    .sort((a, b) => a.distanceNm - b.distanceNm)
-    .slice(0, limit);
+  const listMatches = (radiusNm: number): NearbyAirport[] =>
+    listAirportsWithin(index, position, radiusNm).filter(filter);
+  const localMatches = listMatches(Math.min(LOCAL_RADIUS_NM, maxDistanceNm));
+  const matches = localMatches.length >= limit ? localMatches : listMatches(maxDistanceNm);
+  return matches.sort((a, b) => a.distanceNm - b.distanceNm).slice(0, limit);
 }

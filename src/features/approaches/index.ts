@@ -1,2 +1,3 @@
 export { ApproachesView } from './components/approaches-view';
+export { ApproachesPreloader } from './preloaders';
 export { type ApproachesParamList, approachesScreens } from './routes';

@@ -5,6 +5,8 @@ import { GamePreloader } from '@/features/game';
 import { LibraryPreloader } from '@/features/library';
 import { ReadinessPreloader } from '@/features/readiness';
 import { ScenariosPreloader } from '@/features/scenarios';
+import { ApproachesPreloader } from '@/features/approaches';
+import { ManeuversPreloader } from '@/features/maneuvers';
 
 /** Loads the local data of the screens that More leads to, so that they open without a spinner. */
 export function Preloaders(): ReactElement {
@@ -14,6 +16,8 @@ export function Preloaders(): ReactElement {
       <LibraryPreloader />
       <ReadinessPreloader />
       <ScenariosPreloader />
+      <ApproachesPreloader />
+      <ManeuversPreloader />
     </IdleContent>
   );
 }

@@ -10,6 +10,7 @@ export { RoundProgress } from './components/round-progress';
 export { ContinueButton } from './components/continue-button';
 export { TrainerDrawing } from './components/trainer-drawing';
 export { TrainerTile } from './components/trainer-tile';
+export { useBestScores } from './queries';
 export { type TrainersParamList, trainersScreens } from './routes';
 export { useBackToSetup } from './use-back-to-setup';
 export { type Round, useRound } from './use-round';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DeferredContent, useDeferredItems } from '@/components/deferred-content';
 import { Pill } from '@/components/pill';
 import { SearchField } from '@/components/search-field';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -10,6 +11,7 @@ import { TileGrid } from '@/components/tile-grid';
 import { useProfile } from '@/features/profile';
 
 import { AIRCRAFT, type AircraftCategory } from '../catalog';
+import { DRAWING_ASPECT_RATIO } from '../drawings/create-drawing';
 import { searchAircraft } from '../search-aircraft';
 import { useChosenAircraft } from '../use-chosen-aircraft';
 
@@ -17,6 +19,8 @@ const CATEGORY_OPTIONS = [
   { value: 'airplane', label: 'Airplanes' },
   { value: 'helicopter', label: 'Helicopters' },
 ] as const;
+const INITIAL_TILE_COUNT = 8;
+const DRAWING_WIDTH = 124;
 
 export function AircraftPicker({ onChosen }: { onChosen?: () => void }): ReactElement {
   const profile = useProfile();
@@ -29,6 +33,7 @@ export function AircraftPicker({ onChosen }: { onChosen?: () => void }): ReactEl
   const matches = isSearching
     ? searchAircraft(AIRCRAFT, query)
     : AIRCRAFT.filter((aircraft) => aircraft.category === category);
+  const renderedMatches = useDeferredItems(matches, INITIAL_TILE_COUNT);
 
   return (
     <View className="gap-3">
@@ -50,14 +55,18 @@ export function AircraftPicker({ onChosen }: { onChosen?: () => void }): ReactEl
         />
       )}
       <TileGrid>
-        {matches.map(({ id, name, variant, Drawing }) => (
+        {renderedMatches.map(({ id, name, variant, Drawing }) => (
           <Tile
             key={id}
             title={name}
             caption={variant}
             illustration={
               <View className="items-center rounded-xl bg-primary-tint py-3">
-                <Drawing width={124} />
+                <View style={{ width: DRAWING_WIDTH, aspectRatio: DRAWING_ASPECT_RATIO }}>
+                  <DeferredContent>
+                    <Drawing width={DRAWING_WIDTH} />
+                  </DeferredContent>
+                </View>
               </View>
             }
             badge={id === chosenAircraft?.id && <Pill label="Yours" tone="success" filled />}

@@ -5,6 +5,7 @@ import { DRAWING_COLORS } from './drawing-colors';
 
 const VIEW_WIDTH = 200;
 const VIEW_HEIGHT = 90;
+export const DRAWING_ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
 
 export type AircraftDrawing = ComponentType<{ width: number }>;
 
@@ -14,7 +15,7 @@ export function createDrawing(airframe: ReactElement): AircraftDrawing {
     return (
       <Svg
         width={width}
-        height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
+        height={width / DRAWING_ASPECT_RATIO}
         viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
         aria-hidden
       >

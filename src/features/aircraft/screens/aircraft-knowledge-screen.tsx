@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { DeferredContent } from '@/components/deferred-content';
 import { ListGroup } from '@/components/list-group';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
@@ -45,24 +46,30 @@ export function AircraftKnowledgeScreen({
             <SpeedsCard handbook={handbook} />
             <SectionLabel title="Limits" />
             <FigureTable figures={limits} />
-            <SectionLabel title="Fuel" />
-            <FigureTable figures={fuel} />
-            {systems.length > 0 && (
-              <>
-                <SectionLabel title="Systems" />
-                <ListGroup>
-                  {systems.map(({ label, text }) => (
-                    <View key={label} accessible className="p-3">
-                      <Text variant="strong">{label}</Text>
-                      <Text variant="caption" tone="muted">
-                        {text}
-                      </Text>
-                    </View>
-                  ))}
-                </ListGroup>
-              </>
-            )}
-            <SourceCard grade={grade} title={SOURCE_TITLES[grade]} notes={[handbook.limitations]} />
+            <DeferredContent>
+              <SectionLabel title="Fuel" />
+              <FigureTable figures={fuel} />
+              {systems.length > 0 && (
+                <>
+                  <SectionLabel title="Systems" />
+                  <ListGroup>
+                    {systems.map(({ label, text }) => (
+                      <View key={label} accessible className="p-3">
+                        <Text variant="strong">{label}</Text>
+                        <Text variant="caption" tone="muted">
+                          {text}
+                        </Text>
+                      </View>
+                    ))}
+                  </ListGroup>
+                </>
+              )}
+              <SourceCard
+                grade={grade}
+                title={SOURCE_TITLES[grade]}
+                notes={[handbook.limitations]}
+              />
+            </DeferredContent>
           </Screen>
         );
       }}

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { IconButton } from '@/components/icon-button';
 import { useMapSize } from '@/components/local-map/use-map-size';
 import { Screen } from '@/components/screen';
@@ -85,7 +86,11 @@ export function ApproachPlayer({ data, approach }: StepContext): ReactElement {
       />
       <Card padding="none">
         <PlanView {...viewProps} size={planSize} />
-        <ProfileView {...viewProps} size={{ width: planSize.width, height: PROFILE_HEIGHT }} />
+        <View style={{ height: PROFILE_HEIGHT }}>
+          <DeferredContent>
+            <ProfileView {...viewProps} size={{ width: planSize.width, height: PROFILE_HEIGHT }} />
+          </DeferredContent>
+        </View>
       </Card>
       {step && <StepCard step={step} stepIndex={stepIndex} stepCount={steps.length} />}
       {isPractice ? <UnpublishedNotice /> : <DataSourceNote />}

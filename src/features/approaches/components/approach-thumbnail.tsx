@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
 import { LOCAL_ORIGIN } from '@/aviation';
+import { DeferredContent } from '@/components/deferred-content';
 import { MapTrack } from '@/components/local-map/map-canvas';
 import { convertToPixels, fitViewport } from '@/components/local-map/viewport';
 import { useThemeColors } from '@/theme/theme-provider';
@@ -12,11 +14,7 @@ import { getDefaultTransitionName } from './transition-chips';
 
 const SIZE = 60;
 
-/** The approach's own ground track, in miniature. */
-export const ApproachThumbnail = memo(function ApproachThumbnail({
-  data,
-  approach,
-}: StepContext): ReactElement {
+function ApproachTrack({ data, approach }: StepContext): ReactElement {
   const colors = useThemeColors();
   const route = buildRoute(data, approach, getDefaultTransitionName(approach));
   const approachPoints = route
@@ -33,7 +31,6 @@ export const ApproachThumbnail = memo(function ApproachThumbnail({
   const airport = convertToPixels(viewport, LOCAL_ORIGIN);
   return (
     <Svg width={SIZE} height={SIZE}>
-      <Rect width={SIZE} height={SIZE} rx={14} fill={colors.primary.tint} />
       <MapTrack
         viewport={viewport}
         points={missedPoints}
@@ -55,5 +52,18 @@ export const ApproachThumbnail = memo(function ApproachThumbnail({
         stroke={colors.card}
       />
     </Svg>
+  );
+}
+
+/** The approach's own ground track, in miniature. */
+export const ApproachThumbnail = memo(function ApproachThumbnail(
+  context: StepContext,
+): ReactElement {
+  return (
+    <View className="bg-primary-tint" style={{ width: SIZE, height: SIZE, borderRadius: 14 }}>
+      <DeferredContent>
+        <ApproachTrack {...context} />
+      </DeferredContent>
+    </View>
   );
 });

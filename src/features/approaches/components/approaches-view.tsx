@@ -1,19 +1,25 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
+import { IdleContent } from '@/components/idle-content';
 import { SearchField } from '@/components/search-field';
 import { EmptyView, ErrorView, LoadingView } from '@/components/state-views';
 import { useAirportIndex } from '@/content/airports';
 import { useNavdataIndex } from '@/content/navdata';
 
 import { listAirports } from '../airport-list';
+import { AirportPreloader } from '../preloaders';
 import { useHomeAirport } from '../queries';
 import { AirportRow } from './airport-row';
 import { DataSourceNote } from './data-source-note';
 import { HomeSection } from './home-section';
 
 const MAX_QUERY_LENGTH = 60;
+const INITIAL_MATCH_COUNT = 8;
+/** The rows that fit below the home section. */
+const INITIAL_NEARBY_COUNT = 2;
+/** Each airport can keep up to 1 MB of JSON shards in memory. */
+const PRELOADED_NEARBY_COUNT = 3;
 
 function AirportList({ query }: { query: string }): ReactElement {
   const indexQuery = useAirportIndex();
@@ -50,22 +56,34 @@ function AirportList({ query }: { query: string }): ReactElement {
     );
   }
   return (
-    <FlashList
-      // A new query starts at the top, rather than following the rows that were visible.
-      key={query}
-      data={results}
-      keyExtractor={({ airport }) => airport.ident}
-      renderItem={({ item }) => (
-        <View className="pb-2">
-          <AirportRow {...item} />
-        </View>
+    <>
+      <FlatList
+        // A new query starts at the top, rather than following the rows that were visible.
+        key={query}
+        data={results}
+        initialNumToRender={isSearching ? INITIAL_MATCH_COUNT : INITIAL_NEARBY_COUNT}
+        windowSize={3}
+        keyExtractor={({ airport }) => airport.ident}
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            <AirportRow {...item} />
+          </View>
+        )}
+        ListHeaderComponent={isSearching ? null : <HomeSection home={home} />}
+        ListFooterComponent={DataSourceNote}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {!isSearching && home && (
+        <IdleContent>
+          <AirportPreloader ident={home.ident} />
+          {results.slice(0, PRELOADED_NEARBY_COUNT).map(({ airport }) => (
+            <AirportPreloader key={airport.ident} ident={airport.ident} />
+          ))}
+        </IdleContent>
       )}
-      ListHeaderComponent={isSearching ? null : <HomeSection home={home} />}
-      ListFooterComponent={DataSourceNote}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { interpolate, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { MapCanvas } from '@/components/local-map/map-canvas';
 import { MovingAircraft } from '@/components/local-map/moving-aircraft';
 import { convertToPixels, fitViewport, type MapSize } from '@/components/local-map/viewport';
@@ -52,7 +53,9 @@ export function PlanView({
   return (
     <View className="overflow-hidden">
       <MapCanvas label="Plan view" viewport={viewport}>
-        <PlanDrawing data={data} route={route} activeLeg={activeLeg} viewport={viewport} />
+        <DeferredContent>
+          <PlanDrawing data={data} route={route} activeLeg={activeLeg} viewport={viewport} />
+        </DeferredContent>
       </MapCanvas>
       <MovingAircraft pose={pose} />
     </View>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { formatFeet } from '@/aviation';
 import { GradientBanner } from '@/components/gradient-banner';
+import { IdleContent } from '@/components/idle-content';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
@@ -12,6 +12,7 @@ import { EmptyView } from '@/components/state-views';
 import { TileGrid } from '@/components/tile-grid';
 import { TrainingBanner } from '@/components/training-banner';
 import type { Approach } from '@/content/navdata-schema';
+import { ReadbacksPreloader } from '@/features/readbacks';
 import { TrainerTile } from '@/features/trainers';
 import { formatCount } from '@/utils/format';
 import type { ScreenProps } from '@/utils/navigation-types';
@@ -23,6 +24,9 @@ import { DataSourceNote } from '../components/data-source-note';
 import { RunwayDiagram } from '../components/runway-diagram';
 import { UnpublishedNotice } from '../components/unpublished-notice';
 import { isPracticeApproach } from '../practice-approach';
+
+/** The rows that fit below the header. */
+const INITIAL_APPROACH_COUNT = 4;
 
 function summarizeApproach(approach: Approach): string {
   const { transitions, serviceLevels } = approach;
@@ -61,8 +65,10 @@ function ApproachList({ data }: { data: AirportData }): ReactElement {
   const airport = data.airport.ident;
   return (
     <Screen title={airport} scroll={false} padded={false}>
-      <FlashList
+      <FlatList
         data={data.approaches}
+        initialNumToRender={INITIAL_APPROACH_COUNT}
+        windowSize={3}
         keyExtractor={({ id }) => id}
         renderItem={({ item: approach }) => (
           <View className="pb-2">
@@ -86,6 +92,9 @@ function ApproachList({ data }: { data: AirportData }): ReactElement {
         ListFooterComponent={DataSourceNote}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
       />
+      <IdleContent>
+        <ReadbacksPreloader />
+      </IdleContent>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import type { CockpitControl } from '@/content/aircraft-schema';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 import { slideSpring } from '@/theme/motion';
 
-const FACE_SIZE = 44;
+export const FACE_SIZE = 44;
 const VIEW_BOX = '-22 -22 44 44';
 const ROTARY_SWEEP_DEG = 120;
 const HANDLE_COLORS = { red: colors.red, blue: colors.blue, white: colors.metalLight };

@@ -3,6 +3,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { DeferredContent } from '@/components/deferred-content';
 import type { Handbook } from '@/content/aircraft-schema';
 import { slideSpring } from '@/theme/motion';
 
@@ -92,7 +93,9 @@ export function FlightControlPad({
         style={{ flex: 1, alignSelf: 'stretch' }}
       >
         <Animated.View pointerEvents="none" style={[{ flex: 1 }, artworkStyle]}>
-          <Artwork isHighlighted={isHighlighted} />
+          <DeferredContent>
+            <Artwork isHighlighted={isHighlighted} />
+          </DeferredContent>
         </Animated.View>
       </View>
     </GestureDetector>

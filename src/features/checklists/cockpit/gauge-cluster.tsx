@@ -4,6 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { Altimeter } from '@/components/instruments/altimeter';
 import { AttitudeIndicator } from '@/components/instruments/attitude-indicator';
+import { DeferredInstrument } from '@/components/instruments/deferred-instrument';
 import { Dial } from '@/components/instruments/dial';
 import type { Handbook, Range } from '@/content/aircraft-schema';
 import { AirspeedGauge } from '@/features/aircraft';
@@ -40,27 +41,33 @@ export function GaugeCluster({
 
   return (
     <View className="flex-row items-center justify-center gap-1.5">
-      {rotor ? (
-        <Dial
-          label="Rotor tachometer"
-          caption={rotor.unit === '%' ? 'ROTOR %' : 'ROTOR'}
-          value={value}
-          size={size}
-          {...ROTOR_SCALES[rotor.unit]}
-          arcs={rotor.powerOffRange.map((limit) => ({ color: 'red', from: limit, to: limit }))}
-          targetBand={band && { from: band[0], to: band[1] }}
-        />
-      ) : (
-        <AirspeedGauge handbook={handbook} value={value} band={band} size={size} />
-      )}
+      <DeferredInstrument size={size}>
+        {rotor ? (
+          <Dial
+            label="Rotor tachometer"
+            caption={rotor.unit === '%' ? 'ROTOR %' : 'ROTOR'}
+            value={value}
+            size={size}
+            {...ROTOR_SCALES[rotor.unit]}
+            arcs={rotor.powerOffRange.map((limit) => ({ color: 'red', from: limit, to: limit }))}
+            targetBand={band && { from: band[0], to: band[1] }}
+          />
+        ) : (
+          <AirspeedGauge handbook={handbook} value={value} band={band} size={size} />
+        )}
+      </DeferredInstrument>
       <View className="gap-1.5" style={{ width: secondarySize * 2 + 6 }}>
         <View className="flex-row gap-1.5">
-          <AttitudeIndicator
-            pitchDeg={attitude.pitchDeg}
-            bankDeg={attitude.bankDeg}
-            size={secondarySize}
-          />
-          <Altimeter altitudeFt={attitude.altitudeFt} size={secondarySize} />
+          <DeferredInstrument size={secondarySize}>
+            <AttitudeIndicator
+              pitchDeg={attitude.pitchDeg}
+              bankDeg={attitude.bankDeg}
+              size={secondarySize}
+            />
+          </DeferredInstrument>
+          <DeferredInstrument size={secondarySize}>
+            <Altimeter altitudeFt={attitude.altitudeFt} size={secondarySize} />
+          </DeferredInstrument>
         </View>
         <BandReadout handbook={handbook} flight={flight} />
       </View>

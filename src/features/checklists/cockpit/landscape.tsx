@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 import type { RunPlan } from '../rules/run-plan';
@@ -121,7 +122,7 @@ export const Landscape = memo(function Landscape({
         fill={colors.mountain}
       />
       <Rect x={-450} width={900} height={400} fill={colors.grass} />
-      {isOverWater ? <Sea /> : surface}
+      <DeferredContent>{isOverWater ? <Sea /> : surface}</DeferredContent>
     </Svg>
   );
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { PanelText } from '@/components/panel-text';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
@@ -13,7 +14,7 @@ import {
 } from '../rules/run-plan';
 import { CalloutPicker } from './callout-picker';
 import { CockpitButton } from './cockpit-button';
-import { ControlFace } from './control-face';
+import { ControlFace, FACE_SIZE } from './control-face';
 import { PositionPicker } from './position-picker';
 
 interface SwitchPanelProps {
@@ -63,7 +64,11 @@ export function SwitchPanel({
                   }}
                   onPress={() => onToggleControl(control.id)}
                 >
-                  <ControlFace control={control} position={position} />
+                  <View style={{ width: FACE_SIZE, height: FACE_SIZE }}>
+                    <DeferredContent>
+                      <ControlFace control={control} position={position} />
+                    </DeferredContent>
+                  </View>
                   <PanelText
                     adjustsFontSizeToFit
                     color={isHighlighted ? colors.highlight : colors.white}

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PressableCard } from '@/components/card';
+import { IdleContent } from '@/components/idle-content';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import type { ManeuverSummary } from '@/content/maneuver-schema';
 
 import { FlightThumbnail } from '../drawing/flight-thumbnail';
+import { ManeuverPreloader } from '../preloaders';
 
 interface ManeuverTileProps {
   maneuver: ManeuverSummary;
@@ -30,6 +32,11 @@ export function ManeuverTile({ maneuver, isLocked }: ManeuverTileProps): ReactEl
       </View>
       {isLocked && (
         <Pill label="Pro" icon="crown" tone="warning" className="absolute right-2 top-2" />
+      )}
+      {!isLocked && (
+        <IdleContent>
+          <ManeuverPreloader maneuverId={id} />
+        </IdleContent>
       )}
     </PressableCard>
   );

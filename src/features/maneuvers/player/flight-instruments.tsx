@@ -1,10 +1,11 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type DerivedValue, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { AirspeedIndicator } from '@/components/instruments/airspeed-indicator';
 import { Altimeter } from '@/components/instruments/altimeter';
 import { AttitudeIndicator } from '@/components/instruments/attitude-indicator';
+import { DeferredInstrument } from '@/components/instruments/deferred-instrument';
 import { HeadingIndicator } from '@/components/instruments/heading-indicator';
 import { LiveText } from '@/components/live-text';
 import { formatHeading } from '@/aviation/angles';
@@ -23,13 +24,13 @@ function useSampledValue(values: number[], progress: SharedValue<number>): Deriv
 interface ReadoutProps {
   label: string;
   text: DerivedValue<string>;
-  children: ReactNode;
+  children: ReactElement;
 }
 
 function Readout({ label, text, children }: ReadoutProps): ReactElement {
   return (
     <View className="flex-1 items-center gap-0.5">
-      {children}
+      <DeferredInstrument size={INSTRUMENT_SIZE}>{children}</DeferredInstrument>
       <LiveText
         label={label}
         text={text}

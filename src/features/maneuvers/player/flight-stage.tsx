@@ -19,6 +19,7 @@ import {
   type FrameLayer,
   listFrameLayers,
 } from '../drawing/draw-frame';
+import { SceneFrame } from '../drawing/scene-frame';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../drawing/scene-layout';
 import { Scenery } from '../drawing/scenery';
 import { SideBackdrop } from '../drawing/side-scenery';
@@ -71,34 +72,26 @@ function ScrollingLayer({
   );
 }
 
-interface FlightStageProps {
-  title: string;
+interface StageDrawingProps {
   animation: FlightAnimation;
   seed: string;
   progress: SharedValue<number>;
+  pointsPerUnit: number;
 }
 
-/** The aircraft over its scenery. A change of `progress` redraws it without a React render. */
-export const FlightStage = memo(function FlightStage({
-  title,
+function StageDrawing({
   animation,
   seed,
   progress,
-}: FlightStageProps): ReactElement {
-  const [pointsPerUnit, setPointsPerUnit] = useState(1);
+  pointsPerUnit,
+}: StageDrawingProps): ReactElement {
   const stage = useMemo(() => createStage(animation), [animation]);
   const frame = useDerivedValue(() => drawFrame(stage, progress.get()));
   const { layout } = stage;
   const backdropWidth = SCENE_WIDTH + (layout.width - SCENE_WIDTH) * BACKDROP_SCROLL_RATIO;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Animation of ${title}`}
-      onLayout={({ nativeEvent }) => setPointsPerUnit(nativeEvent.layout.width / SCENE_WIDTH)}
-      style={{ aspectRatio: SCENE_WIDTH / SCENE_HEIGHT, overflow: 'hidden' }}
-    >
+    <>
       {layout.scene.view !== 'top' && (
         <ScrollingLayer
           frame={frame}
@@ -131,6 +124,25 @@ export const FlightStage = memo(function FlightStage({
           progress={progress}
         />
       )}
-    </View>
+    </>
+  );
+}
+
+/** The aircraft over its scenery. A change of `progress` redraws it without a React render. */
+export const FlightStage = memo(function FlightStage({
+  title,
+  ...drawingProps
+}: Omit<StageDrawingProps, 'pointsPerUnit'> & { title: string }): ReactElement {
+  const [pointsPerUnit, setPointsPerUnit] = useState(1);
+  return (
+    <SceneFrame
+      accessible
+      role="img"
+      aria-label={`Animation of ${title}`}
+      scene={drawingProps.animation.scene}
+      onLayout={({ nativeEvent }) => setPointsPerUnit(nativeEvent.layout.width / SCENE_WIDTH)}
+    >
+      <StageDrawing {...drawingProps} pointsPerUnit={pointsPerUnit} />
+    </SceneFrame>
   );
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { ErrorView, LoadingView, LockedView } from '@/components/state-views';
@@ -51,15 +52,17 @@ function ManeuverContent({ maneuver }: { maneuver: Maneuver }): ReactElement {
         value={section}
         onChange={setSection}
       />
-      {section === 'standards' ? (
-        <StandardsSection standards={maneuver.standards} />
-      ) : (
-        <CitedList kind={section} items={maneuver[section]} />
-      )}
-      <Text variant="small" tone="muted" className="text-center">
-        The animation is not to scale, and its speeds are examples. Fly the numbers in your own
-        aircraft’s handbook.
-      </Text>
+      <DeferredContent>
+        {section === 'standards' ? (
+          <StandardsSection standards={maneuver.standards} />
+        ) : (
+          <CitedList kind={section} items={maneuver[section]} />
+        )}
+        <Text variant="small" tone="muted" className="text-center">
+          The animation is not to scale, and its speeds are examples. Fly the numbers in your own
+          aircraft’s handbook.
+        </Text>
+      </DeferredContent>
     </>
   );
 }

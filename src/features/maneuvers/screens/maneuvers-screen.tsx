@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
@@ -20,6 +19,8 @@ const CATEGORY_OPTIONS: { value: ManeuverCategory; label: string }[] = [
   { value: 'airplane', label: 'Airplane' },
   { value: 'helicopter', label: 'Helicopter' },
 ];
+
+const INITIAL_ROW_COUNT = 4;
 
 export function ManeuversScreen({ navigation }: ScreenProps<'Maneuvers'>): ReactElement {
   const profile = useProfile();
@@ -44,9 +45,11 @@ export function ManeuversScreen({ navigation }: ScreenProps<'Maneuvers'>): React
         <ErrorView message="The maneuvers did not load." onRetry={() => void refetch()} />
       )}
       {maneuvers && (
-        <FlashList
+        <FlatList
           key={category}
           data={listManeuverRows(maneuvers, category)}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={3}
           extraData={isUnlocked}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
           renderItem={({ item }) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { DeferredContent } from '@/components/deferred-content';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
@@ -36,16 +37,18 @@ export function SpinAwarenessScreen({ navigation }: ScreenProps<'SpinAwareness'>
             )}
           />
           <Button label="Recovery drill" onPress={() => navigation.navigate('SpinDrill')} />
-          <SectionLabel title="Recovery" />
-          <Notice
-            tone="warning"
-            title="Your handbook comes first"
-            message="Use these steps only when the manufacturer gives none. Never spin an airplane that is not approved for it."
-          />
-          <CitedList kind="steps" items={spin.recoverySteps} />
-          <Text variant="small" tone="muted" className="text-center">
-            The angles in the animation are examples. They differ between airplanes.
-          </Text>
+          <DeferredContent>
+            <SectionLabel title="Recovery" />
+            <Notice
+              tone="warning"
+              title="Your handbook comes first"
+              message="Use these steps only when the manufacturer gives none. Never spin an airplane that is not approved for it."
+            />
+            <CitedList kind="steps" items={spin.recoverySteps} />
+            <Text variant="small" tone="muted" className="text-center">
+              The angles in the animation are examples. They differ between airplanes.
+            </Text>
+          </DeferredContent>
         </>
       )}
     </Screen>

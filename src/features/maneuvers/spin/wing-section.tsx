@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { LiveText } from '@/components/live-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
@@ -48,33 +49,35 @@ export function WingSection({
       className="flex-1 items-center rounded-xl pb-1"
       style={{ backgroundColor: paint.panelInset }}
     >
-      <View>
-        <Svg {...SVG_PROPS}>
-          <Path
-            d="M-58-14h14m-4-3 4 3-4 3M-58 0h14m-4-3 4 3-4 3M-58 14h14m-4-3 4 3-4 3"
-            stroke={paint.highlight}
-            strokeWidth={1.5}
-            fill="none"
-          />
-          <Path d="M-40 0H58" stroke={paint.metal} strokeDasharray={[3, 3]} />
-        </Svg>
-        <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
+      <View style={{ width: SVG_PROPS.width, height: SVG_PROPS.height }}>
+        <DeferredContent>
           <Svg {...SVG_PROPS}>
-            <Path d={AIRFOIL_PATH} fill={paint.green} />
+            <Path
+              d="M-58-14h14m-4-3 4 3-4 3M-58 0h14m-4-3 4 3-4 3M-58 14h14m-4-3 4 3-4 3"
+              stroke={paint.highlight}
+              strokeWidth={1.5}
+              fill="none"
+            />
+            <Path d="M-40 0H58" stroke={paint.metal} strokeDasharray={[3, 3]} />
           </Svg>
-          <Animated.View style={[StyleSheet.absoluteFill, stallStyle]}>
+          <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
             <Svg {...SVG_PROPS}>
-              <Path d={AIRFOIL_PATH} fill={paint.red} stroke={paint.red} />
-              <Path
-                d={EDDIES_PATH}
-                stroke={paint.white}
-                strokeWidth={1.5}
-                strokeLinecap="round"
-                fill="none"
-              />
+              <Path d={AIRFOIL_PATH} fill={paint.green} />
             </Svg>
+            <Animated.View style={[StyleSheet.absoluteFill, stallStyle]}>
+              <Svg {...SVG_PROPS}>
+                <Path d={AIRFOIL_PATH} fill={paint.red} stroke={paint.red} />
+                <Path
+                  d={EDDIES_PATH}
+                  stroke={paint.white}
+                  strokeWidth={1.5}
+                  strokeLinecap="round"
+                  fill="none"
+                />
+              </Svg>
+            </Animated.View>
           </Animated.View>
-        </Animated.View>
+        </DeferredContent>
       </View>
       <LiveText
         label={`${label} angle of attack`}

@@ -3,6 +3,7 @@ import { useStore } from '@tanstack/react-form';
 import { useRef, useState, type ReactElement } from 'react';
 import { type ScrollView, View } from 'react-native';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
@@ -132,25 +133,27 @@ export function PlanEditor({ title, planId, initialPlan }: PlanEditorProps): Rea
       >
         {() => <AircraftField />}
       </form.AppField>
-      <View className="flex-row flex-wrap gap-3">
-        {FIGURE_FIELDS.map(({ name, ...fieldProps }) => (
-          <form.AppField key={name} name={name}>
-            {(field) => (
-              <field.NumberField
-                {...fieldProps}
-                placeholder={handbook[name]?.toString()}
-                maxLength={6}
-                className="grow basis-2/5"
-              />
-            )}
-          </form.AppField>
-        ))}
-      </View>
-      <Text variant="caption" tone="muted">
-        {cruise && handbook.trueAirspeedKt
-          ? `A blank field uses the table at ${cruise.defaultSetting} ${cruise.settingUnit} and full standard tanks. Type over it to use your own figure.`
-          : 'Runup has no cruise figure for this aircraft at this altitude. Enter the figures from your own handbook.'}
-      </Text>
+      <DeferredContent>
+        <View className="flex-row flex-wrap gap-3">
+          {FIGURE_FIELDS.map(({ name, ...fieldProps }) => (
+            <form.AppField key={name} name={name}>
+              {(field) => (
+                <field.NumberField
+                  {...fieldProps}
+                  placeholder={handbook[name]?.toString()}
+                  maxLength={6}
+                  className="grow basis-2/5"
+                />
+              )}
+            </form.AppField>
+          ))}
+        </View>
+        <Text variant="caption" tone="muted">
+          {cruise && handbook.trueAirspeedKt
+            ? `A blank field uses the table at ${cruise.defaultSetting} ${cruise.settingUnit} and full standard tanks. Type over it to use your own figure.`
+            : 'Runup has no cruise figure for this aircraft at this altitude. Enter the figures from your own handbook.'}
+        </Text>
+      </DeferredContent>
       <DiscardChangesGuard hasChanges={isDirty} savedRef={savedRef} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { useFieldBinding } from '@/components/form/form-context';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -135,23 +136,25 @@ export function RouteBuilder(): ReactElement {
         </View>
       </Card>
       {error ? <Notice tone="danger" message={error} /> : null}
-      <WaypointSheet
-        visible={openSheet === 'search'}
-        title={`Choose a ${search.role}`}
-        isAirportOnly={search.role !== 'waypoint'}
-        origin={waypoints[search.index - 1]}
-        onClose={() => setOpenSheet(undefined)}
-        onSelect={(waypoint) => {
-          // The sheet still takes presses while it slides away.
-          if (openSheet === 'search') splicePoints(search.index, search.removeCount, waypoint);
-          setOpenSheet(undefined);
-        }}
-      />
-      <PasteSheet
-        visible={openSheet === 'paste'}
-        onSubmit={onChange}
-        onClose={() => setOpenSheet(undefined)}
-      />
+      <DeferredContent>
+        <WaypointSheet
+          visible={openSheet === 'search'}
+          title={`Choose a ${search.role}`}
+          isAirportOnly={search.role !== 'waypoint'}
+          origin={waypoints[search.index - 1]}
+          onClose={() => setOpenSheet(undefined)}
+          onSelect={(waypoint) => {
+            // The sheet still takes presses while it slides away.
+            if (openSheet === 'search') splicePoints(search.index, search.removeCount, waypoint);
+            setOpenSheet(undefined);
+          }}
+        />
+        <PasteSheet
+          visible={openSheet === 'paste'}
+          onSubmit={onChange}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      </DeferredContent>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DeferredContent } from '@/components/deferred-content';
 import { projectToWorld } from '@/content/chart-projection';
 
 import type { Waypoint } from '../plan';
@@ -28,10 +29,10 @@ export const RoutePreview = memo(function RoutePreview({
         renderMap={(size) => {
           const camera = fitCamera(waypoints.map(projectToWorld), size);
           return (
-            <>
+            <DeferredContent>
               <ChartLayers camera={camera} size={size} waypoints={waypoints} />
               <ChartCaption camera={camera} size={size} />
-            </>
+            </DeferredContent>
           );
         }}
       />

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
+import { IdleContent } from '@/components/idle-content';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -12,6 +13,7 @@ import { useThemeColors } from '@/theme/theme-provider';
 
 import { FirstPlanPrompt } from '../components/first-plan-prompt';
 import { PlanOverview } from '../components/plan-overview';
+import { HandLogPreloader } from '../preloaders';
 import { usePlans } from '../queries';
 
 const SECTIONS = [
@@ -55,6 +57,11 @@ function PlanSection(): ReactElement {
         tone="teal"
         onPress={() => navigation.navigate('E6b')}
       />
+      {activePlan && (
+        <IdleContent>
+          <HandLogPreloader />
+        </IdleContent>
+      )}
     </ScrollView>
   );
 }

@@ -1,34 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 
 import { computeWindTriangle } from '@/aviation';
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
 import { Screen } from '@/components/screen';
 import { EmptyView, LoadingView } from '@/components/state-views';
-import { defineLocalValue, useLocalValue } from '@/sync';
+import { useLocalValue } from '@/sync';
 
 import { ActivePlanScreen } from '../components/active-plan-screen';
-import { CELL_KEYS, createGivens } from '../log/grade-leg';
+import { createGivens } from '../log/grade-leg';
+import { handLog } from '../log/hand-log';
 import { LegWorksheet } from '../log/leg-worksheet';
 import { formatRoute, type SavedPlan } from '../plan';
 import { useBriefing } from '../use-briefing';
 
 const TITLE = 'Work it by hand';
-
-const handLog = defineLocalValue({
-  name: 'handLog',
-  schema: z.object({
-    /** The plan's ID and last edit; the work of any other version is ignored. */
-    planVersion: z.string(),
-    legIndex: z.int(),
-    entriesByLegIndex: z.record(
-      z.string(),
-      z.partialRecord(z.enum(CELL_KEYS), z.number().optional()),
-    ),
-  }),
-});
 
 function HandLog({ plan }: { plan: SavedPlan }): ReactElement {
   const navigation = useNavigation();

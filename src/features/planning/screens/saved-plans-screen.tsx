@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { formatFeet, formatMinutes } from '@/aviation';
 import { Button } from '@/components/button';
@@ -22,6 +21,7 @@ import { formatRoute, getRouteEnds, type SavedPlan } from '../plan';
 import { flightPlans, MAX_PLAN_COUNT, usePlans } from '../queries';
 
 const MAX_LISTED_WAYPOINT_COUNT = 3;
+const INITIAL_PLAN_COUNT = 7;
 
 function describePlan({ rules, altitudeFt, waypoints, legs = [] }: SavedPlan): string {
   const enrouteIdents = waypoints.slice(1, -1).map(({ ident }) => ident);
@@ -87,8 +87,10 @@ export function SavedPlansScreen({ navigation }: ScreenProps<'SavedPlans'>): Rea
     );
   return (
     <Screen title="Saved plans" scroll={false} padded={false} footer={footer}>
-      <FlashList
+      <FlatList
         data={plans}
+        initialNumToRender={INITIAL_PLAN_COUNT}
+        windowSize={3}
         extraData={activePlan}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingLeft: 16, paddingRight: 8, paddingTop: 4 }}

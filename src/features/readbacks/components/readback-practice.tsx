@@ -10,7 +10,6 @@ import { Text } from '@/components/text';
 import { Tile } from '@/components/tile';
 import { TileGrid } from '@/components/tile-grid';
 import { TrainingBanner } from '@/components/training-banner';
-import { useBundledData } from '@/content/bundled-data';
 import {
   READBACK_CATEGORIES,
   type CallPattern,
@@ -22,6 +21,7 @@ import { formatCount } from '@/utils/format';
 
 import type { ReadbackAirport } from '../call-values';
 import { CALL_SIGN, listUsablePatterns } from '../create-calls';
+import { useCallPatterns } from '../queries';
 import { ReadbackRound } from './readback-round';
 
 const CATEGORIES: Record<ReadbackCategory, { title: string; icon: IconSource; tone: Tone }> = {
@@ -35,7 +35,7 @@ const CATEGORIES: Record<ReadbackCategory, { title: string; icon: IconSource; to
 };
 
 export function ReadbackPractice({ site }: { site: ReadbackAirport }): ReactElement {
-  const { data: allPatterns, isError, refetch } = useBundledData<CallPattern[]>('readbacks');
+  const { data: allPatterns, isError, refetch } = useCallPatterns();
   const patterns = useMemo(
     () => allPatterns && listUsablePatterns(allPatterns, site),
     [allPatterns, site],

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { AircraftSymbol } from '@/components/aircraft-symbol';
+import { DeferredContent } from '@/components/deferred-content';
 import { MapSymbol } from '@/components/local-map/map-symbols';
 import { createRange, createTickPath } from '@/components/svg-geometry';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
@@ -74,7 +75,7 @@ export function TrainerDrawing({
     <View className={`overflow-hidden rounded-button ${tintClasses[tone]}`}>
       <Svg width="100%" height={height} viewBox="0 0 140 72">
         <G stroke={fill} strokeWidth={3.5} strokeLinecap="round" strokeLinejoin="round" fill="none">
-          {DRAWINGS[trainerId]}
+          <DeferredContent>{DRAWINGS[trainerId]}</DeferredContent>
         </G>
       </Svg>
     </View>

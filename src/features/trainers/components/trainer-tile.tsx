@@ -6,23 +6,13 @@ import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Tile } from '@/components/tile';
 import { useProAccess } from '@/features/pro';
-import { defineProjection, useProjection } from '@/sync';
 
 import { TRAINERS } from '../catalog';
+import { useBestScores } from '../queries';
 import { TrainerDrawing } from './trainer-drawing';
 
 const PRO_ROUTES = { hold: 'HoldTrainer', vor: 'VorTrainer', arc: 'ArcTrainer' } as const;
 const AIRPORT_ROUTES = { gps: 'GpsTrainer', readbacks: 'Readbacks' } as const;
-
-const bestScores = defineProjection<Partial<Record<string, number>>>({
-  name: 'trainerBestScores',
-  version: 1,
-  createState: () => ({}),
-  applyAttempt(scores, { kind, subjectId, scorePercent = 0 }) {
-    if (kind === 'trainer' && subjectId)
-      scores[subjectId] = Math.max(scores[subjectId] ?? 0, scorePercent);
-  },
-});
 
 type TrainerTileProps =
   | { trainerId: keyof typeof PRO_ROUTES; airport?: undefined }
@@ -32,7 +22,7 @@ export function TrainerTile(props: TrainerTileProps): ReactElement {
   const navigation = useNavigation();
   const { isUnlocked, requirePro } = useProAccess('instrumentTrainers');
   const { title, caption, tone } = TRAINERS[props.trainerId];
-  const bestPercent = useProjection(bestScores)?.[props.trainerId];
+  const bestPercent = useBestScores()?.[props.trainerId];
   const isLocked = props.airport === undefined && !isUnlocked;
   const unlockedCaption = bestPercent === undefined ? caption : `Best ${bestPercent}%`;
 
