@@ -62,3 +62,13 @@ it('saves a finished round as a trainer attempt', async () => {
     expect.objectContaining({ kind: 'trainer', details: { title: 'Holds' } }),
   );
 });
+
+it('gives a helicopter student the call sign of a helicopter', async () => {
+  await renderApp({
+    route: 'Readbacks',
+    params: { airport: 'KPAO' },
+    profile: { category: 'helicopter' },
+  });
+  await pressButton('Start a mixed round');
+  expect(await screen.findByText(/^Robinson 472SP, /)).toBeOnTheScreen();
+});

@@ -9,7 +9,9 @@ import { createSeededRandom, shuffleItems, type RandomSource } from '@/utils/ran
 
 import { createCallValues, type CallValues, type ReadbackAirport } from './call-values';
 
-export const CALL_SIGN = { make: 'Cessna', registration: '472SP' };
+export const REGISTRATION = '472SP';
+/** AIM 4-2-4: the aircraft's type, model or manufacturer precedes the registration. */
+export const MAKES = { airplane: 'Cessna', helicopter: 'Robinson' };
 const ROUND_CALL_COUNT = 5;
 const FACILITY_NAMES = {
   ground: 'Ground',
@@ -20,6 +22,7 @@ const FACILITY_NAMES = {
 
 export interface Call {
   facility: string;
+  callSign: string;
   /** Without the call sign. */
   instruction: string;
   text: string;
@@ -34,6 +37,7 @@ export function fillPattern(
   pattern: CallPattern,
   site: ReadbackAirport,
   values: CallValues,
+  make = MAKES.airplane,
 ): Call | undefined {
   const valuesByName: Partial<Record<string, string>> = values;
   const needsTower = pattern.facility === 'ground' || pattern.facility === 'tower';
@@ -43,12 +47,13 @@ export function fillPattern(
   const fillTemplate = (template: string): string =>
     template.replace(PLACEHOLDER_PATTERN, (_, name: string) => valuesByName[name] ?? '');
   const instruction = fillTemplate(pattern.call);
-  const { make, registration } = CALL_SIGN;
+  const callSign = `${make} ${REGISTRATION}`;
   return {
     facility: FACILITY_NAMES[pattern.facility],
+    callSign,
     instruction,
-    text: `${make} ${registration}, ${instruction}.`,
-    spokenText: `${make} ${pronounceCharacters(registration)}, ${pronounceText(instruction)}.`,
+    text: `${callSign}, ${instruction}.`,
+    spokenText: `${make} ${pronounceCharacters(REGISTRATION)}, ${pronounceText(instruction)}.`,
     elements: pattern.readback.map((element) => ({
       ...element,
       say: fillTemplate(element.say),
@@ -69,9 +74,10 @@ export function listUsablePatterns(patterns: CallPattern[], site: ReadbackAirpor
 export function createRoundCalls(
   patterns: CallPattern[],
   site: ReadbackAirport,
+  make: string,
   random: RandomSource,
 ): Call[] {
   return shuffleItems(random, patterns)
-    .flatMap((pattern) => fillPattern(pattern, site, createCallValues(site, random)) ?? [])
+    .flatMap((pattern) => fillPattern(pattern, site, createCallValues(site, random), make) ?? [])
     .slice(0, ROUND_CALL_COUNT);
 }

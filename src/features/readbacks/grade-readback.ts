@@ -3,7 +3,7 @@ import { distance as computeEditDistance } from 'fastest-levenshtein';
 import { pronounceCharacters } from '@/aviation';
 import type { ReadbackElement } from '@/content/readback-schema';
 
-import { CALL_SIGN, type Call } from './create-calls';
+import { REGISTRATION, type Call } from './create-calls';
 import { isNumberToken, tokenize } from './tokenize';
 
 /** A word this long may differ by one letter, since a recognizer guesses at fix names. */
@@ -32,8 +32,8 @@ function createCharacterPattern(characters: string): string {
 
 /** The whole registration or its last three characters (AIM 4-2-4), spoken or typed. */
 const CALL_SIGN_PATTERN = new RegExp(
-  `\\bN?(?:${createCharacterPattern(CALL_SIGN.registration.slice(0, -ABBREVIATED_LENGTH))})?` +
-    createCharacterPattern(CALL_SIGN.registration.slice(-ABBREVIATED_LENGTH)),
+  `\\bN?(?:${createCharacterPattern(REGISTRATION.slice(0, -ABBREVIATED_LENGTH))})?` +
+    createCharacterPattern(REGISTRATION.slice(-ABBREVIATED_LENGTH)),
   'gi',
 );
 
@@ -79,7 +79,7 @@ export function gradeReadback(call: Call, transcript: string): ReadbackGrade {
       isHeard: heardElements.has(element),
     })),
     {
-      text: `${CALL_SIGN.make} ${CALL_SIGN.registration}`,
+      text: call.callSign,
       isOptional: false,
       isHeard: instructionText !== transcript,
     },

@@ -15,12 +15,13 @@ import {
   type CallPattern,
   type ReadbackCategory,
 } from '@/content/readback-schema';
+import { useProfile } from '@/features/profile';
 import { TrainerDrawing, useBackToSetup, useTrainerSession } from '@/features/trainers';
 import type { Tone } from '@/theme/colors';
 import { formatCount } from '@/utils/format';
 
 import type { ReadbackAirport } from '../call-values';
-import { CALL_SIGN, listUsablePatterns } from '../create-calls';
+import { listUsablePatterns, MAKES, REGISTRATION } from '../create-calls';
 import { useCallPatterns } from '../queries';
 import { ReadbackRound } from './readback-round';
 
@@ -41,6 +42,7 @@ export function ReadbackPractice({ site }: { site: ReadbackAirport }): ReactElem
     [allPatterns, site],
   );
   const [roundPatterns, setRoundPatterns] = useState<CallPattern[]>();
+  const make = useProfile().category === 'helicopter' ? MAKES.helicopter : MAKES.airplane;
   const session = useTrainerSession();
   const { ident, hasTower } = site.airport;
   const title = `Readbacks at ${ident}`;
@@ -57,6 +59,7 @@ export function ReadbackPractice({ site }: { site: ReadbackAirport }): ReactElem
       <ReadbackRound
         patterns={roundPatterns}
         site={site}
+        make={make}
         session={{ ...session, restart: () => setRoundPatterns(undefined) }}
       />
     );
@@ -79,7 +82,7 @@ export function ReadbackPractice({ site }: { site: ReadbackAirport }): ReactElem
     >
       <TrainingBanner />
       <TrainerDrawing trainerId="readbacks" height={120} />
-      <Text>{`You are ${CALL_SIGN.make} ${CALL_SIGN.registration}. The runways and frequencies are ${ident}'s own; the taxiways are examples.`}</Text>
+      <Text>{`You are ${make} ${REGISTRATION}. The runways and frequencies are ${ident}'s own; the taxiways are examples.`}</Text>
       {!hasTower && (
         <Notice message={`${ident} has no tower, so it has no taxi or takeoff calls.`} />
       )}

@@ -102,11 +102,15 @@ function CallView({ call, round, isListenOnly, onToggleListenOnly }: CallViewPro
 interface ReadbackRoundProps {
   patterns: CallPattern[];
   site: ReadbackAirport;
+  /** The prefix of the call sign. */
+  make: string;
   session: TrainerSession;
 }
 
-export function ReadbackRound({ patterns, site, session }: ReadbackRoundProps): ReactElement {
-  const [calls] = useState(() => createRoundCalls(patterns, site, createSeededRandom(session.id)));
+export function ReadbackRound({ patterns, site, make, session }: ReadbackRoundProps): ReactElement {
+  const [calls] = useState(() =>
+    createRoundCalls(patterns, site, make, createSeededRandom(session.id)),
+  );
   const [isListenOnly, setIsListenOnly] = useState(false);
   const round = useRound(calls.length);
   const call = calls[round.problemIndex];
