@@ -5,9 +5,11 @@ import { gunzipSync } from 'node:zlib';
 import { computeDistanceNm, computeRangeNm, projectPosition } from '@/aviation';
 import { CIFP_PATH, loadCifpAirports } from '@/testing/cifp-data';
 
+import { computeMagneticTrackDeg, createGpsPlan } from './gps/gps-plan';
 import { buildRoute, endsAtFix } from './route/build-route';
 import { createRouteTimeline } from './route/route-timeline';
 import { buildSteps } from './steps/build-steps';
+import { formatCourse } from './steps/wording';
 
 const describeWithCifp = CIFP_PATH ? describe : describe.skip;
 // The plates and the independent parse belong to this file.
@@ -58,6 +60,16 @@ describeWithCifp('the whole CIFP', () => {
     );
     expect(defects).toEqual([]);
   }, 240_000);
+});
+
+describeWithCycle2604('the GPS trainer', () => {
+  it("shows the walkthrough's course on the leg to DOCAL at KPAO", () => {
+    const { data, route, steps } = buildWalkthrough('KPAO', 'R31', 'CREDO');
+    const [segment] = createGpsPlan(route).segments;
+    // The briefing is step 0, so a leg's step is at the next index.
+    const step = steps[route.indexOf(segment.routeLeg) + 1];
+    expect(formatCourse(computeMagneticTrackDeg(segment, data.variationDeg))).toBe(step.course);
+  });
 });
 
 describeWithCycle2604('the plates', () => {

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { convertTrueToMagnetic } from '@/aviation';
 import { createRandomWind, turnHeadingBug } from '@/aviation/simulated-flight';
 import { Hsi } from '@/components/instruments/hsi';
 import { fitViewport } from '@/components/local-map/viewport';
@@ -34,7 +33,7 @@ import {
   readGuidance,
   type GpsFlight,
 } from './gps-flight';
-import type { GpsPlan } from './gps-plan';
+import { computeMagneticTrackDeg, type GpsPlan } from './gps-plan';
 
 const MAX_ALTITUDE_FT = 17_900;
 const EXPLANATION =
@@ -48,7 +47,7 @@ interface GpsViewProps {
 function describeGpsTask({ data, state }: GpsViewProps): string {
   const { segment } = readGuidance(state);
   const { leg } = segment.routeLeg;
-  const track = formatCourse(convertTrueToMagnetic(segment.courseDeg, data.variationDeg));
+  const track = formatCourse(computeMagneticTrackDeg(segment, data.variationDeg));
   if (leg.role === 'MAP')
     return `Track ${track} to the missed approach point and descend. The minimums are on the plate.`;
   const lateral = isHold(leg)
@@ -81,7 +80,7 @@ function GpsMap({ data, state, activeLeg }: GpsViewProps & { activeLeg?: RouteLe
 function GpsPanel({ data, state }: GpsViewProps): ReactElement {
   const size = useInstrumentSize();
   const { segment, distanceToFixNm, fullScaleNm, deflectionDots } = readGuidance(state);
-  const courseDeg = convertTrueToMagnetic(segment.courseDeg, data.variationDeg);
+  const courseDeg = computeMagneticTrackDeg(segment, data.variationDeg);
   const smoothedHeadingDeg = useSmoothedValue(state.flight.headingDeg - data.variationDeg);
   const smoothedDots = useSmoothedValue(deflectionDots);
   const mode = fullScaleNm > 1 ? 'ENR' : 'TERM';

@@ -1,4 +1,9 @@
-import { computeBearingDeg, computeRangeNm, type LocalPoint } from '@/aviation';
+import {
+  computeBearingDeg,
+  computeRangeNm,
+  convertTrueToMagnetic,
+  type LocalPoint,
+} from '@/aviation';
 
 import type { RouteLeg } from '../route/build-route';
 
@@ -46,4 +51,14 @@ export function getSegment({ segments }: GpsPlan, segmentIndex: number): TrackSe
   if (!segment)
     throw new Error(`segmentIndex ${segmentIndex} is outside a plan of ${segments.length}`);
   return segment;
+}
+
+/** Prefers the coded course of a straight leg to a fix, which the walkthrough also shows. */
+export function computeMagneticTrackDeg(
+  { start, courseDeg, routeLeg: { leg, points } }: TrackSegment,
+  variationDeg: number,
+): number {
+  const isStraightToFix = ['TF', 'CF'].includes(leg.pathTerminator) && start === points.at(-2);
+  const codedCourseDeg = isStraightToFix ? leg.courseDeg : undefined;
+  return codedCourseDeg ?? convertTrueToMagnetic(courseDeg, variationDeg);
 }
