@@ -13,14 +13,15 @@ import { useThemeColors } from '@/theme/theme-provider';
 
 import { type Flight } from '@/aviation/simulated-flight';
 import { useSmoothedValue } from '../flight/use-simulation';
+import { chooseBadgeSide } from './choose-badge-side';
 
-function WindBadge({ wind }: { wind: Wind }): ReactElement {
+function WindBadge({ wind, side }: { wind: Wind; side: 'left' | 'right' }): ReactElement {
   const colors = useThemeColors();
   return (
     <View
       accessible
       aria-label={`Wind ${formatWind(wind)}`}
-      className="absolute left-2 top-2 flex-row items-center gap-1 rounded-full bg-card py-0.5 pl-1 pr-2"
+      className={`absolute top-2 flex-row items-center gap-1 rounded-full bg-card py-0.5 pl-1 pr-2 ${side === 'left' ? 'left-2' : 'right-2'}`}
     >
       <Svg width={20} height={20} viewBox="-10 -10 20 20">
         <Path
@@ -65,7 +66,7 @@ export function FlightMap({ viewport, flight, children }: FlightMapProps): React
           width={2.5}
         />
       </MapCanvas>
-      <WindBadge wind={flight.wind} />
+      <WindBadge wind={flight.wind} side={chooseBadgeSide(viewport)} />
       <MovingAircraft pose={pose} />
     </View>
   );
