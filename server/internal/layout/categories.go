@@ -13,7 +13,7 @@ const (
 )
 
 var (
-	emergencyPattern = regexp.MustCompile(`(?i)emergenc|\bfires?\b|smoke|engine (failure|out)|power (loss|failure)|loss of (engine )?power|forced land|precautionary|ditching|\bspin|autorotation|power.off landing|\b(air.?|re-?)start|tail rotor|evacuat|carbon monoxide|without (engine|elevator)`)
+	emergencyPattern = regexp.MustCompile(`(?i)emergenc|\bfires?\b|smoke|\beng(ine|\.)? (fail|out)|power (loss|failure)|loss of (engine )?power|forced land|precautionary|ditching|\bspin|autorotation|power.off landing|\b(air.?|re-?)start|tail rotor|evacuat|carbon monoxide|without (engine|elevator)`)
 	abnormalPattern  = regexp.MustCompile(`(?i)abnormal|non.normal|malfunction|fail|\bicing|\bflat\b|loss of|rough|alternator|ammeter|volt|annunciator|warning|blockage|open door|door open|inadvertent|excessive|\b(low|high) (oil|fuel|vacuum|rpm)|lost|inoperative|overheat|overspeed|unsafe`)
 	normalPattern    = regexp.MustCompile(`(?i)normal|pre.?flight|start|taxi|run.?up|take.?off|climb|cruis|descent|approach|landing|go.?around|shut.?down|secur|parking|speeds|briefing`)
 	// groupPattern matches a heading or running header that names the category of what follows.

@@ -8,6 +8,8 @@ import (
 const (
 	minAlignedPhraseCount = 3
 	minProseWordCount     = 6
+	// minDashStepCount shows a column of steps, even if most of its steps have no response.
+	minDashStepCount = 5
 	// spanOverlapEm separates a heading that spans a gutter from a line that overflows into it.
 	spanOverlapEm = 1.5
 )
@@ -32,6 +34,8 @@ func splitColumns(words []Word) [][]row {
 	if len(gutters) == 0 {
 		return [][]row{rows}
 	}
+	// Of equal gutters the last is the surest, because only one column lies to its right.
+	slices.Reverse(gutters)
 	chosen := slices.MinFunc(gutters, func(a, b gutter) int { return a.crossingCount - b.crossingCount })
 	gutterX := chosen.x
 	if start := findBandStart(rows, gutterX, em); start > 0 {
@@ -148,7 +152,10 @@ func selectRows(phrases []row, minX, maxX float64) []row {
 }
 
 func hasItems(rows []row) bool {
-	pairCount := count(rows, func(r row) bool { return len(splitRow(r).response) > 0 || (findCaseChange(r) > 0 && len(r) > 3) })
+	pairCount := count(rows, func(r row) bool {
+		parts := splitRow(r)
+		return len(parts.response) > 0 || (findCaseChange(parts.action) > 0 && len(r) > 3)
+	})
 	// The lines of vertically centered cells alternate, and make one row together.
 	rowCount := len(rows)
 	for index := 1; index < len(rows); index++ {
@@ -156,5 +163,6 @@ func hasItems(rows []row) bool {
 			rowCount--
 		}
 	}
-	return pairCount >= 2 && pairCount*4 >= rowCount
+	dashCount := count(rows, func(r row) bool { return splitRow(r).separator == dashSeparator })
+	return (pairCount >= 2 && pairCount*4 >= rowCount) || dashCount >= minDashStepCount
 }

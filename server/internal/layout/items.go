@@ -8,6 +8,8 @@ import (
 	"unicode"
 )
 
+const maxShortStepWordCount = 4
+
 // unfinishedPattern matches the end of a text that must continue on the next line.
 var unfinishedPattern = regexp.MustCompile(`(?i)([,&/+]|\p{L}-|\b(and|or|for|to|of|the|if|with|at|as|an?))$`)
 
@@ -33,10 +35,20 @@ func newItemBuilder(first line) *itemBuilder {
 
 // isContinuedBy reports whether next is a wrapped part of the item or a remark on it.
 func (b *itemBuilder) isContinuedBy(next line) bool {
-	if b.last.isTableRow || next.isTableRow || next.hasMarker || next.column != b.last.column || next.pitch > 1.6*next.column.pitch {
+	if b.last.isTableRow || next.isTableRow || next.hasMarker {
 		return false
 	}
 	text := next.row.text()
+	if next.column != b.last.column {
+		// A step can wrap onto the next page.
+		return next.pageNumber != b.last.pageNumber && next.separator == noSeparator && !startsLowerCase(b.action.text()) && (startsLowerCase(text) || text[0] == '(')
+	}
+	if next.isNoteText {
+		return true
+	}
+	if next.pitch > 1.6*next.column.pitch {
+		return false
+	}
 	indentEm := (next.row.left() - b.first.row.left()) / next.column.em
 	// A misread or missing parenthesis must not absorb the rest of the column.
 	isNearStart := next.row.centerY()-b.first.row.centerY() < 3.5*next.column.pitch
@@ -65,12 +77,12 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 		return false
 	case len(b.response) > 0:
 		isRemark := indentEm > 1.3 || (indentEm > 0.4 && !isBranch(text) && next.separator == noSeparator)
-		isCapitalWrap := isUpperCase(text) && b.last.wrapsInto(next) && !b.first.isTabular()
+		isCapitalWrap := isUpperCase(text) && isUpperCase(b.response[len(b.response)-1].Text) && b.last.wrapsInto(next) && !b.first.isTabular()
 		return isRemark || (isUnfinished && next.separator != caseSeparator) || isCapitalWrap || b.isActionWrap(next)
 	default:
 		isSentenceEnd := strings.HasSuffix(b.last.row.text(), ".")
 		isProse := !next.hasResponse() || (next.separator == caseSeparator && !next.isAttached() && !isUpperCase(next.response.text()))
-		return isProse && !isBranch(text) && (isUnfinished || (b.last.wrapsInto(next) && !isSentenceEnd && !b.isFollowedBySentence(next)))
+		return isProse && !isBranch(text) && (isUnfinished || (b.last.wrapsInto(next) && !isSentenceEnd && !b.isFollowedBySentence(next) && !b.isFollowedByShortStep(next)))
 	}
 }
 
@@ -78,6 +90,13 @@ func (b *itemBuilder) isContinuedBy(next line) bool {
 func (b *itemBuilder) isFollowedBySentence(next line) bool {
 	word := next.row[0].Text
 	return startsLowerCase(b.last.row[len(b.last.row)-1].Text) && unicode.IsUpper(getFirstRune(word)) && !isUpperCase(word) && len(next.row) > 2
+}
+
+// isFollowedByShortStep reports whether the item and next are entries of a list without
+// responses: a few words each, from a capital at the same x.
+func (b *itemBuilder) isFollowedByShortStep(next line) bool {
+	return len(b.action) <= maxShortStepWordCount && len(next.row) <= maxShortStepWordCount && unicode.IsUpper(getFirstRune(next.row.text())) &&
+		math.Abs(next.row.left()-b.first.row.left()) < alignmentToleranceEm*next.column.em
 }
 
 // isCellWrap reports whether next continues both cells of a row: the action is unfinished, next
@@ -88,8 +107,9 @@ func (b *itemBuilder) isCellWrap(next line) bool {
 	}
 	nextWidth := next.action[0].Right - next.action[0].Left + next.response[0].Right - next.response[0].Left
 	isFull := b.last.response.left()-b.last.action.right() < nextWidth+2*next.column.em
-	return b.hasUnfinishedAction() || (isFull && next.isTight(minClearPaddingRatio)) ||
-		(b.first.separator == leaderSeparator && unfinishedPattern.MatchString(b.response.text()))
+	isClosingParenthesis := hasOpenParenthesis(b.response.text()) && !hasOpenParenthesis(b.response.text()+next.response.text())
+	return b.hasUnfinishedAction() || isClosingParenthesis || (isFull && next.isTight(minClearPaddingRatio)) ||
+		(b.first.separator == leaderSeparator && unfinishedPattern.MatchString(b.response.text())) || (isFull && danglingEndPattern.MatchString(b.response.text()))
 }
 
 func (b *itemBuilder) hasUnfinishedAction() bool {
@@ -115,8 +135,10 @@ func (b *itemBuilder) appendLine(next line) {
 		b.tableRowCount++
 	}
 	// Wider line spacing in a table may be the padding of a new row.
-	b.isUncertain = b.isUncertain || (b.first.isTabular() && next.pitch > 1.6*next.column.em)
+	b.isUncertain = b.isUncertain || (b.first.isTabular() && next.pitch > 1.6*next.column.em) || next.column != b.last.column
 	isAtAction := math.Abs(next.row.left()-b.first.textLeft()) < 0.4*next.column.em
+	isUnderAction := isAtAction && len(b.response) > 0 && next.row.right() < b.response.left() && (b.first.isTabular() || b.first.separator == caseSeparator)
+	hasUnfinishedResponse := hasOpenParenthesis(b.response.text()) || danglingEndPattern.MatchString(b.response.text())
 	responseIndex := slices.IndexFunc(next.row, func(w Word) bool {
 		return len(b.response) > 0 && math.Abs(w.Left-b.response.left()) < 0.3*next.column.em
 	})
@@ -139,7 +161,9 @@ func (b *itemBuilder) appendLine(next line) {
 		// Both cells of a table row wrapped.
 		b.action, b.response = append(b.action, next.action...), append(b.response, next.response...)
 		b.isUncertain = true
-	case isAtAction && (b.first.isTabular() || b.first.separator == caseSeparator) && next.row.right() < b.response.left():
+	case isUnderAction && hasUnfinishedResponse:
+		b.response, b.isUncertain = append(b.response, next.row...), true
+	case isUnderAction && !next.isNoteText:
 		b.action, b.isUncertain = append(b.action, next.row...), true
 	case isAtAction && next.column.isRightAligned && responseIndex > 0:
 		b.action, b.response = append(b.action, next.row[:responseIndex]...), append(b.response, next.row[responseIndex:]...)
@@ -177,10 +201,12 @@ func (b *itemBuilder) build() Item {
 	isFragment := len(b.response) == 0 && len(b.action) < 4
 	// Capitals inside a short sentence may be a response whose separator is lost.
 	isUndivided := len(b.response) == 0 && len(b.action) < 10 && !isBranch(action) && findCaseChange(b.action) > 0
-	return Item{
+	item := Item{
 		Action: action, Response: b.response.text(), Detail: b.detail.text(), PageNumber: b.first.pageNumber,
 		IsUncertain: b.isUncertain || isIncomplete || isFragment || isUndivided || slices.Concat(b.action, b.response, b.detail).isUncertain(),
 	}
+	item.IsUncertain = item.IsUncertain || looksMisread(item)
+	return item
 }
 
 // textLeft returns the x at which the text after the list marker starts.

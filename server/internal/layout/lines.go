@@ -9,7 +9,7 @@ import (
 
 var (
 	// labelPattern matches the line that closes a procedure, and the header of a list of steps.
-	labelPattern     = regexp.MustCompile(`(?i)^\W*(end( of (the )?(checklist|procedure))?|(item|challenge|step)s?\W+(action|response|setting)s?)\W*$`)
+	labelPattern     = regexp.MustCompile(`(?i)^\W*(end( of (the )?(checklist|procedure))?|(item|challenge|step|call|control)s?\W+(action|response|setting|position|status)s?)\W*$`)
 	conditionPattern = regexp.MustCompile(`(?i)^\W*(if|when|once|unless|in case)\b`)
 	notePattern      = regexp.MustCompile(`(?i)^(note|warning|caution)\b`)
 )
@@ -24,8 +24,13 @@ type line struct {
 	pitch float64
 	// followsBoldResponse is true where bold text may be the wrapped response of the line above.
 	followsBoldResponse bool
+	// followsUnfinishedText is true if the line above must continue, as after "SET FOR".
+	followsUnfinishedText bool
+	followsResponse       bool
 	// isTableRow is true if action and response hold a whole table row, and row only its first line.
 	isTableRow bool
+	// isNoteText is true if the line continues a note or a warning.
+	isNoteText bool
 }
 
 // column describes one block of rows.
@@ -48,6 +53,8 @@ func createLines(rows []row, pageNumber int) []line {
 		if index > 0 {
 			lines[index].pitch = r.centerY() - rows[index-1].centerY()
 			previous := lines[index-1]
+			lines[index].followsResponse = previous.hasResponse()
+			lines[index].followsUnfinishedText = unfinishedPattern.MatchString(previous.row.text()) || (previous.separator != noSeparator && !previous.hasResponse())
 			lines[index].followsBoldResponse = (previous.hasResponse() && previous.response.isBold()) || (previous.separator != noSeparator && !previous.hasResponse()) || dashPattern.MatchString(r[0].Text) ||
 				(previous.followsBoldResponse && previous.row.isBold() && isUpperCase(previous.row.text()))
 		}
@@ -55,6 +62,7 @@ func createLines(rows []row, pageNumber int) []line {
 	}
 	block.pitch = computeMedian(lines[1:], func(l line) float64 { return l.pitch })
 	block.itemPitch = measureItemPitch(lines)
+	findNoteLines(lines)
 	markCenteredCells(lines)
 	block.hasLeaders = count(lines, func(l line) bool { return l.separator == leaderSeparator }) > count(lines, line.hasGapOrDash)
 	markMissingLeaders(lines)
@@ -106,7 +114,7 @@ func (l line) wrapsInto(next line) bool {
 // splitAtCaseChange divides a line whose action and response are too long to leave a gap.
 func (l line) splitAtCaseChange() line {
 	text := l.action.text()
-	if l.isTableRow || (l.separator != noSeparator && (l.separator != colonSeparator || !l.column.isRightAligned)) {
+	if l.isTableRow || l.isNoteText || (l.separator != noSeparator && (l.separator != colonSeparator || !l.column.isRightAligned)) {
 		return l
 	}
 	if conditionPattern.MatchString(text) || notePattern.MatchString(text) || unicode.IsLower(getFirstRune(text)) {

@@ -6,7 +6,10 @@ import (
 	"strings"
 )
 
-const marginGapEm = 1.7
+const (
+	marginGapEm       = 1.7
+	maxMarginRowCount = 3
+)
 
 var (
 	digitsPattern = regexp.MustCompile(`\d+`)
@@ -25,8 +28,9 @@ func splitMargins(pages []Page) []pageParts {
 	rowsByPage := make([][]row, len(pages))
 	pageCountByKey := map[string]int{}
 	for pageIndex, page := range pages {
-		rows := groupRows(tokenizeWords(page.Words))
-		rowsByPage[pageIndex] = rows
+		rowsByPage[pageIndex] = groupRows(removeFrameEdges(tokenizeWords(page.Words)))
+	}
+	for _, rows := range rowsByPage {
 		keys := map[string]bool{}
 		for rowIndex, r := range rows {
 			if rowIndex == 0 || rowIndex == len(rows)-1 {
@@ -43,6 +47,12 @@ func splitMargins(pages []Page) []pageParts {
 	parts := make([]pageParts, len(pages))
 	for pageIndex, rows := range rowsByPage {
 		for rowIndex, r := range rows {
+			if isInRunningBlock(rowIndex, rows, rowsByPage) {
+				for _, phrase := range r.splitPhrases() {
+					parts[pageIndex].margins = append(parts[pageIndex].margins, phrase.text())
+				}
+				continue
+			}
 			isFirst, isLast := rowIndex == 0, rowIndex == len(rows)-1
 			if len(rows) < 3 || (!isFirst && !isLast) {
 				parts[pageIndex].body = append(parts[pageIndex].body, r...)
@@ -73,6 +83,26 @@ func splitMargins(pages []Page) []pageParts {
 		}
 	}
 	return parts
+}
+
+// isInRunningBlock reports whether rows[index] and the rows between it and the top or bottom edge
+// are a header or footer, which may have several lines.
+func isInRunningBlock(index int, rows []row, rowsByPage [][]row) bool {
+	isPageText := func(r row) bool { return !isRepeatedAtSameY(r, rowsByPage) }
+	return (index < maxMarginRowCount && !slices.ContainsFunc(rows[:index+1], isPageText)) ||
+		(index >= len(rows)-maxMarginRowCount && !slices.ContainsFunc(rows[index:], isPageText))
+}
+
+// isRepeatedAtSameY reports whether r is no step and most pages have its words at its height.
+// The order of the words is ignored, because odd and even pages mirror them.
+func isRepeatedAtSameY(r row, rowsByPage [][]row) bool {
+	if hasMarker(r) || splitRow(r).separator == leaderSeparator || vocabularyPattern.MatchString(r.text()) {
+		return false
+	}
+	listSortedWords := func(words row) []string { return slices.Sorted(strings.FieldsSeq(createRepeatKey(words))) }
+	words := listSortedWords(r)
+	pageCount := count(rowsByPage, func(rows []row) bool { return slices.Equal(listSortedWords(findRowBeside(rows, r)), words) })
+	return pageCount >= 3 && pageCount*3 > len(rowsByPage)*2
 }
 
 func computeRowPitch(rows []row) float64 {

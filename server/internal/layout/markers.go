@@ -12,7 +12,7 @@ const minNumberedStepCount = 3
 
 var (
 	letterMarkerPattern = regexp.MustCompile(`^[b-hj-z]\)$`)
-	markerPattern       = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔*\x{E000}-\x{F8FF}]|\[\]?)$`)
+	markerPattern       = regexp.MustCompile(`^(\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]|\d{1,2},|[•●○◦▪■□☐❑❏✓✔❖➢➤‣∙◆◇*\x{E000}-\x{F8FF}]|\[\]?)$`)
 	// numberPattern matches a row number in a table, or a list number that OCR read as letters.
 	numberPattern   = regexp.MustCompile(`^(\d{1,2}|[0-9a-zI]{2}\.)$`)
 	checkboxPattern = regexp.MustCompile(`^([□☐❑❏◻▢]|\[\])$`)
@@ -22,9 +22,11 @@ func hasMarker(r row) bool {
 	if len(r) < 2 {
 		return false
 	}
-	// A dash is a bullet if a whole step follows it. Otherwise it starts a wrapped response.
-	isDashBullet := dashPattern.MatchString(r[0].Text) && slices.Contains([]separator{leaderSeparator, dashSeparator}, splitWords(r[1:]).separator)
-	return isDashBullet || isNumberCell(r) || markerPattern.MatchString(r[0].Text)
+	// A dash is a bullet if a whole step or a gap follows it. Otherwise it starts a wrapped response.
+	isDashBullet := dashPattern.MatchString(r[0].Text) && slices.Contains([]separator{leaderSeparator, dashSeparator, gapSeparator}, splitWords(r[1:]).separator)
+	isSetOff := dashPattern.MatchString(r[0].Text) && r[1].Left-r[0].Right > minGapEm*r[0].Size
+	isDotBullet := (r[0].Text == "." || r[0].Text == "·") && !dotsPattern.MatchString(r[1].Text)
+	return isDashBullet || isSetOff || isDotBullet || isNumberCell(r) || markerPattern.MatchString(r[0].Text)
 }
 
 func isNumberCell(r row) bool {

@@ -26,7 +26,7 @@ func markCenteredCells(lines []line) {
 // They are often running headers or justified text.
 func markMissingLeaders(lines []line) {
 	for _, l := range lines {
-		if l.column.hasLeaders && l.hasGapOrDash() {
+		if l.column.hasLeaders && l.hasGapOrDash() && !l.isNumberedTitle() {
 			markUncertain(l.row)
 		}
 	}

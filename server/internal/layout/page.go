@@ -56,6 +56,11 @@ func (r row) isUncertain() bool {
 	return slices.ContainsFunc(r, func(w Word) bool { return w.IsUncertain })
 }
 
+// isRule reports whether the row is a horizontal line that is typed as dashes, dots or underscores.
+func (r row) isRule() bool {
+	return len(r.text()) >= 3 && strings.Trim(r.text(), "-–—_=.·… ") == ""
+}
+
 // splitPhrases cuts the row at wide gaps, except the gap after a list marker.
 func (r row) splitPhrases() []row {
 	var phrases []row

@@ -92,7 +92,9 @@ type parser struct {
 func (p *parser) parsePage(parts pageParts, pageNumber int) {
 	var columns [][]line
 	for _, rows := range splitColumns(parts.body) {
-		columns = append(columns, createLines(rows, pageNumber))
+		if rows = slices.DeleteFunc(rows, row.isRule); len(rows) > 0 {
+			columns = append(columns, createLines(rows, pageNumber))
+		}
 	}
 	lines := slices.Concat(columns...)
 	isCover := pageNumber == 1 && len(parts.body) < maxCoverWordCount &&
@@ -135,6 +137,8 @@ func (p *parser) parseLine(l line, next *line, body bodyStyle) {
 		p.addOtherLine(l.row.text(), l.pageNumber)
 	case l.isHeading(next, body) && l.row.size()*headingSizeRatio < body.size && next != nil && next.hasResponse() && !next.row.isBold():
 		p.startSubsection(l)
+	case l.isHeading(next, body) && strings.HasSuffix(l.row.text(), ":") && p.isInNumberedSection():
+		p.startSubsection(l)
 	case l.isHeading(next, body):
 		p.finishSection()
 		if len(p.heading) > 0 && !isSameHeading(p.heading[len(p.heading)-1], l) {
@@ -157,6 +161,15 @@ func (p *parser) startSubsection(l line) {
 	p.finishSection()
 	p.acceptHeading()
 	p.subheading, p.subheadingPageNumber = l.row.text(), l.pageNumber
+}
+
+// isInNumberedSection reports whether the latest heading starts with a number such as "3.4".
+func (p *parser) isInNumberedSection() bool {
+	firstWord, _, _ := strings.Cut(p.headingText, " ")
+	if len(p.heading) > 0 {
+		firstWord = p.heading[0].row[0].Text
+	}
+	return sectionNumberPattern.MatchString(firstWord)
 }
 
 func isSameHeading(previous, next line) bool {

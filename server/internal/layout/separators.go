@@ -30,7 +30,7 @@ const (
 var (
 	quantityPattern = regexp.MustCompile(`^\d[\d,.-]+$`)
 	dashPattern     = regexp.MustCompile(`^[-–—−=→➡⇒►]+$`)
-	dotsPattern     = regexp.MustCompile(`^[.·…_]+$`)
+	dotsPattern     = regexp.MustCompile(`^([.·…_]*[.·…][.·…_]*|__?)$`)
 	hyphenPattern   = regexp.MustCompile(`\p{Ll}(-)\p{Lu}{2}`)
 )
 
@@ -54,14 +54,21 @@ func splitWords(words row) splitLine {
 		return line
 	}
 	gapIndex, dashIndex := findGap(words), findDash(words)
+	// The first dash of "If it fails - Throttle - OPEN" ends the condition.
+	if rest := words[dashIndex+1:]; dashIndex > 0 && conditionPattern.MatchString(words.text()) {
+		if index := findDash(rest); index > 0 && !looksLikeResponse(rest[:index]) {
+			dashIndex += 1 + index
+		}
+	}
 	switch {
 	case gapIndex > 0 && (dashIndex < 0 || (gapIndex != dashIndex && gapIndex != dashIndex+1)):
 		return divide(gapIndex, gapIndex, gapSeparator)
 	case dashIndex > 0:
 		return divide(dashIndex, dashIndex+1, dashSeparator)
 	}
-	if index := slices.IndexFunc(words, func(w Word) bool { return strings.HasSuffix(w.Text, ":") }); index >= 0 && index < min(5, len(words)-1) {
-		if text := words.text(); !notePattern.MatchString(text) && !conditionPattern.MatchString(text) {
+	if index := slices.IndexFunc(words, func(w Word) bool { return strings.HasSuffix(w.Text, ":") }); index >= 0 && index < len(words)-1 {
+		isShort := index < 5 || (len(words)-index <= 3 && vocabularyPattern.MatchString(words[index+1:].text()))
+		if text := words.text(); isShort && !notePattern.MatchString(text) && !conditionPattern.MatchString(text) {
 			return divide(index+1, index+1, colonSeparator)
 		}
 	}

@@ -19,7 +19,7 @@ const (
 // mergeTableRows replaces the lines of each table row in one column with a single line.
 func mergeTableRows(lines []line, body bodyStyle) []line {
 	var merged []line
-	groups := groupCenteredLines(lines)
+	groups := groupBottomAlignedLines(groupCenteredLines(lines))
 	for start := 0; start < len(groups); {
 		end := start + 1
 		for end < len(groups) && !isTableBoundary(groups, end-1, body) && !isTableBoundary(groups, end, body) {

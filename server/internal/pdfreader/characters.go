@@ -7,6 +7,7 @@ import (
 	"unicode/utf16"
 
 	"github.com/klippa-app/go-pdfium"
+	"github.com/klippa-app/go-pdfium/enums"
 	"github.com/klippa-app/go-pdfium/references"
 	"github.com/klippa-app/go-pdfium/requests"
 )
@@ -34,6 +35,8 @@ type style struct {
 	// angleDeg is the writing direction, counterclockwise.
 	angleDeg int
 	isBold   bool
+	// isInvisible is true for the text that a scanner's OCR puts behind the picture of a page.
+	isInvisible bool
 }
 
 type textPage struct {
@@ -99,7 +102,19 @@ func (p textPage) loadStyle(index int) (style, error) {
 	// A font without a name makes this call fail, and is taken as regular.
 	font, err := p.instance.FPDFText_GetFontInfo(&requests.FPDFText_GetFontInfo{TextPage: p.reference, Index: index})
 	result.isBold = err == nil && boldFontPattern.MatchString(font.FontName)
+	result.isInvisible = p.isInvisible(index)
 	return result, nil
+}
+
+// isInvisible reports whether the character at index is not painted. A character that PDFium
+// generated has no text object, and is taken as visible.
+func (p textPage) isInvisible(index int) bool {
+	object, err := p.instance.FPDFText_GetTextObject(&requests.FPDFText_GetTextObject{TextPage: p.reference, Index: index})
+	if err != nil {
+		return false
+	}
+	mode, err := p.instance.FPDFTextObj_GetTextRenderMode(&requests.FPDFTextObj_GetTextRenderMode{PageObject: object.TextObject})
+	return err == nil && mode.TextRenderMode == enums.FPDF_TEXTRENDERMODE_INVISIBLE
 }
 
 // repairCharacter recognizes a dash by its shape. Subset fonts often map it to a wrong code point.

@@ -29,7 +29,7 @@ func assembleWords(characters []character) layout.Page {
 		word := &words[len(words)-1]
 		word.Text += ligatureReplacer.Replace(string(c.value))
 		word.Right = max(c.right, word.Left)
-		word.IsUncertain = word.IsUncertain || (isUnexpected(c.value) && !unicode.Is(unicode.So, c.value)) || c.value == unicode.ReplacementChar
+		word.IsUncertain = word.IsUncertain || c.isInvisible || (isUnexpected(c.value) && !unicode.Is(unicode.So, c.value)) || c.value == unicode.ReplacementChar
 		wordsByAngle[c.angleDeg] = words
 		if len(words) > len(wordsByAngle[mainAngleDeg]) {
 			mainAngleDeg = c.angleDeg

@@ -23,3 +23,9 @@ func TestAssembleWordsDecodesSurrogatePair(t *testing.T) {
 func TestAssembleWordsMarksUnpairedSurrogate(t *testing.T) {
 	assert.Equal(t, layout.Word{Text: "\uFFFDA", IsUncertain: true}, assembleWord(0xD83D, 'A'))
 }
+
+func TestAssembleWordsMarksInvisibleText(t *testing.T) {
+	page := assembleWords([]character{{value: 'A', startsWord: true, style: style{isInvisible: true}}})
+
+	assert.Equal(t, []layout.Word{{Text: "A", IsUncertain: true}}, page.Words)
+}
