@@ -1,6 +1,9 @@
 package layout
 
-import "regexp"
+import (
+	"regexp"
+	"strings"
+)
 
 // Category is the tab that a section belongs in.
 type Category string
@@ -32,6 +35,9 @@ func classifyHeading(heading string, group, previous Category) Category {
 		return group
 	case normalPattern.MatchString(heading):
 		return Normal
+	case strings.Contains(heading, " "):
+		// A letter-spaced heading is split inside its words, as in "TA X I".
+		return classifyHeading(strings.ReplaceAll(heading, " ", ""), group, previous)
 	default:
 		return previous
 	}

@@ -18,7 +18,7 @@ func TestParseReadsPairsOfDesign(t *testing.T) {
 		"dot bullets":            {". Brakes    SET\n. Flaps     UP", []string{"Brakes|SET", "Flaps|UP"}},
 		"dash bullets and gaps":  {"- Brakes    SET\n- Flaps     UP", []string{"Brakes|SET", "Flaps|UP"}},
 		"column header":          {"CALL      RESPONSE\nBrakes    SET\nFlaps     UP", []string{"Brakes|SET", "Flaps|UP"}},
-		"edges of a box":         {"|   Brakes - SET   |\n|   Flaps - UP     |", []string{"Brakes|SET", "Flaps|UP"}},
+		"edges of a box":         {"(   Brakes - SET   )\n{   Flaps - UP     }", []string{"Brakes|SET", "Flaps|UP"}},
 		"condition before step":  {"Starter - CRANK\nIf no start - Throttle - OPEN", []string{"Starter|CRANK", "If no start - Throttle|OPEN"}},
 		"colon after long text":  {"Brakes: Set\nFlaps: Up\nLanding, taxi and navigation light switches: Off", []string{"Brakes|Set", "Flaps|Up", "Landing, taxi and navigation light switches|Off"}},
 		"steps without response": {"Brakes - Set\nFlaps - Up\nMaster - On\nFuel Caps\nPitot Tube\nStatic Port", []string{"Brakes|Set", "Flaps|Up", "Master|On", "Fuel Caps|", "Pitot Tube|", "Static Port|"}},
@@ -89,4 +89,16 @@ func TestParseKeepsPhaseThatEndsWrappedResponse(t *testing.T) {
 	document := parseText("Brakes - CHECK\nTrim - SET FOR\nTAKEOFF\nFlaps - UP")
 
 	assert.Contains(t, listPairs(document), "Trim|SET FOR TAKEOFF")
+}
+
+func TestParseKeepsBoldEntryOfDashListAsStep(t *testing.T) {
+	document := parseText("- Airspeed.....65\n^- ^Turn ^to ^the ^field\n- Mixture....RICH\n- Primer.......IN")
+
+	assert.Equal(t, []string{"Airspeed|65", "Turn to the field|", "Mixture|RICH", "Primer|IN"}, listPairs(document))
+}
+
+func TestParseClassifiesLetterSpacedHeading(t *testing.T) {
+	document := parseText("^FIRE\nFuel........OFF\nMaster......OFF\n^TA ^X ^I\nBrakes....CHECK")
+
+	assert.Equal(t, layout.Normal, document.Sections[1].Category)
 }

@@ -50,10 +50,9 @@ func (l line) isHeading(next *line, body bodyStyle) bool {
 		isCondition := conditionPattern.MatchString(text) && !isLarge
 		isStep := (l.separator == gapSeparator || (l.hasResponse() && (l.hasMarker || isUpperCase(l.response.text()) || (l.hasDash() && l.followsResponse && !l.followsBlankSpace())))) && !l.isCompoundTitle(next)
 		isListEntry := l.hasMarker && !l.followsBlankSpace() && !l.isAboveUnlistedStep(next)
-		isRemark := !isLarge && ((text[0] == '(' && l.followsResponse) || (startsLowerCase(text) && strings.HasSuffix(text, ".")))
 		isWrap := l.followsBoldResponse && !isLarge && l.pitch > 0 && l.pitch < 1.08*l.column.pitch && l.indentEm() > 0.5
 		isBoldAction := !isLarge && ((l.hasResponse() && !l.response.isBold()) || (next != nil && next.hasResponse() && next.action.isBold() && startsLowerCase(next.row.text())))
-		return !isCondition && !isListEntry && !isRemark && !isWrap && !isBoldAction && (!isStep || (isLarge && l.followsBlankSpace() && !l.hasMarker))
+		return !isCondition && !isListEntry && !l.isRemark(isLarge) && !isWrap && !isBoldAction && (!isStep || (isLarge && l.followsBlankSpace() && !l.hasMarker))
 	}
 	if strings.HasSuffix(text, ".") && !isUpperCase(text) {
 		return false
@@ -65,6 +64,15 @@ func (l line) isHeading(next *line, body bodyStyle) bool {
 		return false
 	}
 	return next != nil && (next.hasResponse() || next.hasMarker) && l.followsBlankSpace() && (l.pitch > 0 || isUpperCase(text) || l.pageNumber == 1 || next.followsBlankSpace())
+}
+
+// isRemark matches a bold or large line that continues a response or ends a sentence.
+func (l line) isRemark(isLarge bool) bool {
+	text := l.row.text()
+	if text[0] == '(' {
+		return l.followsResponse && (!isLarge || !isUpperCase(text))
+	}
+	return startsLowerCase(text) && ((l.followsResponse && !l.followsBlankSpace()) || (!isLarge && strings.HasSuffix(text, ".")))
 }
 
 // isPhaseTitle matches the name of a phase in the type of the steps, at the left edge or centered.

@@ -26,7 +26,8 @@ type line struct {
 	followsBoldResponse bool
 	// followsUnfinishedText is true if the line above must continue, as after "SET FOR".
 	followsUnfinishedText bool
-	followsResponse       bool
+	// followsResponse is true below a response and below its wrapped lines in lowercase.
+	followsResponse bool
 	// isTableRow is true if action and response hold a whole table row, and row only its first line.
 	isTableRow bool
 	// isNoteText is true if the line continues a note or a warning.
@@ -53,7 +54,7 @@ func createLines(rows []row, pageNumber int) []line {
 		if index > 0 {
 			lines[index].pitch = r.centerY() - rows[index-1].centerY()
 			previous := lines[index-1]
-			lines[index].followsResponse = previous.hasResponse()
+			lines[index].followsResponse = previous.hasResponse() || (previous.followsResponse && startsLowerCase(previous.row.text()))
 			lines[index].followsUnfinishedText = unfinishedPattern.MatchString(previous.row.text()) || (previous.separator != noSeparator && !previous.hasResponse())
 			lines[index].followsBoldResponse = (previous.hasResponse() && previous.response.isBold()) || (previous.separator != noSeparator && !previous.hasResponse()) || dashPattern.MatchString(r[0].Text) ||
 				(previous.followsBoldResponse && previous.row.isBold() && isUpperCase(previous.row.text()))

@@ -1,6 +1,7 @@
 package layout
 
 import (
+	"math"
 	"regexp"
 	"slices"
 	"strconv"
@@ -51,6 +52,8 @@ func splitListedRow(r row, rows []row) splitLine {
 		isListed = isNumberInSequence(number, r, rows)
 	} else if letterMarkerPattern.MatchString(r[0].Text) && len(r) > 1 {
 		isListed = r[0].Text == "a)" || slices.ContainsFunc(rows, func(other row) bool { return other[0].Text == string(rune(r[0].Text[0]-1))+")" })
+	} else if dashPattern.MatchString(r[0].Text) && len(r) > 1 && isInDashList(r, rows) {
+		isListed = true
 	} else {
 		return splitRow(r)
 	}
@@ -60,6 +63,13 @@ func splitListedRow(r row, rows []row) splitLine {
 	line := splitWords(trimCheckbox(r))
 	line.hasMarker = isListed
 	return line
+}
+
+// isInDashList reports whether the dash that starts r is aligned with the dash bullet of a step in rows.
+func isInDashList(r row, rows []row) bool {
+	return slices.ContainsFunc(rows, func(other row) bool {
+		return other[0].Text == r[0].Text && math.Abs(other.left()-r.left()) < alignmentToleranceEm*r.size() && hasMarker(other)
+	})
 }
 
 // isNumberInSequence reports whether number, which starts r, counts the steps in rows. A number

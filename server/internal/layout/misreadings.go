@@ -15,6 +15,9 @@ var (
 	spacedLettersPattern = regexp.MustCompile(`(^| )([\p{L}\d] ){3}[\p{L}\d]( |$)`)
 	// secondStepPattern matches a response that continues with another action and its response.
 	secondStepPattern = regexp.MustCompile(`\p{Ll}{2}( [-–—]+|:) \p{Lu}{2}|\p{Lu}{2} (\p{Lu}\p{Ll}+ )(\p{L}\p{Ll}+ ){0,2}(ON|OFF|SET|CHECK|OPEN|CLOSED)$`)
+	// undividedPattern matches a short text without a response that ends with a switch
+	// position, but not with "TAKEOFF".
+	undividedPattern = regexp.MustCompile(`^(\S+ ){1,7}(ON|OFF|\S*[^E-]OFF)["”]*$`)
 	// danglingEndPattern matches the end of a text whose last line is missing.
 	danglingEndPattern = regexp.MustCompile(`(?i)([,&/]| (and|or|for|to|of|the|if|with|then))$`)
 )
@@ -27,6 +30,7 @@ func looksMisread(item Item) bool {
 			strings.Count(text, "(") != strings.Count(text, ")")
 	}
 	isTruncated := danglingEndPattern.MatchString(item.Response) && !strings.HasSuffix(item.Response, " TO")
-	return slices.ContainsFunc([]string{item.Action, item.Response, item.Detail}, hasDefect) || isTruncated ||
+	isUndivided := item.Response == "" && undividedPattern.MatchString(item.Action)
+	return isUndivided || slices.ContainsFunc([]string{item.Action, item.Response, item.Detail}, hasDefect) || isTruncated ||
 		strayMarkerPattern.MatchString(item.Action) || danglingEndPattern.MatchString(item.Action) || secondStepPattern.MatchString(item.Response)
 }

@@ -10,6 +10,7 @@ func TestLooksMisreadMatchesDefect(t *testing.T) {
 	itemByDefect := map[string]Item{
 		"step number":           {Action: "12 Fuel pump", Response: "ON"},
 		"outline number":        {Action: "2.1 Fuel pump", Response: "ON"},
+		"undivided step":        {Action: "AUTOPILOT OR WING LEVELEROFF"},
 		"bullet":                {Action: "» Fuel pump", Response: "ON"},
 		"leader dots":           {Action: "Fuel pump ..", Response: "ON"},
 		"spaced letters":        {Action: "F u e l pump", Response: "ON"},

@@ -11,7 +11,7 @@ var (
 	leaderPattern = regexp.MustCompile(`[.·_]*…[.·…_]*|[.·_]{3,}|\.\.|-{4,}`)
 	// dotLeaderPattern applies where underscores are blanks for a value, as in "Heading....___".
 	dotLeaderPattern = regexp.MustCompile(`[.·]*…[.·…]*|[.·]{3,}|\.\.|-{4,}`)
-	frameEdgePattern = regexp.MustCompile(`^[(){}|]$`)
+	frameEdgePattern = regexp.MustCompile(`^[(){}]$`)
 	// attachedPatterns match two tokens that were set without a space, which they capture.
 	attachedPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(\d{1,2}\.)(\p{Lu}\p{L}.*)$`),

@@ -24,6 +24,7 @@ var boldFontPattern = regexp.MustCompile(`(?i)bold|black|heavy|demi|CM(SS)?BX|SF
 type character struct {
 	value       rune
 	left, right float64
+	top, bottom float64
 	// startsWord is true after a space, and after a jump in position.
 	startsWord bool
 	style
@@ -58,9 +59,10 @@ func (p textPage) loadCharacter(index int, previous character) (character, error
 		return character{}, err
 	}
 	position := func() {
-		x1, _ := rotatePoint(float64(box.Rect.Left), float64(box.Rect.Top), current.angleDeg)
-		x2, _ := rotatePoint(float64(box.Rect.Right), float64(box.Rect.Bottom), current.angleDeg)
+		x1, y1 := rotatePoint(float64(box.Rect.Left), float64(box.Rect.Top), current.angleDeg)
+		x2, y2 := rotatePoint(float64(box.Rect.Right), float64(box.Rect.Bottom), current.angleDeg)
 		current.left, current.right = min(x1, x2), max(x1, x2)
+		current.top, current.bottom = min(y1, y2), max(y1, y2)
 	}
 	position()
 	gap := current.left - previous.right

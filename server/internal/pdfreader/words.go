@@ -13,12 +13,16 @@ const centerHeightEm = 0.3
 
 var ligatureReplacer = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl", "ﬃ", "ffi", "ﬄ", "ffl")
 
+var superscriptByCharacter = map[rune]rune{
+	'0': '°', 'o': '°', 'O': '°', '1': '¹', '2': '²', '3': '³', '4': '⁴', '5': '⁵', '6': '⁶', '7': '⁷', '8': '⁸', '9': '⁹',
+}
+
 // assembleWords joins characters into words. Words that do not follow the page's main writing
 // direction, such as a watermark, become unplaced text.
 func assembleWords(characters []character) layout.Page {
 	wordsByAngle := map[int][]layout.Word{}
 	mainAngleDeg := 0
-	for _, c := range joinSurrogates(characters) {
+	for _, c := range convertSuperscripts(joinSurrogates(characters)) {
 		if c.value == ' ' {
 			continue
 		}
@@ -47,6 +51,20 @@ func assembleWords(characters []character) layout.Page {
 		}
 	}
 	return page
+}
+
+// convertSuperscripts replaces a small raised character after a digit, so that a degree sign typed
+// as a raised zero does not turn 10 into 100.
+func convertSuperscripts(characters []character) []character {
+	for index := 1; index < len(characters); index++ {
+		previous, current := characters[index-1], characters[index]
+		height := previous.bottom - previous.top
+		isRaised := current.bottom-current.top < 0.85*height && previous.bottom-current.bottom > 0.2*height
+		if superscript, ok := superscriptByCharacter[current.value]; ok && isRaised && unicode.IsDigit(previous.value) {
+			characters[index].value = superscript
+		}
+	}
+	return characters
 }
 
 // joinSurrogates decodes the UTF-16 pairs in which PDFium reports characters such as emoji.

@@ -29,3 +29,9 @@ func TestAssembleWordsMarksInvisibleText(t *testing.T) {
 
 	assert.Equal(t, []layout.Word{{Text: "A", IsUncertain: true}}, page.Words)
 }
+
+func TestAssembleWordsReadsRaisedZeroAsDegreeSign(t *testing.T) {
+	page := assembleWords([]character{{value: '1', startsWord: true, bottom: 10}, {value: '0', bottom: 10}, {value: '0', bottom: 6}})
+
+	assert.Equal(t, "10°", page.Words[0].Text)
+}
