@@ -48,13 +48,17 @@ func splitRow(r row) splitLine {
 // is a list marker only in sequence. Otherwise it is a value or the end of a wrapped remark.
 func splitListedRow(r row, rows []row) splitLine {
 	var isListed bool
-	if number, err := strconv.Atoi(r[0].Text); err == nil && len(r) > 1 {
+	number, err := strconv.Atoi(r[0].Text)
+	switch {
+	case len(r) < 2:
+		return splitRow(r)
+	case err == nil:
 		isListed = isNumberInSequence(number, r, rows)
-	} else if letterMarkerPattern.MatchString(r[0].Text) && len(r) > 1 {
+	case letterMarkerPattern.MatchString(r[0].Text):
 		isListed = r[0].Text == "a)" || slices.ContainsFunc(rows, func(other row) bool { return other[0].Text == string(rune(r[0].Text[0]-1))+")" })
-	} else if dashPattern.MatchString(r[0].Text) && len(r) > 1 && isInDashList(r, rows) {
+	case dashPattern.MatchString(r[0].Text) && isInDashList(r, rows):
 		isListed = true
-	} else {
+	default:
 		return splitRow(r)
 	}
 	if isListed {
