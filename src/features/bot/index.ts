@@ -1,1 +1,2 @@
+export { BotPreloader } from './components/bot-preloader';
 export { type BotParamList, botScreens } from './routes';

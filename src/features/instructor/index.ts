@@ -1,2 +1,3 @@
 export { HomeworkCard } from './components/homework-card';
+export { InstructorPreloader } from './components/instructor-preloader';
 export { type InstructorParamList, instructorScreens } from './routes';

@@ -48,11 +48,17 @@ export function formatHours(hours: number): string {
   return hours.toFixed(1).replace(/\B(?=(\d{3})+\.)/g, ',');
 }
 
-/** Flight time in each of the last 12 months, oldest first. `month` is `yyyy-MM`. */
+export interface MonthlyHours {
+  /** `yyyy-MM`. */
+  month: string;
+  hours: number;
+}
+
+/** Flight time in each of the last 12 months, oldest first. */
 export function computeMonthlyHours(
   flights: readonly Flight[],
   today: CalendarDate,
-): { month: string; hours: number }[] {
+): MonthlyHours[] {
   const months = Array.from({ length: 12 }, (_, index) =>
     toCalendarDate(addMonths(parseISO(today), index - 11)).slice(0, 7),
   );

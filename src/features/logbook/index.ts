@@ -1,2 +1,3 @@
+export { LogbookPreloader } from './components/logbook-preloader';
 export { type LogbookParamList, logbookScreens } from './routes';
 export { useTotalTimeLabel } from './use-logbook';

@@ -11,6 +11,8 @@ export const logAircraft = defineCollection<AircraftFields>('logAircraft');
 export const pilotCredentials = defineCollection<Credentials>('pilotCredentials');
 export const CREDENTIALS_ID = 'me';
 
+const NO_CREDENTIALS: Credentials = {};
+
 export interface Logbook {
   /** Newest first. */
   flights: Flight[];
@@ -50,7 +52,7 @@ export function useLogbook(): Logbook | undefined {
     return {
       flights: getFlights(entries, aircraft),
       aircraft,
-      credentials: credentials ?? {},
+      credentials: credentials ?? NO_CREDENTIALS,
       isStudent,
     };
   }, [aircraft, certificate, credentials, entries, role]);

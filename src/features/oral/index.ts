@@ -1,1 +1,2 @@
+export { OralPreloader } from './components/oral-preloader';
 export { type OralParamList, oralScreens } from './routes';

@@ -2,12 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { DeferredContent, useDeferredItems } from '@/components/deferred-content';
 import { Pill } from '@/components/pill';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 
 import { BADGE_IDS, type BadgeId, BADGES } from '../badges';
 import { BadgeDrawing } from './badge-drawing';
+
+const BADGE_SIZE = 76;
+const FIRST_FRAME_BADGE_COUNT = 6;
 
 interface BadgeGridProps {
   earnedIds: BadgeId[];
@@ -18,10 +22,13 @@ export function BadgeGrid({ earnedIds, showsLocked }: BadgeGridProps): ReactElem
   const [selectedId, setSelectedId] = useState<BadgeId>('firstLesson');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isLocked = (id: BadgeId): boolean => !earnedIds.includes(id);
-  const shownIds = [
-    ...BADGE_IDS.filter((id) => !isLocked(id)),
-    ...(showsLocked ? BADGE_IDS.filter(isLocked) : []),
-  ];
+  const shownIds = useDeferredItems(
+    [
+      ...BADGE_IDS.filter((id) => !isLocked(id)),
+      ...(showsLocked ? BADGE_IDS.filter(isLocked) : []),
+    ],
+    FIRST_FRAME_BADGE_COUNT,
+  );
 
   return (
     <Card padding="compact" className="flex-row flex-wrap">
@@ -36,7 +43,11 @@ export function BadgeGrid({ earnedIds, showsLocked }: BadgeGridProps): ReactElem
             setIsSheetOpen(true);
           }}
         >
-          <BadgeDrawing badge={BADGES[id]} size={76} isLocked={isLocked(id)} />
+          <View style={{ height: BADGE_SIZE }}>
+            <DeferredContent>
+              <BadgeDrawing badge={BADGES[id]} size={BADGE_SIZE} isLocked={isLocked(id)} />
+            </DeferredContent>
+          </View>
           <Text
             variant="small"
             weight="extrabold"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
 import { Card } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
@@ -16,6 +17,8 @@ import { US_STATE_NAMES } from '@/utils/us-states';
 import { RATING_LABELS } from '../ratings';
 import { BadgeGrid } from './badge-grid';
 import { PilotBanner } from './pilot-banner';
+
+const DRAWING_BOX = { width: 132, height: 60 };
 
 interface PilotCardViewProps {
   card: Schemas['PilotCard'];
@@ -83,7 +86,11 @@ export function PilotCardView({ card, isOwn }: PilotCardViewProps): ReactElement
           <Card padding="compact" className="flex-row flex-wrap justify-center gap-y-3">
             {aircraft.map(({ id, name, Drawing }) => (
               <View key={id} className="w-1/2 items-center px-1">
-                <Drawing width={132} />
+                <View style={{ height: DRAWING_BOX.height }}>
+                  <DeferredContent>
+                    <Drawing width={DRAWING_BOX.width} />
+                  </DeferredContent>
+                </View>
                 <Text variant="caption" weight="extrabold" className="text-center">
                   {name}
                 </Text>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
 import { EmptyView } from '@/components/state-views';
@@ -58,12 +57,13 @@ export function RankingList({ board, scope, ...refreshProps }: RankingListProps)
     .slice(0, PODIUM_SIZE)
     .filter(({ rank = Infinity, xp }) => rank <= PODIUM_SIZE && xp > 0);
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       data={rows.slice(podiumRows.length)}
       keyExtractor={({ userId }) => userId}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={6}
+      windowSize={5}
       ListHeaderComponent={podiumRows.length > 0 ? <Podium rows={podiumRows} /> : null}
       renderItem={({ item }) => (
         <View className="pt-2">

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { readData } from '@/api/client';
 import { Avatar } from '@/components/avatar';
@@ -42,12 +41,13 @@ export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactElem
     >
       <QueryState query={query}>
         {({ friendCode, friends, blockedPilots }) => (
-          <FlashList
+          <FlatList
             {...refreshProps}
             data={friends}
             keyExtractor={({ userId }) => userId}
             contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
-            maintainVisibleContentPosition={{ disabled: true }}
+            initialNumToRender={6}
+            windowSize={5}
             ListHeaderComponent={
               <View className="gap-3">
                 <CodeCard

@@ -1,8 +1,7 @@
 import { useIsFocused, useLinkTo } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
@@ -73,11 +72,12 @@ function NotificationList({ inbox }: { inbox: Inbox }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={notifications}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={7}
+      windowSize={5}
       renderItem={({ item, index }) => (
         <NotificationRow notification={item} isNew={index < newCount} />
       )}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { EmptyView } from '@/components/state-views';
 import { QueryFallback, usePullToRefresh } from '@/features/community';
@@ -21,12 +20,13 @@ export function AssignmentList(): ReactElement {
     );
   }
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       data={query.data.assignments}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: 16 }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={6}
+      windowSize={5}
       renderItem={({ item }) => (
         <View className="pb-2">
           <AssignmentRow assignment={item} />

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
 import { GradientBanner } from '@/components/gradient-banner';
@@ -55,13 +54,14 @@ export function StudentList(): ReactElement {
   );
   const onTrackIndex = matches.findIndex((student) => !isSlipping(student));
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       data={matches}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={5}
+      windowSize={5}
       ListHeaderComponent={
         <View className="gap-3">
           <RosterBanner students={students} />

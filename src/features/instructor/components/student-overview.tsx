@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/schemas';
 import { ActivityHeatmap } from '@/components/activity-heatmap';
 import { Card } from '@/components/card';
+import { DeferredContent } from '@/components/deferred-content';
 import { ProgressBar } from '@/components/progress-bar';
 import { ProgressRing } from '@/components/progress-ring';
 import { SectionLabel } from '@/components/section-label';
@@ -78,8 +79,10 @@ export function StudentOverview({ detail }: { detail: Schemas['StudentDetail'] }
       {assignments.map((assignment) => (
         <AssignmentRow key={assignment.id} assignment={assignment} />
       ))}
-      <SectionLabel title="Path" />
-      <PathProgress units={units} />
+      <DeferredContent>
+        <SectionLabel title="Path" />
+        <PathProgress units={units} />
+      </DeferredContent>
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { Schemas } from '@/api/schemas';
 import { Avatar } from '@/components/avatar';
@@ -97,12 +96,13 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<'Assignment'
     <Screen title="Homework" scroll={false} padded={false} footer={footer}>
       <QueryState query={query}>
         {(assignment) => (
-          <FlashList
+          <FlatList
             {...refreshProps}
             data={assignment.students}
             keyExtractor={({ id }) => id}
             contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
-            maintainVisibleContentPosition={{ disabled: true }}
+            initialNumToRender={5}
+            windowSize={5}
             ListHeaderComponent={<AssignmentHeader assignment={assignment} />}
             renderItem={({ item }) => <StudentProgressRow student={item} />}
           />

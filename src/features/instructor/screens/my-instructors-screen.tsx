@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
@@ -54,11 +53,12 @@ export function MyInstructorsScreen({ navigation }: ScreenProps<'MyInstructors'>
 
   return (
     <Screen title="My instructors" scroll={false} padded={false}>
-      <FlashList
+      <FlatList
         data={homework}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 }}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={3}
+        windowSize={5}
         ListHeaderComponent={header}
         ListEmptyComponent={
           links.length > 0 ? (

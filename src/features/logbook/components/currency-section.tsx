@@ -1,26 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 
+import { useDeferredItems } from '@/components/deferred-content';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { SectionLabel } from '@/components/section-label';
 import { formatCount } from '@/utils/format';
 import { groupBy } from '@/utils/group-by';
-import { useToday } from '@/utils/use-today';
 
 import type { Currency } from '../currency/currency';
-import { listCurrencies } from '../currency/list-currencies';
 import type { Logbook } from '../use-logbook';
 import { CurrencyRow } from './currency-row';
 import { CurrencySheet } from './currency-sheet';
 
-export function CurrencySection({ logbook }: { logbook: Logbook }): ReactElement {
+const FIRST_FRAME_ROW_COUNT = 4;
+
+interface CurrencySectionProps {
+  logbook: Logbook;
+  currencies: Currency[];
+}
+
+export function CurrencySection({ logbook, currencies }: CurrencySectionProps): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
   const [selectedCurrency, setSelectedCurrency] = useState<Currency>();
-  const currenciesByScope = useMemo(
-    () => groupBy(listCurrencies(logbook, today), ({ scope }) => scope),
-    [logbook, today],
+  const currenciesByScope = groupBy(
+    useDeferredItems(currencies, FIRST_FRAME_ROW_COUNT),
+    ({ scope }) => scope,
   );
   const unclassifiedCount = logbook.aircraft.filter(({ categoryClass }) => !categoryClass).length;
 
@@ -33,10 +38,10 @@ export function CurrencySection({ logbook }: { logbook: Logbook }): ReactElement
           action={{ label: 'Fix', onPress: () => navigation.navigate('LogbookAircraft') }}
         />
       )}
-      {[...currenciesByScope].map(([scope = 'Pilot', currencies]) => (
+      {[...currenciesByScope].map(([scope = 'Pilot', scopeCurrencies]) => (
         <Fragment key={scope}>
           <SectionLabel title={`Currency · ${scope}`} />
-          {currencies.map((currency) => (
+          {scopeCurrencies.map((currency) => (
             <CurrencyRow
               key={currency.title}
               currency={currency}

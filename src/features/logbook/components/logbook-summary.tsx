@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { PressableCard } from '@/components/card';
 import { ColorIcon } from '@/components/color-icon';
 import { Text } from '@/components/text';
+import { useToday } from '@/utils/use-today';
 
+import { summarizeLogbook } from '../summarize-logbook';
 import type { Logbook } from '../use-logbook';
 import { CurrencySection } from './currency-section';
 import { TotalTimeBanner } from './total-time-banner';
@@ -19,9 +21,10 @@ const TOOLS = [
 
 export function LogbookSummary({ logbook }: { logbook: Logbook }): ReactElement {
   const navigation = useNavigation();
+  const { totalHours, months, currencies } = summarizeLogbook(logbook, useToday());
   return (
     <View className="gap-3 pb-3">
-      <TotalTimeBanner flights={logbook.flights} />
+      <TotalTimeBanner totalHours={totalHours} months={months} />
       <View className="flex-row gap-2">
         {TOOLS.map(({ route, label, icon }) => (
           <PressableCard
@@ -39,7 +42,7 @@ export function LogbookSummary({ logbook }: { logbook: Logbook }): ReactElement 
           </PressableCard>
         ))}
       </View>
-      <CurrencySection logbook={logbook} />
+      <CurrencySection logbook={logbook} currencies={currencies} />
     </View>
   );
 }

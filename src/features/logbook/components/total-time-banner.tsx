@@ -7,22 +7,25 @@ import { Text } from '@/components/text';
 import { formatCalendarDate } from '@/utils/calendar-date';
 import { useToday } from '@/utils/use-today';
 
-import { computeMonthlyHours, formatHours, getFlightHours, sumFlights } from '../flights';
-import type { Flight } from '../types';
+import { formatHours, type MonthlyHours } from '../flights';
 
 const MIN_BAR_HEIGHT = 6;
 const BAR_HEIGHT_RANGE = 48;
 
-export function TotalTimeBanner({ flights }: { flights: Flight[] }): ReactElement {
+interface TotalTimeBannerProps {
+  totalHours: number;
+  months: MonthlyHours[];
+}
+
+export function TotalTimeBanner({ totalHours, months }: TotalTimeBannerProps): ReactElement {
   const today = useToday();
-  const months = computeMonthlyHours(flights, today);
   const maximumHours = Math.max(1, ...months.map(({ hours }) => hours));
 
   return (
     <GradientBanner tone="violet" overline="Total time">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="score" onFill="violet" tabular>
-          {formatHours(sumFlights(flights, getFlightHours))}
+          {formatHours(totalHours)}
         </Text>
         <Text variant="heading" onFill="violet">
           hours

@@ -6,6 +6,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { useDeferredItems } from '@/components/deferred-content';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
@@ -43,17 +44,23 @@ function FlightItem({
   );
 }
 
+/** A separate component, so that a change of focus does not render the list again. */
+function HardwareBackHandler({ onBack }: { onBack(): void }): null {
+  useHardwareBack(useIsFocused() ? onBack : undefined);
+  return null;
+}
+
 function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState<string>();
   const [isTransferOpen, setIsTransferOpen] = useState(false);
   const searchText = useDeferredValue(query ?? '');
   const flights = useMemo(() => searchFlights(logbook.flights, searchText), [logbook, searchText]);
+  // The summary fills most of the first screen, so the flights follow it by a frame.
+  const shownFlights = useDeferredItems(flights, 0);
   const isSearching = query !== undefined;
   const hasFlights = logbook.flights.length > 0;
-  const isFocused = useIsFocused();
   const closeSearch = isSearching ? () => setQuery(undefined) : undefined;
-  useHardwareBack(isFocused ? closeSearch : undefined);
 
   const emptyView = isSearching ? (
     <EmptyView
@@ -107,22 +114,22 @@ function LogbookView({ logbook }: { logbook: Logbook }): ReactElement {
       }
     >
       <FlatList
-        data={flights}
+        data={shownFlights}
         keyExtractor={(flight) => flight.id}
         renderItem={({ item, index }) => (
-          <FlightItem flight={item} previousDate={flights[index - 1]?.date} />
+          <FlightItem flight={item} previousDate={shownFlights[index - 1]?.date} />
         )}
         ListHeaderComponent={
           hasFlights && !isSearching ? <LogbookSummary logbook={logbook} /> : null
         }
-        ListEmptyComponent={emptyView}
-        // The summary fills most of the first screen.
+        ListEmptyComponent={flights.length === 0 ? emptyView : null}
         initialNumToRender={2}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
       />
+      {closeSearch && <HardwareBackHandler onBack={closeSearch} />}
       <TransferSheet
         visible={isTransferOpen}
         flights={logbook.flights}

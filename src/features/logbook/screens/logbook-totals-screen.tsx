@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { useDeferredItems } from '@/components/deferred-content';
 import { ListGroup } from '@/components/list-group';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
@@ -15,8 +16,11 @@ import { useToday } from '@/utils/use-today';
 import { LogbookGate } from '../components/logbook-gate';
 import { PrivateProgress } from '../components/private-progress';
 import { HOUR_FIELDS, HOUR_LABELS, countLandings } from '../entry-fields';
-import { computeMonthlyHours, formatHours, getFlightHours, sumFlights } from '../flights';
+import { formatHours, type MonthlyHours, sumFlights } from '../flights';
+import { summarizeLogbook } from '../summarize-logbook';
 import type { Logbook } from '../use-logbook';
+
+const FIRST_FRAME_MONTH_COUNT = 5;
 
 function TotalRow({ label, total }: { label: string; total: string }): ReactElement {
   return (
@@ -31,18 +35,39 @@ function TotalRow({ label, total }: { label: string; total: string }): ReactElem
   );
 }
 
-function TotalsView({ logbook: { flights, isStudent } }: { logbook: Logbook }): ReactElement {
-  const months = computeMonthlyHours(flights, useToday()).reverse();
+function MonthlyHoursCard({ months }: { months: MonthlyHours[] }): ReactElement {
+  const shownMonths = useDeferredItems([...months].reverse(), FIRST_FRAME_MONTH_COUNT);
   const maximumHours = Math.max(1, ...months.map(({ hours }) => hours));
+  return (
+    <Card className="gap-2">
+      {shownMonths.map(({ month, hours }) => (
+        <View key={month} className="flex-row items-center gap-3">
+          <Text variant="caption" tone="muted" className="min-w-20">
+            {formatCalendarDate(`${month}-01`, 'MMM yyyy')}
+          </Text>
+          <ProgressBar
+            label={month}
+            value={hours / maximumHours}
+            tone="violet"
+            className="flex-1"
+          />
+          <Text variant="caption" weight="bold" tabular className="min-w-10 text-right">
+            {formatHours(hours)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
+  const { flights, isStudent } = logbook;
+  const { totalHours, months } = summarizeLogbook(logbook, useToday());
 
   return (
     <Screen title="Totals">
       <View className="flex-row gap-2">
-        <StatTile
-          label="Hours"
-          value={formatHours(sumFlights(flights, getFlightHours))}
-          tone="violet"
-        />
+        <StatTile label="Hours" value={formatHours(totalHours)} tone="violet" />
         <StatTile
           label="Landings"
           value={formatInteger(sumFlights(flights, countLandings))}
@@ -66,24 +91,7 @@ function TotalsView({ logbook: { flights, isStudent } }: { logbook: Logbook }): 
         />
       </ListGroup>
       <SectionLabel title="Hours by month" />
-      <Card className="gap-2">
-        {months.map(({ month, hours }) => (
-          <View key={month} className="flex-row items-center gap-3">
-            <Text variant="caption" tone="muted" className="min-w-20">
-              {formatCalendarDate(`${month}-01`, 'MMM yyyy')}
-            </Text>
-            <ProgressBar
-              label={month}
-              value={hours / maximumHours}
-              tone="violet"
-              className="flex-1"
-            />
-            <Text variant="caption" weight="bold" tabular className="min-w-10 text-right">
-              {formatHours(hours)}
-            </Text>
-          </View>
-        ))}
-      </Card>
+      <MonthlyHoursCard months={months} />
     </Screen>
   );
 }

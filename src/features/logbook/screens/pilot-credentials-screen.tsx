@@ -5,6 +5,7 @@ import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { ChipGroup } from '@/components/chip-group';
 import { DateField } from '@/components/date-field';
+import { DeferredContent } from '@/components/deferred-content';
 import { GradientBanner } from '@/components/gradient-banner';
 import { Mascot } from '@/components/mascot';
 import { Screen } from '@/components/screen';
@@ -76,43 +77,45 @@ function CredentialsView({
           ))}
         </ChipGroup>
       </Card>
-      <SwitchRow
-        label="Under 40 on that date"
-        value={credentials.wasUnder40AtExam ?? false}
-        onChange={(wasUnder40AtExam) => saveChanges({ wasUnder40AtExam })}
-      />
-      <SectionLabel title="BasicMed" />
-      <Card className="gap-3">
-        {renderDate('basicMedCourseDate', 'Course completed')}
-        {renderDate('basicMedExamDate', 'Physical examination')}
-      </Card>
-      <SectionLabel title="Solo endorsement" />
-      <Card className="gap-3">
-        {renderDate('soloEndorsementDate', 'Endorsed on')}
-        <ChipGroup label="Make and model">
-          {aircraftTypes.map((type) => (
-            <Chip
-              key={type}
-              label={type}
-              selected={credentials.soloAircraftType === type}
-              onPress={() => saveChanges({ soloAircraftType: type })}
-            />
-          ))}
-          <Chip label="Add aircraft" icon={Plus} onPress={() => setIsAddingAircraft(true)} />
-        </ChipGroup>
-      </Card>
-      <SectionLabel title="Tests" />
-      <Card className="gap-3">
-        {renderDate('knowledgeTestDate', 'Knowledge test passed')}
-        {renderDate('remotePilotDate', 'Part 107 test or recurrent training')}
-      </Card>
-      {credentials.knowledgeTestDate && (
+      <DeferredContent>
         <SwitchRow
-          label="It was the ATP multiengine test"
-          value={credentials.isAtpMultiengineTest ?? false}
-          onChange={(isAtpMultiengineTest) => saveChanges({ isAtpMultiengineTest })}
+          label="Under 40 on that date"
+          value={credentials.wasUnder40AtExam ?? false}
+          onChange={(wasUnder40AtExam) => saveChanges({ wasUnder40AtExam })}
         />
-      )}
+        <SectionLabel title="BasicMed" />
+        <Card className="gap-3">
+          {renderDate('basicMedCourseDate', 'Course completed')}
+          {renderDate('basicMedExamDate', 'Physical examination')}
+        </Card>
+        <SectionLabel title="Solo endorsement" />
+        <Card className="gap-3">
+          {renderDate('soloEndorsementDate', 'Endorsed on')}
+          <ChipGroup label="Make and model">
+            {aircraftTypes.map((type) => (
+              <Chip
+                key={type}
+                label={type}
+                selected={credentials.soloAircraftType === type}
+                onPress={() => saveChanges({ soloAircraftType: type })}
+              />
+            ))}
+            <Chip label="Add aircraft" icon={Plus} onPress={() => setIsAddingAircraft(true)} />
+          </ChipGroup>
+        </Card>
+        <SectionLabel title="Tests" />
+        <Card className="gap-3">
+          {renderDate('knowledgeTestDate', 'Knowledge test passed')}
+          {renderDate('remotePilotDate', 'Part 107 test or recurrent training')}
+        </Card>
+        {credentials.knowledgeTestDate && (
+          <SwitchRow
+            label="It was the ATP multiengine test"
+            value={credentials.isAtpMultiengineTest ?? false}
+            onChange={(isAtpMultiengineTest) => saveChanges({ isAtpMultiengineTest })}
+          />
+        )}
+      </DeferredContent>
       {isAddingAircraft && <AircraftSheet onDismissed={() => setIsAddingAircraft(false)} />}
     </Screen>
   );

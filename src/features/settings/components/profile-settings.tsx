@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Avatar } from '@/components/avatar';
+import { DeferredContent } from '@/components/deferred-content';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
@@ -74,7 +75,9 @@ export function ProfileSettings(): ReactElement {
           />
         ))}
       </ListGroup>
-      <ProfileSheets editedField={editedField} onClose={() => setEditedField(undefined)} />
+      <DeferredContent>
+        <ProfileSheets editedField={editedField} onClose={() => setEditedField(undefined)} />
+      </DeferredContent>
     </>
   );
 }

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDeferredItems } from '@/components/deferred-content';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Mascot } from '@/components/mascot';
@@ -16,9 +17,11 @@ import { type CalendarDate, formatCalendarDate } from '@/utils/calendar-date';
 import type { ScreenProps } from '@/utils/navigation-types';
 
 const CURRENT_DOCUMENTS = DOCUMENTS.filter(({ superseded }) => !superseded);
+const FIRST_FRAME_DOCUMENT_COUNT = 5;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const { data: editions } = useBundledData<{ airportCycleDate: CalendarDate }>('editions');
+  const documents = useDeferredItems(CURRENT_DOCUMENTS, FIRST_FRAME_DOCUMENT_COUNT);
 
   return (
     <Screen title="About Runup">
@@ -45,7 +48,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         />
       )}
       <ListGroup>
-        {CURRENT_DOCUMENTS.map(({ id, shortTitle, edition }) => (
+        {documents.map(({ id, shortTitle, edition }) => (
           <ListRow
             key={id}
             variant="plain"

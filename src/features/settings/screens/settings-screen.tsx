@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
+import { DeferredContent } from '@/components/deferred-content';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
@@ -25,32 +26,34 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <SectionLabel title="Reminders" />
       <ReminderSettings />
       <SectionLabel title="Your data" />
-      <ListGroup>
-        <ListRow
-          variant="plain"
-          icon="satellite-antenna"
-          tone={syncSummary.tone}
-          title="Sync status"
-          subtitle={syncSummary.title}
-          onPress={() => navigation.navigate('SyncStatus')}
+      <DeferredContent>
+        <ListGroup>
+          <ListRow
+            variant="plain"
+            icon="satellite-antenna"
+            tone={syncSummary.tone}
+            title="Sync status"
+            subtitle={syncSummary.title}
+            onPress={() => navigation.navigate('SyncStatus')}
+          />
+          <ExportRow variant="plain" />
+          <ListRow
+            variant="plain"
+            icon="books"
+            tone="primary"
+            title="About Runup"
+            subtitle="Version and data editions"
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListGroup>
+        <SignOutButton />
+        <Button
+          label="Delete account"
+          variant="ghost"
+          tone="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
-        <ExportRow variant="plain" />
-        <ListRow
-          variant="plain"
-          icon="books"
-          tone="primary"
-          title="About Runup"
-          subtitle="Version and data editions"
-          onPress={() => navigation.navigate('About')}
-        />
-      </ListGroup>
-      <SignOutButton />
-      <Button
-        label="Delete account"
-        variant="ghost"
-        tone="danger"
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,0 +1,8 @@
+import { useLocalValue } from '@/sync';
+
+import { chatHistory } from '../chat-history';
+
+export function BotPreloader(): null {
+  useLocalValue(chatHistory);
+  return null;
+}
