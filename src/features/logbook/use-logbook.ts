@@ -23,15 +23,23 @@ export interface Logbook {
 
 type Entries = Parameters<typeof listFlights>[0];
 
-/** Each logbook screen needs the same sorted list, which is costly for thousands of entries. */
-const flightsCache = new WeakMap<Entries, Pick<Logbook, 'aircraft' | 'flights'>>();
+interface FlightHistory extends Pick<Logbook, 'aircraft' | 'flights'> {
+  hasCheckrideOrReview: boolean;
+}
 
-function getFlights(entries: Entries, aircraft: readonly LogAircraft[]): Flight[] {
-  const cached = flightsCache.get(entries);
-  if (cached?.aircraft === aircraft) return cached.flights;
-  const flights = listFlights(entries, aircraft);
-  flightsCache.set(entries, { aircraft, flights });
-  return flights;
+/** Each logbook screen needs the same sorted list, which is costly for thousands of entries. */
+const historyCache = new WeakMap<Entries, FlightHistory>();
+
+function getFlightHistory(entries: Entries, aircraft: readonly LogAircraft[]): FlightHistory {
+  const cached = historyCache.get(entries);
+  if (cached?.aircraft === aircraft) return cached;
+  const history = {
+    aircraft,
+    flights: listFlights(entries, aircraft),
+    hasCheckrideOrReview: entries.some((entry) => entry.isCheckride || entry.isFlightReview),
+  };
+  historyCache.set(entries, history);
+  return history;
 }
 
 /** Returns `undefined` while the records load. */
@@ -43,14 +51,13 @@ export function useLogbook(): Logbook | undefined {
 
   return useMemo(() => {
     if (!entries || !aircraft || credentials === undefined) return undefined;
+    const { flights, hasCheckrideOrReview } = getFlightHistory(entries, aircraft);
     // Until the pilot enters a certificate, the course and the entries are the only evidence.
     const isStudent = credentials?.certificateLevel
       ? credentials.certificateLevel === 'student'
-      : certificate === 'private' &&
-        role === 'student' &&
-        !entries.some((entry) => entry.isCheckride || entry.isFlightReview);
+      : certificate === 'private' && role === 'student' && !hasCheckrideOrReview;
     return {
-      flights: getFlights(entries, aircraft),
+      flights,
       aircraft,
       credentials: credentials ?? NO_CREDENTIALS,
       isStudent,

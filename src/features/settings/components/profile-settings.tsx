@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { Avatar } from '@/components/avatar';
-import { DeferredContent } from '@/components/deferred-content';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
@@ -16,7 +15,14 @@ export function ProfileSettings(): ReactElement {
   const { displayName, language, courseId, homeAirport, state, role } = useProfile();
   const email = useAccountRecord()?.email;
   const [editedField, setEditedField] = useState<ProfileField>();
+  // The sheets mount on first use, and stay mounted for their exit animation.
+  const [hasOpenedSheet, setHasOpenedSheet] = useState(false);
   const courseTitle = COURSES.find(({ id }) => id === courseId)?.title;
+
+  function editField(field: ProfileField): void {
+    setHasOpenedSheet(true);
+    setEditedField(field);
+  }
 
   const rows = [
     {
@@ -62,22 +68,17 @@ export function ProfileSettings(): ReactElement {
         leading={<Avatar name={displayName} size={56} />}
         title={displayName}
         subtitle={email}
-        onPress={() => setEditedField('displayName')}
+        onPress={() => editField('displayName')}
       />
       <SectionLabel title="Studying" />
       <ListGroup>
         {rows.map(({ field, ...rowProps }) => (
-          <ListRow
-            key={field}
-            {...rowProps}
-            variant="plain"
-            onPress={() => setEditedField(field)}
-          />
+          <ListRow key={field} {...rowProps} variant="plain" onPress={() => editField(field)} />
         ))}
       </ListGroup>
-      <DeferredContent>
+      {hasOpenedSheet && (
         <ProfileSheets editedField={editedField} onClose={() => setEditedField(undefined)} />
-      </DeferredContent>
+      )}
     </>
   );
 }
