@@ -9,6 +9,9 @@ import {
 
 /** Most searches reach their limit within this radius, which measures far fewer rows. */
 const LOCAL_RADIUS_NM = 75;
+/** Columns of an `AirportRow`. Destructuring each of the index's rows is several times slower. */
+const LAT_COLUMN = 5;
+const LON_COLUMN = 6;
 
 export interface NearbyAirport extends Airport {
   distanceNm: number;
@@ -95,9 +98,9 @@ function listAirportsWithin(
   const maxLatitudeDifferenceDeg = radiusNm / 60;
   return index.rows
     .filter(
-      ([, , , , , lat, lon]) =>
-        Math.abs(lat - position.lat) <= maxLatitudeDifferenceDeg &&
-        computeDistanceNm(position, { lat, lon }) <= radiusNm,
+      (row) =>
+        Math.abs(row[LAT_COLUMN] - position.lat) <= maxLatitudeDifferenceDeg &&
+        computeDistanceNm(position, { lat: row[LAT_COLUMN], lon: row[LON_COLUMN] }) <= radiusNm,
     )
     .map(convertRowToAirport)
     .map((airport) => ({ ...airport, distanceNm: computeDistanceNm(position, airport) }));

@@ -57,7 +57,9 @@ export function PlanView({
           <PlanDrawing data={data} route={route} activeLeg={activeLeg} viewport={viewport} />
         </DeferredContent>
       </MapCanvas>
-      <MovingAircraft pose={pose} />
+      <DeferredContent>
+        <MovingAircraft pose={pose} />
+      </DeferredContent>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useIsAfterFirstRender } from '@/components/deferred-content';
 import { illustrationColors as colors } from '@/theme/illustration-colors';
 
 const MAX_TAP_DURATION_MS = 2000;
@@ -22,7 +23,7 @@ interface CockpitButtonProps {
  * A tap gesture rather than a Pressable, because an active pan on the flight control cancels a
  * Pressable's touches and the pilot must be able to use both hands.
  */
-export function CockpitButton({
+function GestureButton({
   label,
   isHighlighted,
   disabled = false,
@@ -52,7 +53,7 @@ export function CockpitButton({
         onAccessibilityAction={disabled ? undefined : onPress}
         style={[
           styles.button,
-          { borderColor: isHighlighted ? colors.highlight : 'transparent' },
+          isHighlighted && { borderColor: colors.highlight },
           style,
           pressedStyle,
         ]}
@@ -63,6 +64,12 @@ export function CockpitButton({
   );
 }
 
+/** Attaches its gesture after the first frame, since a cockpit mounts a dozen of these at once. */
+export function CockpitButton(props: CockpitButtonProps): ReactElement {
+  if (useIsAfterFirstRender()) return <GestureButton {...props} />;
+  return <View style={[styles.button, props.style]}>{props.children}</View>;
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: 44,
@@ -70,5 +77,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 12,
     borderWidth: 2,
+    borderColor: 'transparent',
   },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/screen';
 import { EmptyView } from '@/components/state-views';
@@ -62,7 +62,11 @@ export function ChecklistRunScreen({
 }: ScreenProps<'ChecklistRun'>): ReactElement {
   const { mode = 'guided', scenarioIndex = 0 } = route.params;
   // On iOS a drag that starts near the screen's edge would otherwise leave the cockpit.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  // The option renders the navigator again, so it is a transition that yields to the first frame.
+  useEffect(
+    () => startTransition(() => navigation.setOptions({ gestureEnabled: false })),
+    [navigation],
+  );
 
   return (
     <ProcedureLoader {...route.params}>

@@ -7,12 +7,12 @@ import { Altimeter } from '@/components/instruments/altimeter';
 import { AttitudeIndicator } from '@/components/instruments/attitude-indicator';
 import { DeferredInstrument } from '@/components/instruments/deferred-instrument';
 import { HeadingIndicator } from '@/components/instruments/heading-indicator';
-import { LiveText } from '@/components/live-text';
 import { formatHeading } from '@/aviation/angles';
 import type { FlightAnimation } from '@/content/flight-schema';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
 import { sampleFrames } from '../drawing/draw-frame';
+import { LiveReadout } from './live-readout';
 
 const INSTRUMENT_SIZE = 70;
 const HELICOPTER_AIRSPEED_SCALE = { minKt: 0, maxKt: 120, arcs: [] };
@@ -31,11 +31,7 @@ function Readout({ label, text, children }: ReadoutProps): ReactElement {
   return (
     <View className="flex-1 items-center gap-0.5">
       <DeferredInstrument size={INSTRUMENT_SIZE}>{children}</DeferredInstrument>
-      <LiveText
-        label={label}
-        text={text}
-        style={{ width: '100%', fontSize: 12, textAlign: 'center' }}
-      />
+      <LiveReadout label={label} text={text} />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useIsAfterFirstRender } from '@/components/deferred-content';
 import type { FlightAnimation } from '@/content/flight-schema';
 
 /** A longer flight is sped up to fit. */
@@ -33,13 +34,15 @@ export interface Playback {
 export function usePlayback({ durationSec, phases }: FlightAnimation): Playback {
   const progress = useSharedValue(0);
   const isFocused = useIsFocused();
+  // The stage and the instruments mount after the first frame.
+  const isDrawn = useIsAfterFirstRender();
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
   const [speed, setSpeed] = useState<Playback['speed']>(1);
   const [phaseIndex, setPhaseIndex] = useState(0);
   const durationMs = (Math.min(durationSec, MAX_PLAYBACK_SEC) * 1000) / speed;
 
   useEffect(() => {
-    if (!isPlaying || !isFocused) return undefined;
+    if (!isPlaying || !isFocused || !isDrawn) return undefined;
     const startProgress = progress.get() < 1 ? progress.get() : 0;
     const timing = {
       duration: (1 - startProgress) * durationMs,
@@ -54,7 +57,7 @@ export function usePlayback({ durationSec, phases }: FlightAnimation): Playback 
       }),
     );
     return () => cancelAnimation(progress);
-  }, [durationMs, isFocused, isPlaying, progress]);
+  }, [durationMs, isDrawn, isFocused, isPlaying, progress]);
 
   useAnimatedReaction(
     () => phases.filter(({ startProgress }) => startProgress <= progress.get()).length - 1,

@@ -6,10 +6,10 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
-import { LiveText } from '@/components/live-text';
 import { PanelText } from '@/components/panel-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
 
+import { LiveReadout } from '../player/live-readout';
 import { type SpinTimeline, useSpinValue } from './use-spin-value';
 import { WingSection } from './wing-section';
 
@@ -41,11 +41,7 @@ function ControlPosition({ label, deflection, positionNames }: ControlPositionPr
       >
         <Animated.View style={[KNOB_STYLE, knobStyle]} />
       </View>
-      <LiveText
-        label={label}
-        text={text}
-        style={{ width: '100%', fontSize: 12, textAlign: 'center' }}
-      />
+      <LiveReadout label={label} text={text} />
     </View>
   );
 }

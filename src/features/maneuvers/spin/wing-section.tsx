@@ -9,8 +9,9 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 
 import { DeferredContent } from '@/components/deferred-content';
-import { LiveText } from '@/components/live-text';
 import { illustrationColors as paint } from '@/theme/illustration-colors';
+
+import { LiveReadout } from '../player/live-readout';
 
 const SVG_PROPS = { width: 120, height: 60, viewBox: '-60 -30 120 60' };
 const AIRFOIL_PATH = 'M-34 0c0-10 22-13 68 1C0 4-34 8-34 0Z';
@@ -22,12 +23,10 @@ interface WingSectionProps {
   criticalAngleOfAttackDeg: number;
 }
 
-/** An airfoil in the relative wind. Past the critical angle it turns red and sheds eddies. */
-export function WingSection({
-  label,
+function AirfoilDrawing({
   angleOfAttackDeg,
   criticalAngleOfAttackDeg,
-}: WingSectionProps): ReactElement {
+}: Omit<WingSectionProps, 'label'>): ReactElement {
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${angleOfAttackDeg.get()}deg` }],
   }));
@@ -39,6 +38,44 @@ export function WingSection({
       'clamp',
     ),
   }));
+  return (
+    <>
+      <Svg {...SVG_PROPS}>
+        <Path
+          d="M-58-14h14m-4-3 4 3-4 3M-58 0h14m-4-3 4 3-4 3M-58 14h14m-4-3 4 3-4 3"
+          stroke={paint.highlight}
+          strokeWidth={1.5}
+          fill="none"
+        />
+        <Path d="M-40 0H58" stroke={paint.metal} strokeDasharray={[3, 3]} />
+      </Svg>
+      <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
+        <Svg {...SVG_PROPS}>
+          <Path d={AIRFOIL_PATH} fill={paint.green} />
+        </Svg>
+        <Animated.View style={[StyleSheet.absoluteFill, stallStyle]}>
+          <Svg {...SVG_PROPS}>
+            <Path d={AIRFOIL_PATH} fill={paint.red} stroke={paint.red} />
+            <Path
+              d={EDDIES_PATH}
+              stroke={paint.white}
+              strokeWidth={1.5}
+              strokeLinecap="round"
+              fill="none"
+            />
+          </Svg>
+        </Animated.View>
+      </Animated.View>
+    </>
+  );
+}
+
+/** An airfoil in the relative wind. Past the critical angle it turns red and sheds eddies. */
+export function WingSection({
+  label,
+  angleOfAttackDeg,
+  criticalAngleOfAttackDeg,
+}: WingSectionProps): ReactElement {
   const text = useDerivedValue(() => {
     const state = angleOfAttackDeg.get() >= criticalAngleOfAttackDeg ? 'stalled' : 'flying';
     return `${label} ${Math.round(angleOfAttackDeg.get())}° ${state}`;
@@ -51,39 +88,13 @@ export function WingSection({
     >
       <View style={{ width: SVG_PROPS.width, height: SVG_PROPS.height }}>
         <DeferredContent>
-          <Svg {...SVG_PROPS}>
-            <Path
-              d="M-58-14h14m-4-3 4 3-4 3M-58 0h14m-4-3 4 3-4 3M-58 14h14m-4-3 4 3-4 3"
-              stroke={paint.highlight}
-              strokeWidth={1.5}
-              fill="none"
-            />
-            <Path d="M-40 0H58" stroke={paint.metal} strokeDasharray={[3, 3]} />
-          </Svg>
-          <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-            <Svg {...SVG_PROPS}>
-              <Path d={AIRFOIL_PATH} fill={paint.green} />
-            </Svg>
-            <Animated.View style={[StyleSheet.absoluteFill, stallStyle]}>
-              <Svg {...SVG_PROPS}>
-                <Path d={AIRFOIL_PATH} fill={paint.red} stroke={paint.red} />
-                <Path
-                  d={EDDIES_PATH}
-                  stroke={paint.white}
-                  strokeWidth={1.5}
-                  strokeLinecap="round"
-                  fill="none"
-                />
-              </Svg>
-            </Animated.View>
-          </Animated.View>
+          <AirfoilDrawing
+            angleOfAttackDeg={angleOfAttackDeg}
+            criticalAngleOfAttackDeg={criticalAngleOfAttackDeg}
+          />
         </DeferredContent>
       </View>
-      <LiveText
-        label={`${label} angle of attack`}
-        text={text}
-        style={{ width: '100%', fontSize: 12, textAlign: 'center' }}
-      />
+      <LiveReadout label={`${label} angle of attack`} text={text} />
     </View>
   );
 }
