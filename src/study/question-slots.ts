@@ -33,11 +33,14 @@ export function drawQuestions(
   random: RandomSource,
 ): CourseQuestion[] {
   const isUnseen = (question: CourseQuestion): boolean => history[question.id] === undefined;
-  const questions = shuffleItems(random, groupIntoSlots(candidates)).map((variants) => {
+  const unseenQuestions: CourseQuestion[] = [];
+  const seenQuestions: CourseQuestion[] = [];
+  for (const variants of shuffleItems(random, groupIntoSlots(candidates))) {
     const unseenVariants = variants.filter(isUnseen);
-    return pickItem(random, unseenVariants.length > 0 ? unseenVariants : variants);
-  });
-  return [...questions.filter(isUnseen), ...questions.filter((question) => !isUnseen(question))];
+    if (unseenVariants.length > 0) unseenQuestions.push(pickItem(random, unseenVariants));
+    else seenQuestions.push(pickItem(random, variants));
+  }
+  return unseenQuestions.concat(seenQuestions);
 }
 
 /** Takes one item from each list in turn until `count` are taken or the lists are empty. */

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ColorIcon } from '@/components/color-icon';
+import { DeferredContent } from '@/components/deferred-content';
 import { Text } from '@/components/text';
 import type { LibraryDocument } from '@/content/document-schema';
 import type { Tone } from '@/theme/colors';
@@ -110,7 +111,9 @@ export function DocumentCover({
           className="items-center justify-center rounded-full"
           style={{ width: discSize, height: discSize, backgroundColor: colors[tone].onFill }}
         >
-          <ColorIcon name={icon} size={discSize * 0.68} />
+          <DeferredContent>
+            <ColorIcon name={icon} size={discSize * 0.68} />
+          </DeferredContent>
         </View>
         {hasTitle && (
           <Text

@@ -25,7 +25,11 @@ function ComparisonRow({ row, isFeatured }: { row: TierRow; isFeatured: boolean 
       className={cx('min-h-12 flex-row border-t border-border', isFeatured && 'bg-warning-tint')}
     >
       <View className="flex-1 flex-row items-center gap-2 py-2 pl-3">
-        <ColorIcon name={icon} size={24} />
+        <View className="h-6 w-6">
+          <DeferredContent>
+            <ColorIcon name={icon} size={24} />
+          </DeferredContent>
+        </View>
         <Text variant="caption" weight="bold" className="flex-1">
           {label}
         </Text>

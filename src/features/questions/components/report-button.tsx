@@ -1,19 +1,23 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 
-import { DeferredContent } from '@/components/deferred-content';
 import { IconButton } from '@/components/icon-button';
 
 import { ReportSheet } from './report-sheet';
 
 export function ReportButton({ questionId }: { questionId: string }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  // The sheet's form is created on the first press, and keeps its draft after closing.
+  const [sheetState, setSheetState] = useState<'unmounted' | 'open' | 'closed'>('unmounted');
   return (
     <>
-      <IconButton icon={Flag} label="Report a problem" onPress={() => setIsOpen(true)} />
-      <DeferredContent>
-        <ReportSheet questionId={questionId} visible={isOpen} onClose={() => setIsOpen(false)} />
-      </DeferredContent>
+      <IconButton icon={Flag} label="Report a problem" onPress={() => setSheetState('open')} />
+      {sheetState !== 'unmounted' && (
+        <ReportSheet
+          questionId={questionId}
+          visible={sheetState === 'open'}
+          onClose={() => setSheetState('closed')}
+        />
+      )}
     </>
   );
 }
