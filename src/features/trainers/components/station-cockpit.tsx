@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { formatHeading } from '@/aviation';
+import { DeferredInstrument } from '@/components/instruments/deferred-instrument';
 import { formatClockDuration } from '@/utils/format';
 
 import { turnHeadingBug } from '@/aviation/simulated-flight';
 import { readStation, turnObs, type StationFlight } from '../flight/station-flight';
 import { useSmoothedValue } from '../flight/use-simulation';
+import { useInstrumentSize } from '../use-instrument-size';
 import { InstrumentPanel } from './instrument-panel';
 import { KnobControl } from './knob-control';
 import { ObsIndicator } from './obs-indicator';
@@ -21,6 +23,7 @@ export function StationPanel<State extends StationFlight>({
 }: CockpitProps<State>): ReactElement {
   const { deflectionDots, flag, distanceNm } = readStation(state);
   const smoothedDots = useSmoothedValue(deflectionDots);
+  const instrumentSize = useInstrumentSize();
   return (
     <InstrumentPanel
       readouts={{
@@ -30,12 +33,14 @@ export function StationPanel<State extends StationFlight>({
         Time: formatClockDuration(state.flight.elapsedSec),
       }}
     >
-      <ObsIndicator
-        courseDeg={state.courseDeg}
-        deflectionDots={smoothedDots}
-        flag={flag}
-        onTurn={(changeDeg) => updateState((current) => turnObs(current, changeDeg))}
-      />
+      <DeferredInstrument size={instrumentSize}>
+        <ObsIndicator
+          courseDeg={state.courseDeg}
+          deflectionDots={smoothedDots}
+          flag={flag}
+          onTurn={(changeDeg) => updateState((current) => turnObs(current, changeDeg))}
+        />
+      </DeferredInstrument>
     </InstrumentPanel>
   );
 }

@@ -18,6 +18,7 @@ import {
   movePoint,
 } from '@/aviation';
 import { Card } from '@/components/card';
+import { DeferredInstrument } from '@/components/instruments/deferred-instrument';
 import { MapCanvas } from '@/components/local-map/map-canvas';
 import { MovingAircraft } from '@/components/local-map/moving-aircraft';
 import { convertFromPixels, convertToPixels } from '@/components/local-map/viewport';
@@ -28,6 +29,7 @@ import { InstrumentPanel } from '../components/instrument-panel';
 import { KnobControl } from '../components/knob-control';
 import { MapArea, useMapAreaLayout } from '../components/map-area';
 import { ObsIndicator } from '../components/obs-indicator';
+import { useInstrumentSize } from '../use-instrument-size';
 import { AIRCRAFT_DISTANCE_NM, CourseDrawing, createStationViewport } from './course-drawing';
 import { describeIndication } from './radial-problem';
 
@@ -78,6 +80,7 @@ export function VorExplorer(): ReactElement {
 
   const turnObs = (changeDeg: number): void => setCourseDeg((currentDeg) => currentDeg + changeDeg);
 
+  const instrumentSize = useInstrumentSize();
   return (
     <>
       <Card padding="none" className="min-h-80 grow">
@@ -101,12 +104,14 @@ export function VorExplorer(): ReactElement {
             Needle: `${Math.abs(indication.deflectionDots).toFixed(1)} ${indication.deflectionDots < 0 ? 'L' : 'R'}`,
           }}
         >
-          <ObsIndicator
-            courseDeg={courseDeg}
-            deflectionDots={deflectionDots}
-            flag={indication.flag}
-            onTurn={turnObs}
-          />
+          <DeferredInstrument size={instrumentSize}>
+            <ObsIndicator
+              courseDeg={courseDeg}
+              deflectionDots={deflectionDots}
+              flag={indication.flag}
+              onTurn={turnObs}
+            />
+          </DeferredInstrument>
         </InstrumentPanel>
       </Card>
       <KnobControl
