@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 
 import { useIsAfterFirstRender } from '@/components/deferred-content';
 
@@ -10,22 +10,25 @@ const LAUNCH_DELAY_MS = 1000;
 /** Preloads one tab in each idle period while the tabs are on screen. Render it in the tab bar. */
 export function TabPreloader({ state, navigation }: BottomTabBarProps): null {
   const areTabsFocused = useIsFocused();
-  const [nextIndex, setNextIndex] = useState<number>();
-  const nextRouteName = nextIndex === undefined ? undefined : state.routeNames[nextIndex];
+  const pendingRouteNames = useRef([...state.routeNames]);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setNextIndex(0), LAUNCH_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  useEffect(() => {
-    if (!areTabsFocused || nextRouteName === undefined) return;
-    const callbackId = requestIdleCallback(() => {
-      navigation.preload(nextRouteName);
-      setNextIndex((index = 0) => index + 1);
-    });
-    return () => cancelIdleCallback(callbackId);
-  }, [areTabsFocused, navigation, nextRouteName]);
+    if (!areTabsFocused) return;
+    let callbackId: number | undefined;
+    function preloadNextTab(): void {
+      callbackId = requestIdleCallback(() => {
+        const routeName = pendingRouteNames.current.shift();
+        if (routeName === undefined) return;
+        navigation.preload(routeName);
+        preloadNextTab();
+      });
+    }
+    const timeoutId = setTimeout(preloadNextTab, LAUNCH_DELAY_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      if (callbackId !== undefined) cancelIdleCallback(callbackId);
+    };
+  }, [areTabsFocused, navigation]);
 
   return null;
 }

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import { useServices } from '@/services/services-context';
+import { toCalendarDate } from '@/utils/calendar-date';
 
 import { FieldFrame, getInputBoxClasses, type FieldFrameProps } from './field-frame';
 import { Icon } from './icon';
@@ -53,8 +54,8 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = frameProps;
   const { valueFormat, displayFormat, icon, placeholder } = modeSettings[mode];
-  const date = parse(value, valueFormat, new Date());
-  const hasValue = isValid(date);
+  const date = parseISO(mode === 'date' ? value : `${toCalendarDate(new Date())}T${value}`);
+  const hasValue = value !== '' && isValid(date);
   const displayText = hasValue ? format(date, displayFormat) : placeholder;
 
   return (
