@@ -6,7 +6,7 @@ export interface ScreenEntry {
   /** The screen that users open this one from. */
   parent: string;
   params?: Record<string, string>;
-  /** The content comes from the server, so the screen opens with a loading state. */
+  /** The content comes from the server or the app store, so the screen opens with a loading state. */
   needsServer?: boolean;
   /** The screen belongs to an instructor's account. */
   isInstructor?: boolean;
@@ -133,7 +133,7 @@ export function createScreenCatalog(ids: Partial<SampleIds>): Record<string, Scr
     },
 
     Subscription: { parent: 'More' },
-    Paywall: { parent: 'Subscription' },
+    Paywall: { parent: 'Subscription', needsServer: true },
     StreakSavers: { parent: 'Subscription' },
     Settings: { parent: 'More' },
     SyncStatus: { parent: 'Settings' },
