@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { computeWindComponents, formatFeet, formatRunway } from '@/aviation';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { DeferredContent } from '@/components/deferred-content';
 import { Notice } from '@/components/notice';
 import { NumberField } from '@/components/number-field';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -177,11 +178,13 @@ export function RunwayPerformance({
           </View>
         </>
       )}
-      {result && result.steps.length > 0 && <WorkingCard steps={result.steps} />}
-      <Text
-        variant="caption"
-        tone="muted"
-      >{`${table ? `${table.title}: ${table.conditions}. ` : ''}${sourceText} Displaced thresholds and slope are not counted.`}</Text>
+      <DeferredContent>
+        {result && result.steps.length > 0 && <WorkingCard steps={result.steps} />}
+        <Text
+          variant="caption"
+          tone="muted"
+        >{`${table ? `${table.title}: ${table.conditions}. ` : ''}${sourceText} Displaced thresholds and slope are not counted.`}</Text>
+      </DeferredContent>
     </>
   );
 }

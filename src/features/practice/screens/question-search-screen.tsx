@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { PressableCard } from '@/components/card';
+import { useIsAfterFirstRender } from '@/components/deferred-content';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { SectionLabel } from '@/components/section-label';
@@ -13,7 +14,7 @@ import { Text } from '@/components/text';
 import type { CourseQuestion } from '@/content/course-schema';
 import { useProfile } from '@/features/profile';
 import { CourseLoader, type LoadedCourse, QuestionTags } from '@/features/questions';
-import { drawQuestions } from '@/study/question-slots';
+import { countSlots, drawQuestions } from '@/study/question-slots';
 import { formatCount } from '@/utils/format';
 
 import { buildSearchEntries, searchQuestions } from '../search-questions';
@@ -26,7 +27,11 @@ function QuestionSearch({ course, history }: LoadedCourse): ReactElement {
   const { language } = useProfile();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
-  const entries = useMemo(() => buildSearchEntries(course, language), [course, language]);
+  const isAfterFirstRender = useIsAfterFirstRender();
+  const entries = useMemo(
+    () => (isAfterFirstRender ? buildSearchEntries(course, language) : []),
+    [course, isAfterFirstRender, language],
+  );
   const results = useMemo(() => searchQuestions(entries, deferredQuery), [entries, deferredQuery]);
   const drillCount = Math.min(results.length, MAX_DRILL_QUESTION_COUNT);
 
@@ -61,7 +66,7 @@ function QuestionSearch({ course, history }: LoadedCourse): ReactElement {
         ListEmptyComponent={
           deferredQuery === '' ? (
             <EmptyView
-              title={`Search ${formatCount(entries.length, 'question')}`}
+              title={`Search ${formatCount(countSlots(Object.values(course.questions)), 'question')}`}
               message={`Try a word like “visibility”, or a code like ${course.areas[0]?.code}.A.`}
             />
           ) : (
