@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, View, type LayoutChangeEvent } from 'react-native';
 
+import { Button } from '@/components/button';
 import { DeferredContent } from '@/components/deferred-content';
 import { findOpeningBlockIndex } from '@/content/key-terms';
 import type { PageBlock } from '@/content/page-blocks';
@@ -8,6 +9,8 @@ import type { PageBlock } from '@/content/page-blocks';
 import { PageBlockView } from './page-block-view';
 
 const VISIBLE_BLOCK_COUNT = 12;
+/** The list header is not virtualized, and a section such as 14 CFR 1.1 has hundreds of blocks. */
+const MAX_HEADER_BLOCK_COUNT = 30;
 
 interface PageBlockListProps {
   blocks: PageBlock[];
@@ -30,7 +33,9 @@ export function PageBlockList({
 }: PageBlockListProps): ReactElement {
   const listRef = useRef<FlatList<PageBlock>>(null);
   const hasScrolled = useRef(false);
-  const openingIndex = findOpeningBlockIndex(blocks, keyTerms) ?? 0;
+  const [showsFromStart, setShowsFromStart] = useState(false);
+  const openingIndex = showsFromStart ? 0 : (findOpeningBlockIndex(blocks, keyTerms) ?? 0);
+  const firstIndex = Math.max(0, openingIndex - MAX_HEADER_BLOCK_COUNT);
 
   function scrollToOpeningBlock({ nativeEvent }: LayoutChangeEvent): void {
     if (openingIndex === 0 || hasScrolled.current) return;
@@ -50,7 +55,16 @@ export function PageBlockList({
       ListHeaderComponent={
         <View onLayout={scrollToOpeningBlock}>
           {header}
-          {blocks.slice(0, openingIndex).map((block, index) => (
+          {firstIndex > 0 && (
+            <Button
+              label="Read from the start"
+              variant="outline"
+              size="small"
+              className="mb-3"
+              onPress={() => setShowsFromStart(true)}
+            />
+          )}
+          {blocks.slice(firstIndex, openingIndex).map((block, index) => (
             <PageBlockView key={index} block={block} keyTerms={keyTerms} fontSize={fontSize} />
           ))}
         </View>
